@@ -1,0 +1,5 @@
+export type NfcAvailability = 'available' | 'disabled' | 'unsupported';
+
+export interface NfcReader {
+  getAvailability: () => Promise<NfcAvailability>;
+}
