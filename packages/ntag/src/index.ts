@@ -1,0 +1,6 @@
+export type { NtagChip } from './chips.ts';
+export type { TagConnection } from './commands.ts';
+export type { TagContent } from './ndef.ts';
+export { NtagError, type NtagErrorCode } from './NtagError.ts';
+export { readTag, type TagReading } from './readTag.ts';
+export { writeTagUrl } from './writeTagUrl.ts';
