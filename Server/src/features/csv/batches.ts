@@ -1,0 +1,21 @@
+import { setImmediate } from 'node:timers/promises';
+
+const BATCH_SIZE = 1_000;
+
+/** Yields slices of `values`, and lets the event loop serve other requests between them. */
+export async function* iterateBatches<Value>(values: readonly Value[]): AsyncGenerator<Value[]> {
+  for (let offset = 0; offset < values.length; offset += BATCH_SIZE) {
+    yield values.slice(offset, offset + BATCH_SIZE);
+    await setImmediate();
+  }
+}
+
+/** `Array.prototype.forEach` that does not block the event loop on a long array. */
+export async function visitInBatches<Value>(
+  values: readonly Value[],
+  visitValue: (value: Value) => void,
+): Promise<void> {
+  for await (const batch of iterateBatches(values)) {
+    batch.forEach(visitValue);
+  }
+}

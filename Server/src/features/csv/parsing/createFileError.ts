@@ -1,0 +1,3 @@
+export function createFileError(message: string): Error {
+  return new Error(message);
+}

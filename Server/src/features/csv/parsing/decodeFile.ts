@@ -1,0 +1,21 @@
+import { isUtf8 } from 'node:buffer';
+
+import { decode } from 'iconv-lite';
+import { detect } from 'jschardet';
+
+import { createFileError } from './createFileError.ts';
+
+const UTF16_ENCODINGS = ['utf-16', 'utf-16-le', 'utf-16-be'];
+
+/** Returns the text of a CSV file with `\n` line endings. */
+export function decodeFile(bytes: Buffer): string {
+  // jschardet samples only the first 200 kB, which may hold no byte outside ASCII.
+  const detectEncodings = [...UTF16_ENCODINGS, isUtf8(bytes) ? 'utf-8' : 'windows-1252'];
+  const { encoding } = detect(bytes, { detectEncodings });
+  if (encoding === null) {
+    throw createFileError(
+      'This is not a CSV file. If it is an Excel, Numbers or Sheets workbook, save it as CSV first.',
+    );
+  }
+  return decode(bytes, encoding).replace(/\r\n?/g, '\n');
+}

@@ -1,0 +1,110 @@
+import {
+  canMapColumn,
+  type ColumnMapping,
+  IMPORT_FIELD_LABELS,
+  IMPORT_FIELDS,
+} from '@tapsake/data/csv/importFields';
+import {
+  type AmbiguousDate,
+  type DateOrder,
+  type ImportColumn,
+  MAX_IMPORT_ROW_COUNT,
+  type RowError,
+} from '@tapsake/data/csv/schemas';
+
+import { visitInBatches } from '../batches.ts';
+import { createFileError } from './createFileError.ts';
+import { decodeFile } from './decodeFile.ts';
+import { type CsvHeader, findHeader } from './findHeader.ts';
+import { inferDateOrder } from './inferDateOrder.ts';
+import { type MappedRecord, mapRecord, readCell } from './mapRecord.ts';
+import { matchColumns } from './matchColumns.ts';
+import { createDateParser } from './parseDate.ts';
+import { parseRecords } from './parseRecords.ts';
+import { type ImportRow, validateRecord } from './validateRecord.ts';
+
+export interface ReadOptions {
+  timeZone: string;
+  /** Replaces the automatic mapping. */
+  columnMapping?: ColumnMapping;
+  /** Replaces the inferred order. */
+  dateOrder?: DateOrder;
+}
+
+export interface ImportFile {
+  headerRowNumber: number;
+  columns: ImportColumn[];
+  columnMapping: ColumnMapping;
+  ambiguousDate: AmbiguousDate | null;
+  /** While this is null and `ambiguousDate` is not, the dates in `rows` must not be saved. */
+  dateOrder: DateOrder | null;
+  rows: ImportRow[];
+  rowErrors: RowError[];
+}
+
+function listColumns({ cells, sampleRows }: CsvHeader): ImportColumn[] {
+  return cells.map((cell, columnIndex) => ({
+    header: readCell(cell),
+    sampleValue: readCell(sampleRows.find((row) => row[columnIndex]?.trim())?.[columnIndex]),
+  }));
+}
+
+function assertValidMapping(columnMapping: ColumnMapping, columns: ImportColumn[]): void {
+  for (const field of IMPORT_FIELDS) {
+    const columnIndex = columnMapping[field];
+    if (columnIndex === undefined) continue;
+    const column = columns[columnIndex];
+    if (!column) throw createFileError(`This file has no column ${columnIndex + 1}.`);
+    if (!canMapColumn(field, column.header)) {
+      throw createFileError(`${IMPORT_FIELD_LABELS[field]} can only come from a Tapsake export.`);
+    }
+  }
+}
+
+async function readRecords(
+  text: string,
+  header: CsvHeader,
+  columnMapping: ColumnMapping,
+): Promise<MappedRecord[]> {
+  const records: MappedRecord[] = [];
+  await parseRecords(text, header.delimiter, (record) => {
+    const isRepeatedHeader = header.cells.every((cell, index) => cell === record.cells[index]);
+    if (record.rowNumber <= header.rowNumber || isRepeatedHeader) return;
+    if (records.length === MAX_IMPORT_ROW_COUNT) {
+      const limit = MAX_IMPORT_ROW_COUNT.toLocaleString('en-US');
+      throw createFileError(`This file has more than ${limit} rows. Split it into smaller files.`);
+    }
+    records.push(mapRecord(record, columnMapping, header.cells.length));
+  });
+  if (records.length === 0) throw createFileError('This file has no rows below its column titles.');
+  return records;
+}
+
+/** Turns an uploaded file into rows and row errors. Throws when the whole file is unusable. */
+export async function readImportFile(bytes: Buffer, options: ReadOptions): Promise<ImportFile> {
+  const text = decodeFile(bytes);
+  const header = findHeader(text);
+  const columns = listColumns(header);
+  const columnMapping = options.columnMapping ?? matchColumns(header.cells);
+  assertValidMapping(columnMapping, columns);
+  const records = await readRecords(text, header, columnMapping);
+
+  const parseDate = createDateParser(options.timeZone);
+  const { inferredOrder, ambiguousDate } = await inferDateOrder(records, parseDate);
+  const dateOrder = options.dateOrder ?? inferredOrder;
+  function resolveDate(dateText: string) {
+    const { dayFirst, monthFirst } = parseDate(dateText);
+    return dateOrder === 'monthFirst' ? (monthFirst ?? dayFirst) : (dayFirst ?? monthFirst);
+  }
+
+  const rows: ImportRow[] = [];
+  const rowErrors: RowError[] = [];
+  await visitInBatches(records, (record) => {
+    const result = validateRecord(record, resolveDate);
+    if ('message' in result) rowErrors.push(result);
+    else rows.push(result);
+  });
+
+  const headerRowNumber = header.rowNumber;
+  return { headerRowNumber, columns, columnMapping, ambiguousDate, dateOrder, rows, rowErrors };
+}

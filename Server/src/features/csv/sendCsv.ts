@@ -1,0 +1,69 @@
+import { pipeline } from 'node:stream/promises';
+
+import type { Response } from 'express';
+import Papa from 'papaparse';
+import type { Pool } from 'pg';
+import Cursor from 'pg-cursor';
+
+import { UNSAFE_CELL_PATTERN } from './cellEscaping.ts';
+
+/** Without it, Excel reads a file as Windows-1252. */
+const BYTE_ORDER_MARK = '\ufeff';
+const BATCH_SIZE = 500;
+/** A stalled download would otherwise hold a database connection indefinitely. */
+const IDLE_TIMEOUT_MS = 30_000;
+
+type CsvCell = string | number | null;
+
+export interface CsvExport<Row> {
+  /** Includes the extension. */
+  fileName: string;
+  sql: string;
+  parameters: unknown[];
+  /** Maps each header, in column order, to the function that gives its cell. */
+  columns: Record<string, (row: Row) => CsvCell>;
+}
+
+function formatLines(rows: CsvCell[][]): string {
+  return `${Papa.unparse(rows, { escapeFormulae: UNSAFE_CELL_PATTERN })}\r\n`;
+}
+
+async function* generateCsv<Row>(cursor: Cursor<Row>, columns: CsvExport<Row>['columns']) {
+  yield BYTE_ORDER_MARK + formatLines([Object.keys(columns)]);
+  const cellGetters = Object.values(columns);
+  let rows = await cursor.read(BATCH_SIZE);
+  while (rows.length > 0) {
+    yield formatLines(rows.map((row) => cellGetters.map((getCell) => getCell(row))));
+    rows = await cursor.read(BATCH_SIZE);
+  }
+}
+
+/** Streams the result of `sql` as a CSV download, with one batch of rows in memory at a time. */
+export async function sendCsv<Row>(
+  pool: Pool,
+  response: Response,
+  { fileName, sql, parameters, columns }: CsvExport<Row>,
+): Promise<void> {
+  const client = await pool.connect();
+  const cursor = client.query(new Cursor<Row>(sql, parameters));
+  try {
+    response.attachment(fileName).setTimeout(IDLE_TIMEOUT_MS);
+    await pipeline(generateCsv(cursor, columns), response);
+  } finally {
+    await cursor.close();
+    client.release();
+  }
+}
+
+/** Returns a formatter to `YYYY-MM-DD HH:mm:ss` in `timeZone`, which Excel reads as a time. */
+export function createTimestampFormatter(
+  timeZone: string,
+): (timestamp: Date | string | null) => string {
+  // The Swedish locale uses this format.
+  const format = new Intl.DateTimeFormat('sv-SE', {
+    timeZone,
+    dateStyle: 'short',
+    timeStyle: 'medium',
+  });
+  return (timestamp) => (timestamp === null ? '' : format.format(new Date(timestamp)));
+}
