@@ -1,0 +1,38 @@
+const path = require('node:path');
+
+// These packages publish Flow, JSX, worklets or ES modules. Every other package loads as is.
+const TRANSFORMED_PACKAGES = [
+  '@react-native',
+  '@react-native-vector-icons',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'fast-check',
+  'nanoid',
+  'react-native',
+  'react-native-(gesture-handler|keyboard-controller|reanimated|worklets)',
+  'standard-navigation',
+  'uuid',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    rootDir: __dirname,
+    roots: ['<rootDir>/app'],
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    resolver: 'react-native-reanimated/jest/resolver',
+    transform: {
+      '^.+\\.(js|ts|tsx)$': ['babel-jest', { configFile: path.join(__dirname, 'babel.config.js') }],
+      '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+    },
+    transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/).+\\.js$`],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/jest.setup.js'],
+    setupFilesAfterEnv: ['<rootDir>/jest.setupAfterEnv.js'],
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 60_000,
+};

@@ -1,0 +1,13 @@
+import type { LocationResult, LocationService } from '@app/services/LocationService';
+
+export const DEVICE_PIN = { lat: 51.52437, lng: -0.07671, accuracyM: 12 };
+
+export class FakeLocationService implements LocationService {
+  result: LocationResult = { status: 'granted', pin: DEVICE_PIN };
+  requestCount = 0;
+
+  requestPin = () => {
+    this.requestCount += 1;
+    return Promise.resolve(this.result);
+  };
+}
