@@ -37,6 +37,16 @@ function renderApprovalPage(token: string, { name, price }: FakePlan) {
 </html>`;
 }
 
+/** Stands for a redirect. An iframe cannot report its navigation, so the page tells the preview. */
+function renderRedirectPage(url: string) {
+  return `<!doctype html>
+<script>
+  const url = ${JSON.stringify(new URL(url))};
+  parent.postMessage({ type: 'navigation', url }, '*');
+  if (parent === window) location.replace(url);
+</script>`;
+}
+
 /** The page where a buyer approves a subscription or a plan change. */
 export function createApprovalRouter(subscriptions: FakeSubscriptions) {
   const router = Router();
@@ -48,11 +58,12 @@ export function createApprovalRouter(subscriptions: FakeSubscriptions) {
   router.post('/:token/approve', async ({ params: { token }, query }, response) => {
     const { returnUrl, subscriptionId } = subscriptions.requireApproval(token);
     await subscriptions.grantApproval(token, { isPaymentDeclined: query.payment === 'declined' });
-    response.redirect(303, `${returnUrl}?subscription_id=${subscriptionId}&ba_token=${token}`);
+    response.send(renderRedirectPage(`${returnUrl}?subscription_id=${subscriptionId}`));
   });
 
   router.post('/:token/cancel', ({ params: { token } }, response) => {
-    response.redirect(303, `${subscriptions.requireApproval(token).cancelUrl}?ba_token=${token}`);
+    const { cancelUrl } = subscriptions.requireApproval(token);
+    response.send(renderRedirectPage(`${cancelUrl}?ba_token=${token}`));
   });
 
   return router;
