@@ -1,0 +1,69 @@
+import { z } from 'zod';
+
+import { roleSchema } from '../orgs/permissions.ts';
+
+export const activityActionSchema = z.enum([
+  'org.created',
+  'org.renamed',
+  'org.handed_over',
+  'invitation.sent',
+  'invitation.accepted',
+  'invitation.declined',
+  'invitation.revoked',
+  'member.role_changed',
+  'member.removed',
+  'member.left',
+  'site.created',
+  'site.updated',
+  'site.deleted',
+  'item.created',
+  'item.updated',
+  'item.deleted',
+  'item.marked_lost',
+  'item.marked_found',
+  'item.photo_changed',
+  'item.moved_in',
+  'items.moved',
+  'items.imported',
+  'tag.linked',
+  'tag.replaced',
+  'tag.repaired',
+  'loan.created',
+  'loan.updated',
+  'loan.returned',
+  'loan.reopened',
+  'transfer.requested',
+  'transfer.cancelled',
+  'transfer.accepted',
+  'transfer.declined',
+  'checkout.created',
+  'checkout.returned',
+  'checkout.reassigned',
+  'equipment.updated',
+  'service_entry.added',
+  'service_entry.deleted',
+  'manual.added',
+  'manual.deleted',
+  'audit.started',
+  'audit.finished',
+  'audit.exported',
+  'items.exported',
+  'checkouts.exported',
+  'activity.exported',
+  'loans.exported',
+]);
+export type ActivityAction = z.infer<typeof activityActionSchema>;
+
+/** Names and counts at the time of the action. */
+export const activityDetailsSchema = z
+  .object({
+    itemName: z.string(),
+    itemCount: z.int(),
+    siteName: z.string(),
+    orgName: z.string(),
+    email: z.string(),
+    role: roleSchema,
+    isManual: z.boolean(),
+  })
+  .partial();
+export type ActivityDetails = z.infer<typeof activityDetailsSchema>;

@@ -1,0 +1,27 @@
+CREATE TABLE orgs (
+  id uuid PRIMARY KEY,
+  name text NOT NULL,
+  owner_id uuid NOT NULL REFERENCES users,
+  time_zone text NOT NULL,
+  created_at timestamptz(3) NOT NULL DEFAULT now()
+);
+CREATE INDEX ON orgs (owner_id);
+
+CREATE TABLE memberships (
+  org_id uuid NOT NULL REFERENCES orgs ON DELETE CASCADE,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  role text NOT NULL CHECK (role IN ('owner', 'admin', 'member')),
+  created_at timestamptz(3) NOT NULL DEFAULT now(),
+  PRIMARY KEY (org_id, user_id)
+);
+CREATE INDEX ON memberships (user_id);
+CREATE UNIQUE INDEX memberships_one_owner ON memberships (org_id) WHERE role = 'owner';
+
+CREATE TABLE sites (
+  id uuid PRIMARY KEY,
+  org_id uuid NOT NULL REFERENCES orgs ON DELETE CASCADE,
+  name text NOT NULL,
+  kind text NOT NULL CHECK (kind IN ('site', 'van', 'warehouse')),
+  UNIQUE (org_id, id)
+);
+CREATE UNIQUE INDEX sites_unique_name ON sites (org_id, lower(name));

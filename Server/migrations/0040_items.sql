@@ -1,0 +1,48 @@
+CREATE TABLE items (
+  id uuid PRIMARY KEY,
+  owner_user_id uuid REFERENCES users ON DELETE CASCADE,
+  org_id uuid REFERENCES orgs ON DELETE CASCADE,
+  site_id uuid,
+  name text NOT NULL,
+  category text NOT NULL,
+  public_note text NOT NULL DEFAULT '',
+  serial_number text,
+  asset_number text,
+  photo_file_id uuid REFERENCES files,
+  lost_since timestamptz(3),
+  -- Triggers on loans and checkouts maintain these two, so that status filters can use an index.
+  open_loan_id uuid,
+  holder_user_id uuid REFERENCES users ON DELETE SET NULL,
+  status text NOT NULL GENERATED ALWAYS AS (
+    CASE
+      WHEN lost_since IS NOT NULL THEN 'lost'
+      WHEN open_loan_id IS NOT NULL THEN 'lent'
+      WHEN holder_user_id IS NOT NULL THEN 'checked_out'
+      ELSE 'active'
+    END
+  ) STORED,
+  sort_name text COLLATE "C" NOT NULL GENERATED ALWAYS AS (normalize_text(name)) STORED,
+  search_text text NOT NULL GENERATED ALWAYS AS (
+    normalize_text(name || ' ' || coalesce(serial_number, '') || ' ' || coalesce(asset_number, ''))
+  ) STORED,
+  -- The statement that inserts a scan also sets this.
+  last_scanned_at timestamptz(3),
+  created_at timestamptz(3) NOT NULL DEFAULT now(),
+  CONSTRAINT items_one_owner CHECK (num_nonnulls(owner_user_id, org_id) = 1),
+  CONSTRAINT items_site_needs_org CHECK (site_id IS NULL OR org_id IS NOT NULL),
+  CONSTRAINT items_lent_or_checked_out CHECK (open_loan_id IS NULL OR holder_user_id IS NULL),
+  CONSTRAINT items_site_in_org FOREIGN KEY (org_id, site_id) REFERENCES sites (org_id, id)
+    ON DELETE SET NULL (site_id)
+) WITH (fillfactor = 85);
+
+CREATE INDEX ON items (owner_user_id, sort_name, id) WHERE owner_user_id IS NOT NULL;
+CREATE INDEX ON items (org_id, sort_name, id);
+CREATE INDEX ON items (org_id, status, sort_name, id);
+CREATE INDEX ON items (site_id, sort_name, id) WHERE site_id IS NOT NULL;
+CREATE INDEX ON items (holder_user_id, sort_name, id) WHERE holder_user_id IS NOT NULL;
+CREATE INDEX ON items (photo_file_id) WHERE photo_file_id IS NOT NULL;
+CREATE INDEX ON items USING gin (search_text gin_trgm_ops);
+
+CREATE TRIGGER delete_photo AFTER DELETE OR UPDATE OF photo_file_id ON items
+  FOR EACH ROW WHEN (OLD.photo_file_id IS NOT NULL)
+  EXECUTE FUNCTION delete_unreferenced_file('photo_file_id');

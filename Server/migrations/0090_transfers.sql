@@ -1,0 +1,13 @@
+CREATE TABLE transfers (
+  id uuid PRIMARY KEY,
+  item_id uuid NOT NULL REFERENCES items ON DELETE CASCADE,
+  from_user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  to_email text NOT NULL,
+  to_user_id uuid REFERENCES users ON DELETE CASCADE,
+  status text NOT NULL DEFAULT 'pending'
+    CHECK (status IN ('pending', 'accepted', 'declined', 'cancelled', 'expired')),
+  expires_at timestamptz(3) NOT NULL,
+  created_at timestamptz(3) NOT NULL DEFAULT now()
+);
+CREATE UNIQUE INDEX transfers_one_pending_per_item ON transfers (item_id) WHERE status = 'pending';
+CREATE INDEX ON transfers (item_id);

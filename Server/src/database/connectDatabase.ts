@@ -1,0 +1,43 @@
+import os from 'node:os';
+
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+import { ConfigError } from '../config.ts';
+
+const MAX_CONNECTION_COUNT = 12;
+const CONNECTION_TIMEOUT_MS = 15_000;
+
+// pg takes the default role from $USER, which containers often leave unset.
+pg.defaults.user ??= os.userInfo().username;
+
+const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
+
+/** Rows hold the values that the API sends: calendar dates, ISO timestamps and numbers. */
+const typeParsers = new pg.TypeOverrides();
+typeParsers.setTypeParser(DATE, (text) => text);
+typeParsers.setTypeParser(INT8, Number);
+typeParsers.setTypeParser(TIMESTAMPTZ, (text) => new Date(text).toISOString());
+
+export async function connectDatabase(databaseUrl: string, logger: Logger): Promise<pg.Pool> {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    max: MAX_CONNECTION_COUNT,
+    options: '-c TimeZone=UTC -c jit=off',
+    types: typeParsers,
+  });
+  // Without these listeners, a dropped connection would crash the process.
+  const logConnectionError = (err: Error) => logger.warn({ err }, 'Database connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+
+  try {
+    await pool.query('SELECT 1');
+    return pool;
+  } catch (error) {
+    await pool.end();
+    const { message, code = '' } = error as NodeJS.ErrnoException;
+    throw new ConfigError(`Cannot connect to PostgreSQL at DATABASE_URL: ${message || code}`);
+  }
+}

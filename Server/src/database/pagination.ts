@@ -1,0 +1,49 @@
+import { z } from 'zod';
+
+import { idSchema, timestampSchema } from '@tapsake/data/fields';
+import { PAGE_SIZE } from '@tapsake/data/limits';
+
+import { RequestError } from '../http/RequestError.ts';
+
+/** The LIMIT of a page query. The extra row shows whether another page follows. */
+export const PAGE_QUERY_LIMIT = PAGE_SIZE + 1;
+
+export const timestampCursorSchema = z.tuple([timestampSchema, idSchema]);
+export const textCursorSchema = z.tuple([
+  z.string().refine((text) => !text.includes('\0')),
+  idSchema,
+]);
+
+/** Returns the sort key that `cursor` holds, or null for the first page. */
+export function decodeCursor<SortKey>(
+  cursor: string | undefined,
+  schema: z.ZodType<SortKey>,
+): SortKey | null {
+  if (!cursor) return null;
+  try {
+    return schema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+  } catch {
+    throw new RequestError('INVALID_REQUEST', 'cursor: Pass the nextCursor of the previous page.');
+  }
+}
+
+/** The upper bound for `(timestamp, id) < ($1, $2)` in a list that is sorted newest first. */
+export function decodeNewestFirstCursor(cursor: string | undefined): [string, string] {
+  return (
+    decodeCursor(cursor, timestampCursorSchema) ?? [
+      'infinity',
+      'ffffffff-ffff-ffff-ffff-ffffffffffff',
+    ]
+  );
+}
+
+/** Splits the rows of a query limited by PAGE_QUERY_LIMIT into one page and its cursor. */
+export function buildPage<Row>(rows: Row[], getSortKey: (row: Row) => unknown[]) {
+  const lastRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
+  return {
+    rows: rows.slice(0, PAGE_SIZE),
+    nextCursor: lastRow
+      ? Buffer.from(JSON.stringify(getSortKey(lastRow))).toString('base64url')
+      : null,
+  };
+}

@@ -1,0 +1,61 @@
+import { type Database, executeStatement, queryOptionalRow } from '../../database/query.ts';
+
+export interface SessionUser {
+  id: string;
+  sessionId: string;
+  email: string;
+  isEmailVerified: boolean;
+  displayName: string;
+  timeZone: string;
+  isStaff: boolean;
+}
+
+export function findSessionUser(
+  database: Database,
+  tokenHash: Buffer,
+): Promise<SessionUser | null> {
+  return queryOptionalRow(
+    database,
+    `SELECT users.id, sessions.id AS "sessionId", email, display_name AS "displayName",
+            email_verified_at IS NOT NULL AS "isEmailVerified",
+            time_zone AS "timeZone", is_staff AS "isStaff"
+     FROM sessions JOIN users ON users.id = sessions.user_id
+     WHERE token_hash = $1 AND suspended_at IS NULL`,
+    [tokenHash],
+  );
+}
+
+export async function insertSession(
+  database: Database,
+  userId: string,
+  tokenHash: Buffer,
+): Promise<void> {
+  await executeStatement(database, 'INSERT INTO sessions (user_id, token_hash) VALUES ($1, $2)', [
+    userId,
+    tokenHash,
+  ]);
+}
+
+/** Returns null when `email` already has an account. */
+export function insertUser(
+  database: Database,
+  user: { email: string; passwordHash: string; displayName: string; timeZone: string },
+): Promise<{ id: string } | null> {
+  return queryOptionalRow(
+    database,
+    `INSERT INTO users (email, password_hash, display_name, time_zone) VALUES ($1, $2, $3, $4)
+     ON CONFLICT (email) DO NOTHING RETURNING id`,
+    [user.email, user.passwordHash, user.displayName, user.timeZone],
+  );
+}
+
+export function findCredentials(
+  database: Database,
+  email: string,
+): Promise<{ id: string; passwordHash: string } | null> {
+  return queryOptionalRow(
+    database,
+    'SELECT id, password_hash AS "passwordHash" FROM users WHERE email = $1',
+    [email],
+  );
+}

@@ -1,0 +1,5 @@
+import type { Router } from 'express';
+
+import type { ServerContext } from '../../context.ts';
+
+export function registerCheckoutRoutes(router: Router, context: ServerContext): void {}

@@ -1,0 +1,180 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+
+import { itemPageSchema, itemSchema } from '@tapsake/data/items/schemas';
+import { PAGE_SIZE } from '@tapsake/data/limits';
+import { createItemFixture, createUntaggedItemFixture } from '@tapsake/dev/testing/itemFixtures';
+import {
+  createMemberFixture,
+  createOrgFixture,
+  createSiteFixture,
+} from '@tapsake/dev/testing/orgFixtures';
+import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
+import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
+
+const server = await setUpTestServer();
+
+async function listItemNames(user, params = {}) {
+  const response = await user.client.get('/api/items', { params });
+  return itemPageSchema.parse(response.data).items.map((item) => item.name);
+}
+
+async function fetchItem(user, item) {
+  return itemSchema.parse((await user.client.get(`/api/items/${item.id}`)).data);
+}
+
+async function createOwnerWithItems(...itemOptions) {
+  const owner = await createUserFixture(server);
+  const items = await Promise.all(
+    itemOptions.map((options) => createItemFixture(server, { owner, ...options })),
+  );
+  return { owner, item: items[0] };
+}
+
+describe('listing items', () => {
+  test('sorts by name, ignoring case and accents', async () => {
+    const { owner } = await createOwnerWithItems(
+      { name: 'Flask' },
+      { name: 'Étui' },
+      { name: 'bike' },
+    );
+
+    assert.deepEqual(await listItemNames(owner), ['bike', 'Étui', 'Flask']);
+  });
+
+  test('returns each item once across pages when names are equal', async () => {
+    const { owner } = await createOwnerWithItems(...Array(PAGE_SIZE + 5).fill({ name: 'Échelle' }));
+
+    const { data: firstPage } = await owner.client.get('/api/items');
+    const { data: lastPage } = await owner.client.get('/api/items', {
+      params: { cursor: firstPage.nextCursor },
+    });
+
+    const itemIds = [...firstPage.items, ...lastPage.items].map((item) => item.id);
+    assert.equal(itemIds.length, PAGE_SIZE + 5);
+    assert.equal(new Set(itemIds).size, PAGE_SIZE + 5);
+    assert.equal(lastPage.nextCursor, null);
+  });
+
+  test('returns 400 for a malformed cursor', async () => {
+    const owner = await createUserFixture(server);
+
+    const response = await owner.client.get('/api/items?cursor=malformed');
+
+    assert.equal(response.status, 400);
+  });
+
+  for (const [search, expectedName] of [
+    ['CAFE', 'Café keys'],
+    ['  café   keys ', 'Café keys'],
+    ['ДРЕЛЬ', 'Дрель'],
+    ['n-99', 'Saw'],
+    ['a007', 'Level'],
+    ['%', '100% wool'],
+    ["leo's", 'Leo’s bag'],
+  ]) {
+    test(`search "${search}" finds only "${expectedName}"`, async () => {
+      const { owner } = await createOwnerWithItems(
+        { name: 'Café keys' },
+        { name: 'Дрель' },
+        { name: 'Saw', serialNumber: 'SN-991' },
+        { name: 'Level', assetNumber: 'A0071' },
+        { name: '100% wool' },
+        { name: 'Leo’s bag' },
+      );
+
+      assert.deepEqual(await listItemNames(owner, { search }), [expectedName]);
+    });
+  }
+
+  test('filters by status', async () => {
+    const { owner } = await createOwnerWithItems({ name: 'Keys', isLost: true }, { name: 'Bike' });
+
+    assert.deepEqual(await listItemNames(owner, { status: 'lost' }), ['Keys']);
+  });
+
+  test('filters by kind of site', async () => {
+    const org = await createOrgFixture(server);
+    const van = await createSiteFixture(server, org, { name: 'Van 2', kind: 'van' });
+    await createItemFixture(server, { org, site: van, name: 'Drill' });
+    await createItemFixture(server, { org, site: await createSiteFixture(server, org) });
+
+    assert.deepEqual(await listItemNames(org.owner, { orgId: org.id, siteKind: 'van' }), ['Drill']);
+  });
+
+  test('filters items without a tag', async () => {
+    const org = await createOrgFixture(server);
+    await createUntaggedItemFixture(server, { org, name: 'Drill' });
+    await createItemFixture(server, { org });
+
+    assert.deepEqual(await listItemNames(org.owner, { orgId: org.id, hasTag: false }), ['Drill']);
+  });
+});
+
+describe('changing an item', () => {
+  test('keeps the fields that a PATCH omits', async () => {
+    const { owner, item } = await createOwnerWithItems({
+      publicNote: 'Thanks!',
+      serialNumber: 'S1',
+    });
+    const original = await fetchItem(owner, item);
+
+    await owner.client.patch(`/api/items/${item.id}`, { name: 'Daypack' });
+
+    assert.deepEqual(await fetchItem(owner, item), { ...original, name: 'Daypack' });
+  });
+
+  test('rejects a public note over the limit and names the limit', async () => {
+    const { owner, item } = await createOwnerWithItems({ publicNote: 'Thanks!' });
+
+    const response = await owner.client.patch(`/api/items/${item.id}`, {
+      publicNote: 'x'.repeat(201),
+    });
+
+    assert.equal(response.data.error.message, 'publicNote: Use at most 200 characters.');
+    assert.equal((await fetchItem(owner, item)).publicNote, 'Thanks!');
+  });
+
+  test('rejects a site of another organization', async () => {
+    const org = await createOrgFixture(server);
+    const item = await createItemFixture(server, { org });
+    const foreignSite = await createSiteFixture(server, await createOrgFixture(server));
+
+    const response = await org.owner.client.patch(`/api/items/${item.id}`, {
+      siteId: foreignSite.id,
+    });
+
+    assert.equal(response.data.error.code, 'SITE_NOT_FOUND');
+    assert.equal((await fetchItem(org.owner, item)).siteId, null);
+  });
+
+  test('keeps lostSince when an item is marked lost twice', async () => {
+    const { owner, item } = await createOwnerWithItems({});
+    server.clock.setTime('2027-05-01T10:00:00.000Z');
+    await owner.client.put(`/api/items/${item.id}/lost`);
+
+    server.clock.setTime('2027-05-02T10:00:00.000Z');
+    const response = await owner.client.put(`/api/items/${item.id}/lost`);
+
+    assert.equal(response.data.lostSince, '2027-05-01T10:00:00.000Z');
+  });
+
+  test('lets a Member mark an item of the organization found', async () => {
+    const org = await createOrgFixture(server);
+    const member = await createMemberFixture(server, org);
+    const item = await createItemFixture(server, { org, isLost: true });
+
+    const response = await member.client.delete(`/api/items/${item.id}/lost`);
+
+    assert.equal(response.data.status, 'active');
+  });
+
+  test('frees the tag UID when the item is deleted', async () => {
+    const { owner, item } = await createOwnerWithItems({});
+
+    await owner.client.delete(`/api/items/${item.id}`);
+
+    const { rowCount } = await server.pool.query('SELECT FROM tags WHERE uid = $1', [item.tagUid]);
+    assert.equal(rowCount, 0);
+  });
+});

@@ -1,0 +1,46 @@
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+
+import { MAX_JSON_BODY_BYTES } from '@tapsake/data/limits';
+
+import type { ServerContext } from '../context.ts';
+import { createWebRouter } from '../web/createWebRouter.ts';
+import { createApiRouter } from './createApiRouter.ts';
+import { createErrorHandler } from './errorHandler.ts';
+import { RequestError } from './RequestError.ts';
+
+export function createHttpApp(context: ServerContext): Express {
+  const { config, logger, pool } = context;
+  const app = express();
+  app.set('trust proxy', config.trustedProxyCount);
+  app.set('etag', false);
+
+  app.use(
+    helmet({
+      contentSecurityPolicy: {
+        useDefaults: false,
+        directives: {
+          defaultSrc: ["'self'"],
+          connectSrc: ["'self'", config.publicUrl.replace(/^http/, 'ws')],
+          imgSrc: ["'self'", 'blob:', 'data:'],
+          baseUri: ["'none'"],
+          formAction: ["'self'"],
+          frameAncestors: ["'none'"],
+        },
+      },
+    }),
+  );
+
+  app.get('/health', async (_request, response) => {
+    await pool.query('SELECT 1');
+    response.sendStatus(204);
+  });
+  app.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
+  app.use('/api', createApiRouter(context));
+  app.use('/api', () => {
+    throw new RequestError('NOT_FOUND');
+  });
+  app.use(createWebRouter(context));
+  app.use(createErrorHandler(logger));
+  return app;
+}

@@ -1,0 +1,52 @@
+import { createHmac } from 'node:crypto';
+
+import type { Request } from 'express';
+import ipaddr from 'ipaddr.js';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+
+import type { ServerContext } from '../context.ts';
+import { RequestError } from './RequestError.ts';
+
+export interface RateLimit {
+  name: string;
+  maxCount: number;
+  windowSeconds: number;
+}
+
+/** The client's IPv4 address, or its /64 network: one IPv6 client controls all of that. */
+export function getClientAddress(request: Request): string {
+  const { ip = '' } = request;
+  if (!ipaddr.isValid(ip)) return ip;
+  return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
+}
+
+/**
+ * Counts one use of `limit` by `subject`, on all instances, and throws RATE_LIMITED past maxCount.
+ * Only an HMAC of `subject` is stored. It takes a pool connection, so call it outside transactions.
+ */
+export async function consumeRateLimit(
+  { pool, config }: ServerContext,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  const limiter = new RateLimiterPostgres({
+    storeClient: pool,
+    storeType: 'pool',
+    tableName: 'rate_limits',
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+    keyPrefix: limit.name,
+    points: limit.maxCount,
+    duration: limit.windowSeconds,
+  });
+  try {
+    await limiter.consume(
+      createHmac('sha256', config.secretKey).update(subject).digest('base64url'),
+    );
+  } catch (error) {
+    if (!(error instanceof RateLimiterRes)) throw error;
+    const minuteCount = Math.ceil(error.msBeforeNext / 60_000);
+    const delay = minuteCount > 1 ? `${minuteCount} minutes` : 'a minute';
+    throw new RequestError('RATE_LIMITED', `Too many attempts. Try again in ${delay}.`);
+  }
+}

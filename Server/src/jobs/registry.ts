@@ -1,0 +1,30 @@
+import type { CronItem } from 'graphile-worker';
+
+import { AUTH_JOBS } from '../features/auth/jobs.ts';
+import { BILLING_JOBS } from '../features/billing/jobs.ts';
+import { CHAT_JOBS } from '../features/chat/jobs.ts';
+import { FILE_JOBS } from '../features/files/jobs.ts';
+import { FINDER_JOBS } from '../features/finder/jobs.ts';
+import { LOAN_JOBS } from '../features/loans/jobs.ts';
+import { NOTIFICATION_JOBS } from '../features/notifications/jobs.ts';
+import { SCAN_JOBS } from '../features/scans/jobs.ts';
+import { TRANSFER_JOBS } from '../features/transfers/jobs.ts';
+import { HTTP_JOBS } from '../http/jobs.ts';
+import type { JobDefinition } from './JobDefinition.ts';
+
+export const JOB_DEFINITIONS: JobDefinition[] = [
+  ...AUTH_JOBS,
+  ...BILLING_JOBS,
+  ...CHAT_JOBS,
+  ...FILE_JOBS,
+  ...FINDER_JOBS,
+  ...LOAN_JOBS,
+  ...NOTIFICATION_JOBS,
+  ...SCAN_JOBS,
+  ...TRANSFER_JOBS,
+  ...HTTP_JOBS,
+];
+
+export const CRON_ITEMS: CronItem[] = JOB_DEFINITIONS.flatMap(({ name, schedule }) =>
+  schedule ? [{ task: name, match: schedule }] : [],
+);

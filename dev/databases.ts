@@ -1,0 +1,45 @@
+import pg from 'pg';
+import { pino } from 'pino';
+
+import { connectDatabase } from '@tapsake/server/database/connectDatabase';
+
+export const DEV_DATABASE_URL = process.env.DATABASE_URL ?? 'postgres://localhost:5432/tapsake_dev';
+
+/** The URL of another database on the PostgreSQL server of DEV_DATABASE_URL. */
+export function buildDatabaseUrl(databaseName: string): string {
+  const url = new URL(DEV_DATABASE_URL);
+  url.pathname = databaseName;
+  return url.href;
+}
+
+function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
+async function queryMaintenanceDatabase(sql: string, values: unknown[] = []) {
+  const pool = await connectDatabase(buildDatabaseUrl('postgres'), pino());
+  try {
+    return await pool.query(sql, values);
+  } finally {
+    await pool.end();
+  }
+}
+
+export async function createDatabaseIfAbsent(databaseUrl: string): Promise<void> {
+  const databaseName = getDatabaseName(databaseUrl);
+  const { rowCount } = await queryMaintenanceDatabase(
+    'SELECT FROM pg_database WHERE datname = $1',
+    [databaseName],
+  );
+  if (rowCount === 0) {
+    await queryMaintenanceDatabase(
+      `CREATE DATABASE ${pg.escapeIdentifier(databaseName)} TEMPLATE template0 ENCODING 'UTF8'`,
+    );
+  }
+}
+
+export async function dropDatabase(databaseUrl: string): Promise<void> {
+  await queryMaintenanceDatabase(
+    `DROP DATABASE ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} WITH (FORCE)`,
+  );
+}
