@@ -35,6 +35,8 @@ export function createHttpApp(context: ServerContext): Express {
     await pool.query('SELECT 1');
     response.sendStatus(204);
   });
+  // PayPal's signature covers the exact bytes of the body.
+  app.use('/api/billing/webhook', express.raw({ type: '*/*', limit: MAX_JSON_BODY_BYTES }));
   app.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
   app.use('/api', createApiRouter(context));
   app.use('/api', () => {
