@@ -5,10 +5,10 @@
     android:viewportHeight="24">
     <group
         android:rotation="45"
-        android:scaleX="0.28"
-        android:scaleY="0.28"
-        android:translateX="12.9"
-        android:translateY="11.1">
+        android:scaleX="0.26"
+        android:scaleY="0.26"
+        android:translateX="12.4"
+        android:translateY="11.6">
         <path
             android:fillColor="#FFFFFF"
             android:fillType="evenOdd"

@@ -1,0 +1,10 @@
+// Pickers, viewers and the share sheet use percent-encoded URIs; react-native-fs uses plain paths.
+const FILE_SCHEME = 'file://';
+
+export function convertPathToUri(path: string): string {
+  return FILE_SCHEME + path.split('/').map(encodeURIComponent).join('/');
+}
+
+export function convertUriToPath(uri: string): string {
+  return decodeURIComponent(uri.replace(FILE_SCHEME, ''));
+}

@@ -1,0 +1,29 @@
+import { launchImageLibrary } from 'react-native-image-picker';
+
+import type { LocalFile } from '../../FileService';
+import { moveFileToCache } from './fileCache';
+import { convertUriToPath } from './fileUri';
+
+const MAX_IMAGE_DIMENSION = 2560;
+
+export async function pickImage(): Promise<LocalFile | null> {
+  const response = await launchImageLibrary({
+    mediaType: 'photo',
+    maxWidth: MAX_IMAGE_DIMENSION,
+    maxHeight: MAX_IMAGE_DIMENSION,
+    // These two make iOS convert HEIC, which the server cannot decode, to JPEG.
+    quality: 0.8,
+    assetRepresentationMode: 'compatible',
+  });
+  if (response.didCancel) return null;
+
+  const asset = response.assets?.[0];
+  if (!asset?.uri) {
+    throw new Error('launchImageLibrary returned no image', { cause: response });
+  }
+  return moveFileToCache(convertUriToPath(asset.uri), {
+    name: asset.fileName ?? 'Photo.jpg',
+    // iOS labels JPEG with the unregistered type image/jpg.
+    mimeType: asset.type?.replace('image/jpg', 'image/jpeg') ?? 'image/jpeg',
+  });
+}

@@ -1,0 +1,36 @@
+import Geolocation from '@react-native-community/geolocation';
+
+import type { LocationResult, LocationService } from '../LocationService';
+
+const PERMISSION_DENIED_CODE = 1;
+const POSITION_TIMEOUT_MS = 10_000;
+const MAX_POSITION_AGE_MS = 30_000;
+
+Geolocation.setRNConfiguration({
+  skipPermissionRequests: false,
+  authorizationLevel: 'whenInUse',
+  enableBackgroundLocationUpdates: false,
+  locationProvider: 'android',
+});
+
+function readPosition(options: { enableHighAccuracy: boolean }): Promise<LocationResult> {
+  return new Promise((resolve) => {
+    Geolocation.getCurrentPosition(
+      ({ coords }) =>
+        resolve({
+          status: 'granted',
+          pin: { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy },
+        }),
+      ({ code }) => resolve({ status: code === PERMISSION_DENIED_CODE ? 'denied' : 'unavailable' }),
+      { ...options, timeout: POSITION_TIMEOUT_MS, maximumAge: MAX_POSITION_AGE_MS },
+    );
+  });
+}
+
+export const nativeLocationService: LocationService = {
+  async requestPin() {
+    const result = await readPosition({ enableHighAccuracy: true });
+    // On Android, high accuracy uses GPS alone, which fails indoors and with approximate permission.
+    return result.status === 'unavailable' ? readPosition({ enableHighAccuracy: false }) : result;
+  },
+};
