@@ -108,7 +108,9 @@ export class FakeSubscriptions {
     }
     subscription.status = 'ACTIVE';
     await this.#publishChange('ACTIVATED', subscriptionId);
-    if (subscription.startAt && subscription.startAt > this.#getNow()) return;
+    const isDeferred = subscription.startAt !== undefined && subscription.startAt > this.#getNow();
+    const isCancelledByReceiver = this.requireSubscription(subscriptionId).status === 'CANCELLED';
+    if (isDeferred || isCancelledByReceiver) return;
 
     await (isPaymentDeclined
       ? this.failPayment(subscriptionId)
@@ -116,10 +118,10 @@ export class FakeSubscriptions {
   }
 
   /** A successful first payment, renewal or retry. */
-  async collectPayment(subscriptionId: string, paidAt = this.#getNow()) {
+  async collectPayment(subscriptionId: string) {
     const subscription = this.requireSubscription(subscriptionId, ['ACTIVE']);
     const { price } = subscription.plan;
-    subscription.lastPayment = { amount: price, time: paidAt };
+    subscription.lastPayment = { amount: price, time: this.#getNow() };
     subscription.failedPaymentCount = 0;
     await this.#webhooks.publishEvent('PAYMENT.SALE.COMPLETED', 'sale', {
       id: generateId('SALE'),

@@ -5,26 +5,23 @@ import {
   FREE_TAG_LIMIT,
   hasPlanLapsed,
   includesPlan,
+  type PaidPlan,
   PLAN_NAMES,
-  type PlanState,
 } from '@tapsake/data/billing/planRules';
 
-import { type Database, executeStatement, queryOneRow } from '../../database/query.ts';
+import { type Database, queryOneRow } from '../../database/query.ts';
 import { RequestError } from '../../http/RequestError.ts';
+import { getPlanState, lockUser } from './queries.ts';
 
 async function getEntitlement(database: Database, userId: string, now: Date): Promise<Entitlement> {
-  const planState = await queryOneRow<PlanState>(
-    database,
-    'SELECT plan, plan_status AS "planStatus", paid_until AS "paidUntil" FROM users WHERE id = $1',
-    [userId],
-  );
+  const planState = await getPlanState(database, userId);
   return { plan: planState.plan, isPlanLapsed: hasPlanLapsed(planState, now) };
 }
 
 export async function requireUserPlan(
   database: Database,
   userId: string,
-  requiredPlan: 'pro' | 'business',
+  requiredPlan: PaidPlan,
   now: Date,
 ): Promise<void> {
   if (!includesPlan(await getEntitlement(database, userId, now), requiredPlan)) {
@@ -51,9 +48,7 @@ export async function requirePersonalTagCapacity(
   now: Date,
 ): Promise<void> {
   // Lock the user row so that concurrent requests cannot exceed FREE_TAG_LIMIT.
-  await executeStatement(transaction, 'SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [
-    userId,
-  ]);
+  await lockUser(transaction, userId);
   const { plan, isPlanLapsed } = await getEntitlement(transaction, userId, now);
   if (isPlanLapsed) throw new RequestError('PLAN_LAPSED');
   if (plan !== 'free') return;

@@ -1,5 +1,81 @@
-import type { Router } from 'express';
+import type { Request, Router } from 'express';
+
+import { approvalRequestSchema, subscriptionSchema } from '@tapsake/data/billing/schemas';
+import { removeUnstorableCharacters } from '@tapsake/data/fields';
 
 import type { ServerContext } from '../../context.ts';
+import { consumeRateLimit, type RateLimit } from '../../http/rateLimit.ts';
+import { RequestError } from '../../http/RequestError.ts';
+import { authenticateUser } from '../auth/authenticateUser.ts';
+import { cancelSubscription, chooseFreePlan } from './cancelSubscription.ts';
+import { createApproval } from './createApproval.ts';
+import { getBillingSummary } from './getBillingSummary.ts';
+import { mapPayPalErrors } from './mapPayPalErrors.ts';
+import { processWebhook } from './processWebhook.ts';
+import { findSubscription } from './queries.ts';
+import { syncUserSubscriptions } from './syncSubscription.ts';
 
-export function registerBillingRoutes(router: Router, context: ServerContext): void {}
+/** Keeps one user from exhausting the request quota that all users share at PayPal. */
+const PAYPAL_RATE_LIMIT: RateLimit = { name: 'payPal', maxCount: 40, windowSeconds: 600 };
+
+export function registerBillingRoutes(router: Router, context: ServerContext): void {
+  async function authenticateWithRateLimit(request: Request) {
+    const user = await authenticateUser(context, request);
+    await consumeRateLimit(context, PAYPAL_RATE_LIMIT, user.id);
+    return user;
+  }
+
+  router.get('/billing', async (request, response) => {
+    const user = await authenticateUser(context, request);
+    response.json(await getBillingSummary(context, user.id));
+  });
+
+  router.get('/billing/prices', async (request, response) => {
+    await authenticateWithRateLimit(request);
+    const { getMonthlyPrice } = context.payPalClient;
+    const prices = Promise.all([getMonthlyPrice('pro'), getMonthlyPrice('business')]);
+    const [pro, business] = await mapPayPalErrors(
+      context,
+      prices,
+      'We couldn’t get prices from PayPal.',
+    );
+    response.json({ pro, business });
+  });
+
+  router.post('/billing/approvals', async (request, response) => {
+    const user = await authenticateWithRateLimit(request);
+    const approval = createApproval(context, user.id, approvalRequestSchema.parse(request.body));
+    response.status(201).json(await mapPayPalErrors(context, approval));
+  });
+
+  router.get('/billing/subscriptions/:subscriptionId', async (request, response) => {
+    const user = await authenticateUser(context, request);
+    const subscriptionId = removeUnstorableCharacters(request.params.subscriptionId);
+    const subscription = await findSubscription(context.pool, subscriptionId);
+    if (subscription?.userId !== user.id) throw new RequestError('NOT_FOUND');
+    response.json(subscriptionSchema.parse(subscription));
+  });
+
+  router.post('/billing/sync', async (request, response) => {
+    const user = await authenticateWithRateLimit(request);
+    await mapPayPalErrors(context, syncUserSubscriptions(context, user.id));
+    response.json(await getBillingSummary(context, user.id));
+  });
+
+  router.delete('/billing/subscription', async (request, response) => {
+    const user = await authenticateWithRateLimit(request);
+    await mapPayPalErrors(context, cancelSubscription(context, user.id));
+    response.json(await getBillingSummary(context, user.id));
+  });
+
+  router.put('/billing/free-plan', async (request, response) => {
+    const user = await authenticateWithRateLimit(request);
+    await mapPayPalErrors(context, chooseFreePlan(context, user.id));
+    response.json(await getBillingSummary(context, user.id));
+  });
+
+  router.post('/billing/webhook', async (request, response) => {
+    await mapPayPalErrors(context, processWebhook(context, request.headers, String(request.body)));
+    response.sendStatus(204);
+  });
+}

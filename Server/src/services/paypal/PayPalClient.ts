@@ -2,6 +2,8 @@ import type { IncomingHttpHeaders } from 'node:http';
 
 import { z } from 'zod';
 
+import { type PaidPlan, paidPlanSchema } from '@tapsake/data/billing/planRules';
+
 import { createPayPalTransport, type PayPalTransportSettings } from './createPayPalTransport.ts';
 import { PayPalError } from './PayPalError.ts';
 import {
@@ -14,8 +16,6 @@ import {
 } from './responseSchemas.ts';
 
 const SUBSCRIPTIONS_PATH = '/v1/billing/subscriptions';
-const PAID_PLANS = ['pro', 'business'] as const;
-type PaidPlan = (typeof PAID_PLANS)[number];
 
 export type PayPalSettings = PayPalTransportSettings & {
   webhookId: string;
@@ -25,11 +25,16 @@ export type PayPalSettings = PayPalTransportSettings & {
 export type PayPalSubscription = {
   plan: PaidPlan;
   status: PayPalSubscriptionStatus;
-  lastPaymentAt: Date | null;
+  lastPaymentAt: string | null;
   hasFailedPayment: boolean;
 };
 
-type ApprovalRequest = { plan: PaidPlan; requestId: string; returnUrl: string; cancelUrl: string };
+export type PayPalApprovalRequest = {
+  plan: PaidPlan;
+  requestId: string;
+  returnUrl: string;
+  cancelUrl: string;
+};
 
 export type PayPalClient = ReturnType<typeof createPayPalClient>;
 
@@ -37,7 +42,7 @@ export type PayPalClient = ReturnType<typeof createPayPalClient>;
 export function createPayPalClient(settings: PayPalSettings) {
   const sendRequest = createPayPalTransport(settings);
 
-  function buildApprovalFields({ plan, returnUrl, cancelUrl }: ApprovalRequest) {
+  function buildApprovalFields({ plan, returnUrl, cancelUrl }: PayPalApprovalRequest) {
     return {
       plan_id: settings.planIds[plan],
       application_context: {
@@ -51,7 +56,9 @@ export function createPayPalClient(settings: PayPalSettings) {
   }
 
   /** Billing starts on approval, or at `startAt` when it is given. */
-  async function createSubscription(request: ApprovalRequest & { userId: string; startAt?: Date }) {
+  async function createSubscription(
+    request: PayPalApprovalRequest & { userId: string; startAt?: string },
+  ) {
     const body = JSON.stringify({
       ...buildApprovalFields(request),
       custom_id: request.userId,
@@ -65,7 +72,7 @@ export function createPayPalClient(settings: PayPalSettings) {
   }
 
   /** Once approved, the new price applies from the next billing cycle, without proration. */
-  async function reviseSubscription(subscriptionId: string, request: ApprovalRequest) {
+  async function reviseSubscription(subscriptionId: string, request: PayPalApprovalRequest) {
     const path = `${SUBSCRIPTIONS_PATH}/${subscriptionId}/revise`;
     const body = JSON.stringify(buildApprovalFields(request));
     const revised = await sendRequest(
@@ -78,7 +85,9 @@ export function createPayPalClient(settings: PayPalSettings) {
   async function getSubscription(subscriptionId: string): Promise<PayPalSubscription> {
     const path = `${SUBSCRIPTIONS_PATH}/${subscriptionId}`;
     const subscription = await sendRequest({ method: 'GET', path }, subscriptionResponseSchema);
-    const plan = PAID_PLANS.find((paidPlan) => settings.planIds[paidPlan] === subscription.plan_id);
+    const plan = paidPlanSchema.options.find(
+      (paidPlan) => settings.planIds[paidPlan] === subscription.plan_id,
+    );
     if (!plan) throw new PayPalError(`plan_id ${subscription.plan_id} is not in planIds`);
 
     return {

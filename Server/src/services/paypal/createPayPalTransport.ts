@@ -22,11 +22,11 @@ async function parseResponse<Body>(response: Response, schema: z.ZodType<Body>) 
   }
   // A gateway in front of PayPal can answer with HTML.
   const { data } = errorResponseSchema.safeParse(await response.json().catch(() => undefined));
-  const issue = data?.details?.[0]?.issue;
-  throw new PayPalError(
-    `PayPal returned status ${response.status} (issue ${issue ?? 'none'}, debug_id ${data?.debug_id ?? 'none'})`,
-    { status: response.status, issue },
-  );
+  throw new PayPalError(`PayPal returned status ${response.status}`, {
+    status: response.status,
+    issue: data?.details?.[0]?.issue,
+    debugId: data?.debug_id,
+  });
 }
 
 /** Returns a function that sends an authenticated request. Every failure is a `PayPalError`. */

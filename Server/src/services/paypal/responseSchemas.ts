@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
-const timestampSchema = z.iso.datetime({ offset: true }).transform((text) => new Date(text));
+const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .transform((text) => new Date(text).toISOString());
 
 /** Reduces a list of HATEOAS links to the URL of the `approve` link. */
 const approvalUrlSchema = z
