@@ -7,3 +7,13 @@ CREATE TABLE tags (
   item_id uuid UNIQUE REFERENCES items ON DELETE CASCADE,
   created_at timestamptz(3) NOT NULL DEFAULT now()
 );
+
+-- A code that is issued for a sticker and not yet linked. It resolves to nothing.
+CREATE TABLE tag_reservations (
+  uid text NOT NULL,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  chip text NOT NULL,
+  code text NOT NULL UNIQUE,
+  issued_at timestamptz NOT NULL DEFAULT clock_timestamp(),
+  PRIMARY KEY (uid, user_id)
+);

@@ -11,3 +11,10 @@ CREATE TABLE scans (
 );
 CREATE INDEX ON scans (item_id, scanned_at, id);
 CREATE INDEX ON scans (by_user_id) WHERE by_user_id IS NOT NULL;
+
+-- The latest lost alert of an item, and the number of scans since that no alert has reported.
+CREATE TABLE lost_alerts (
+  item_id uuid PRIMARY KEY REFERENCES items ON DELETE CASCADE,
+  sent_at timestamptz(3) NOT NULL,
+  pending_scan_count integer NOT NULL DEFAULT 0
+);

@@ -1,3 +1,7 @@
 export const TAG_ERRORS = {
   TAG_ALREADY_IN_USE: { status: 409, message: 'Tag already in use' },
+  TAG_CODE_SUPERSEDED: {
+    status: 409,
+    message: 'This tag needs to be written again. Tap it once more.',
+  },
 };

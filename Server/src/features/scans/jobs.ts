@@ -1,3 +1,15 @@
-import type { JobDefinition } from '../../jobs/JobDefinition.ts';
+import { z } from 'zod';
 
-export const SCAN_JOBS: JobDefinition[] = [];
+import { idSchema, timestampSchema } from '@tapsake/data/fields';
+
+import type { JobDefinition } from '../../jobs/JobDefinition.ts';
+import { sendDeferredLostAlert } from './lostAlerts.ts';
+
+const deferredAlertSchema = z.object({ itemId: idSchema, previousSentAt: timestampSchema });
+
+export const SCAN_JOBS: JobDefinition[] = [
+  {
+    name: 'sendDeferredLostAlert',
+    run: (context, payload) => sendDeferredLostAlert(context, deferredAlertSchema.parse(payload)),
+  },
+];

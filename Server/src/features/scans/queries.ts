@@ -1,0 +1,81 @@
+import type { Item } from '@tapsake/data/items/schemas';
+import type { Pin } from '@tapsake/data/scans/pin';
+import type { Scan, ScanListQuery, ScanPage, ScanRequest } from '@tapsake/data/scans/schemas';
+
+import { buildPage, decodeNewestFirstCursor, PAGE_QUERY_LIMIT } from '../../database/pagination.ts';
+import {
+  type Database,
+  executeStatement,
+  queryOptionalRow,
+  queryRows,
+} from '../../database/query.ts';
+import { ITEM_ROLE_SQL } from '../items/access.ts';
+import { ITEM_COLUMNS } from '../items/itemColumns.ts';
+
+export interface NewScan {
+  id: string;
+  itemId: string;
+  /** Null makes the scan anonymous. */
+  byUserId: string | null;
+  scannedAt: Date;
+}
+
+/** Searches only the items that the user can see. The UID wins, because a URL can be rewritten. */
+export function findVisibleItemByTag(
+  database: Database,
+  userId: string,
+  { tagUid, tagCode }: ScanRequest,
+  now: Date,
+): Promise<Item | null> {
+  return queryOptionalRow(
+    database,
+    `SELECT ${ITEM_COLUMNS} FROM tags AS scanned JOIN items ON items.id = scanned.item_id
+     WHERE (scanned.uid = $3 OR scanned.code = $4) AND ${ITEM_ROLE_SQL} IS NOT NULL
+     ORDER BY scanned.uid = $3 DESC LIMIT 1`,
+    [userId, now, tagUid, tagCode],
+  );
+}
+
+/** Returns false if `scan.id` is already stored or the item no longer exists. Locks the item row. */
+export async function insertScan(database: Database, scan: NewScan): Promise<boolean> {
+  const rowCount = await executeStatement(
+    database,
+    `WITH scanned_item AS (
+       UPDATE items SET last_scanned_at = greatest(last_scanned_at, $4)
+       WHERE id = $2 AND NOT EXISTS (SELECT FROM scans WHERE id = $1) RETURNING id)
+     INSERT INTO scans (id, item_id, by_user_id, anonymous, scanned_at)
+     SELECT $1, id, $3, $3::uuid IS NULL, $4 FROM scanned_item ON CONFLICT (id) DO NOTHING`,
+    [scan.id, scan.itemId, scan.byUserId, scan.scannedAt],
+  );
+  return rowCount === 1;
+}
+
+export async function updatePinIfLost(database: Database, scan: NewScan, pin: Pin): Promise<void> {
+  await executeStatement(
+    database,
+    `UPDATE scans SET lat = $3, lng = $4, accuracy_m = $5 FROM items
+     WHERE scans.id = $1 AND scans.item_id = $2 AND scans.anonymous
+       AND items.id = $2 AND items.status = 'lost'`,
+    [scan.id, scan.itemId, pin.lat, pin.lng, pin.accuracyM],
+  );
+}
+
+export async function listScans(
+  database: Database,
+  itemId: string,
+  { cursor, hasPin }: ScanListQuery,
+): Promise<ScanPage> {
+  const scans = await queryRows<Scan>(
+    database,
+    `SELECT id, item_id AS "itemId", scanned_at AS "scannedAt", anonymous,
+            by_user_id AS "byUserId", lat, lng, accuracy_m AS "accuracyM",
+            (SELECT display_name FROM users WHERE id = by_user_id) AS "byUserName"
+     FROM scans
+     WHERE item_id = $1 AND (scanned_at, id) < ($3, $4)
+       AND ($2::boolean IS NULL OR (lat IS NOT NULL) = $2)
+     ORDER BY scanned_at DESC, id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
+    [itemId, hasPin, ...decodeNewestFirstCursor(cursor)],
+  );
+  const { rows, nextCursor } = buildPage(scans, (scan) => [scan.scannedAt, scan.id]);
+  return { scans: rows, nextCursor };
+}

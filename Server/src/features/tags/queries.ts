@@ -1,0 +1,121 @@
+import pg from 'pg';
+
+import type { CreateItemRequest, Tag, TagIdentity, TagProgress } from '@tapsake/data/tags/schemas';
+
+import {
+  type Database,
+  executeStatement,
+  queryOneRow,
+  queryOptionalRow,
+} from '../../database/query.ts';
+import { RequestError } from '../../http/RequestError.ts';
+
+interface LinkedTag extends Tag {
+  itemId: string;
+}
+
+const TAG_SQL = 'SELECT uid, chip, code, item_id AS "itemId" FROM tags';
+
+export function findTagByUid(database: Database, uid: string): Promise<LinkedTag | null> {
+  return queryOptionalRow(database, `${TAG_SQL} WHERE uid = $1`, [uid]);
+}
+
+export function findTagByCode(database: Database, code: string): Promise<LinkedTag | null> {
+  return queryOptionalRow(database, `${TAG_SQL} WHERE code = $1`, [code]);
+}
+
+export function findTagByItemId(database: Database, itemId: string): Promise<LinkedTag | null> {
+  return queryOptionalRow(database, `${TAG_SQL} WHERE item_id = $1`, [itemId]);
+}
+
+/** The unique constraint on `uid` decides between concurrent links of one sticker. */
+function rethrowUidConflict(error: unknown): never {
+  const isUidConflict = error instanceof pg.DatabaseError && error.constraint === 'tags_uid_key';
+  throw isUidConflict ? new RequestError('TAG_ALREADY_IN_USE') : error;
+}
+
+export async function insertTag(database: Database, itemId: string, tag: Tag): Promise<void> {
+  await executeStatement(
+    database,
+    'INSERT INTO tags (item_id, uid, chip, code) VALUES ($1, $2, $3, $4)',
+    [itemId, tag.uid, tag.chip, tag.code],
+  ).catch(rethrowUidConflict);
+}
+
+export async function updateTagIdentity(
+  database: Database,
+  itemId: string,
+  { uid, chip }: TagIdentity,
+): Promise<void> {
+  const sql = 'UPDATE tags SET uid = $2, chip = $3 WHERE item_id = $1';
+  await executeStatement(database, sql, [itemId, uid, chip]).catch(rethrowUidConflict);
+}
+
+/** Supersedes the user's earlier reservation of the same UID. */
+export async function upsertReservation(
+  database: Database,
+  userId: string,
+  tag: Tag,
+): Promise<void> {
+  await executeStatement(
+    database,
+    `INSERT INTO tag_reservations (user_id, uid, chip, code) VALUES ($1, $2, $3, $4)
+     ON CONFLICT (uid, user_id) DO UPDATE SET chip = $3, code = $4, issued_at = DEFAULT`,
+    [userId, tag.uid, tag.chip, tag.code],
+  );
+}
+
+/** Returns the deleted reservation. `isLatest` is false if another user reserved its UID later. */
+export function deleteReservation(
+  database: Database,
+  code: string,
+): Promise<(Tag & { userId: string; isLatest: boolean }) | null> {
+  return queryOptionalRow(
+    database,
+    `DELETE FROM tag_reservations AS deleted WHERE code = $1
+     RETURNING uid, chip, code, user_id AS "userId",
+               NOT EXISTS (SELECT FROM tag_reservations
+                           WHERE uid = deleted.uid AND issued_at > deleted.issued_at) AS "isLatest"`,
+    [code],
+  );
+}
+
+export async function deleteExpiredReservations(database: Database, now: Date): Promise<void> {
+  await executeStatement(
+    database,
+    `DELETE FROM tag_reservations WHERE issued_at < $1::timestamptz - interval '1 day'`,
+    [now],
+  );
+}
+
+/** Inserts an item of `item.orgId`, or else of `userId`. Returns false if the id exists. */
+export async function insertItem(
+  database: Database,
+  userId: string,
+  item: CreateItemRequest,
+): Promise<boolean> {
+  const { id, orgId, siteId, name, category, publicNote = '', serialNumber, assetNumber } = item;
+  const ownerUserId = orgId ? null : userId;
+  const rowCount = await executeStatement(
+    database,
+    `INSERT INTO items (id, owner_user_id, org_id, site_id, name, category, public_note,
+                        serial_number, asset_number)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9) ON CONFLICT (id) DO NOTHING`,
+    [id, ownerUserId, orgId, siteId, name, category, publicNote, serialNumber, assetNumber],
+  );
+  return rowCount === 1;
+}
+
+export function getTagProgress(
+  database: Database,
+  orgId: string,
+  siteId: string | undefined,
+): Promise<TagProgress> {
+  return queryOneRow(
+    database,
+    `SELECT count(*) AS "itemCount", count(tags.id) AS "taggedCount"
+     FROM items LEFT JOIN tags ON tags.item_id = items.id
+     WHERE org_id = $1 AND ($2::uuid IS NULL OR site_id = $2)`,
+    [orgId, siteId],
+  );
+}
