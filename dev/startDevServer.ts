@@ -47,13 +47,13 @@ export async function startDevServer(options: DevServerOptions) {
   const { port } = httpServer.address() as AddressInfo;
   const url = options.publicUrl ?? `http://localhost:${port}`;
 
-  const payPal = await startFakePayPal();
+  const clock = new FakeClock();
+  const payPal = await startFakePayPal({ getNow: () => clock.getCurrentTime() });
   payPal.setWebhookUrl(`http://127.0.0.1:${port}/api/billing/webhook`);
   const config = parseConfig(
     buildDevEnvironment({ ...options, publicUrl: url, payPal: payPal.settings }),
   );
   const productionContext = await createServerContext(config, pino({ level: options.logLevel }));
-  const clock = new FakeClock();
   const pushSender = new FakePushSender(productionContext.pushSender);
   const context = { ...productionContext, clock, pushSender };
 

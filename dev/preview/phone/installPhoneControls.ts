@@ -1,0 +1,55 @@
+import { Appearance } from 'react-native';
+
+import { DEVICE_PIN } from '../../fakes/devices/FakeLocationService.ts';
+import { loadDeviceSettings, saveDeviceSettings } from '../state/deviceSettings.ts';
+import { PersistentTag } from '../state/PersistentTag.ts';
+import type { PhoneControls } from '../state/PhoneControls.ts';
+import { previewServices } from './previewServices.ts';
+import { blockTrafficWhileOffline } from './services/blockTrafficWhileOffline.ts';
+
+const { haptics, links, location, network, nfc, notifications, sharing } = previewServices;
+
+const phoneControls: PhoneControls = {
+  updateSettings(changes) {
+    saveDeviceSettings(changes);
+    applyDeviceSettings();
+  },
+  hasOpenNfcSession: () => nfc.hasOpenSession,
+  endNfcSession: (code) => nfc.endSession(code),
+  async tapTag(options) {
+    const tag = new PersistentTag(options);
+    await nfc.tapTag(tag);
+    return tag.uid;
+  },
+  readTag: (options) => new PersistentTag(options).toJSON(),
+  openLink: (url) => links.emitUrl(url),
+  pressLatestNotification: () => notifications.pressLatestNotification(),
+  getLog: () => ({
+    haptics: haptics.triggeredKinds,
+    notifications: notifications.shownNotifications,
+    openedUrls: links.openedUrls,
+    settingsOpenCount: links.settingsOpenCount,
+    shares: sharing.shares,
+  }),
+};
+
+export function installPhoneControls(): void {
+  window.phoneControls = phoneControls;
+  links.initialUrl = new URLSearchParams(window.location.search).get('initialUrl');
+  blockTrafficWhileOffline(network);
+  applyDeviceSettings();
+  // The panel saves settings from the parent page.
+  window.addEventListener('storage', applyDeviceSettings);
+}
+
+function applyDeviceSettings(): void {
+  const settings = loadDeviceSettings();
+  nfc.setAvailability(settings.nfc);
+  network.setOnline(settings.network === 'online');
+  notifications.permission = settings.notifications;
+  location.result =
+    settings.location === 'granted'
+      ? { status: 'granted', pin: DEVICE_PIN }
+      : { status: settings.location };
+  Appearance.setColorScheme(settings.appearance);
+}

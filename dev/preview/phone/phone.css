@@ -1,0 +1,38 @@
+@import '../colors.css';
+@import './system/system.css';
+@import './views/views.css';
+
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+:root {
+  --inset-top: 47px;
+  --inset-bottom: 34px;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+body {
+  overflow: hidden;
+}
+
+/* A phone shows a caret in a focused field, and no outline. */
+input,
+textarea {
+  outline: none;
+}
+
+#app {
+  display: flex;
+  height: 100dvh;
+  overflow: clip;
+}
+
+/* A page cannot set env(safe-area-inset-*), so this overrides the element that measures it. */
+body > [style*='safe-area-inset-top'] {
+  padding: var(--inset-top) 0 var(--inset-bottom) !important;
+}

@@ -1,0 +1,30 @@
+import type { SimulatedTagOptions } from '../../fakes/nfc/SimulatedTag.ts';
+import type { DeviceSettings } from './deviceSettings.ts';
+
+/** What the app has asked of the system since it started. */
+export interface DeviceLog {
+  haptics: string[];
+  notifications: { title: string; body: string; data: Record<string, string> }[];
+  openedUrls: string[];
+  settingsOpenCount: number;
+  shares: { uri: string; name: string; mimeType: string }[];
+}
+
+/** The phone page exposes these controls to the panel and to browser tests. */
+export interface PhoneControls {
+  updateSettings: (changes: Partial<DeviceSettings>) => void;
+  hasOpenNfcSession: () => boolean;
+  endNfcSession: (code: 'timeout' | 'cancelled') => void;
+  /** Waits until the app asks for a tag, presents it, and resolves to its UID. */
+  tapTag: (options: SimulatedTagOptions) => Promise<string>;
+  readTag: (options: SimulatedTagOptions) => SimulatedTagOptions;
+  openLink: (url: string) => void;
+  pressLatestNotification: () => void;
+  getLog: () => DeviceLog;
+}
+
+declare global {
+  interface Window {
+    phoneControls: PhoneControls;
+  }
+}

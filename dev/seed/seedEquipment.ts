@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+
+import type { DevServer } from '../startDevServer.ts';
+import type { Seed } from './seedCoreRecords.ts';
+import { getDateFromToday, insertRow } from './seedHelpers.ts';
+
+const WARRANTY_DAY_COUNT = 3 * 365;
+
+export async function seedEquipment(server: DevServer, { users, items }: Seed): Promise<void> {
+  const records = [
+    { item: items.drill, installDayOffset: -727, inspectionDayOffset: 3 },
+    { item: items.ladder, installDayOffset: -400, inspectionDayOffset: 12 },
+    { item: items.compressor, installDayOffset: -1300, inspectionDayOffset: -5 },
+    { item: items.generator, installDayOffset: -210, inspectionDayOffset: 155 },
+  ];
+  for (const { item, installDayOffset, inspectionDayOffset } of records) {
+    await insertRow(server, 'equipment_records', {
+      item_id: item.id,
+      install_date: getDateFromToday(installDayOffset),
+      warranty_end: getDateFromToday(installDayOffset + WARRANTY_DAY_COUNT),
+      next_inspection: getDateFromToday(inspectionDayOffset),
+    });
+  }
+
+  const serviceEntries = [
+    { item: items.drill, dayOffset: -362, note: 'Annual electrical test passed' },
+    { item: items.drill, dayOffset: -140, note: 'Replaced the chuck' },
+    { item: items.drill, dayOffset: -6, note: 'New 5 Ah battery' },
+    { item: items.generator, dayOffset: -27, note: 'Changed the oil and air filter' },
+  ];
+  for (const { item, dayOffset, note } of serviceEntries) {
+    await insertRow(server, 'service_entries', {
+      id: randomUUID(),
+      item_id: item.id,
+      date: getDateFromToday(dayOffset),
+      note,
+      by_user_id: users.admin.id,
+    });
+  }
+}

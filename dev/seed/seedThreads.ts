@@ -1,0 +1,31 @@
+import { randomBytes } from 'node:crypto';
+
+import type { DevServer } from '../startDevServer.ts';
+import { insertThread } from './insertThread.ts';
+import type { Seed } from './seedCoreRecords.ts';
+import { getPastTime } from './seedHelpers.ts';
+import { CAFE_PIN_COLUMNS, PARK_PIN_COLUMNS } from './seedScans.ts';
+
+export async function seedFinderThreads(server: DevServer, { users, items }: Seed): Promise<void> {
+  const buildThread = (itemId: string, createdAt: string) => ({
+    kind: 'found',
+    item_id: itemId,
+    owner_id: users.pro.id,
+    finder_token_hash: randomBytes(32),
+    created_at: createdAt,
+  });
+
+  await insertThread(
+    server,
+    { ...buildThread(items.backpack.id, getPastTime(14, 'minutes')), owner_read_sequence: 2 },
+    [
+      { side: 'other', body: 'Found your backpack at the café on Mill Lane.', ...CAFE_PIN_COLUMNS },
+      { side: 'owner', body: 'Thank you so much! Could you leave it with the staff?' },
+      { side: 'other', body: 'Done. It’s behind the counter, and they close at six.' },
+    ],
+  );
+  await insertThread(server, buildThread(items.dog.id, getPastTime(20, 'days')), [
+    { side: 'other', body: 'Biscuit is with me by the boating lake.', ...PARK_PIN_COLUMNS },
+    { side: 'owner', body: 'What a relief. I’m five minutes away!' },
+  ]);
+}

@@ -1,0 +1,9 @@
+import { defineConfig } from '@playwright/test';
+
+import baseConfig from '../playwright.config.ts';
+
+export default defineConfig(baseConfig, {
+  testDir: import.meta.dirname,
+  testMatch: '*.screenshots.ts',
+  use: { deviceScaleFactor: 2 },
+});
