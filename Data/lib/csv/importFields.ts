@@ -58,3 +58,8 @@ export function findMappedField(
 ): ImportField | undefined {
   return IMPORT_FIELDS.find((field) => columnMapping[field] === columnIndex);
 }
+
+/** A row needs a name to create an item, or an id or number to update one. */
+export function canIdentifyItems({ name, id, assetNumber, serialNumber }: ColumnMapping): boolean {
+  return (name ?? id ?? assetNumber ?? serialNumber) !== undefined;
+}

@@ -13,7 +13,7 @@ const BATCH_SIZE = 500;
 /** A stalled download would otherwise hold a database connection indefinitely. */
 const IDLE_TIMEOUT_MS = 30_000;
 
-type CsvCell = string | number | null;
+type CsvCell = string | number | null | undefined;
 
 export interface CsvExport<Row> {
   /** Includes the extension. */
@@ -49,16 +49,16 @@ export async function sendCsv<Row>(
   try {
     response.attachment(fileName).setTimeout(IDLE_TIMEOUT_MS);
     await pipeline(generateCsv(cursor, columns), response);
-  } finally {
-    await cursor.close();
     client.release();
+  } catch (error) {
+    // The cursor is still open, so the connection is destroyed instead of reused.
+    client.release(true);
+    throw error;
   }
 }
 
 /** Returns a formatter to `YYYY-MM-DD HH:mm:ss` in `timeZone`, which Excel reads as a time. */
-export function createTimestampFormatter(
-  timeZone: string,
-): (timestamp: Date | string | null) => string {
+export function createTimestampFormatter(timeZone: string): (timestamp: string | null) => string {
   // The Swedish locale uses this format.
   const format = new Intl.DateTimeFormat('sv-SE', {
     timeZone,

@@ -3,7 +3,7 @@ import { isUtf8 } from 'node:buffer';
 import { decode } from 'iconv-lite';
 import { detect } from 'jschardet';
 
-import { createFileError } from './createFileError.ts';
+import { RequestError } from '../../../http/RequestError.ts';
 
 const UTF16_ENCODINGS = ['utf-16', 'utf-16-le', 'utf-16-be'];
 
@@ -13,7 +13,8 @@ export function decodeFile(bytes: Buffer): string {
   const detectEncodings = [...UTF16_ENCODINGS, isUtf8(bytes) ? 'utf-8' : 'windows-1252'];
   const { encoding } = detect(bytes, { detectEncodings });
   if (encoding === null) {
-    throw createFileError(
+    throw new RequestError(
+      'INVALID_CSV_FILE',
       'This is not a CSV file. If it is an Excel, Numbers or Sheets workbook, save it as CSV first.',
     );
   }

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { createFileError } from './createFileError.ts';
+import { RequestError } from '../../../http/RequestError.ts';
 import { matchColumns } from './matchColumns.ts';
 import { countFilledCells } from './parseRecords.ts';
 
@@ -64,6 +64,6 @@ export function findHeader(text: string): CsvHeader {
   const [header] = DELIMITERS.map((delimiter) => findCandidate(sample, delimiter))
     .filter((candidate) => candidate.cells.length > 0)
     .sort(compareCandidates);
-  if (!header) throw createFileError('This file is empty.');
+  if (!header) throw new RequestError('INVALID_CSV_FILE', 'This file is empty.');
   return header;
 }

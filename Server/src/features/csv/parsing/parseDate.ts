@@ -3,6 +3,7 @@ import customParseFormat from 'dayjs/plugin/customParseFormat.js';
 import utc from 'dayjs/plugin/utc.js';
 
 import type { DateOrder } from '@tapsake/data/csv/schemas';
+import { calendarDateSchema } from '@tapsake/data/fields';
 
 dayjs.extend(customParseFormat);
 dayjs.extend(utc);
@@ -11,7 +12,15 @@ dayjs.extend(utc);
 export type DateCandidates = Record<DateOrder, string | null>;
 
 const ISO_FORMAT = 'YYYY-MM-DD';
-const MIN_YEAR = 1900;
+const UNAMBIGUOUS_FORMATS = [
+  'YYYY MM DD',
+  'YYYYMMDD',
+  'YYYY MMM DD',
+  'DD MMM YYYY',
+  'DD MMM YY',
+  'MMM DD YYYY',
+  'MMM DD YY',
+];
 const MAX_TEXT_LENGTH = 64;
 const EXCEL_EPOCH = dayjs.utc('1899-12-30');
 const TIME_PATTERN = /(T|,? (at )?)\d{1,2}:\d{2}.*$/;
@@ -30,33 +39,34 @@ function normalizeDateText(text: string): string {
     .trim();
 }
 
-function parseFormats(text: string, formats: string[]): string | null {
-  const date = formats
-    .filter((format) => format.length === text.length)
-    .map((format) => dayjs.utc(text, format, true))
-    .find((candidate) => candidate.isValid() && candidate.year() >= MIN_YEAR);
-  return date?.format(ISO_FORMAT) ?? null;
+/** Gives "00 xxx 0000" for both "03 Mar 2025" and "DD MMM YYYY". */
+function getShape(text: string): string {
+  return text.replace(/MMM|[A-Z][a-z]{2}/, 'xxx').replace(/[\dYMD]/g, '0');
 }
 
-function parseUnambiguousDate(text: string, timestampFormat: Intl.DateTimeFormat): string | null {
-  // Excel saves an unformatted date as a day count, and Inventory as Unix time in milliseconds.
+function parseFormats(text: string, formats: string[]): string | null {
+  // dayjs would try every format in turn, which is several times slower.
+  const shape = getShape(text);
+  const format = formats.find((candidate) => getShape(candidate) === shape);
+  if (!format) return null;
+  const date = dayjs.utc(text, format, true);
+  if (!date.isValid()) return null;
+  return calendarDateSchema.safeParse(date.format(ISO_FORMAT)).data ?? null;
+}
+
+/** Excel saves an unformatted date as a day count, and Inventory as Unix time in milliseconds. */
+function parseDateNumber(text: string, timestampFormat: Intl.DateTimeFormat): string | null {
   if (/^\d{5}$/.test(text)) return EXCEL_EPOCH.add(Number(text), 'day').format(ISO_FORMAT);
-  if (/^\d{12,13}$/.test(text)) return timestampFormat.format(Number(text));
-  const normalizedText = normalizeDateText(text);
-  return parseFormats(
-    normalizedText,
-    /[a-z]/.test(normalizedText)
-      ? ['DD MMM YYYY', 'MMM DD YYYY', 'YYYY MMM DD', 'DD MMM YY', 'MMM DD YY']
-      : ['YYYY MM DD', 'YYYYMMDD'],
-  );
+  return /^\d{12,13}$/.test(text) ? timestampFormat.format(Number(text)) : null;
 }
 
 function parseDate(text: string, timestampFormat: Intl.DateTimeFormat): DateCandidates {
-  if (text.length > MAX_TEXT_LENGTH) return { dayFirst: null, monthFirst: null };
-  const date = parseUnambiguousDate(text, timestampFormat);
+  const normalizedText = normalizeDateText(text.slice(0, MAX_TEXT_LENGTH));
+  const date =
+    parseDateNumber(text, timestampFormat) ?? parseFormats(normalizedText, UNAMBIGUOUS_FORMATS);
   return {
-    dayFirst: date ?? parseFormats(normalizeDateText(text), ['DD MM YYYY', 'DD MM YY']),
-    monthFirst: date ?? parseFormats(normalizeDateText(text), ['MM DD YYYY', 'MM DD YY']),
+    dayFirst: date ?? parseFormats(normalizedText, ['DD MM YYYY', 'DD MM YY']),
+    monthFirst: date ?? parseFormats(normalizedText, ['MM DD YYYY', 'MM DD YY']),
   };
 }
 

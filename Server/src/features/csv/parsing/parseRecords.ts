@@ -3,7 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import Papa from 'papaparse';
 
-import { createFileError } from './createFileError.ts';
+import { RequestError } from '../../../http/RequestError.ts';
 
 const CHUNK_LENGTH = 64 * 1024;
 /** Papa Parse reparses an incomplete row with every chunk, so its length needs a bound. */
@@ -26,7 +26,8 @@ async function* iterateChunks(text: string): AsyncGenerator<string> {
 }
 
 function createQuoteError(rowNumber: number): Error {
-  return createFileError(
+  return new RequestError(
+    'INVALID_CSV_FILE',
     `Row ${rowNumber} has a quotation mark (") that is not closed. Fix it and try again.`,
   );
 }
@@ -53,7 +54,8 @@ export async function parseRecords(
     }
     receivedLength += CHUNK_LENGTH;
     if (receivedLength - meta.cursor > MAX_ROW_LENGTH) {
-      throw createFileError(
+      throw new RequestError(
+        'INVALID_CSV_FILE',
         `Row ${rowNumber + 1} is too long. Check it for a quotation mark (") that is not closed.`,
       );
     }

@@ -4,16 +4,17 @@ import {
   IMPORT_FIELD_LABELS,
   IMPORT_FIELDS,
 } from '@tapsake/data/csv/importFields';
-import {
-  type AmbiguousDate,
-  type DateOrder,
-  type ImportColumn,
-  MAX_IMPORT_ROW_COUNT,
-  type RowError,
+import type {
+  AmbiguousDate,
+  DateOrder,
+  ImportColumn,
+  ImportOptions,
+  RowError,
 } from '@tapsake/data/csv/schemas';
+import { MAX_CSV_ROWS } from '@tapsake/data/limits';
 
 import { visitInBatches } from '../batches.ts';
-import { createFileError } from './createFileError.ts';
+import { RequestError } from '../../../http/RequestError.ts';
 import { decodeFile } from './decodeFile.ts';
 import { type CsvHeader, findHeader } from './findHeader.ts';
 import { inferDateOrder } from './inferDateOrder.ts';
@@ -23,12 +24,8 @@ import { createDateParser } from './parseDate.ts';
 import { parseRecords } from './parseRecords.ts';
 import { type ImportRow, validateRecord } from './validateRecord.ts';
 
-export interface ReadOptions {
+interface ReadOptions extends ImportOptions {
   timeZone: string;
-  /** Replaces the automatic mapping. */
-  columnMapping?: ColumnMapping;
-  /** Replaces the inferred order. */
-  dateOrder?: DateOrder;
 }
 
 export interface ImportFile {
@@ -54,9 +51,13 @@ function assertValidMapping(columnMapping: ColumnMapping, columns: ImportColumn[
     const columnIndex = columnMapping[field];
     if (columnIndex === undefined) continue;
     const column = columns[columnIndex];
-    if (!column) throw createFileError(`This file has no column ${columnIndex + 1}.`);
+    if (!column)
+      throw new RequestError('INVALID_CSV_FILE', `This file has no column ${columnIndex + 1}.`);
     if (!canMapColumn(field, column.header)) {
-      throw createFileError(`${IMPORT_FIELD_LABELS[field]} can only come from a Tapsake export.`);
+      throw new RequestError(
+        'INVALID_CSV_FILE',
+        `${IMPORT_FIELD_LABELS[field]} can only come from a Tapsake export.`,
+      );
     }
   }
 }
@@ -70,13 +71,17 @@ async function readRecords(
   await parseRecords(text, header.delimiter, (record) => {
     const isRepeatedHeader = header.cells.every((cell, index) => cell === record.cells[index]);
     if (record.rowNumber <= header.rowNumber || isRepeatedHeader) return;
-    if (records.length === MAX_IMPORT_ROW_COUNT) {
-      const limit = MAX_IMPORT_ROW_COUNT.toLocaleString('en-US');
-      throw createFileError(`This file has more than ${limit} rows. Split it into smaller files.`);
+    if (records.length === MAX_CSV_ROWS) {
+      const limit = MAX_CSV_ROWS.toLocaleString('en-US');
+      throw new RequestError(
+        'INVALID_CSV_FILE',
+        `This file has more than ${limit} rows. Split it into smaller files.`,
+      );
     }
     records.push(mapRecord(record, columnMapping, header.cells.length));
   });
-  if (records.length === 0) throw createFileError('This file has no rows below its column titles.');
+  if (records.length === 0)
+    throw new RequestError('INVALID_CSV_FILE', 'This file has no rows below its column titles.');
   return records;
 }
 

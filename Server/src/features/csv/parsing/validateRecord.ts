@@ -1,17 +1,10 @@
 import { IMPORT_FIELD_LABELS } from '@tapsake/data/csv/importFields';
 import type { RowError } from '@tapsake/data/csv/schemas';
+import { MAX_NAME_LENGTH, MAX_PUBLIC_NOTE_LENGTH } from '@tapsake/data/limits';
 
 import { DATE_FIELDS, type ItemValues, TEXT_FIELDS, type TextField } from '../itemValues.ts';
 import type { MappedRecord } from './mapRecord.ts';
 
-const MAX_LENGTHS: Record<TextField, number> = {
-  name: 120,
-  category: 120,
-  site: 120,
-  serialNumber: 120,
-  assetNumber: 120,
-  publicNote: 200,
-};
 const MAX_QUOTED_LENGTH = 40;
 const TOTAL_ROW_PATTERN = /^(grand |sub-?)?totals?:?$/i;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
@@ -30,8 +23,9 @@ function describeCell(label: string, text: string): string {
 
 function findTextError(field: TextField, text: string): string | null {
   const label = IMPORT_FIELD_LABELS[field];
-  if (text.length > MAX_LENGTHS[field]) {
-    return `${label} is longer than ${MAX_LENGTHS[field]} characters.`;
+  const maxLength = field === 'publicNote' ? MAX_PUBLIC_NOTE_LENGTH : MAX_NAME_LENGTH;
+  if (text.length > maxLength) {
+    return `${label} is longer than ${maxLength} characters.`;
   }
   if (SCIENTIFIC_NOTATION_PATTERN.test(text)) {
     return `${describeCell(label, text)} lost digits in a spreadsheet. Format the column as text.`;

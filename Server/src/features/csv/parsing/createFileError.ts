@@ -1,3 +1,0 @@
-export function createFileError(message: string): Error {
-  return new Error(message);
-}
