@@ -12,8 +12,4 @@ module.exports = {
     // The worklets plugin must be last.
     'react-native-worklets/plugin',
   ],
-  env: {
-    // Omits the unused Paper components from release bundles.
-    production: { plugins: ['react-native-paper/babel'] },
-  },
 };
