@@ -16,26 +16,24 @@ const environmentSchema = z.object({
   HOST: z.string().default(LOOPBACK_ADDRESS),
   PORT: z.coerce.number().default(3000),
   PUBLIC_URL: z.url().optional(),
-  SMTP_PORT: z.coerce.number().default(1025),
-  INBOX_PORT: z.coerce.number().default(1080),
 });
 
 /** Starts the development server and its email inbox. A database without users gets the seed. */
 export async function startSeededServer() {
-  const { HOST, PORT, PUBLIC_URL, SMTP_PORT, INBOX_PORT } = environmentSchema.parse(process.env);
+  const { HOST, PORT, PUBLIC_URL } = environmentSchema.parse(process.env);
 
   const inbox = new MailDev({
     ip: LOOPBACK_ADDRESS,
-    smtp: SMTP_PORT,
+    smtp: 0,
     webIp: LOOPBACK_ADDRESS,
-    web: INBOX_PORT,
+    web: 0,
     silent: true,
   });
-  await inbox.start();
+  const { smtp, api } = await inbox.start();
   const server = await startDevServer({
     databaseUrl: DEV_DATABASE_URL,
     fileStorageDirectory: path.join(import.meta.dirname, '../.data/files'),
-    smtpUrl: `smtp://${LOOPBACK_ADDRESS}:${SMTP_PORT}`,
+    smtpUrl: `smtp://${LOOPBACK_ADDRESS}:${smtp.getPort()}`,
     cronItems: CRON_ITEMS,
     logLevel: 'warn',
     host: HOST,
@@ -49,7 +47,7 @@ export async function startSeededServer() {
 
   return {
     url: server.url,
-    inboxUrl: `http://${LOOPBACK_ADDRESS}:${INBOX_PORT}`,
+    inboxUrl: `http://${LOOPBACK_ADDRESS}:${String(api?.getPort())}`,
     async stop(): Promise<void> {
       await server.stop();
       await inbox.stop();

@@ -1,5 +1,6 @@
 :root {
   color-scheme: light dark;
+  --font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, sans-serif;
   --background: light-dark(#f2f2f6, #0c0c0d);
   --surface: light-dark(#ffffff, #1c1c1e);
   --surface-variant: light-dark(#e7e7ec, #2c2c2e);
@@ -17,5 +18,5 @@ body {
   margin: 0;
   background: var(--background);
   color: var(--text);
-  font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, sans-serif;
+  font-family: var(--font-family);
 }

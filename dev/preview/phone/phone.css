@@ -36,3 +36,8 @@ textarea {
 body > [style*='safe-area-inset-top'] {
   padding: var(--inset-top) 0 var(--inset-bottom) !important;
 }
+
+/* In a browser, React Navigation asks for the desktop's font. */
+[style*='system-ui'] {
+  font-family: var(--font-family) !important;
+}
