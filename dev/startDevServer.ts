@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 
 import { type LevelWithSilent, pino } from 'pino';
 
-import { parseConfig } from '@tapsake/server/config';
+import { ConfigError, parseConfig } from '@tapsake/server/config';
 import { createServerContext } from '@tapsake/server/context';
 import { createServer } from '@tapsake/server/createServer';
 import { migrateDatabase } from '@tapsake/server/database/migrateDatabase';
@@ -39,12 +39,23 @@ function allowPreviewOrigin(request: http.IncomingMessage, response: http.Server
   response.setHeader('Access-Control-Max-Age', '7200');
 }
 
+async function bindPort(
+  httpServer: http.Server,
+  { port = 0, host = '127.0.0.1' }: DevServerOptions,
+): Promise<number> {
+  try {
+    await once(httpServer.listen(port, host), 'listening');
+  } catch (error) {
+    throw new ConfigError(`Cannot listen on HOST ${host}, PORT ${port}. ${String(error)}`);
+  }
+  return (httpServer.address() as AddressInfo).port;
+}
+
 /** Starts the real server with the fakes passed in. */
 export async function startDevServer(options: DevServerOptions) {
   await createDatabaseIfAbsent(options.databaseUrl);
   const httpServer = http.createServer(allowPreviewOrigin);
-  await once(httpServer.listen(options.port ?? 0, options.host ?? '127.0.0.1'), 'listening');
-  const { port } = httpServer.address() as AddressInfo;
+  const port = await bindPort(httpServer, options);
   const url = options.publicUrl ?? `http://localhost:${port}`;
 
   const clock = new FakeClock();
