@@ -9,8 +9,8 @@ import {
 } from '@playwright/test';
 import { preview } from 'vite';
 
-import { DEVICE_SETTINGS_KEY, SESSION_KEY } from '@tapsake/dev/preview/state/storageKeys';
 import type { DeviceSettings } from '@tapsake/dev/preview/state/deviceSettings';
+import { DEVICE_SETTINGS_KEY, SESSION_KEY } from '@tapsake/dev/preview/state/storageKeys';
 import type { Seed } from '@tapsake/dev/seed/seedCoreRecords';
 import { seedDatabase } from '@tapsake/dev/seed/seedDatabase';
 import { generateClientAddress } from '@tapsake/dev/testing/createHttpClient';
