@@ -14,6 +14,7 @@ export default defineConfig(
     plugins: { 'simple-import-sort': simpleImportSort },
     rules: {
       eqeqeq: 'error',
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'no-nested-ternary': 'error',
       'simple-import-sort/imports': ['error', { groups: IMPORT_LAYERS }],
     },

@@ -8,6 +8,7 @@ import { FINDER_JOBS } from '../features/finder/jobs.ts';
 import { LOAN_JOBS } from '../features/loans/jobs.ts';
 import { NOTIFICATION_JOBS } from '../features/notifications/jobs.ts';
 import { SCAN_JOBS } from '../features/scans/jobs.ts';
+import { TAG_JOBS } from '../features/tags/jobs.ts';
 import { TRANSFER_JOBS } from '../features/transfers/jobs.ts';
 import { HTTP_JOBS } from '../http/jobs.ts';
 import type { JobDefinition } from './JobDefinition.ts';
@@ -21,6 +22,7 @@ export const JOB_DEFINITIONS: JobDefinition[] = [
   ...LOAN_JOBS,
   ...NOTIFICATION_JOBS,
   ...SCAN_JOBS,
+  ...TAG_JOBS,
   ...TRANSFER_JOBS,
   ...HTTP_JOBS,
 ];

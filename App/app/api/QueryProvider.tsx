@@ -1,0 +1,45 @@
+import {
+  focusManager,
+  onlineManager,
+  QueryClient,
+  QueryClientProvider,
+} from '@tanstack/react-query';
+import { type ReactNode, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { useServices } from '@app/services/ServicesContext';
+
+import { hasErrorCode } from './ApiError';
+
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: 5_000,
+        retry: (failureCount, error) => failureCount === 0 && hasErrorCode(error, 'NETWORK_ERROR'),
+        retryDelay: 300,
+      },
+      // A change that needs the server fails at once while offline, and says so.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+export function QueryProvider({ children }: { children: ReactNode }) {
+  const { network } = useServices();
+  const [queryClient] = useState(createQueryClient);
+
+  useEffect(() => network.subscribe((isOnline) => onlineManager.setOnline(isOnline)), [network]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      focusManager.setFocused(state === 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  // Clearing cancels the cache's timers, which would outlive the provider.
+  useEffect(() => () => queueMicrotask(() => queryClient.clear()), [queryClient]);
+
+  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+}

@@ -1,0 +1,38 @@
+import { Text, type TextProps } from 'react-native';
+
+import type { ThemeColors, Tone } from '@app/theme/colors';
+import { typography } from '@app/theme/metrics';
+import { useTheme } from '@app/theme/useTheme';
+
+export type TextColor = Exclude<keyof ThemeColors, 'tones'>;
+
+interface Props extends TextProps {
+  variant?: keyof typeof typography;
+  color?: TextColor;
+  /** Overrides `color` with the text colour of a status tone. */
+  tone?: Tone;
+  isCentered?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  tone,
+  isCentered,
+  style,
+  ...textProps
+}: Props) {
+  const { colors } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      {...textProps}
+      style={[
+        typography[variant],
+        { color: tone ? colors.tones[tone].text : colors[color] },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,106 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+
+import { ROW_MIN_HEIGHT, spacing } from '@app/theme/metrics';
+import { useTheme } from '@app/theme/useTheme';
+
+import { AppText } from './AppText';
+import { Glyph } from './Glyph';
+
+interface Props {
+  title: string;
+  /** The second line. It may nest AppText for a coloured part. */
+  detail?: ReactNode;
+  /** Grey text at the right. */
+  value?: string;
+  isValueMonospaced?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** A `primary` or `error` title marks an action, which has no chevron. */
+  titleColor?: 'text' | 'primary' | 'error';
+  hasChevron?: boolean;
+  /** Makes the row one option of a choice. */
+  selection?: { role: 'radio' | 'checkbox'; isSelected: boolean };
+  isPending?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  detail,
+  value,
+  isValueMonospaced,
+  leading,
+  trailing,
+  titleColor = 'text',
+  selection,
+  isPending,
+  onPress,
+  hasChevron = Boolean(onPress) && titleColor === 'text' && !selection,
+}: Props) {
+  const { colors } = useTheme();
+  const content = (
+    <>
+      {leading}
+      <View style={styles.texts}>
+        <AppText variant={detail ? 'rowTitle' : 'body'} color={titleColor} numberOfLines={2}>
+          {title}
+        </AppText>
+        {Boolean(detail) && (
+          <AppText variant="detail" color="textSecondary" numberOfLines={3}>
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {value !== undefined && (
+        <AppText
+          variant={isValueMonospaced ? 'code' : 'body'}
+          color="textSecondary"
+          numberOfLines={2}
+          style={styles.value}
+        >
+          {value}
+        </AppText>
+      )}
+      {trailing}
+      {selection?.isSelected === true && (
+        <Glyph name="check-circle" size={24} color={colors.primary} />
+      )}
+      {selection?.isSelected === false && <Glyph name="circle-outline" size={24} />}
+      {isPending && <ActivityIndicator color={colors.textSecondary} />}
+      {hasChevron && !isPending && (
+        <View style={styles.chevron}>
+          <Glyph name="chevron-right" color={colors.textDisabled} />
+        </View>
+      )}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Pressable
+      role={selection?.role ?? 'button'}
+      aria-checked={selection?.isSelected}
+      aria-busy={isPending}
+      disabled={isPending}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.row, pressed && { backgroundColor: colors.surfaceVariant }]}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: ROW_MIN_HEIGHT,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  texts: { flex: 1, gap: 1, paddingVertical: 2 },
+  value: { maxWidth: '55%', textAlign: 'right' },
+  chevron: { marginHorizontal: -6 },
+});

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+
+import { AndroidHeader } from './header/AndroidHeader';
+import type { HeaderProps } from './header/HeaderProps';
+import { IosHeader } from './header/IosHeader';
+
+const PlatformHeader = Platform.OS === 'ios' ? IosHeader : AndroidHeader;
+
+interface Props extends HeaderProps {
+  /** iOS collapses a large title only when the first child is the ScrollContent or PagedList. */
+  children: ReactNode;
+}
+
+export function ScreenLayout({ children, ...headerProps }: Props) {
+  return (
+    <>
+      <PlatformHeader {...headerProps} />
+      {children}
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { Tone } from '@app/theme/colors';
+import { radii } from '@app/theme/metrics';
+import { useTheme } from '@app/theme/useTheme';
+
+import { AppText } from './AppText';
+
+export function StatusChip({ label, tone }: { label: string; tone: Tone }) {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.chip, { backgroundColor: colors.tones[tone].fill }]}>
+      <AppText variant="label" tone={tone} maxFontSizeMultiplier={1.4} style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { paddingHorizontal: 9, paddingVertical: 3, borderRadius: radii.pill },
+  label: { fontWeight: '600' },
+});

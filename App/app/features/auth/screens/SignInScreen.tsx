@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function SignInScreen() {
+  return null;
+}

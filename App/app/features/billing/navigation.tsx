@@ -1,0 +1,11 @@
+// PLACEHOLDER
+import '@app/navigation/RootStack';
+
+declare module '@app/navigation/RootStack' {
+  interface RouteParams {
+    Plans: undefined;
+    Upgrade: { reason: 'tagLimit' | 'planLapsed' | 'lendingTools' | 'organizations' };
+  }
+}
+
+export const billingScreens = <></>;

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function useUnreadCount(_itemId?: string): number {
+  return 0;
+}

@@ -1,0 +1,53 @@
+import type { Item } from '@tapsake/data/items/schemas';
+import { hasPermission } from '@tapsake/data/orgs/permissions';
+
+import { ButtonRow } from '@app/components/ButtonRow';
+import { useUnreadCount } from '@app/features/chat/hooks/useUnreadCount';
+import { useAppNavigation } from '@app/navigation/useAppNavigation';
+
+import { useItemLostMutation } from '../hooks/useItemLostMutation';
+import { ActionTile } from './ActionTile';
+
+export function ItemActionRow({ item }: { item: Item }) {
+  const itemId = item.id;
+  const navigation = useAppNavigation();
+  const lostMutation = useItemLostMutation(itemId);
+  const unreadCount = useUnreadCount(itemId);
+  const canManage = hasPermission(item.role, 'manageItems');
+
+  return (
+    <ButtonRow>
+      <ActionTile
+        icon="alert-circle-outline"
+        label="Mark lost"
+        isDisabled={item.status === 'lost'}
+        isPending={lostMutation.isPending}
+        onPress={() => lostMutation.mutate(true)}
+      />
+      {canManage && (
+        <ActionTile
+          icon="hand-extended-outline"
+          label="Lend"
+          isDisabled={item.status !== 'active'}
+          onPress={() => navigation.navigate('Lend', { itemId })}
+        />
+      )}
+      {canManage && (
+        <ActionTile
+          icon="swap-horizontal"
+          label="Transfer"
+          isDisabled={item.loan !== null || item.checkout !== null}
+          onPress={() => navigation.navigate('Transfer', { itemId })}
+        />
+      )}
+      {canManage && (
+        <ActionTile
+          icon="message-text-outline"
+          label="Chat"
+          badgeCount={unreadCount}
+          onPress={() => navigation.navigate('ItemThreadList', { itemId })}
+        />
+      )}
+    </ButtonRow>
+  );
+}

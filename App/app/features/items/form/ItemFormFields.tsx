@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { type Control, Controller } from 'react-hook-form';
+
+import { MAX_PUBLIC_NOTE_LENGTH } from '@tapsake/data/limits';
+
+import { FormField } from '@app/components/FormField';
+import { ListSection } from '@app/components/ListSection';
+
+import { CategoryRow } from './CategoryRow';
+import { PhotoField } from './PhotoField';
+import { SiteRow } from './SiteRow';
+import type { ItemFormValues } from './useItemForm';
+
+interface Props {
+  control: Control<ItemFormValues>;
+  orgId: string | null;
+  /** A row that chooses who owns a new item. */
+  ownerRow?: ReactNode;
+}
+
+export function ItemFormFields({ control, orgId, ownerRow }: Props) {
+  return (
+    <>
+      <Controller
+        control={control}
+        name="photo"
+        render={({ field }) => <PhotoField photo={field.value} onChange={field.onChange} />}
+      />
+      <ListSection>
+        <FormField
+          control={control}
+          name="name"
+          label="Name"
+          placeholder="What is it?"
+          autoCapitalize="sentences"
+        />
+        <Controller
+          control={control}
+          name="category"
+          render={({ field }) => <CategoryRow category={field.value} onChange={field.onChange} />}
+        />
+        {ownerRow}
+        {orgId !== null && (
+          <Controller
+            control={control}
+            name="siteId"
+            render={({ field }) => (
+              <SiteRow orgId={orgId} siteId={field.value} onChange={field.onChange} />
+            )}
+          />
+        )}
+      </ListSection>
+      <ListSection>
+        <FormField
+          control={control}
+          name="publicNote"
+          label="Public note (optional)"
+          placeholder="A few words for whoever finds it"
+          characterLimit={MAX_PUBLIC_NOTE_LENGTH}
+          multiline
+        />
+      </ListSection>
+      <ListSection>
+        <FormField
+          control={control}
+          name="serialNumber"
+          label="Serial number (optional)"
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        {orgId !== null && (
+          <FormField
+            control={control}
+            name="assetNumber"
+            label="Asset number (optional)"
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+        )}
+      </ListSection>
+    </>
+  );
+}

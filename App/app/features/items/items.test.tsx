@@ -1,0 +1,197 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { itemPageSchema, itemSchema } from '@tapsake/data/items/schemas';
+
+import { buildItem, buildOrg } from '../../../testing/builders';
+import {
+  chooseMenuOption,
+  enterHeaderSearch,
+  pressButton,
+  pressDialogButton,
+} from '../../../testing/interactions';
+import { setUpApp } from '../../../testing/setUpApp';
+
+const app = setUpApp();
+const SERVER_ERROR = { status: 500, error: { code: 'INTERNAL_ERROR', message: 'Server fault.' } };
+
+async function openItemScreen(name, item = buildItem()) {
+  app.stubItems(item);
+  await app.render({ route: { name, params: { itemId: item.id } } });
+  return item;
+}
+
+function getLastListQuery() {
+  return app.api.getRequests('GET', '/api/items').at(-1).query;
+}
+
+describe('Items', () => {
+  test('offers to link the first tag when there are no items', async () => {
+    await app.render();
+
+    expect(await screen.findByRole('button', { name: 'Link your first tag' })).toBeVisible();
+  });
+
+  test('shows the borrower and the due date of a lent item', async () => {
+    const loan = { id: buildItem().id, borrowerName: 'Leo', dueAt: '2027-05-12', daysUntilDue: 1 };
+    app.stubItems(buildItem({ status: 'lent', loan }));
+
+    await app.render();
+
+    expect(await screen.findByText('With Leo · Due tomorrow')).toBeVisible();
+  });
+
+  test('loads the list after "Try again"', async () => {
+    app.api.setResponse('GET', '/api/items', SERVER_ERROR);
+    await app.render();
+    await screen.findByText('Server fault.');
+
+    app.stubItems(buildItem());
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Green backpack')).toBeVisible();
+  });
+
+  test('loads the next page at the end of the list', async () => {
+    app.api.setResponse('GET', '/api/items', ({ query }) => ({
+      schema: itemPageSchema,
+      body: query.cursor
+        ? { items: [buildItem({ name: 'Last item' })], nextCursor: null }
+        : { items: [buildItem()], nextCursor: 'page-2' },
+    }));
+
+    await app.render();
+
+    expect(await screen.findByText('Last item')).toBeVisible();
+  });
+
+  test('shows "No results" for a search without matches', async () => {
+    await app.render();
+    await screen.findByText('No items yet');
+
+    await enterHeaderSearch('Search items', ' drill ');
+
+    expect(await screen.findByText('No results')).toBeVisible();
+    expect(getLastListQuery()).toEqual({ search: 'drill' });
+  });
+
+  test('filters by status', async () => {
+    await app.render();
+
+    await pressButton('Status');
+    await chooseMenuOption('Lost');
+
+    await waitFor(() => expect(getLastListQuery()).toEqual({ status: 'lost' }));
+  });
+
+  test('keeps the chosen organization after a restart', async () => {
+    app.stubOrgs(buildOrg());
+    const { unmount } = await app.render();
+    await screen.findByText('No items yet');
+    await pressButton('Personal');
+    await chooseMenuOption('Example Builders');
+
+    await unmount();
+    await app.render();
+
+    expect(await screen.findByRole('button', { name: 'Example Builders' })).toBeVisible();
+  });
+});
+
+describe('Item Detail', () => {
+  test('marks the item lost in one tap', async () => {
+    const item = await openItemScreen('ItemDetail');
+    const lostItem = { ...item, status: 'lost', lostSince: new Date().toISOString() };
+    app.api.setResponse('PUT', '/api/items/:id/lost', () => {
+      app.stubItems(lostItem);
+      return { schema: itemSchema, body: lostItem };
+    });
+
+    await pressButton('Mark lost');
+
+    expect(await screen.findByRole('button', { name: 'Mark found' })).toBeVisible();
+  });
+
+  test('hides the actions of managers from a Member', async () => {
+    await openItemScreen('ItemDetail', buildItem({ role: 'member', orgId: buildOrg().id }));
+
+    await screen.findByRole('button', { name: 'Mark lost' });
+
+    expect(
+      screen.queryAllByRole('button', { name: /^(Edit|Lend|Transfer|Delete item)$/ }),
+    ).toHaveLength(0);
+  });
+
+  test('deletes the item after a confirmation', async () => {
+    await openItemScreen('ItemDetail');
+    app.api.setResponse('DELETE', '/api/items/:id', { status: 204 });
+
+    await pressButton('Delete item');
+    await pressDialogButton('Delete');
+
+    expect(await screen.findByText('Item deleted')).toBeVisible();
+  });
+
+  test('explains an item that no longer exists', async () => {
+    await app.render({ route: { name: 'ItemDetail', params: { itemId: buildItem().id } } });
+
+    expect(await screen.findByText('No longer available')).toBeVisible();
+  });
+});
+
+describe('Edit Item', () => {
+  async function renameItem(name) {
+    await fireEvent.changeText(await screen.findByLabelText('Name'), name);
+  }
+
+  test('sends only the edited fields and closes', async () => {
+    const item = await openItemScreen('ItemEdit');
+    app.api.setResponse('PATCH', '/api/items/:id', { schema: itemSchema, body: item });
+
+    await renameItem('Daypack');
+    await pressButton('Save');
+
+    await waitFor(() => expect(screen.queryByLabelText('Name')).not.toBeOnTheScreen());
+    expect(app.api.getRequests('PATCH', '/api/items/:id')[0].body).toEqual({ name: 'Daypack' });
+  });
+
+  test('shows an error under an empty name', async () => {
+    await openItemScreen('ItemEdit');
+
+    await renameItem(' ');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Enter a name.')).toBeVisible();
+  });
+
+  test('keeps the input when the save fails', async () => {
+    await openItemScreen('ItemEdit');
+    app.api.setResponse('PATCH', '/api/items/:id', SERVER_ERROR);
+
+    await renameItem('Daypack');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Server fault.')).toBeVisible();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Daypack');
+  });
+
+  test('asks before discarding changes', async () => {
+    await openItemScreen('ItemEdit');
+    await renameItem('Daypack');
+
+    await pressButton('Cancel');
+    await pressDialogButton('Keep editing');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Daypack');
+  });
+
+  test('offers Open Settings when camera access is denied', async () => {
+    app.services.views.cameraStatus = 'denied';
+    await openItemScreen('ItemEdit');
+
+    await pressButton('Add photo');
+    await chooseMenuOption('Take photo');
+    await pressButton('Open Settings');
+
+    expect(app.services.links.settingsOpenCount).toBe(1);
+  });
+});

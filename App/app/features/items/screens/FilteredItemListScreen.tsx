@@ -1,0 +1,42 @@
+import { EmptyState } from '@app/components/EmptyState';
+import { PagedList } from '@app/components/PagedList';
+import { ScreenLayout } from '@app/components/ScreenLayout';
+import { useSearchText } from '@app/hooks/useSearchText';
+import type { ScreenProps } from '@app/navigation/RootStack';
+
+import { ItemRow } from '../components/ItemRow';
+import { useItemListQuery } from '../hooks/useItemListQuery';
+
+/** The items behind a count, such as those of one site or one holder. */
+export function FilteredItemListScreen({ route }: ScreenProps<'FilteredItemList'>) {
+  const { title, filter } = route.params;
+  const [search, setSearchText] = useSearchText();
+  const itemsQuery = useItemListQuery({ ...filter, search });
+
+  return (
+    <ScreenLayout
+      title={title}
+      search={{ placeholder: 'Search these items', onChangeText: setSearchText }}
+    >
+      <PagedList
+        query={itemsQuery}
+        renderRow={(item) => <ItemRow item={item} />}
+        emptyState={
+          search ? (
+            <EmptyState
+              icon="magnify"
+              title="No results"
+              message="Try another name, serial number or asset number."
+            />
+          ) : (
+            <EmptyState
+              icon="tag-multiple-outline"
+              title="No items"
+              message="There’s nothing in this list right now."
+            />
+          )
+        }
+      />
+    </ScreenLayout>
+  );
+}

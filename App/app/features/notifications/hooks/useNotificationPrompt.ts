@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function useNotificationPrompt(): () => void {
+  return () => undefined;
+}
