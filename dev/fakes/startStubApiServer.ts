@@ -53,7 +53,7 @@ export async function startStubApiServer(): Promise<StubApiServer> {
   async function handleRequest(incoming: IncomingMessage, outgoing: ServerResponse) {
     const request = await readRequest(incoming);
     requests.push(request);
-    const route = routes.findLast(({ method, path }) => matchesRoute(request, method, path));
+    const route = routes.find(({ method, path }) => matchesRoute(request, method, path));
     sendResponse(outgoing, await (route?.respond ?? createNotFoundResponse)(request));
   }
 
@@ -72,11 +72,11 @@ export async function startStubApiServer(): Promise<StubApiServer> {
     requests,
     setResponse(method, path, response) {
       if (typeof response === 'function') {
-        routes.push({ method, path, respond: response });
+        routes.unshift({ method, path, respond: response });
         return;
       }
       validateResponse(response);
-      routes.push({ method, path, respond: () => response });
+      routes.unshift({ method, path, respond: () => response });
     },
     getRequests: (method, path) =>
       requests.filter((request) => matchesRoute(request, method, path)),
