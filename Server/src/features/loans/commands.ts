@@ -1,0 +1,3 @@
+import type { CommandDefinition } from '../../CommandDefinition.ts';
+
+export const LOAN_COMMANDS: CommandDefinition[] = [];
