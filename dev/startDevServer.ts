@@ -10,6 +10,7 @@ import { createServer } from '@tapsake/server/createServer';
 import { migrateDatabase } from '@tapsake/server/database/migrateDatabase';
 import type { CRON_ITEMS } from '@tapsake/server/jobs/registry';
 
+import { allowLoopbackOrigins } from './allowLoopbackOrigins.ts';
 import { buildDevEnvironment } from './buildDevEnvironment.ts';
 import { createDatabaseIfAbsent } from './databases.ts';
 import { FakeClock } from './fakes/FakeClock.ts';
@@ -29,16 +30,6 @@ interface DevServerOptions {
   publicUrl?: string;
 }
 
-/** The browser preview has another loopback origin. A phone needs no CORS headers. */
-function allowPreviewOrigin(request: http.IncomingMessage, response: http.ServerResponse): void {
-  const { origin = '' } = request.headers;
-  if (!/^http:\/\/(localhost|127\.0\.0\.1):\d+$/.test(origin)) return;
-  response.setHeader('Access-Control-Allow-Origin', origin);
-  response.setHeader('Access-Control-Allow-Headers', 'Authorization, *');
-  response.setHeader('Access-Control-Allow-Methods', '*');
-  response.setHeader('Access-Control-Max-Age', '7200');
-}
-
 async function bindPort(
   httpServer: http.Server,
   { port = 0, host = '127.0.0.1' }: DevServerOptions,
@@ -54,7 +45,7 @@ async function bindPort(
 /** Starts the real server with the fakes passed in. */
 export async function startDevServer(options: DevServerOptions) {
   await createDatabaseIfAbsent(options.databaseUrl);
-  const httpServer = http.createServer(allowPreviewOrigin);
+  const httpServer = http.createServer();
   const port = await bindPort(httpServer, options);
   const url = options.publicUrl ?? `http://localhost:${port}`;
 
@@ -72,6 +63,7 @@ export async function startDevServer(options: DevServerOptions) {
   // Requests that arrived before the routes existed would never get a response.
   httpServer.closeAllConnections();
   const server = await createServer({ context, httpServer, cronItems: options.cronItems });
+  allowLoopbackOrigins(httpServer);
 
   return {
     url,

@@ -1,0 +1,31 @@
+import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
+import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
+
+import { expect, test } from './support/fixtures.ts';
+
+const DESKTOP_OPTIONS = { viewport: { width: 1360, height: 900 } };
+
+test('signs the app in with the test login that the panel selects', async ({
+  openBrowser,
+  previewUrl,
+  seed,
+  server,
+}) => {
+  const page = await openBrowser(`${previewUrl}/?serverUrl=${server.url}`, DESKTOP_OPTIONS);
+
+  await page.getByRole('button', { name: seed.users.pro.email }).click();
+
+  await expect(page.frameLocator('iframe').getByText(seed.items.keys.name)).toBeVisible();
+});
+
+test('sends no request to the server while the network is off', async ({ openPhone, server }) => {
+  const user = await createUserFixture(server);
+  const item = await createItemFixture(server, { owner: user });
+  const phone = await openPhone({ user });
+  await expect(phone.getText(item.name)).toBeVisible();
+
+  await phone.updateSettings({ network: 'offline' });
+
+  const request = phone.page.evaluate((url) => fetch(url), `${server.url}/health`);
+  await expect(request).rejects.toThrow('Failed to fetch');
+});
