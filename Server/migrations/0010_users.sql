@@ -39,6 +39,25 @@ CREATE TABLE sessions (
 );
 CREATE INDEX ON sessions (user_id);
 
+-- The latest code that was emailed to a user for each purpose.
+CREATE TABLE email_codes (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  purpose text NOT NULL CHECK (purpose IN ('verify_email', 'reset_password')),
+  code_hash bytea NOT NULL,
+  attempt_count integer NOT NULL DEFAULT 0,
+  expires_at timestamptz(3) NOT NULL,
+  PRIMARY KEY (user_id, purpose)
+);
+
+-- A category without a row has push and email on.
+CREATE TABLE notification_preferences (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  category text NOT NULL CHECK (category IN ('lost', 'lending', 'transfer', 'chat')),
+  push boolean NOT NULL,
+  email boolean NOT NULL,
+  PRIMARY KEY (user_id, category)
+);
+
 -- The columns are those that rate-limiter-flexible expects.
 CREATE TABLE rate_limits (
   key varchar(255) PRIMARY KEY,

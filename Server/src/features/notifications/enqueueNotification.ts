@@ -1,20 +1,20 @@
-import type {
-  NotificationCategory,
-  NotificationPayload,
-} from '@tapsake/data/notifications/schemas';
-
 import type { Database } from '../../database/query.ts';
 import { enqueueJob } from '../../jobs/enqueueJob.ts';
+import type { UserNotification } from './UserNotification.ts';
 
-interface NewNotification extends NotificationPayload {
-  userId: string;
-  category: NotificationCategory;
+interface NewNotification extends UserNotification {
+  /** Sends only the push, as for the later messages of an unread burst. */
+  skipEmail?: boolean;
 }
 
-/** Notifies a user by push and email, as their preferences allow, once the transaction commits. */
+/**
+ * Notifies a user by push and email, as their preferences allow, once the transaction commits.
+ * Each channel has its own job, so that retrying the email does not repeat the push.
+ */
 export async function enqueueNotification(
   database: Database,
-  { userId, category, ...payload }: NewNotification,
+  { skipEmail = false, ...notification }: NewNotification,
 ): Promise<void> {
-  await enqueueJob(database, 'sendPush', { userId, category, payload });
+  await enqueueJob(database, 'sendPush', notification);
+  if (!skipEmail) await enqueueJob(database, 'sendNotificationEmail', notification);
 }

@@ -1,25 +1,22 @@
-import { z } from 'zod';
-
-import { idSchema } from '@tapsake/data/fields';
-import {
-  notificationCategorySchema,
-  notificationPayloadSchema,
-} from '@tapsake/data/notifications/schemas';
-
 import type { JobDefinition } from '../../jobs/JobDefinition.ts';
-
-const pushJobSchema = z.object({
-  userId: idSchema,
-  category: notificationCategorySchema,
-  payload: notificationPayloadSchema,
-});
+import { sendNotificationEmail, sendPush } from './delivery.ts';
+import { emailMessageSchema } from './email/EmailMessage.ts';
+import { renderEmail } from './email/renderEmail.ts';
+import { userNotificationSchema } from './UserNotification.ts';
 
 export const NOTIFICATION_JOBS: JobDefinition[] = [
   {
+    name: 'sendEmail',
+    run: ({ emailSender }, payload) =>
+      emailSender.send(renderEmail(emailMessageSchema.parse(payload))),
+  },
+  {
     name: 'sendPush',
-    run({ pushSender }, job) {
-      const { userId, category, payload } = pushJobSchema.parse(job);
-      return pushSender.send(userId, category, payload);
-    },
+    run: (context, payload) => sendPush(context, userNotificationSchema.parse(payload)),
+  },
+  {
+    name: 'sendNotificationEmail',
+    run: (context, payload) =>
+      sendNotificationEmail(context, userNotificationSchema.parse(payload)),
   },
 ];
