@@ -1,7 +1,57 @@
-import { Router } from 'express';
+import path from 'node:path';
+
+import compression from 'compression';
+import express, { type ErrorRequestHandler, Router } from 'express';
+
+import { MAX_JSON_BODY_BYTES } from '@tapsake/data/limits';
 
 import type { ServerContext } from '../context.ts';
+import { convertToRequestError } from '../http/errorHandler.ts';
+import { RequestError } from '../http/RequestError.ts';
+import { registerLinkAssociationRoutes } from './linkAssociationRoutes.ts';
+import { sendNoticePage } from './sendPage.ts';
+import { registerSitePages } from './sitePages.ts';
 
-export function createWebRouter(_context: ServerContext): Router {
-  return Router();
+function createErrorPageHandler({ logger }: ServerContext): ErrorRequestHandler {
+  return (error: unknown, _request, response, next) => {
+    if (response.headersSent) {
+      next(error);
+      return;
+    }
+    const { status, message } = convertToRequestError(error, logger);
+    response.status(status);
+    if (status !== 404) {
+      sendNoticePage(response, {
+        icon: 'alert',
+        tone: 'danger',
+        title: 'That didn’t work',
+        message,
+      });
+      return;
+    }
+    sendNoticePage(response, {
+      icon: 'alert',
+      tone: 'neutral',
+      title: 'Page not found',
+      message: 'Check the address, or tap the tag again.',
+      link: { label: 'Enter a tag code', path: '/' },
+    });
+  };
+}
+
+/** Everything outside `/api`: the pages, their assets and the link association files. */
+export function createWebRouter(context: ServerContext): Router {
+  const router = Router();
+  router.use(compression());
+  router.use(express.urlencoded({ limit: MAX_JSON_BODY_BYTES }));
+
+  registerSitePages(router);
+  registerLinkAssociationRoutes(router, context);
+
+  router.use(express.static(path.join(import.meta.dirname, 'public'), { maxAge: '1d' }));
+  router.use(() => {
+    throw new RequestError('NOT_FOUND');
+  });
+  router.use(createErrorPageHandler(context));
+  return router;
 }
