@@ -49,7 +49,8 @@ export class Phone {
   }
 
   /** Waits until the app asks for a tag, and resolves to its UID. One UID keeps one memory. */
-  tapTag(tag: TagSource = {}): Promise<string> {
+  async tapTag(tag: TagSource = {}): Promise<string> {
+    await this.waitForNfcSession();
     return this.page.evaluate((value) => window.phoneControls.tapTag(value), getTagOptions(tag));
   }
 
@@ -61,7 +62,7 @@ export class Phone {
   }
 
   async endNfcSession(code: 'timeout' | 'cancelled'): Promise<void> {
-    await this.page.waitForFunction(() => window.phoneControls.hasOpenNfcSession());
+    await this.waitForNfcSession();
     await this.page.evaluate((value) => window.phoneControls.endNfcSession(value), code);
   }
 
@@ -104,5 +105,9 @@ export class Phone {
     if (!share) throw new Error('The share sheet opened, but DeviceLog.shares is empty');
     const bytes = await this.page.evaluate(async (uri) => (await fetch(uri)).bytes(), share.uri);
     return { name: share.name, mimeType: share.mimeType, content: Buffer.from(bytes) };
+  }
+
+  private async waitForNfcSession(): Promise<void> {
+    await this.page.waitForFunction(() => window.phoneControls.hasOpenNfcSession());
   }
 }

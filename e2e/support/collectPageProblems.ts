@@ -6,6 +6,8 @@ const IGNORED_MESSAGES = [
   /^WebSocket connection to/,
   // Libraries log these about the test environment.
   /^\[Reanimated\] Reduced motion setting is enabled/,
+  /^Animated: `useNativeDriver` is not supported/,
+  /^BackHandler is not supported on web/,
 ];
 
 /** Appends each uncaught error, console error and console warning of `context` to `problems`. */

@@ -3,7 +3,7 @@ import type { NetworkMonitor } from '@app/services/NetworkMonitor';
 import { SERVER_URL } from '../../serverUrl.ts';
 
 // A request for an unregistered blob URL fails with a network error inside the browser.
-const UNREACHABLE_URL = 'blob:offline';
+const UNREACHABLE_URL = `blob:${location.origin}/offline`;
 
 /** While `network` is offline, requests to the server fail and its sockets are closed. */
 export function blockTrafficWhileOffline(network: NetworkMonitor): void {
