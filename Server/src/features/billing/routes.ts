@@ -16,7 +16,7 @@ import { findSubscription } from './queries.ts';
 import { syncUserSubscriptions } from './syncSubscription.ts';
 
 /** Keeps one user from exhausting the request quota that all users share at PayPal. */
-const PAYPAL_RATE_LIMIT: RateLimit = { name: 'payPal', maxCount: 40, windowSeconds: 600 };
+const PAYPAL_RATE_LIMIT: RateLimit = { name: 'payPal', maxCount: 100, windowSeconds: 600 };
 
 export function registerBillingRoutes(router: Router, context: ServerContext): void {
   async function authenticateWithRateLimit(request: Request) {

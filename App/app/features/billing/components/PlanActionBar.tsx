@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { getErrorMessage } from '@app/api/ApiError';
+import { AppText } from '@app/components/AppText';
+import { BottomBar } from '@app/components/BottomBar';
+
+interface Props {
+  /** Replaces `terms`. */
+  error: Error | null;
+  terms?: string;
+  /** The button. */
+  children: ReactNode;
+}
+
+export function PlanActionBar({ error, terms, children }: Props) {
+  return (
+    <BottomBar>
+      {children}
+      {error ? (
+        <AppText role="alert" aria-live="polite" variant="label" color="error" isCentered>
+          {getErrorMessage(error)}
+        </AppText>
+      ) : (
+        <AppText variant="label" color="textSecondary" isCentered style={styles.terms}>
+          {terms}
+        </AppText>
+      )}
+    </BottomBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  terms: { fontWeight: '400' },
+});

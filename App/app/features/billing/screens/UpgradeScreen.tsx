@@ -1,0 +1,22 @@
+import { ScreenLayout } from '@app/components/ScreenLayout';
+import type { ScreenProps } from '@app/navigation/RootStack';
+
+import { PlanPicker } from '../components/PlanPicker';
+import { UpgradeHeader } from '../components/UpgradeHeader';
+
+export function UpgradeScreen({ navigation, route }: ScreenProps<'Upgrade'>) {
+  const { reason } = route.params;
+  const closeScreen = () => navigation.goBack();
+  return (
+    <ScreenLayout title="Plans" leftAction={{ label: 'Not now', onPress: closeScreen }}>
+      <PlanPicker
+        initialPlan={reason === 'organizations' ? 'business' : undefined}
+        header={<UpgradeHeader reason={reason} />}
+        onApprovalCreated={(approval) =>
+          navigation.navigate('PayPalApproval', { approval, isAboveUpgrade: true })
+        }
+        onFreePlanChosen={closeScreen}
+      />
+    </ScreenLayout>
+  );
+}
