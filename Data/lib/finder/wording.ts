@@ -1,0 +1,37 @@
+import type { Pin } from '../scans/pin.ts';
+import type { PublicItem } from './schemas.ts';
+
+export function describePublicStatus({ isLost }: PublicItem): string {
+  return isLost ? 'The owner is looking for this.' : 'Found this? Let the owner know.';
+}
+
+/** The state of "Share my location" after it has been switched on. */
+export type PinState =
+  { status: 'locating' | 'denied' | 'unavailable' } | { status: 'granted'; pin: Pin };
+
+interface PinNotice {
+  tone: 'neutral' | 'success' | 'warning';
+  title: string;
+  message: string;
+}
+
+export function describePinAccuracy({ accuracyM }: Pin): string {
+  if (accuracyM === null) return 'Accuracy unknown';
+  const distance =
+    accuracyM < 1_000 ? `${Math.ceil(accuracyM)} m` : `${Math.round(accuracyM / 1_000)} km`;
+  return `Accurate to about ${distance}`;
+}
+
+export function describePinState(state: PinState): PinNotice {
+  const message = 'Your message will be sent without a pin.';
+  switch (state.status) {
+    case 'locating':
+      return { tone: 'neutral', title: 'Finding your location…', message: 'This takes a moment.' };
+    case 'granted':
+      return { tone: 'success', title: 'Location added', message: describePinAccuracy(state.pin) };
+    case 'denied':
+      return { tone: 'warning', title: 'Location access is off', message };
+    case 'unavailable':
+      return { tone: 'warning', title: 'Couldn’t find your location', message };
+  }
+}
