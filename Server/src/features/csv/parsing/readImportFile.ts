@@ -13,8 +13,8 @@ import type {
 } from '@tapsake/data/csv/schemas';
 import { MAX_CSV_ROWS } from '@tapsake/data/limits';
 
-import { visitInBatches } from '../batches.ts';
 import { RequestError } from '../../../http/RequestError.ts';
+import { visitInBatches } from '../batches.ts';
 import { decodeFile } from './decodeFile.ts';
 import { type CsvHeader, findHeader } from './findHeader.ts';
 import { inferDateOrder } from './inferDateOrder.ts';

@@ -1,0 +1,46 @@
+import type { ExportKind } from '@tapsake/data/csv/schemas';
+
+import type { GlyphName } from '@app/components/Glyph';
+import { IconTile } from '@app/components/IconTile';
+import { ListRow } from '@app/components/ListRow';
+import type { TileColor } from '@app/theme/colors';
+
+import { useExportMutation } from '../hooks/useExportMutation';
+
+const EXPORTS: Record<
+  ExportKind,
+  { title: string; detail: string; icon: GlyphName; color: TileColor }
+> = {
+  items: {
+    title: 'All items',
+    detail: 'Sites, numbers, dates and holders',
+    icon: 'tag-multiple',
+    color: 'blue',
+  },
+  checkouts: {
+    title: 'Checkout history',
+    detail: 'Who had each tool, and when',
+    icon: 'account-arrow-right',
+    color: 'indigo',
+  },
+  activity: {
+    title: 'Activity log',
+    detail: 'Every change, and who made it',
+    icon: 'history',
+    color: 'slate',
+  },
+};
+
+export function ExportRow({ orgId, kind }: { orgId: string; kind: ExportKind }) {
+  const exportMutation = useExportMutation(orgId, kind);
+  const { title, detail, icon, color } = EXPORTS[kind];
+  return (
+    <ListRow
+      leading={<IconTile icon={icon} color={color} size={44} />}
+      title={title}
+      detail={detail}
+      isPending={exportMutation.isPending}
+      onPress={exportMutation.mutate}
+    />
+  );
+}

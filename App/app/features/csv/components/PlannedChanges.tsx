@@ -1,0 +1,53 @@
+import { IMPORT_FIELD_LABELS } from '@tapsake/data/csv/importFields';
+import type { FieldChange, ImportReport } from '@tapsake/data/csv/schemas';
+import { calendarDateSchema } from '@tapsake/data/fields';
+
+import { IconTile } from '@app/components/IconTile';
+import { ListRow } from '@app/components/ListRow';
+import { getCategoryStyle } from '@app/features/items/categoryStyles';
+import { formatCalendarDate } from '@app/utils/formatDates';
+import { capitalizeFirstLetter, joinDetails } from '@app/utils/formatText';
+
+import { ExpandableSection } from './ExpandableSection';
+
+function describeChange({ field, value }: FieldChange): string {
+  const isDate = calendarDateSchema.safeParse(value).success;
+  return `${IMPORT_FIELD_LABELS[field]}: ${isDate ? formatCalendarDate(value) : value}`;
+}
+
+export function PlannedChanges({ report }: { report: ImportReport }) {
+  return (
+    <>
+      <ExpandableSection title="New items" totalCount={report.createdCount} leadingWidth={44}>
+        {report.createdRows.map(({ rowNumber, name, category, siteName }) => (
+          <ListRow
+            key={rowNumber}
+            leading={<IconTile {...getCategoryStyle(category)} size={44} />}
+            title={name}
+            detail={joinDetails(category, siteName)}
+          />
+        ))}
+      </ExpandableSection>
+      <ExpandableSection title="Updated items" totalCount={report.updatedCount} leadingWidth={44}>
+        {report.updatedRows.map(({ rowNumber, name, category, changes }) => (
+          <ListRow
+            key={rowNumber}
+            leading={<IconTile {...getCategoryStyle(category)} size={44} />}
+            title={name}
+            detail={joinDetails(...changes.map(describeChange))}
+          />
+        ))}
+      </ExpandableSection>
+      <ExpandableSection title="New sites" totalCount={report.createdSiteCount} leadingWidth={30}>
+        {report.createdSites.map(({ name, kind }) => (
+          <ListRow
+            key={name}
+            leading={<IconTile icon="warehouse" color="teal" />}
+            title={name}
+            value={capitalizeFirstLetter(kind)}
+          />
+        ))}
+      </ExpandableSection>
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
+import { createOrgFixture } from '@tapsake/dev/testing/orgFixtures';
+import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
+
+import { buildToolLines, openCsvScreen, pickCsvFile } from '../support/csvFixtures.ts';
+import { test } from '../support/fixtures.ts';
+import { captureScreen } from './captureScreen.ts';
+
+const FILE_LINES = [
+  ...buildToolLines(1_796),
+  ',Tool,Van 7,T-3,,',
+  'Tile cutter,Tool,Van 7,T-4,Spring 2024,',
+  'Generator,Equipment,North warehouse,T-1,03/04/2025,',
+];
+
+test('import', async ({ server, openPhone }) => {
+  const org = await createOrgFixture(server);
+  const item = await createItemFixture(server, {
+    org,
+    name: 'Generator',
+    category: 'Equipment',
+    assetNumber: 'T-1',
+  });
+  const phone = await openPhone({ user: org.owner });
+  await openCsvScreen(phone, 'Import');
+  await captureScreen(phone.page, 'csv/import');
+
+  await pickCsvFile(phone, FILE_LINES.slice(0, 1));
+  await phone.getText('Couldn’t read the file').waitFor();
+  await captureScreen(phone.page, 'csv/import-error');
+
+  await pickCsvFile(phone, FILE_LINES);
+  await phone.getButton('Show preview').waitFor();
+  await captureScreen(phone.page, 'csv/columns');
+
+  await phone.getButton('Show preview').click();
+  await captureScreen(phone.page, 'csv/preview-date-question');
+
+  await phone.page.getByRole('radio', { name: '3 April 2025' }).click();
+  await phone.getText('Answer the date question first.').waitFor({ state: 'hidden' });
+  await phone.getText(/^Nothing in these columns/).scrollIntoViewIfNeeded();
+  await captureScreen(phone.page, 'csv/preview-changes');
+
+  // The row lock pauses the import before its last batch.
+  const lockHolder = await server.pool.connect();
+  await lockHolder.query('BEGIN');
+  await lockHolder.query('SELECT FROM items WHERE id = $1 FOR UPDATE', [item.id]);
+  await phone.getButton('Import 1,797 items').click();
+  await phone.getText('1,796 of 1,797 saved').waitFor();
+  await captureScreen(phone.page, 'csv/progress');
+  lockHolder.release(true);
+
+  await phone.getButton('Tag items').waitFor();
+  await captureScreen(phone.page, 'csv/result');
+});
+
+test('export', async ({ server, openPhone }) => {
+  const org = await createOrgFixture(server);
+  const phone = await openPhone({ user: org.owner });
+  await openCsvScreen(phone, 'Export');
+  await captureScreen(phone.page, 'csv/export');
+});
+
+test('lapsed plan', async ({ server, openPhone }) => {
+  const org = await createOrgFixture(server, { owner: await createUserFixture(server) });
+  const phone = await openPhone({ user: org.owner });
+  await openCsvScreen(phone, 'Import');
+  await captureScreen(phone.page, 'csv/plan-lapsed');
+});
