@@ -6,6 +6,7 @@ import { removeUnstorableCharacters } from '@tapsake/data/fields';
 import type { ServerContext } from '../../context.ts';
 import { consumeRateLimit, type RateLimit } from '../../http/rateLimit.ts';
 import { RequestError } from '../../http/RequestError.ts';
+import { sendNoticePage } from '../../web/sendPage.ts';
 import { authenticateUser } from '../auth/authenticateUser.ts';
 import { cancelSubscription, chooseFreePlan } from './cancelSubscription.ts';
 import { createApproval } from './createApproval.ts';
@@ -77,5 +78,23 @@ export function registerBillingRoutes(router: Router, context: ServerContext): v
   router.post('/billing/webhook', async (request, response) => {
     await mapPayPalErrors(context, processWebhook(context, request.headers, String(request.body)));
     response.sendStatus(204);
+  });
+
+  router.get('/billing/approved', (_request, response) => {
+    sendNoticePage(response, {
+      icon: 'check',
+      tone: 'success',
+      title: 'Return to Tapsake',
+      message: 'Your plan updates in the app as soon as PayPal confirms it.',
+    });
+  });
+
+  router.get('/billing/cancelled', (_request, response) => {
+    sendNoticePage(response, {
+      icon: 'tag',
+      tone: 'neutral',
+      title: 'Your plan hasn’t changed',
+      message: 'Nothing was charged. You can return to Tapsake.',
+    });
   });
 }

@@ -1,6 +1,7 @@
+import { v4 as generateUuid } from 'uuid';
+
 import type { PaidPlan } from '@tapsake/data/billing/planRules';
 import type { Approval, BillingSummary } from '@tapsake/data/billing/schemas';
-import { v4 as generateUuid } from 'uuid';
 
 import { useApi } from '@app/api/useApi';
 import { useApiMutation } from '@app/api/useApiMutation';

@@ -13,7 +13,7 @@ const TILE_SIZE = 56;
 /** The items that use the free tags, and an empty tile for the next one. */
 export function UsedTagRow() {
   const { colors } = useTheme();
-  const { data: items = [] } = useItemListQuery({});
+  const { data: items = [] } = useItemListQuery({ hasTag: true });
   return (
     <View aria-hidden style={styles.row}>
       {items.slice(0, FREE_TAG_LIMIT).map((item) => (
