@@ -23,6 +23,8 @@ export type Tag = z.infer<typeof tagSchema>;
 export const reserveTagRequestSchema = tagIdentitySchema.extend({
   orgId: idSchema.nullish(),
   itemId: idSchema.nullish(),
+  /** Rejects the request if `itemId` has a tag, instead of reserving its replacement. */
+  isFirstTag: z.boolean().optional(),
 });
 export type ReserveTagRequest = z.infer<typeof reserveTagRequestSchema>;
 

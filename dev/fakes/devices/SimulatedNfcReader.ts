@@ -9,6 +9,7 @@ import {
 } from '@app/services/NfcReader';
 
 import type { SimulatedTag } from '../nfc/SimulatedTag.ts';
+import { ListenerSet } from './ListenerSet.ts';
 
 interface SessionState {
   prompt: string;
@@ -21,7 +22,7 @@ export class SimulatedNfcReader implements NfcReader {
   openedSessionCount = 0;
   openedSettingsCount = 0;
   private session: SessionState | null = null;
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new ListenerSet<void>();
 
   /** While false, a phone would open a tapped tag's URL instead of passing the tag to the app. */
   get hasOpenSession(): boolean {
@@ -45,18 +46,18 @@ export class SimulatedNfcReader implements NfcReader {
     const session: SessionState = { prompt };
     this.session = session;
     this.openedSessionCount += 1;
-    this.notifyListeners();
+    this.listeners.emit();
 
     return {
       waitForTag: () =>
         new Promise((resolve, reject) => {
           if (session.endError) throw session.endError;
           session.tagRequest = { resolve, reject };
-          this.notifyListeners();
+          this.listeners.emit();
         }),
       setPrompt: (nextPrompt) => {
         session.prompt = nextPrompt;
-        this.notifyListeners();
+        this.listeners.emit();
       },
       close: () => {
         if (this.session === session) this.endSession('cancelled');
@@ -66,14 +67,11 @@ export class SimulatedNfcReader implements NfcReader {
   };
 
   /** Calls `listener` after each change of state. Returns the unsubscribe function. */
-  subscribe = (listener: () => void) => {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  };
+  subscribe = this.listeners.subscribe;
 
   setAvailability(availability: NfcAvailability): void {
     this.availability = availability;
-    this.notifyListeners();
+    this.listeners.emit();
   }
 
   /** Waits until the app asks for a tag, then presents `tag`. */
@@ -89,7 +87,7 @@ export class SimulatedNfcReader implements NfcReader {
     this.session.endError = new NfcSessionError(code);
     this.session.tagRequest?.reject(this.session.endError);
     this.session = null;
-    this.notifyListeners();
+    this.listeners.emit();
   }
 
   private waitForChange(): Promise<void> {
@@ -99,9 +97,5 @@ export class SimulatedNfcReader implements NfcReader {
         resolve();
       });
     });
-  }
-
-  private notifyListeners(): void {
-    for (const listener of [...this.listeners]) listener();
   }
 }

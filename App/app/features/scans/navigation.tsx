@@ -1,6 +1,9 @@
-// PLACEHOLDER
-import '@app/navigation/RootStack';
 import type { Pin } from '@tapsake/data/scans/pin';
+
+import { RootStack } from '@app/navigation/RootStack';
+
+import { PinMapScreen } from './screens/PinMapScreen';
+import { ScanHistoryScreen } from './screens/ScanHistoryScreen';
 
 declare module '@app/navigation/RootStack' {
   interface RouteParams {
@@ -9,7 +12,7 @@ declare module '@app/navigation/RootStack' {
   }
 }
 
-export const scanScreens = <></>;
+export const scanScreens = <RootStack.Screen name="ScanHistory" component={ScanHistoryScreen} />;
 
 /** Screens that also open without an account. */
-export const publicScanScreens = <></>;
+export const publicScanScreens = <RootStack.Screen name="PinMap" component={PinMapScreen} />;

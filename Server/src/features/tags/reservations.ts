@@ -57,6 +57,7 @@ export async function reserveTag(
 
     // A replacement keeps the item's code and adds no tag, so the plan does not apply.
     const replacedTag = request.itemId && (await findTagByItemId(transaction, request.itemId));
+    if (replacedTag && request.isFirstTag) throw new RequestError('ITEM_ALREADY_TAGGED');
     if (replacedTag) return replacedTag.code;
 
     const tag = { ...request, code: generateTagCode() };

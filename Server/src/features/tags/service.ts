@@ -55,7 +55,7 @@ export function setItemTag(
       await insertTag(transaction, itemId, reservedTag);
       await recordActivity(transaction, { orgId, userId, action: 'tag.linked', item });
     } else if (currentTag.code !== tag.code) {
-      throw new RequestError('TAG_CODE_SUPERSEDED', 'Someone has just tagged this item.');
+      throw new RequestError('ITEM_ALREADY_TAGGED');
     } else if (currentTag.uid !== tag.uid) {
       await updateTagIdentity(transaction, itemId, tag);
       await recordActivity(transaction, { orgId, userId, action: 'tag.replaced', item });

@@ -288,8 +288,16 @@ describe('tagging an existing item', () => {
 
     const response = await putTag(org.owner, item, secondTag);
 
-    assert.equal(getOutcome(response), 'TAG_CODE_SUPERSEDED');
+    assert.equal(getOutcome(response), 'ITEM_ALREADY_TAGGED');
     assert.equal((await listItems(org.owner, { orgId: org.id }))[0].tagCode, firstTag.code);
+  });
+
+  test('does not turn a first tag into a replacement when the item was tagged meanwhile', async () => {
+    const { owner, item } = await createOwnerWithTags(1);
+
+    const response = await postTag(owner, { itemId: item.id, isFirstTag: true });
+
+    assert.equal(getOutcome(response), 'ITEM_ALREADY_TAGGED');
   });
 
   test('counts the tagged items of a site', async () => {

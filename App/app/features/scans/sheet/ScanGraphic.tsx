@@ -1,0 +1,123 @@
+import { useEffect } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+
+import { BrandMark } from '@app/components/BrandMark';
+import { Glyph } from '@app/components/Glyph';
+import { darkColors, lightColors } from '@app/theme/colors';
+import { radii } from '@app/theme/metrics';
+import { useTheme } from '@app/theme/useTheme';
+
+import type { ScanSheetState } from './ScanSheetState';
+
+const SIZE = 200;
+const PULSE_DURATION_MS = 900;
+const BADGES = {
+  success: { icon: 'check-bold', tone: 'success' },
+  warning: { icon: 'exclamation-thick', tone: 'warning' },
+  failure: { icon: 'close-thick', tone: 'danger' },
+} as const;
+
+/** Reanimated skips the pulse under the system's Reduce Motion setting. */
+function PulsingRings() {
+  const { colors } = useTheme();
+  const scale = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  useEffect(() => {
+    scale.set(withRepeat(withTiming(0.88, { duration: PULSE_DURATION_MS }), -1, true));
+  }, [scale]);
+
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, pulseStyle]}>
+      <Svg width={SIZE} height={SIZE} viewBox="-108 -108 216 216" fill={colors.scanAccent}>
+        <Circle r={108} fillOpacity={0.16} />
+        <Circle r={84} fillOpacity={0.24} />
+        <Circle r={61} fillOpacity={0.36} />
+      </Svg>
+    </Animated.View>
+  );
+}
+
+function PhoneIllustration() {
+  return (
+    <Svg width={116} height={128} viewBox="-70 -77 140 154" style={styles.phone}>
+      <G transform="rotate(-32)">
+        <Rect
+          x={-32}
+          y={-58}
+          width={64}
+          height={120}
+          rx={15}
+          fill={darkColors.surfaceVariant}
+          stroke={lightColors.textSecondary}
+          strokeWidth={1.5}
+        />
+        <Rect x={-27} y={-53} width={54} height={110} rx={10.5} fill={lightColors.surface} />
+        <Circle cy={-46} r={2.4} fill={darkColors.surfaceVariant} />
+        <Circle cy={-10} r={16} fill={lightColors.primaryContainer} />
+        {[-7.5, 0, 7.5].map((cx) => (
+          <Circle key={cx} cx={cx} cy={-10} r={2.4} fill={lightColors.primary} />
+        ))}
+        <Path
+          d="M-15 20h30M-9 31h18"
+          stroke={lightColors.separator}
+          strokeWidth={5}
+          strokeLinecap="round"
+        />
+      </G>
+    </Svg>
+  );
+}
+
+export function ScanGraphic({ status }: Pick<ScanSheetState, 'status'>) {
+  const { colors } = useTheme();
+
+  if (status === 'waiting' || status === 'pending') {
+    return (
+      <View aria-hidden style={[styles.circle, styles.graphic]}>
+        <PulsingRings />
+        <View style={[styles.circle, styles.sticker, { backgroundColor: colors.scanAccent }]}>
+          {status === 'waiting' ? (
+            <BrandMark size={46} background="none" />
+          ) : (
+            <ActivityIndicator size="large" color={colors.onScanAccent} />
+          )}
+        </View>
+        {status === 'waiting' && <PhoneIllustration />}
+      </View>
+    );
+  }
+
+  const tone = colors.tones[BADGES[status].tone];
+  return (
+    <View aria-hidden style={[styles.circle, styles.graphic]}>
+      <View style={[styles.circle, styles.ring, { borderColor: tone.fill }]}>
+        <BrandMark size={54} background="none" color={colors.textSecondary} />
+      </View>
+      <View
+        style={[
+          styles.circle,
+          styles.badge,
+          { backgroundColor: tone.text, borderColor: colors.surface },
+        ]}
+      >
+        <Glyph name={BADGES[status].icon} size={20} color={colors.surface} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  graphic: { width: SIZE, height: SIZE, alignSelf: 'center' },
+  sticker: { width: 80, height: 80, borderWidth: 4, borderColor: lightColors.surface },
+  phone: { position: 'absolute', left: 106, top: 76 },
+  ring: { width: 160, height: 160, borderWidth: 32 },
+  badge: { position: 'absolute', left: 116, top: 116, width: 42, height: 42, borderWidth: 3 },
+});

@@ -1,0 +1,73 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { hasErrorCode } from '@app/api/ApiError';
+import { useAppNavigation } from '@app/navigation/useAppNavigation';
+import { useServices } from '@app/services/ServicesContext';
+
+import type { ScanSheetState } from './ScanSheetState';
+import { isScanCancellation, ScanTask } from './ScanTask';
+
+const SUCCESS_DURATION_MS = 1_200;
+/** The bottom sheet ignores a dismissal that arrives before it has mounted. */
+const CLOSE_DELAY_MS = 150;
+
+/**
+ * Runs `steps` in the scan sheet. An error is shown there, and its button runs `steps` again.
+ * Resolves to null if the user closes the sheet, or if a plan limit opens the upgrade screen.
+ */
+export type RunScanTask = <Result>(
+  steps: (task: ScanTask) => Promise<Result>,
+) => Promise<Result | null>;
+
+const isRetryable = (error: unknown) => !hasErrorCode(error, 'TAG_LIMIT_REACHED', 'PLAN_LAPSED');
+
+export function useScanTaskRunner() {
+  const services = useServices();
+  const navigation = useAppNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+  // The last state stays rendered while the sheet slides away.
+  const [state, setState] = useState<ScanSheetState | null>(null);
+  const taskRef = useRef<ScanTask | null>(null);
+  const closeTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  useEffect(
+    () => () => {
+      taskRef.current?.cancel();
+      taskRef.current = null;
+      clearTimeout(closeTimerRef.current);
+    },
+    [],
+  );
+
+  function closeSheet() {
+    taskRef.current?.cancel();
+    setIsOpen(false);
+  }
+
+  const runScanTask: RunScanTask = async (steps) => {
+    taskRef.current?.cancel();
+    clearTimeout(closeTimerRef.current);
+    const task = new ScanTask(services, (nextState) => {
+      setState(nextState);
+      setIsOpen(true);
+    });
+    taskRef.current = task;
+
+    try {
+      return await task.retryOnError(isRetryable, () => steps(task));
+    } catch (error) {
+      if (!isScanCancellation(error)) {
+        const reason = hasErrorCode(error, 'PLAN_LAPSED') ? 'planLapsed' : 'tagLimit';
+        navigation.navigate('Upgrade', { reason });
+      }
+      return null;
+    } finally {
+      if (taskRef.current === task) {
+        const delayMs = task.hasSucceeded ? SUCCESS_DURATION_MS : CLOSE_DELAY_MS;
+        closeTimerRef.current = setTimeout(closeSheet, delayMs);
+      }
+    }
+  };
+
+  return { isOpen, state, closeSheet, runScanTask };
+}

@@ -1,0 +1,40 @@
+import type { ItemSummary } from '@tapsake/data/items/schemas';
+
+import { useApiMutation } from '@app/api/useApiMutation';
+import { AppButton } from '@app/components/AppButton';
+import { useAppNavigation } from '@app/navigation/useAppNavigation';
+import { useServices } from '@app/services/ServicesContext';
+import { formatQuantity } from '@app/utils/formatCounts';
+
+import { buildLabelSheetHtml, type PaperSize } from './buildLabelSheetHtml';
+
+export function CreateLabelsButton({
+  items,
+  paperSize,
+}: {
+  items: ItemSummary[];
+  paperSize: PaperSize;
+}) {
+  const { files, serverUrl } = useServices();
+  const navigation = useAppNavigation();
+  const pdfMutation = useApiMutation({
+    async mutationFn() {
+      const html = await buildLabelSheetHtml(serverUrl, items, paperSize);
+      return files.renderPdf({ html, fileName: 'Tapsake labels.pdf', paperSize });
+    },
+    onSuccess: (file) => navigation.navigate('PdfViewer', { file }),
+  });
+
+  return (
+    <AppButton
+      label={
+        items.length > 0
+          ? `Create ${formatQuantity(items.length, 'label')}`
+          : 'Choose items to print'
+      }
+      isDisabled={items.length === 0}
+      isPending={pdfMutation.isPending}
+      onPress={pdfMutation.mutate}
+    />
+  );
+}

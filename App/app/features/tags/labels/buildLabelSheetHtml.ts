@@ -1,0 +1,90 @@
+import escapeHtml from 'escape-html';
+import QRCode from 'qrcode';
+
+import type { ItemSummary } from '@tapsake/data/items/schemas';
+import { formatTagCode } from '@tapsake/data/tags/tagCode';
+import { buildTagUrl } from '@tapsake/data/tags/tagUrl';
+
+import { BRAND_TAG_PATH, BRAND_WAVES_PATH } from '@app/components/BrandMark';
+import { lightColors } from '@app/theme/colors';
+import { joinDetails } from '@app/utils/formatText';
+
+/** Two columns of labels, centred on the page as on the named stock. Lengths are millimetres. */
+export const SHEET_LAYOUTS = {
+  a4: { name: 'A4', stock: 'Avery L7162', labelCount: 16, width: 99.1, gap: 2.5, top: 12.9 },
+  letter: {
+    name: 'Letter',
+    stock: 'Avery 5162',
+    labelCount: 14,
+    width: 101.6,
+    gap: 4.8,
+    top: 21.1,
+  },
+};
+export type PaperSize = keyof typeof SHEET_LAYOUTS;
+
+type LabelItem = Pick<ItemSummary, 'name' | 'assetNumber' | 'tagCode'>;
+
+const { scanAccent, onScanAccent, text, textSecondary, separator } = lightColors;
+
+const MARK_SVG = `<svg class="mark" viewBox="0 0 96 96">
+  <rect width="96" height="96" rx="22" fill="${scanAccent}"/>
+  <g transform="translate(49.2 46.8) rotate(45) scale(.85)">
+    <path d="${BRAND_TAG_PATH}" fill="${onScanAccent}" fill-rule="evenodd"/>
+    <path d="${BRAND_WAVES_PATH}" fill="none" stroke="${onScanAccent}" stroke-width="6.2" stroke-linecap="round"/>
+  </g>
+</svg>`;
+
+function buildStylesheet(paperSize: PaperSize): string {
+  const { name, width, gap, top } = SHEET_LAYOUTS[paperSize];
+  return `
+    @page { size: ${name}; margin: 0; }
+    * { box-sizing: border-box; margin: 0; }
+    body { font: 8pt/1.3 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: ${text}; }
+    section { display: grid; grid-template-columns: repeat(2, ${width}mm); grid-auto-rows: 33.9mm;
+              column-gap: ${gap}mm; justify-content: center; padding-top: ${top}mm; }
+    section + section { page-break-before: always; }
+    article { display: flex; align-items: center; margin: 1.2mm; padding-right: 3mm;
+              border: 0.2mm solid ${separator}; border-radius: 3mm; }
+    article > svg { flex: none; width: 30mm; height: 30mm; margin: 0 0.6mm; }
+    article > div { min-width: 0; overflow-wrap: anywhere; }
+    h1 { display: flex; align-items: center; font-size: 12pt; white-space: nowrap; }
+    .mark { flex: none; width: 7mm; height: 7mm; margin-right: 2mm; }
+    .item { margin: 1.2mm 0; font-size: 10pt; overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
+    .hint { color: ${textSecondary}; }
+    .code { font: 700 12pt/1.2 Menlo, monospace; }`;
+}
+
+async function buildLabel(serverUrl: string, { name, assetNumber, tagCode }: LabelItem) {
+  if (!tagCode) throw new Error(`item "${name}" has no tagCode`);
+  // Level Q survives the loss of a quarter of the code, for labels that get scratched.
+  const qrSvg = await QRCode.toString(buildTagUrl(serverUrl, tagCode), {
+    type: 'svg',
+    errorCorrectionLevel: 'Q',
+    color: { light: '#0000' },
+  });
+  return `<article>${qrSvg}<div>
+    <h1>${MARK_SVG}Found me? Tap or scan</h1>
+    <p class="item">${escapeHtml(joinDetails(assetNumber, name))}</p>
+    <p class="hint">Or go to ${escapeHtml(serverUrl.replace(/^https?:\/\//, ''))} and enter</p>
+    <p class="code">${formatTagCode(tagCode)}</p>
+  </div></article>`;
+}
+
+export async function buildLabelSheetHtml(
+  serverUrl: string,
+  items: LabelItem[],
+  paperSize: PaperSize,
+) {
+  const labels = await Promise.all(items.map((item) => buildLabel(serverUrl, item)));
+  const { labelCount } = SHEET_LAYOUTS[paperSize];
+  const pages: string[] = [];
+  for (let index = 0; index < labels.length; index += labelCount) {
+    pages.push(`<section>${labels.slice(index, index + labelCount).join('')}</section>`);
+  }
+  return `<!doctype html>
+    <html lang="en">
+      <head><meta charset="utf-8"><title>Tapsake labels</title><style>${buildStylesheet(paperSize)}</style></head>
+      <body>${pages.join('')}</body>
+    </html>`;
+}
