@@ -21,7 +21,8 @@ export function PdfView({ source, onError, style }: PdfViewProps) {
 }
 
 async function renderPages(blob: Blob) {
-  const pdf = await getDocumentProxy(await blob.bytes());
+  // Verbosity 0 logs errors only, not the repairs that PDF.js makes to a readable file.
+  const pdf = await getDocumentProxy(await blob.bytes(), { verbosity: 0 });
   const { text: pageTexts } = await extractText(pdf);
   return Promise.all(
     pageTexts.map(async (text, index) => ({
