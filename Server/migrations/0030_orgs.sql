@@ -1,3 +1,6 @@
+-- Sorts "van 2" before "Van 10".
+CREATE COLLATION natural_order (provider = icu, locale = 'und-u-kn-true');
+
 CREATE TABLE orgs (
   id uuid PRIMARY KEY,
   name text NOT NULL,
@@ -25,3 +28,17 @@ CREATE TABLE sites (
   UNIQUE (org_id, id)
 );
 CREATE UNIQUE INDEX sites_unique_name ON sites (org_id, lower(name));
+
+-- Accepting, declining or revoking an invitation deletes its row.
+CREATE TABLE invitations (
+  id uuid PRIMARY KEY,
+  org_id uuid NOT NULL REFERENCES orgs ON DELETE CASCADE,
+  email text NOT NULL,
+  role text NOT NULL CHECK (role IN ('admin', 'member')),
+  inviter_user_id uuid REFERENCES users ON DELETE SET NULL,
+  created_at timestamptz(3) NOT NULL,
+  expires_at timestamptz(3) NOT NULL,
+  UNIQUE (org_id, email)
+);
+CREATE INDEX ON invitations (email);
+CREATE INDEX ON invitations (inviter_user_id);

@@ -14,3 +14,23 @@ CREATE INDEX ON activities (org_id, at, id);
 CREATE INDEX ON activities (user_id, org_id, at, id);
 CREATE INDEX ON activities (item_id, at, id) WHERE item_id IS NOT NULL;
 CREATE INDEX ON activities (target_user_id) WHERE target_user_id IS NOT NULL;
+CREATE INDEX ON activities ((details ->> 'email')) WHERE details ->> 'email' IS NOT NULL;
+
+-- The items of an entry that changed several at once.
+CREATE TABLE activity_batch_items (
+  activity_id bigint NOT NULL REFERENCES activities ON DELETE CASCADE,
+  item_id uuid NOT NULL REFERENCES items ON DELETE CASCADE,
+  PRIMARY KEY (item_id, activity_id)
+);
+CREATE INDEX ON activity_batch_items (activity_id);
+
+-- Entries that name a deleted account by its address, such as an invitation, lose that address.
+CREATE FUNCTION remove_email_from_activities() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE activities SET details = details - 'email' WHERE details ->> 'email' = OLD.email;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER remove_activity_email AFTER DELETE ON users
+  FOR EACH ROW WHEN (OLD.email_verified_at IS NOT NULL)
+  EXECUTE FUNCTION remove_email_from_activities();

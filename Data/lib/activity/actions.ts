@@ -5,6 +5,7 @@ import { roleSchema } from '../orgs/permissions.ts';
 export const activityActionSchema = z.enum([
   'org.created',
   'org.renamed',
+  'org.time_zone_changed',
   'org.handed_over',
   'invitation.sent',
   'invitation.accepted',
@@ -63,7 +64,12 @@ export const activityDetailsSchema = z
     orgName: z.string(),
     email: z.string(),
     role: roleSchema,
+    timeZone: z.string(),
     isManual: z.boolean(),
+    heldItemsAction: z.enum(['return', 'reassign']),
+    /** An actor or a borrower without an account. The name of an account is never copied here. */
+    actorName: z.string(),
+    borrowerName: z.string(),
   })
   .partial();
 export type ActivityDetails = z.infer<typeof activityDetailsSchema>;

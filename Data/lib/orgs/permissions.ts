@@ -4,6 +4,21 @@ import { z } from 'zod';
 export const roleSchema = z.enum(['owner', 'admin', 'member']);
 export type Role = z.infer<typeof roleSchema>;
 
+/** The roles of an invitation or a role change. Only a handover makes an Owner. */
+export const assignableRoleSchema = roleSchema.exclude(['owner']);
+export type AssignableRole = z.infer<typeof assignableRoleSchema>;
+
+export const ROLE_NAMES: Record<Role, string> = {
+  owner: 'Owner',
+  admin: 'Admin',
+  member: 'Member',
+};
+export const ROLE_PHRASES: Record<Role, string> = {
+  owner: 'the Owner',
+  admin: 'an Admin',
+  member: 'a Member',
+};
+
 const ALL_ROLES: Role[] = ['owner', 'admin', 'member'];
 const MANAGER_ROLES: Role[] = ['owner', 'admin'];
 const OWNER_ROLES: Role[] = ['owner'];
@@ -27,4 +42,10 @@ export type Permission = keyof typeof ROLES_BY_PERMISSION;
 
 export function hasPermission(role: Role, permission: Permission): boolean {
   return ROLES_BY_PERMISSION[permission].includes(role);
+}
+
+/** Whether `role` may invite or remove someone with `targetRole`. Only the Owner manages Admins. */
+export function canManageRole(role: Role, targetRole: Role): boolean {
+  if (targetRole === 'owner') return false;
+  return hasPermission(role, targetRole === 'admin' ? 'manageAdmins' : 'manageMembers');
 }

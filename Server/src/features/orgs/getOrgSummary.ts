@@ -1,0 +1,26 @@
+import type { Org, OrgSummary } from '@tapsake/data/orgs/schemas';
+
+import { type Database, queryOneRow } from '../../database/query.ts';
+
+const DUE_SOON_DAYS = 30;
+
+// Separate subqueries let each count use its own index.
+const SUMMARY_SQL = `
+  SELECT
+    (SELECT count(*) FROM items WHERE org_id = $1) AS "itemCount",
+    (SELECT count(*) FROM items WHERE org_id = $1 AND status = 'checked_out') AS "checkedOutCount",
+    (SELECT count(*) FROM items WHERE org_id = $1 AND status = 'lost') AS "lostCount",
+    (SELECT count(DISTINCT holder_user_id) FROM items
+     WHERE org_id = $1 AND status IN ('checked_out', 'lost')) AS "holderCount",
+    (SELECT count(*) FROM memberships WHERE org_id = $1) AS "memberCount",
+    (SELECT count(*) FROM sites WHERE org_id = $1) AS "siteCount",
+    count(*) FILTER (WHERE next_inspection < today) AS "overdueInspectionCount",
+    count(*) FILTER (WHERE next_inspection >= today) AS "dueSoonInspectionCount"
+  FROM equipment_records
+  JOIN items ON items.id = equipment_records.item_id
+  CROSS JOIN (SELECT ($2::timestamptz AT TIME ZONE $3)::date AS today) AS calendar
+  WHERE items.org_id = $1 AND next_inspection <= today + ${DUE_SOON_DAYS}`;
+
+export function getOrgSummary(database: Database, org: Org, now: Date): Promise<OrgSummary> {
+  return queryOneRow<OrgSummary>(database, SUMMARY_SQL, [org.id, now, org.timeZone]);
+}
