@@ -3,8 +3,16 @@ import { enqueueJob } from '../../jobs/enqueueJob.ts';
 import type { UserNotification } from './UserNotification.ts';
 
 interface NewNotification extends UserNotification {
-  /** Sends only the push, as for the later messages of an unread burst. */
+  /** Sends only the push, as for each message of an unread burst. */
   skipEmail?: boolean;
+}
+
+/** Sends only the email of a notification, as the user's preferences allow. */
+export function enqueueNotificationEmail(
+  database: Database,
+  notification: UserNotification,
+): Promise<void> {
+  return enqueueJob(database, 'sendNotificationEmail', notification);
 }
 
 /**
@@ -16,5 +24,5 @@ export async function enqueueNotification(
   { skipEmail = false, ...notification }: NewNotification,
 ): Promise<void> {
   await enqueueJob(database, 'sendPush', notification);
-  if (!skipEmail) await enqueueJob(database, 'sendNotificationEmail', notification);
+  if (!skipEmail) await enqueueNotificationEmail(database, notification);
 }
