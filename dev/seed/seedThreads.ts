@@ -1,5 +1,3 @@
-import { randomBytes } from 'node:crypto';
-
 import type { DevServer } from '../startDevServer.ts';
 import { insertThread } from './insertThread.ts';
 import type { Seed } from './seedCoreRecords.ts';
@@ -11,7 +9,6 @@ export async function seedFinderThreads(server: DevServer, { users, items }: See
     kind: 'found',
     item_id: itemId,
     owner_id: users.pro.id,
-    finder_token_hash: randomBytes(32),
     created_at: createdAt,
   });
 

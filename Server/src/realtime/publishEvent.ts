@@ -1,7 +1,4 @@
-import type {
-  NotificationCategory,
-  NotificationPayload,
-} from '@tapsake/data/notifications/schemas';
+import type { ServerEventOfType } from '@tapsake/data/chat/events';
 
 import { type Database, executeStatement } from '../database/query.ts';
 
@@ -10,12 +7,11 @@ export const EVENT_CHANNEL = 'tapsake_events';
 export type InstanceEvent =
   /** A session or membership of the user ended, so each of their sockets is authorized again. */
   | { type: 'access.changed'; userId: string }
-  | {
-      type: 'notification.new';
-      userId: string;
-      category: NotificationCategory;
-      payload: NotificationPayload;
-    };
+  | { type: 'finderToken.revoked'; callerKey: string }
+  /** A message can exceed NOTIFY's limit, so each instance reads it by its id. */
+  | { type: 'message.new'; threadId: string; messageId: string }
+  | ServerEventOfType<'message.read' | 'thread.blocked' | 'thread.closed'>
+  | (ServerEventOfType<'notification.new'> & { userId: string });
 
 /** Reaches every server instance when the transaction commits. NOTIFY allows 8,000 bytes. */
 export async function publishEvent(database: Database, event: InstanceEvent): Promise<void> {
