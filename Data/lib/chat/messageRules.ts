@@ -15,3 +15,11 @@ export function describeMessage({ body, attachment }: Message): string {
   if (!attachment) return 'Shared location';
   return attachment.mimeType === 'application/pdf' ? attachment.name : 'Photo';
 }
+
+/** Why the caller cannot write in the thread, or null when they can. */
+export function getReadOnlyReason({ side, isClosed, blockedBy }: Thread): string | null {
+  if (isClosed) return 'This conversation is closed. You can still read it.';
+  if (!side) return 'You can read this conversation because it was reported.';
+  if (blockedBy.includes(side)) return 'You blocked this conversation.';
+  return blockedBy.length > 0 ? 'This conversation is blocked. You can’t send messages.' : null;
+}

@@ -111,7 +111,7 @@ export const messagePageSchema = z.object({
 export type MessagePage = z.infer<typeof messagePageSchema>;
 
 /** An HTML form sends each line break as CRLF, which must not count as two characters. */
-const messageBodySchema = z
+export const messageBodySchema = z
   .string()
   .overwrite((text) => text.replaceAll('\r\n', '\n'))
   .pipe(createTextSchema(MAX_MESSAGE_LENGTH));

@@ -177,7 +177,7 @@ describe('limits', () => {
       fc.json(),
       invalidEvent.map((event) => JSON.stringify(event)),
     );
-    const frames = fc.sample(frame, { seed: 1, numRuns: 300 });
+    const frames = await fc.sample(frame, { seed: 1, numRuns: 300 });
 
     frames.forEach((content) => socket.send(content));
     await waitUntil(() => events.length === frames.length);

@@ -4,8 +4,8 @@ import type { Message, ThreadSide } from '@tapsake/data/chat/schemas';
 import type { ServerContext } from '../../context.ts';
 import { type Database, queryOptionalRow } from '../../database/query.ts';
 import { runTransaction } from '../../database/runTransaction.ts';
-import { enqueueJob } from '../../jobs/enqueueJob.ts';
 import { enqueueFinderReplyEmail } from '../finder/emails.ts';
+import { enqueueNotificationEmail } from '../notifications/enqueueNotification.ts';
 import { buildNotifications, getMessageEnvelope } from './messageNotifications.ts';
 import { MESSAGE_COLUMNS } from './messageQueries.ts';
 
@@ -54,7 +54,7 @@ export function emailUnreadMessages(
 
     const envelope = await getMessageEnvelope(transaction, message);
     for (const notification of buildNotifications(envelope, message)) {
-      await enqueueJob(transaction, 'sendNotificationEmail', notification);
+      await enqueueNotificationEmail(transaction, notification);
     }
     if (envelope.kind === 'found' && message.side === 'owner') {
       await enqueueFinderReplyEmail(transaction, config, {
