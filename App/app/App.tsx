@@ -13,6 +13,7 @@ import { SessionProvider } from '@app/api/SessionProvider';
 import { SocketProvider } from '@app/api/SocketProvider';
 import { ConfirmationProvider } from '@app/components/overlays/ConfirmationProvider';
 import { ToastProvider } from '@app/components/overlays/ToastProvider';
+import { TimeZoneSync } from '@app/features/account/TimeZoneSync';
 import { CheckoutSheetProvider } from '@app/features/checkouts/CheckoutSheetProvider';
 import { NotificationListener } from '@app/features/notifications/NotificationListener';
 import { OfflineProvider } from '@app/features/offline/OfflineProvider';
@@ -75,6 +76,7 @@ export function App({ services, initialNavigationState }: Props) {
                 <ScanSheetProvider>
                   <RootNavigator />
                   <NotificationListener />
+                  <TimeZoneSync />
                 </ScanSheetProvider>
               </CheckoutSheetProvider>
             </BottomSheetModalProvider>

@@ -8,17 +8,12 @@ export const CURRENT_USER_QUERY_KEY = ['account'];
 
 /** The signed-in user. The stored session keeps the latest copy for a start without a network. */
 export function useCurrentUser(): User {
-  const { session, api, setSession } = useSession();
+  const { session, api, updateStoredUser } = useSession();
   const { data: user = session?.user } = useQuery({
     queryKey: CURRENT_USER_QUERY_KEY,
     async queryFn() {
       const fetchedUser = await api.get<User>('/api/account');
-      setSession((current) => {
-        const isOutdated =
-          current?.user.id === fetchedUser.id &&
-          JSON.stringify(current.user) !== JSON.stringify(fetchedUser);
-        return isOutdated ? { ...current, user: fetchedUser } : current;
-      });
+      updateStoredUser(fetchedUser);
       return fetchedUser;
     },
   });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { planSchema, planStatusSchema } from '../billing/planRules.ts';
-import { idSchema, timestampSchema } from '../fields.ts';
+import { idSchema, nameSchema, timestampSchema, timeZoneSchema } from '../fields.ts';
 
 export const userSchema = z.object({
   id: idSchema,
@@ -20,3 +20,8 @@ export const userSchema = z.object({
   createdAt: timestampSchema,
 });
 export type User = z.infer<typeof userSchema>;
+
+export const profileChangesSchema = z
+  .object({ displayName: nameSchema, timeZone: timeZoneSchema, shareContact: z.boolean() })
+  .partial();
+export type ProfileChanges = z.infer<typeof profileChangesSchema>;

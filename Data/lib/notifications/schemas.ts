@@ -39,6 +39,7 @@ export const preferenceChangesSchema = notificationPreferenceSchema
   .pick({ push: true, email: true })
   .partial();
 export type PreferenceChanges = z.infer<typeof preferenceChangesSchema>;
+export type NotificationChannel = keyof PreferenceChanges;
 
 export const pushTokenRequestSchema = z.object({
   pushToken: createTextSchema(MAX_PUSH_TOKEN_LENGTH).min(1),

@@ -20,16 +20,8 @@ export function getClientAddress(request: Request): string {
   return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
 }
 
-/**
- * Counts one use of `limit` by `subject`, on all instances, and throws RATE_LIMITED past maxCount.
- * Only an HMAC of `subject` is stored. It takes a pool connection, so call it outside transactions.
- */
-export async function consumeRateLimit(
-  { pool, config }: ServerContext,
-  limit: RateLimit,
-  subject: string,
-): Promise<void> {
-  const limiter = new RateLimiterPostgres({
+function createLimiter({ pool }: ServerContext, limit: RateLimit): RateLimiterPostgres {
+  return new RateLimiterPostgres({
     storeClient: pool,
     storeType: 'pool',
     tableName: 'rate_limits',
@@ -39,14 +31,41 @@ export async function consumeRateLimit(
     points: limit.maxCount,
     duration: limit.windowSeconds,
   });
+}
+
+function hashSubject({ config }: ServerContext, subject: string): string {
+  return createHmac('sha256', config.secretKey).update(subject).digest('base64url');
+}
+
+function formatDelay(delayMs: number): string {
+  const minuteCount = Math.ceil(delayMs / 60_000);
+  if (minuteCount > 60) return `${Math.ceil(minuteCount / 60)} hours`;
+  return minuteCount > 1 ? `${minuteCount} minutes` : 'a minute';
+}
+
+/**
+ * Counts one use of `limit` by `subject`, on all instances, and throws RATE_LIMITED past maxCount.
+ * Only an HMAC of `subject` is stored. It takes a pool connection, so call it outside transactions.
+ */
+export async function consumeRateLimit(
+  context: ServerContext,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
   try {
-    await limiter.consume(
-      createHmac('sha256', config.secretKey).update(subject).digest('base64url'),
-    );
+    await createLimiter(context, limit).consume(hashSubject(context, subject));
   } catch (error) {
     if (!(error instanceof RateLimiterRes)) throw error;
-    const minuteCount = Math.ceil(error.msBeforeNext / 60_000);
-    const delay = minuteCount > 1 ? `${minuteCount} minutes` : 'a minute';
+    const delay = formatDelay(error.msBeforeNext);
     throw new RequestError('RATE_LIMITED', `Too many attempts. Try again in ${delay}.`);
   }
+}
+
+/** Reverses one `consumeRateLimit`, for a limit that counts only failures. */
+export async function refundRateLimit(
+  context: ServerContext,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  await createLimiter(context, limit).reward(hashSubject(context, subject));
 }

@@ -1,5 +1,6 @@
-// PLACEHOLDER
-import '@app/navigation/RootStack';
+import { RootStack } from '@app/navigation/RootStack';
+
+import { NotificationSettingsScreen } from './screens/NotificationSettingsScreen';
 
 declare module '@app/navigation/RootStack' {
   interface RouteParams {
@@ -7,4 +8,6 @@ declare module '@app/navigation/RootStack' {
   }
 }
 
-export const notificationScreens = <></>;
+export const notificationScreens = (
+  <RootStack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+);

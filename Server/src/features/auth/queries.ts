@@ -49,13 +49,49 @@ export function insertUser(
   );
 }
 
-export function findCredentials(
-  database: Database,
-  email: string,
-): Promise<{ id: string; passwordHash: string } | null> {
+export interface Credentials {
+  id: string;
+  passwordHash: string;
+  isSuspended: boolean;
+}
+
+export function findCredentials(database: Database, email: string): Promise<Credentials | null> {
   return queryOptionalRow(
     database,
-    'SELECT id, password_hash AS "passwordHash" FROM users WHERE email = $1',
+    `SELECT id, password_hash AS "passwordHash", suspended_at IS NOT NULL AS "isSuspended"
+     FROM users WHERE email = $1`,
     [email],
+  );
+}
+
+/** Returns false when the password changed after `credentials` were read. */
+export async function lockUnchangedCredentials(
+  database: Database,
+  credentials: Credentials,
+): Promise<boolean> {
+  const sql = 'SELECT FROM users WHERE id = $1 AND password_hash = $2 FOR SHARE';
+  return (await executeStatement(database, sql, [credentials.id, credentials.passwordHash])) > 0;
+}
+
+export async function updatePasswordHash(
+  database: Database,
+  userId: string,
+  passwordHash: string,
+): Promise<void> {
+  await executeStatement(database, 'UPDATE users SET password_hash = $2 WHERE id = $1', [
+    userId,
+    passwordHash,
+  ]);
+}
+
+export async function markEmailVerified(
+  database: Database,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  await executeStatement(
+    database,
+    'UPDATE users SET email_verified_at = $2 WHERE id = $1 AND email_verified_at IS NULL',
+    [userId, now],
   );
 }

@@ -72,7 +72,7 @@ export function updatePreference(
 export async function updatePushToken(
   database: Database,
   userId: string,
-  pushToken: string,
+  pushToken: string | null,
 ): Promise<void> {
   await executeStatement(database, 'UPDATE users SET push_token = $2 WHERE id = $1', [
     userId,

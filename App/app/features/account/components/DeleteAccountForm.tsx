@@ -1,0 +1,65 @@
+import { passwordConfirmationSchema } from '@tapsake/data/auth/schemas';
+
+import { useCurrentUser } from '@app/api/useCurrentUser';
+import { useSession } from '@app/api/useSession';
+import { FormField } from '@app/components/FormField';
+import { ListSection } from '@app/components/ListSection';
+import { NoticeCard } from '@app/components/NoticeCard';
+import { SubmitSection } from '@app/features/auth/components/SubmitSection';
+import { PASSWORD_FIELD_PROPS } from '@app/features/auth/fieldProps';
+import { useRequestForm } from '@app/features/auth/hooks/useRequestForm';
+import { useToast } from '@app/hooks/useToast';
+
+import { MENU_TILE_SIZE, MenuRow } from './MenuRow';
+
+export function DeleteAccountForm() {
+  const user = useCurrentUser();
+  const { api, setSession } = useSession();
+  const showToast = useToast();
+  const form = useRequestForm({
+    schema: passwordConfirmationSchema,
+    defaultValues: { password: '' },
+    sendRequest: (values) => api.delete('/api/account', values),
+    onSuccess() {
+      setSession(null);
+      showToast({ tone: 'success', title: 'Account deleted' });
+    },
+    fieldError: { code: 'INCORRECT_PASSWORD', name: 'password' },
+  });
+
+  return (
+    <>
+      <NoticeCard
+        tone="warning"
+        title="This can’t be undone"
+        message={`The account for ${user.email} will be deleted for good.`}
+      />
+      <ListSection leadingWidth={MENU_TILE_SIZE}>
+        <MenuRow
+          icon="tag-off"
+          color="red"
+          title="Your items are deleted"
+          detail="Their photos and history go too, and their tags no longer lead to you."
+        />
+        <MenuRow
+          icon="account-off"
+          color="slate"
+          title="Your name is removed"
+          detail="Other people see “Deleted user” in their chats and history."
+        />
+        {user.plan !== 'free' && (
+          <MenuRow
+            icon="credit-card-off"
+            color="indigo"
+            title="Your subscription ends"
+            detail="We cancel it with PayPal, so you won’t be charged again."
+          />
+        )}
+      </ListSection>
+      <ListSection label="Enter your password to confirm">
+        <FormField control={form.control} name="password" {...PASSWORD_FIELD_PROPS} />
+      </ListSection>
+      <SubmitSection form={form} label="Delete my account" variant="destructive" />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { useCurrentUser } from '@app/api/useCurrentUser';
+import { ListRow } from '@app/components/ListRow';
+import { ListSection } from '@app/components/ListSection';
+import { ScreenLayout } from '@app/components/ScreenLayout';
+import { ScrollContent } from '@app/components/ScrollContent';
+import { StatusChip } from '@app/components/StatusChip';
+import type { ScreenProps } from '@app/navigation/RootStack';
+
+import { SignOutEverywhereRow } from '../components/SignOutEverywhereRow';
+import { VerifyEmailCard } from '../components/VerifyEmailCard';
+
+/** "New York" for `America/New_York`. */
+function formatTimeZone(timeZone: string): string {
+  return timeZone.replace(/.*\//, '').replaceAll('_', ' ');
+}
+
+export function AccountDetailScreen({ navigation }: ScreenProps<'AccountDetail'>) {
+  const user = useCurrentUser();
+  return (
+    <ScreenLayout title="Account" hasLargeTitle>
+      <ScrollContent>
+        {!user.isEmailVerified && <VerifyEmailCard />}
+        <ListSection
+          label="Profile"
+          footer="Due dates and reminders follow this phone’s time zone."
+        >
+          <ListRow
+            title="Name"
+            detail={user.displayName}
+            onPress={() => navigation.navigate('NameEdit')}
+          />
+          <ListRow
+            title="Email"
+            detail={user.email}
+            trailing={user.isEmailVerified && <StatusChip tone="success" label="Verified" />}
+          />
+          <ListRow title="Time zone" detail={formatTimeZone(user.timeZone)} />
+        </ListSection>
+        <ListSection label="Security" footer="Lost a phone? Sign out everywhere to lock it out.">
+          <ListRow title="Change password" onPress={() => navigation.navigate('ChangePassword')} />
+          <SignOutEverywhereRow />
+        </ListSection>
+        <ListSection>
+          <ListRow
+            title="Delete account"
+            titleColor="error"
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </ListSection>
+      </ScrollContent>
+    </ScreenLayout>
+  );
+}

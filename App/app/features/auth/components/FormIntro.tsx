@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@app/components/AppText';
+import { spacing } from '@app/theme/metrics';
+
+interface Props {
+  picture: ReactNode;
+  title: string;
+  titleVariant?: 'largeTitle' | 'title';
+  message: string;
+}
+
+export function FormIntro({ picture, title, titleVariant = 'title', message }: Props) {
+  return (
+    <View style={styles.intro}>
+      <View style={styles.picture}>{picture}</View>
+      <AppText role="heading" variant={titleVariant} isCentered>
+        {title}
+      </AppText>
+      <AppText color="textSecondary" isCentered>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { gap: spacing.xs, paddingHorizontal: spacing.lg },
+  picture: { alignItems: 'center', marginBottom: spacing.md },
+});

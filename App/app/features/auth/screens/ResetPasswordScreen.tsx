@@ -1,0 +1,66 @@
+import {
+  EMAIL_CODE_LIFETIME_MINUTES,
+  resetPasswordRequestSchema,
+  type Session,
+} from '@tapsake/data/auth/schemas';
+
+import { useSession } from '@app/api/useSession';
+import { FormField } from '@app/components/FormField';
+import { ListSection } from '@app/components/ListSection';
+import { ScreenLayout } from '@app/components/ScreenLayout';
+import { ScrollContent } from '@app/components/ScrollContent';
+import { ToneIcon } from '@app/components/ToneIcon';
+import { useToast } from '@app/hooks/useToast';
+import type { ScreenProps } from '@app/navigation/RootStack';
+
+import { FormIntro } from '../components/FormIntro';
+import { ResendCodeButton } from '../components/ResendCodeButton';
+import { SubmitSection } from '../components/SubmitSection';
+import { CODE_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS } from '../fieldProps';
+import { useRequestForm } from '../hooks/useRequestForm';
+
+export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
+  const { api, setSession } = useSession();
+  const showToast = useToast();
+  const { email } = route.params;
+  const form = useRequestForm({
+    schema: resetPasswordRequestSchema,
+    defaultValues: { email, code: '', newPassword: '' },
+    sendRequest: (values) => api.post<Session>('/api/password-resets', values),
+    onSuccess(session) {
+      setSession(session);
+      showToast({ tone: 'success', title: 'Password changed' });
+    },
+    fieldError: { code: 'INVALID_CODE', name: 'code' },
+  });
+
+  return (
+    <ScreenLayout title="">
+      <ScrollContent>
+        <FormIntro
+          picture={<ToneIcon icon="email-outline" tone="primary" size={72} />}
+          title="Check your email"
+          message={`If ${email} has an account, we’ve sent it a code that works for ${EMAIL_CODE_LIFETIME_MINUTES} minutes.`}
+        />
+        <ListSection footer="This signs you out on every other phone.">
+          <FormField
+            control={form.control}
+            name="code"
+            autoFocus
+            {...CODE_FIELD_PROPS}
+            {...form.getNextKeyProps('newPassword')}
+          />
+          <FormField
+            control={form.control}
+            name="newPassword"
+            {...NEW_PASSWORD_FIELD_PROPS}
+            {...form.submitKeyProps}
+          />
+        </ListSection>
+        <SubmitSection form={form} label="Reset password">
+          <ResendCodeButton sendCode={() => api.post('/api/password-reset-codes', { email })} />
+        </SubmitSection>
+      </ScrollContent>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,64 @@
+import { type Session, signUpRequestSchema } from '@tapsake/data/auth/schemas';
+import { FREE_TAG_LIMIT } from '@tapsake/data/billing/planRules';
+
+import { useSession } from '@app/api/useSession';
+import { BrandMark } from '@app/components/BrandMark';
+import { Footnote } from '@app/components/Footnote';
+import { FormField } from '@app/components/FormField';
+import { ListSection } from '@app/components/ListSection';
+import { ScreenLayout } from '@app/components/ScreenLayout';
+import { ScrollContent } from '@app/components/ScrollContent';
+import type { ScreenProps } from '@app/navigation/RootStack';
+import { getLocalTimeZone } from '@app/utils/formatDates';
+
+import { FormIntro } from '../components/FormIntro';
+import { SubmitSection } from '../components/SubmitSection';
+import { EMAIL_FIELD_PROPS, NAME_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS } from '../fieldProps';
+import { useRequestForm } from '../hooks/useRequestForm';
+
+export function SignUpScreen({ route }: ScreenProps<'SignUp'>) {
+  const { api, setSession } = useSession();
+  const { email } = route.params;
+  const form = useRequestForm({
+    schema: signUpRequestSchema,
+    defaultValues: { displayName: '', email, password: '', timeZone: getLocalTimeZone() },
+    sendRequest: (values) => api.post<Session>('/api/users', values),
+    onSuccess: (session) => setSession(session),
+    fieldError: { code: 'EMAIL_ALREADY_USED', name: 'email' },
+  });
+
+  return (
+    <ScreenLayout title="">
+      <ScrollContent>
+        <FormIntro
+          picture={<BrandMark size={72} />}
+          title="Create your account"
+          message={`Your first ${FREE_TAG_LIMIT} tags are free to link.`}
+        />
+        <ListSection>
+          <FormField
+            control={form.control}
+            name="displayName"
+            {...NAME_FIELD_PROPS}
+            {...form.getNextKeyProps('email')}
+          />
+          <FormField
+            control={form.control}
+            name="email"
+            {...EMAIL_FIELD_PROPS}
+            {...form.getNextKeyProps('password')}
+          />
+          <FormField
+            control={form.control}
+            name="password"
+            {...NEW_PASSWORD_FIELD_PROPS}
+            {...form.submitKeyProps}
+            label="Password"
+          />
+        </ListSection>
+        <SubmitSection form={form} label="Create account" />
+        <Footnote icon="lock" text="Your name and email are hidden from finders." isCentered />
+      </ScrollContent>
+    </ScreenLayout>
+  );
+}

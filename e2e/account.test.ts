@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+
+import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
+import { readEmailedCode } from '@tapsake/dev/testing/readEmailedCode';
+import { createUserFixture, FIXTURE_PASSWORD } from '@tapsake/dev/testing/userFixtures';
+
+import { expect, test } from './support/fixtures.ts';
+import { fillFields } from './support/forms.ts';
+
+test('signs up, reaches Items and verifies the address', async ({ server, openPhone }) => {
+  const email = `${randomUUID()}@example.com`;
+  const phone = await openPhone();
+
+  await phone.getButton('Create account').click();
+  await fillFields(phone, { Name: 'Maya', Email: email, Password: 'long-password' });
+  await phone.getButton('Create account').click();
+  await expect(phone.getButton('Link your first tag')).toBeVisible();
+
+  const code = await readEmailedCode(server, email);
+  await phone.openTab('More');
+  await phone.getButton('Verify email').click();
+  await fillFields(phone, { Code: code });
+  await phone.getButton('Verify').click();
+
+  await expect(phone.getText('Email verified')).toBeVisible();
+  await expect(phone.getButton('Verify email')).toBeHidden();
+});
+
+test('resets a password, which signs out the other phone', async ({ server, openPhone }) => {
+  const user = await createUserFixture(server);
+  const oldPhone = await openPhone({ user });
+  const phone = await openPhone();
+
+  await fillFields(phone, { Email: user.email });
+  await phone.getButton('Forgot password?').click();
+  await phone.getButton('Send code').click();
+  await expect(phone.getText('Check your email')).toBeVisible();
+  const code = await readEmailedCode(server, user.email);
+  await fillFields(phone, { Code: code, 'New password': 'new-password' });
+  await phone.getButton('Reset password').click();
+
+  await expect(phone.getButton('Link your first tag')).toBeVisible();
+  await expect(oldPhone.getText('You’ve been signed out')).toBeVisible();
+});
+
+test('shows nothing of the previous account after signing in to another', async ({
+  server,
+  openPhone,
+}) => {
+  const firstUser = await createUserFixture(server);
+  const secondUser = await createUserFixture(server);
+  await createItemFixture(server, { owner: firstUser, name: 'House keys' });
+  const phone = await openPhone({ user: firstUser });
+  await expect(phone.getText('House keys')).toBeVisible();
+
+  await phone.openTab('More');
+  await phone.getButton('Sign out').click();
+  await phone.page.getByTestId('confirmation-dialog').getByLabel('Sign out').click();
+  await fillFields(phone, { Email: secondUser.email, Password: FIXTURE_PASSWORD });
+  await phone.getButton('Sign in').click();
+
+  await expect(phone.getButton('Link your first tag')).toBeVisible();
+});
+
+test('deletes an account, whose tags then lead nowhere', async ({
+  server,
+  openPhone,
+  openBrowser,
+}) => {
+  const user = await createUserFixture(server);
+  const item = await createItemFixture(server, { owner: user });
+  const phone = await openPhone({ user });
+
+  await phone.openTab('More');
+  await phone.getButton(/^Account:/).click();
+  await phone.getButton('Delete account').click();
+  await fillFields(phone, { Password: FIXTURE_PASSWORD });
+  await phone.getButton('Delete my account').click();
+
+  await expect(phone.getText('Account deleted')).toBeVisible();
+  await expect(phone.getText('You’ve been signed out')).toBeHidden();
+  const finderPage = await openBrowser(item.tagUrl);
+  await expect(finderPage.getByText(item.name)).toBeHidden();
+});
