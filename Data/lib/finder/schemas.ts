@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { createTextSchema, emailSchema, idSchema } from '../fields.ts';
-import { MAX_MESSAGE_LENGTH } from '../limits.ts';
+import { messageBodySchema } from '../chat/schemas.ts';
+import { emailSchema, idSchema } from '../fields.ts';
 import { pinSchema } from '../scans/pin.ts';
 
 /** Everything that a tag code reveals. */
@@ -27,7 +27,7 @@ export const visitRequestSchema = z.object({ id: idSchema });
 
 /** The fields that a finder types. A blank `email` becomes null. */
 export const finderMessageFieldsSchema = z.object({
-  body: createTextSchema(MAX_MESSAGE_LENGTH).min(1, 'Write a message to the owner.'),
+  body: messageBodySchema.refine((body) => body !== '', 'Write a message to the owner.'),
   email: z
     .string()
     .nullish()

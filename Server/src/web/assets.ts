@@ -5,7 +5,7 @@ import esbuild from 'esbuild';
 
 const BROWSER_TARGETS = ['chrome100', 'firefox115', 'safari15.4'];
 
-async function buildAsset(entryPath: string) {
+async function bundleAsset(entryPath: string): Promise<string> {
   const { outputFiles } = await esbuild.build({
     entryPoints: [path.join(import.meta.dirname, entryPath)],
     target: BROWSER_TARGETS,
@@ -15,15 +15,29 @@ async function buildAsset(entryPath: string) {
     minify: true,
     write: false,
   });
-  const text = outputFiles.map((file) => file.text).join('');
-  return { text, digest: hash('sha256', text, 'base64') };
+  return outputFiles.map((file) => file.text).join('');
+}
+
+/** `path` changes with the content, so a browser can cache the script without revalidating it. */
+async function buildScript(entryPath: string) {
+  const text = await bundleAsset(entryPath);
+  return { text, path: `/assets/${hash('sha256', text).slice(0, 16)}.js` };
+}
+
+async function buildStylesheet(entryPath: string) {
+  const text = await bundleAsset(entryPath);
+  return { text, policySource: `'sha256-${hash('sha256', text, 'base64')}'` };
 }
 
 /** A page inlines its stylesheet, so that it is usable after one response. */
 export const STYLESHEETS = {
-  page: await buildAsset('styles/page.css'),
+  page: await buildStylesheet('styles/page.css'),
+  thread: await buildStylesheet('styles/thread.css'),
 };
 
-export const SCRIPTS = {};
+export const SCRIPTS = {
+  tagPage: await buildScript('browser/tagPage.ts'),
+  threadPage: await buildScript('browser/threadPage.ts'),
+};
 
 await esbuild.stop();

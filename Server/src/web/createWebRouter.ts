@@ -1,16 +1,28 @@
 import path from 'node:path';
 
 import compression from 'compression';
-import express, { type ErrorRequestHandler, Router } from 'express';
+import express, { type ErrorRequestHandler, type RequestHandler, Router } from 'express';
 
 import { MAX_JSON_BODY_BYTES } from '@tapsake/data/limits';
 
 import type { ServerContext } from '../context.ts';
 import { convertToRequestError } from '../http/errorHandler.ts';
 import { RequestError } from '../http/RequestError.ts';
+import { SCRIPTS } from './assets.ts';
+import { registerEmailLinkPages } from './emailLinkPages.ts';
 import { registerLinkAssociationRoutes } from './linkAssociationRoutes.ts';
 import { sendNoticePage } from './sendPage.ts';
 import { registerSitePages } from './sitePages.ts';
+import { FOUND_THREAD_VARIANT, registerTagPages } from './tagPages.ts';
+import { registerThreadPages } from './threadPages.ts';
+
+/** Another site's form carries no finder cookie, so the response would replace that cookie. */
+const rejectCrossSitePost: RequestHandler = (request, _response, next) => {
+  if (request.method === 'POST' && request.get('Sec-Fetch-Site') === 'cross-site') {
+    throw new RequestError('FORBIDDEN', 'This form was sent from another website.');
+  }
+  next();
+};
 
 function createErrorPageHandler({ logger }: ServerContext): ErrorRequestHandler {
   return (error: unknown, _request, response, next) => {
@@ -43,11 +55,21 @@ function createErrorPageHandler({ logger }: ServerContext): ErrorRequestHandler 
 export function createWebRouter(context: ServerContext): Router {
   const router = Router();
   router.use(compression());
+  router.use(rejectCrossSitePost);
   router.use(express.urlencoded({ limit: MAX_JSON_BODY_BYTES }));
 
+  registerTagPages(router, context);
+  registerThreadPages(router, context, FOUND_THREAD_VARIANT);
+  registerEmailLinkPages(router, context);
   registerSitePages(router);
   registerLinkAssociationRoutes(router, context);
 
+  for (const script of Object.values(SCRIPTS)) {
+    router.get(script.path, (_request, response) => {
+      response.set('Cache-Control', 'public, max-age=31536000, immutable');
+      response.type('js').send(script.text);
+    });
+  }
   router.use(express.static(path.join(import.meta.dirname, 'public'), { maxAge: '1d' }));
   router.use(() => {
     throw new RequestError('NOT_FOUND');

@@ -13,7 +13,7 @@ const eta = new Eta({
   autoTrim: false,
 });
 
-const styleSources = Object.values(STYLESHEETS).map(({ digest }) => `'sha256-${digest}'`);
+const styleSources = Object.values(STYLESHEETS).map(({ policySource }) => policySource);
 
 const PAGE_HEADERS = {
   'Cache-Control': 'private, no-cache',
@@ -42,9 +42,11 @@ interface Notice {
   title: string;
   message: string;
   link?: { label: string; path: string };
+  /** Adds a button that posts to the page's own URL. */
+  submitLabel?: string;
 }
 
-/** A page with an icon, a title, one message and an optional link. */
+/** A page with an icon, a title, one message and an optional action. */
 export function sendNoticePage(response: Response, notice: Notice): void {
   sendPage(response, 'notice', { notice });
 }

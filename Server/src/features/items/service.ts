@@ -73,7 +73,8 @@ export async function setItemPhoto(
   itemId: string,
   upload: Upload,
 ): Promise<Item> {
-  await storeUpload(context, upload, ['image'], (transaction, file) =>
+  // Finders download the photo, and its uploaded name could identify the owner.
+  await storeUpload(context, { ...upload, name: 'Photo' }, ['image'], (transaction, file) =>
     changePhoto(transaction, userId, itemId, file.id),
   );
   return getItem(context.pool, userId, itemId, context.clock.getCurrentTime());

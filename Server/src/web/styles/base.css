@@ -115,8 +115,14 @@ button {
 }
 
 .tile {
+  --size: 30px;
   color: var(--on-tile);
   background: var(--red-tile);
+
+  & .icon {
+    width: 60%;
+    height: 60%;
+  }
 }
 
 .notice {

@@ -112,3 +112,13 @@
     transform: translateX(20px);
   }
 }
+
+.pin-option {
+  display: grid;
+  gap: 12px;
+  padding: 12px 16px;
+
+  & .notice {
+    margin-bottom: 4px;
+  }
+}

@@ -1,6 +1,7 @@
-@import './colors.css';
 @import './base.css';
+@import './colors.css';
 @import './controls.css';
+@import './tag.css';
 
 body {
   max-width: 30rem;

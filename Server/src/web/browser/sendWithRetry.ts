@@ -1,0 +1,41 @@
+import { html, type SafeHtml } from '../html.ts';
+import { getElement } from './dom.ts';
+
+/** `send` rejects with an Error whose message is written for the user. */
+type SendOperation = (onProgress: (fraction: number) => void) => Promise<void>;
+
+/** Shows `label` as an outgoing bubble, with progress or a retry button, until `send` resolves. */
+export function sendWithRetry(label: string, send: SendOperation): void {
+  const row = document.createElement('li');
+  row.className = 'message own';
+  getElement('outbox', HTMLOListElement).append(row);
+
+  function renderStatus(status: SafeHtml): void {
+    row.innerHTML = html`<p class="bubble text" dir="auto">${label}</p>
+      ${status}`.markup;
+  }
+
+  function renderProgress(fraction: number): void {
+    renderStatus(html`<progress value="${fraction}" aria-label="Sending"></progress>`);
+  }
+
+  function renderFailure(error: unknown): void {
+    renderStatus(html`
+      <p class="time error" role="alert">${error instanceof Error && error.message}</p>
+      <p class="row">
+        <button class="text-button" name="remove">Remove</button>
+        <button class="text-button" name="retry">Try again</button>
+      </p>
+    `);
+    row.querySelector('[name=remove]')?.addEventListener('click', () => row.remove());
+    row.querySelector('[name=retry]')?.addEventListener('click', startAttempt);
+  }
+
+  function startAttempt(): void {
+    renderStatus(html`<p class="time">Sending…</p>`);
+    send(renderProgress).then(() => row.remove(), renderFailure);
+  }
+
+  startAttempt();
+  row.scrollIntoView();
+}

@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto';
+
+import { type Request, type Response, Router } from 'express';
+import { z } from 'zod';
+
+import { messageDraftSchema, reportRequestSchema } from '@tapsake/data/chat/schemas';
+
+import type { ServerContext } from '../context.ts';
+import { reportThread } from '../features/chat/reportThread.ts';
+import { receiveAttachment, sendMessage } from '../features/chat/sendMessage.ts';
+import { setThreadBlocked } from '../features/chat/setThreadBlocked.ts';
+import { describeFormError } from './describeFormError.ts';
+import { loadThreadPage, requireBrowserThread, type ThreadPageVariant } from './loadThreadPage.ts';
+import { sendNoticePage, sendPage } from './sendPage.ts';
+
+// The forms as they were typed, which a rejection sends back.
+const messageFormSchema = z.object({ id: z.string().default(randomUUID), body: z.string() });
+const reportFormSchema = z.object({ id: z.string().default(randomUUID), reason: z.string() });
+
+/** The thread page and its forms, all of which work without JavaScript. */
+export function registerThreadPages(
+  parentRouter: Router,
+  context: ServerContext,
+  variant: ThreadPageVariant,
+): void {
+  const router = Router();
+  parentRouter.use(variant.pathPrefix, router);
+
+  async function sendRejection(request: Request, response: Response, error: unknown, draft = '') {
+    const { status, errors } = describeFormError(context, error);
+    const page = await loadThreadPage(context, request, variant);
+    sendPage(response.status(status), 'thread', { ...page, errors, draft });
+  }
+
+  router.get('/:threadId', async (request, response) => {
+    sendPage(response, 'thread', await loadThreadPage(context, request, variant));
+  });
+
+  router.post('/:threadId/messages', async (request, response) => {
+    const { caller, thread, threadPath } = await requireBrowserThread(context, request, variant);
+    const values = messageFormSchema.parse(request.body);
+    try {
+      await sendMessage(
+        context,
+        caller,
+        messageDraftSchema.parse({ ...values, threadId: thread.id }),
+      );
+      response.redirect(303, threadPath);
+    } catch (error) {
+      await sendRejection(request, response, error, values.body);
+    }
+  });
+
+  router.post('/:threadId/attachments', async (request, response) => {
+    const { caller, thread, threadPath } = await requireBrowserThread(context, request, variant);
+    try {
+      await receiveAttachment(context, caller, thread.id, { request, response });
+      response.redirect(303, threadPath);
+    } catch (error) {
+      await sendRejection(request, response, error);
+    }
+  });
+
+  router.post('/:threadId/block', async (request, response) => {
+    const { caller, thread, threadPath } = await requireBrowserThread(context, request, variant);
+    await setThreadBlocked(context, caller, thread.id, true);
+    response.redirect(303, threadPath);
+  });
+
+  router.post('/:threadId/unblock', async (request, response) => {
+    const { caller, thread, threadPath } = await requireBrowserThread(context, request, variant);
+    await setThreadBlocked(context, caller, thread.id, false);
+    response.redirect(303, threadPath);
+  });
+
+  router.get('/:threadId/report', async (request, response) => {
+    const { threadPath } = await requireBrowserThread(context, request, variant);
+    sendPage(response, 'report', { threadPath, values: { id: randomUUID(), reason: '' } });
+  });
+
+  router.post('/:threadId/report', async (request, response) => {
+    const { caller, thread, threadPath } = await requireBrowserThread(context, request, variant);
+    const values = reportFormSchema.parse(request.body);
+    try {
+      await reportThread(context, caller, thread.id, reportRequestSchema.parse(values));
+      sendNoticePage(response, {
+        icon: 'check',
+        tone: 'success',
+        title: 'Report sent',
+        message: 'Our team will review this conversation.',
+        link: { label: 'Back to the conversation', path: threadPath },
+      });
+    } catch (error) {
+      const { status, errors } = describeFormError(context, error, ['reason']);
+      sendPage(response.status(status), 'report', { threadPath, values, errors });
+    }
+  });
+}

@@ -1,0 +1,26 @@
+import { expect, type Page } from '@playwright/test';
+
+/** The options of a browser whose user allows location access. */
+export const LOCATED_BROWSER = {
+  permissions: ['geolocation'],
+  geolocation: { latitude: 51.5072178, longitude: -0.1275862, accuracy: 12 },
+};
+
+export function getWebButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export async function sendWebMessage(page: Page, body: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'Message' }).fill(body);
+  await getWebButton(page, 'Send').click();
+}
+
+/** Goes from a tag's page to a new thread. */
+export async function startWebThread(page: Page, { hasPin = false } = {}): Promise<string> {
+  await getWebButton(page, 'Message owner').click();
+  if (hasPin) await page.getByRole('switch', { name: 'Share my location' }).check();
+  await sendWebMessage(page, 'Found at café');
+  await expect(page.getByRole('log')).toContainText('Found at café');
+  await page.waitForLoadState();
+  return page.url().replace(/^.*\/threads\/|#.*$/g, '');
+}
