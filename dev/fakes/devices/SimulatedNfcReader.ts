@@ -29,6 +29,10 @@ export class SimulatedNfcReader implements NfcReader {
     return this.session !== null;
   }
 
+  get isWaitingForTag(): boolean {
+    return this.session?.tagRequest !== undefined;
+  }
+
   /** The text that the iOS system sheet would show. */
   get prompt(): string | null {
     return this.session?.prompt ?? null;

@@ -1,0 +1,189 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { scanPageSchema, scanResultSchema } from '@tapsake/data/scans/schemas';
+import { SimulatedTag } from '@tapsake/dev/fakes/nfc/SimulatedTag';
+
+import { buildItem, TEST_USER_ID } from '../../../testing/builders';
+import { pressButton } from '../../../testing/interactions';
+import { setUpApp } from '../../../testing/setUpApp';
+import { stubReservation, tapTag } from '../../../testing/tagInteractions';
+
+const app = setUpApp();
+const item = buildItem();
+const getItemUrl = () => `${app.api.url}/t/${item.tagCode}`;
+
+function stubScanResult(body) {
+  app.stubItems(item);
+  app.api.setResponse('POST', '/api/scans', { schema: scanResultSchema, body });
+}
+
+async function startScan(result = { outcome: 'unlinked' }) {
+  stubScanResult(result);
+  await app.render();
+  await pressButton('Scan');
+}
+
+describe('the scan sheet', () => {
+  test("opens Item Detail for the user's own tag and releases the reader", async () => {
+    await startScan({ outcome: 'item', item });
+
+    await tapTag(app, new SimulatedTag({ uid: item.tagUid, url: getItemUrl() }));
+
+    expect(await screen.findByRole('button', { name: 'Mark lost' })).toBeVisible();
+    expect(app.api.getRequests('POST', '/api/scans')[0].body).toMatchObject({
+      tagUid: item.tagUid,
+      tagCode: item.tagCode,
+    });
+    expect(app.services.nfc.hasOpenSession).toBe(false);
+  });
+
+  test('opens Link Tag for an unlinked tag', async () => {
+    stubReservation(app);
+    await startScan();
+
+    await tapTag(app, new SimulatedTag({ chip: 'ntag215' }));
+
+    expect(await screen.findByText('NTAG215')).toBeVisible();
+  });
+
+  test.each([
+    ['Unsupported tag', { chip: 'mifareClassic' }],
+    ['This tag is locked', { isReadOnly: true }],
+    ['Erase this tag?', { url: 'https://other.example/menu' }],
+  ])('shows "%s" instead of Link Tag', async (title, tagOptions) => {
+    stubReservation(app);
+    await startScan();
+
+    await tapTag(app, new SimulatedTag(tagOptions));
+
+    expect(await screen.findByText(title)).toBeVisible();
+    expect(screen.queryByLabelText('Name')).toBeNull();
+  });
+
+  test('shows "Tag already in use" when the server rejects the UID', async () => {
+    const error = { code: 'TAG_ALREADY_IN_USE', message: 'Tag already in use' };
+    app.api.setResponse('POST', '/api/tags', { status: 409, error });
+    await startScan();
+
+    await tapTag(app);
+
+    expect(await screen.findByText('Tag already in use')).toBeVisible();
+  });
+
+  test("repairs the user's tag when it holds the wrong URL", async () => {
+    app.api.setResponse('POST', '/api/items/:id/tag/repairs', { status: 204 });
+    await startScan({ outcome: 'item', item });
+    const tag = await tapTag(app, new SimulatedTag({ uid: item.tagUid, text: 'Overwritten' }));
+
+    await pressButton('Repair tag');
+    await tapTag(app, tag);
+
+    expect(await screen.findByText('Tag repaired')).toBeVisible();
+    expect(tag.getUrl()).toBe(getItemUrl());
+  });
+
+  test('explains and stops on a phone without NFC', async () => {
+    app.services.nfc.setAvailability('unsupported');
+
+    await startScan();
+
+    expect(await screen.findByText('This phone has no NFC')).toBeVisible();
+    expect(app.services.nfc.openedSessionCount).toBe(0);
+  });
+
+  test('opens the settings when NFC is off', async () => {
+    app.services.nfc.setAvailability('disabled');
+    await startScan();
+
+    await pressButton('Open Settings');
+
+    expect(await screen.findByRole('button', { name: 'Try again' })).toBeVisible();
+    expect(app.services.nfc.openedSettingsCount).toBe(1);
+  });
+
+  test('offers another attempt when the session times out', async () => {
+    await startScan();
+    await screen.findByText('Ready to scan');
+
+    await act(() => app.services.nfc.endSession('timeout'));
+
+    expect(await screen.findByText('No tag found')).toBeVisible();
+  });
+
+  test('releases the reader on Cancel', async () => {
+    await startScan();
+
+    await pressButton('Cancel');
+
+    expect(app.services.nfc.hasOpenSession).toBe(false);
+    expect(screen.queryByText('Ready to scan')).toBeNull();
+  });
+});
+
+describe('a tag URL', () => {
+  test('opens Item Detail when it launches the app', async () => {
+    stubScanResult({ outcome: 'item', item });
+    app.services.links.initialUrl = getItemUrl();
+
+    await app.render();
+
+    expect(await screen.findByRole('button', { name: 'Mark lost' })).toBeVisible();
+  });
+
+  test('offers to link a tag whose code is revoked', async () => {
+    stubScanResult({ outcome: 'unlinked' });
+    await app.render();
+
+    await act(() => app.services.links.emitUrl(getItemUrl()));
+    await pressButton('Link this tag');
+
+    expect(await screen.findByRole('button', { name: 'Scan the tag' })).toBeVisible();
+  });
+});
+
+describe('the scan history', () => {
+  function buildScan(overrides) {
+    const { id, createdAt: scannedAt } = buildItem();
+    const absentFields = {
+      byUserId: null,
+      byUserName: null,
+      lat: null,
+      lng: null,
+      accuracyM: null,
+    };
+    return { id, itemId: item.id, scannedAt, anonymous: false, ...absentFields, ...overrides };
+  }
+
+  async function openHistory(...scans) {
+    const body = { scans, nextCursor: null };
+    app.api.setResponse('GET', '/api/items/:id/scans', { schema: scanPageSchema, body });
+    await app.render({ route: { name: 'ScanHistory', params: { itemId: item.id } } });
+  }
+
+  test.each([
+    ['Scanned by a finder', { anonymous: true }],
+    ['Scanned by you', { byUserId: TEST_USER_ID, byUserName: 'Maya' }],
+    ['Scanned by Ben', { byUserId: item.id, byUserName: 'Ben' }],
+    ['Scanned by Deleted user', {}],
+  ])('shows "%s"', async (title, overrides) => {
+    await openHistory(buildScan(overrides));
+
+    expect(await screen.findByText(title)).toBeVisible();
+  });
+
+  test('shows an empty state without a map', async () => {
+    await openHistory();
+
+    expect(await screen.findByText('No scans yet')).toBeVisible();
+    expect(screen.queryByTestId('pin-map-view')).toBeNull();
+  });
+
+  test("passes a finder's pin to the maps app", async () => {
+    await openHistory(buildScan({ anonymous: true, lat: 51.5, lng: -0.12, accuracyM: 12 }));
+
+    await pressButton(/Finder shared a location/);
+    await pressButton('Open in Maps');
+
+    await waitFor(() => expect(app.services.links.openedUrls[0]).toContain('51.5,-0.12'));
+  });
+});

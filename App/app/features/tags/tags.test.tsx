@@ -1,0 +1,258 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { ERROR_DEFINITIONS } from '@tapsake/data/errors';
+import { itemSchema } from '@tapsake/data/items/schemas';
+import { SimulatedTag } from '@tapsake/dev/fakes/nfc/SimulatedTag';
+
+import { buildItem, buildOrg } from '../../../testing/builders';
+import { chooseMenuOption, pressButton, pressDialogButton } from '../../../testing/interactions';
+import { setUpApp } from '../../../testing/setUpApp';
+import { stubReservation, tapTag } from '../../../testing/tagInteractions';
+
+const app = setUpApp();
+const item = buildItem({ name: 'House keys' });
+const org = buildOrg();
+const ITEM_RESPONSE = { schema: itemSchema, body: item };
+let tagUrl;
+
+beforeEach(() => {
+  tagUrl = stubReservation(app);
+  app.stubItems(item);
+  app.api.setResponse('POST', '/api/items', ITEM_RESPONSE);
+  app.api.setResponse('PUT', '/api/items/:id/tag', ITEM_RESPONSE);
+});
+
+function buildErrorResponse(code) {
+  const { status, message } = ERROR_DEFINITIONS[code];
+  return { status, error: { code, message } };
+}
+
+describe('Link Tag', () => {
+  async function fillForm(tag = new SimulatedTag()) {
+    const params = { tag: { uid: tag.uid, chip: tag.chip } };
+    await app.render({ route: { name: 'LinkTag', params } });
+    await fireEvent.changeText(await screen.findByLabelText('Name'), 'House keys');
+    return tag;
+  }
+
+  async function saveWithTap(tag) {
+    await pressButton('Save');
+    return tapTag(app, tag);
+  }
+
+  const listCreateBodies = () => app.api.getRequests('POST', '/api/items').map(({ body }) => body);
+
+  test('writes the reserved URL, then creates the item', async () => {
+    const tag = await fillForm();
+
+    await saveWithTap(tag);
+
+    expect(await screen.findByRole('button', { name: 'Mark lost' })).toBeVisible();
+    expect(tag.getUrl()).toBe(tagUrl);
+    expect(listCreateBodies()).toMatchObject([{ name: 'House keys', tagCode: item.tagCode }]);
+  });
+
+  test('links straight into an organization', async () => {
+    app.stubOrgs(org);
+    const tag = await fillForm();
+
+    await pressButton(/^Belongs to/);
+    await chooseMenuOption(org.name);
+    await saveWithTap(tag);
+
+    await screen.findByRole('button', { name: 'Mark lost' });
+    expect(listCreateBodies()).toMatchObject([{ orgId: org.id }]);
+  });
+
+  test('keeps the form behind the upgrade screen, and opens no reader', async () => {
+    app.api.setResponse('POST', '/api/tags', buildErrorResponse('TAG_LIMIT_REACHED'));
+    await fillForm();
+
+    await pressButton('Save');
+    await pressButton('Not now');
+
+    expect(await screen.findByDisplayValue('House keys')).toBeVisible();
+    expect(app.services.nfc.openedSessionCount).toBe(0);
+  });
+
+  test('does not write to a different tag on the second tap', async () => {
+    await fillForm();
+
+    const otherTag = await saveWithTap(new SimulatedTag());
+
+    expect(await screen.findByText('That’s a different tag')).toBeVisible();
+    expect(otherTag.getUrl()).toBeNull();
+  });
+
+  test('creates no item when the write is interrupted', async () => {
+    const tag = await fillForm(new SimulatedTag({ removeAfterWriteCount: 3 }));
+
+    await saveWithTap(tag);
+
+    expect(await screen.findByText('Moved too soon')).toBeVisible();
+    expect(listCreateBodies()).toEqual([]);
+  });
+
+  test('writes a new code on another tap when the first is superseded', async () => {
+    app.api.setResponse('POST', '/api/items', buildErrorResponse('TAG_CODE_SUPERSEDED'));
+    const tag = await saveWithTap(await fillForm());
+    await screen.findByText(/needs to be written again/);
+    const newUrl = stubReservation(app, 'ZZZZZZZZ2345');
+    app.api.setResponse('POST', '/api/items', ITEM_RESPONSE);
+
+    await pressButton('Try again');
+    await tapTag(app, tag);
+
+    await screen.findByRole('button', { name: 'Mark lost' });
+    expect(tag.getUrl()).toBe(newUrl);
+  });
+
+  test('repeats the same request, without a tap, after a network error', async () => {
+    app.api.setResponse('POST', '/api/items', 'networkError');
+    await saveWithTap(await fillForm());
+    await screen.findByText('No connection');
+    app.api.setResponse('POST', '/api/items', ITEM_RESPONSE);
+
+    await pressButton('Try again');
+
+    await screen.findByRole('button', { name: 'Mark lost' });
+    const [firstBody, secondBody] = listCreateBodies();
+    expect(secondBody).toEqual(firstBody);
+  });
+
+  test('links the item and says so when only its photo fails to upload', async () => {
+    app.services.files.pickedImage = {
+      uri: 'file:///keys.jpg',
+      name: 'keys.jpg',
+      mimeType: 'image/jpeg',
+      byteCount: 9,
+    };
+    app.api.setResponse('PUT', '/api/items/:id/photo', buildErrorResponse('STORAGE_UNAVAILABLE'));
+    const tag = await fillForm();
+    await pressButton('Add photo');
+    await chooseMenuOption('Choose from library');
+
+    await saveWithTap(tag);
+
+    expect(await screen.findByText('The photo wasn’t saved')).toBeVisible();
+    expect(await screen.findByRole('button', { name: 'Mark lost' })).toBeVisible();
+  });
+});
+
+describe('the tag section', () => {
+  async function openItem(overrides) {
+    app.stubItems({ ...item, ...overrides });
+    await app.render({ route: { name: 'ItemDetail', params: { itemId: item.id } } });
+  }
+
+  test('offers a Member Repair but not Replace', async () => {
+    await openItem({ orgId: org.id, role: 'member' });
+
+    expect(await screen.findByText('Repair tag')).toBeVisible();
+    expect(screen.queryByText('Replace tag')).toBeNull();
+  });
+
+  test('links a tag to an untagged item', async () => {
+    await openItem({ tagUid: null, tagCode: null, tagChip: null });
+
+    await pressButton('Link a tag');
+    const tag = await tapTag(app);
+    await tapTag(app, tag);
+
+    expect(await screen.findByText('Tag linked')).toBeVisible();
+    expect(tag.getUrl()).toBe(tagUrl);
+  });
+});
+
+describe('batch linking', () => {
+  const drill = buildItem({ name: 'Drill', tagCode: null });
+  const saw = buildItem({ name: 'Saw', tagCode: null });
+
+  async function startTagging() {
+    app.stubItems(drill, saw);
+    await app.render({ route: { name: 'BatchLink', params: { orgId: org.id } } });
+    await pressButton('Start tagging');
+  }
+
+  test('links one item for each tap, then releases the reader', async () => {
+    await startTagging();
+
+    const tags = [await tapTag(app), await tapTag(app)];
+
+    expect(await screen.findByText('Everything is tagged')).toBeVisible();
+    expect(app.api.getRequests('PUT', '/api/items/:id/tag')).toMatchObject([
+      { path: `/api/items/${drill.id}/tag`, body: { uid: tags[0].uid } },
+      { path: `/api/items/${saw.id}/tag`, body: { uid: tags[1].uid } },
+    ]);
+    await waitFor(() => expect(app.services.nfc.hasOpenSession).toBe(false));
+  });
+
+  test('names the next item in the iOS system sheet', async () => {
+    await startTagging();
+
+    await tapTag(app);
+
+    await waitFor(() =>
+      expect(app.services.nfc.prompt).toBe('Drill is tagged\nTap a sticker for Saw'),
+    );
+  });
+
+  test('tags the following item after Skip', async () => {
+    await startTagging();
+
+    await pressButton('Skip');
+    await tapTag(app);
+
+    expect(await screen.findByText('Saw is tagged')).toBeVisible();
+  });
+
+  test('stays on the item after a rejected sticker', async () => {
+    await startTagging();
+    await tapTag(app, new SimulatedTag({ chip: 'ultralight' }));
+    await screen.findByText('Unsupported tag');
+
+    await tapTag(app);
+
+    expect(await screen.findByText('Drill is tagged')).toBeVisible();
+  });
+
+  test('reopens the reader after a timeout', async () => {
+    await startTagging();
+
+    await act(() => app.services.nfc.endSession('timeout'));
+
+    await waitFor(() => expect(app.services.nfc.openedSessionCount).toBe(2));
+  });
+
+  test('overwrites foreign content only after a confirmation', async () => {
+    await startTagging();
+    const tag = await tapTag(app, new SimulatedTag({ url: 'https://other.example' }));
+    await pressDialogButton('Erase and continue');
+    expect(tag.getUrl()).toBe('https://other.example');
+
+    await tapTag(app, tag);
+
+    await screen.findByText('Drill is tagged');
+    expect(tag.getUrl()).toBe(tagUrl);
+  });
+});
+
+describe('QR labels', () => {
+  test("prints the item's code, and its name as text", async () => {
+    app.stubItems({ ...item, name: '<b>Saw</b> & blade' });
+    await app.render({ route: { name: 'LabelSheet', params: { itemId: item.id } } });
+
+    await pressButton('Create 1 label');
+
+    await screen.findByTestId('pdf-view');
+    const [{ html }] = app.services.files.renderedPdfs;
+    expect(html).toContain('ABCD-EFGH-2345');
+    expect(html).toContain('&lt;b&gt;Saw&lt;/b&gt; &amp; blade');
+  });
+
+  test('cannot create a PDF without a selection', async () => {
+    await app.render({ route: { name: 'LabelSheet', params: {} } });
+
+    expect(await screen.findByRole('button', { name: 'Choose items to print' })).toBeDisabled();
+  });
+});
