@@ -11,15 +11,24 @@ import type { ServerContext } from '../../context.ts';
 import { authenticateUser } from '../auth/authenticateUser.ts';
 import { authenticateOrgRequest } from './authenticateOrgRequest.ts';
 import { getOrgSummary } from './getOrgSummary.ts';
+import { registerInvitationRoutes } from './invitations/routes.ts';
+import { registerItemMoveRoutes } from './itemMoves/routes.ts';
 import { registerMemberRoutes } from './members/routes.ts';
-import { getOrg, listOrgs } from './queries.ts';
+import { getOrg, listOrgs, listTimeZones } from './queries.ts';
 import { createOrg, deleteOrg, handOverOrg, updateOrg } from './service.ts';
 import { registerSiteRoutes } from './sites/routes.ts';
 
 export function registerOrgRoutes(router: Router, context: ServerContext): void {
   const { pool, clock } = context;
+  registerInvitationRoutes(router, context);
+  registerItemMoveRoutes(router, context);
   registerMemberRoutes(router, context);
   registerSiteRoutes(router, context);
+
+  router.get('/time-zones', async (request, response) => {
+    await authenticateUser(context, request);
+    response.json({ timeZones: await listTimeZones(pool) });
+  });
 
   router.get('/orgs', async (request, response) => {
     const user = await authenticateUser(context, request);
