@@ -62,6 +62,18 @@ test('shows nothing of the previous account after signing in to another', async 
   await expect(phone.getButton('Link your first tag')).toBeVisible();
 });
 
+test('opens the target of an email link after sign-in', async ({ server, openPhone }) => {
+  const user = await createUserFixture(server);
+  const item = await createItemFixture(server, { owner: user, isLost: true });
+  const phone = await openPhone({ initialUrl: `${server.url}/open/item/${item.id}` });
+
+  await fillFields(phone, { Email: user.email, Password: FIXTURE_PASSWORD });
+  await phone.getButton('Sign in').click();
+
+  await expect(phone.getButton('Mark found')).toBeVisible();
+  await expect(phone.getButton('Back')).toBeVisible();
+});
+
 test('deletes an account, whose tags then lead nowhere', async ({
   server,
   openPhone,

@@ -144,12 +144,13 @@ describe('Android', () => {
     assertFilesExist('android/app', listCaptures(gradleScript, pathPattern));
   });
 
-  test('claims only tag URLs and the setup URL', () => {
+  test('claims only tag URLs, the setup URL and email links', () => {
     assert.deepEqual(appLinkFilter.data, [
       { scheme: '${linkScheme}' },
       { host: '${linkHost}' },
       { pathPattern: `/t/${'.'.repeat(12)}` },
       { path: '/setup' },
+      { pathPrefix: '/open/' },
     ]);
   });
 

@@ -1,16 +1,18 @@
 import { useSession } from '@app/api/useSession';
 
+import { useEmailLinkListener } from './hooks/useEmailLinkListener';
 import { usePushNotifications } from './hooks/usePushNotifications';
 import { usePushTokenRegistration } from './hooks/usePushTokenRegistration';
 
-function SignedInListener({ userId }: { userId: string }) {
+function PushListener({ userId }: { userId: string }) {
   usePushTokenRegistration();
   usePushNotifications(userId);
   return null;
 }
 
-/** Receives the pushes of the signed-in user. It must be rendered after the root navigator. */
+/** Handles pushes and email links. It navigates, so it must follow the root navigator. */
 export function NotificationListener() {
   const { session } = useSession();
-  return session && <SignedInListener userId={session.user.id} />;
+  useEmailLinkListener(session !== null);
+  return session && <PushListener userId={session.user.id} />;
 }

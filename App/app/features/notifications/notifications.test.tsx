@@ -158,6 +158,17 @@ describe('A push', () => {
   });
 });
 
+test('an email link opens its target in the running app', async () => {
+  const item = buildItem();
+  app.stubItems(item);
+  await app.render();
+  await screen.findByText(item.name);
+
+  await act(() => app.services.links.emitUrl(`${app.api.url}/open/item/${item.id}`));
+
+  expect(await screen.findByRole('button', { name: 'Mark lost' })).toBeVisible();
+});
+
 test('registers the stored push token of this installation', async () => {
   await app.services.storage.setItem('pushToken.v1', 'stored-token');
 

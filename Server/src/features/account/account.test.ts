@@ -116,6 +116,23 @@ describe('account deletion', () => {
     assert.deepEqual(listPayPalStatuses(server, owner), ['ACTIVE']);
   });
 
+  test('shows "Deleted user" to the lender of an item that the user borrowed', async () => {
+    const lender = await createUserFixture(server);
+    const borrower = await createUserFixture(server);
+    const item = await createItemFixture(server, { owner: lender });
+    await executeStatement(
+      server.pool,
+      `INSERT INTO loans (id, item_id, lender_user_id, borrower_user_id, due_at, time_zone)
+       VALUES (gen_random_uuid(), $1, $2, $3, '2027-05-12', 'UTC')`,
+      [item.id, lender.id, borrower.id],
+    );
+
+    await deleteAccount(borrower);
+
+    const response = await lender.client.get(`/api/items/${item.id}`);
+    assert.equal(response.data.loan.borrowerName, 'Deleted user');
+  });
+
   test('closes the open checkouts of the user', async () => {
     const org = await createOrgFixture(server);
     const member = await createMemberFixture(server, org);

@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 
+import { UNAUTHORIZED_CLOSE_CODE } from '@tapsake/data/chat/socketProtocol';
 import { createHttpClient } from '@tapsake/dev/testing/createHttpClient';
+import { openTestSocket } from '@tapsake/dev/testing/openTestSocket';
 import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
 import { createUserFixture, FIXTURE_PASSWORD } from '@tapsake/dev/testing/userFixtures';
 
@@ -133,6 +135,15 @@ describe('sign-out', () => {
 
     assert.equal(await isTokenValid(user.token), false);
     assert.equal(await isTokenValid(user.otherToken), true);
+  });
+
+  test('closes the socket of the session', async () => {
+    const user = await createUserFixture(server);
+    const socket = await openTestSocket(server, user);
+
+    await user.client.delete('/api/sessions/current');
+
+    assert.equal(await socket.waitForCloseCode(), UNAUTHORIZED_CLOSE_CODE);
   });
 
   test('everywhere revokes every session', async () => {

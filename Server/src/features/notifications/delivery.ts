@@ -27,10 +27,11 @@ export async function sendPush(
 }
 
 export async function sendNotificationEmail(
-  { pool, emailSender }: ServerContext,
+  { config, pool, emailSender }: ServerContext,
   notification: UserNotification,
 ): Promise<void> {
   const recipient = await findRecipient(pool, notification.userId, notification.category);
   if (!recipient?.isEmailEnabled) return;
-  await emailSender.send(renderEmail(buildNotificationEmail(notification, recipient)));
+  const message = buildNotificationEmail(notification, recipient, config.publicUrl);
+  await emailSender.send(renderEmail(message));
 }

@@ -134,6 +134,15 @@ describe('a notification', () => {
     assert.doesNotMatch(text + html, /Found at|51\.507/);
   });
 
+  test('links its email to the target in the app', async () => {
+    const user = await createUserFixture(server);
+    const threadId = randomUUID();
+
+    await notifyOfMessage(user, { target: { type: 'thread', threadId } });
+
+    assert.ok(getFirstEmail(user.email).html.includes(`${server.url}/open/thread/${threadId}`));
+  });
+
   test('fits the longest message into a push under 8,000 bytes', async () => {
     const user = await createUserFixture(server);
 

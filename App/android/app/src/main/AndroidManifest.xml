@@ -51,6 +51,7 @@
                 <data android:host="${linkHost}" />
                 <data android:pathPattern="/t/............" />
                 <data android:path="/setup" />
+                <data android:pathPrefix="/open/" />
             </intent-filter>
         </activity>
 
@@ -70,6 +71,7 @@
                 <data android:host="${linkHost}" />
                 <data android:pathPattern="/t/............" />
                 <data android:path="/setup" />
+                <data android:pathPrefix="/open/" />
             </intent-filter>
         </activity-alias>
     </application>

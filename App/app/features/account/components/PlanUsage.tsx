@@ -17,7 +17,7 @@ function describeTagUsage({ plan, tagCount }: User): string {
 }
 
 function describePlanProblem({ isPlanLapsed, planStatus }: User): string | null {
-  if (isPlanLapsed) return 'Your plan has ended. Choose a plan to link new tags.';
+  if (isPlanLapsed) return 'Your plan has ended. Choose one to link new tags.';
   return planStatus === 'past_due' ? 'Your last payment didn’t go through.' : null;
 }
 

@@ -20,10 +20,7 @@ export function AccountDetailScreen({ navigation }: ScreenProps<'AccountDetail'>
     <ScreenLayout title="Account" hasLargeTitle>
       <ScrollContent>
         {!user.isEmailVerified && <VerifyEmailCard />}
-        <ListSection
-          label="Profile"
-          footer="Due dates and reminders follow this phone’s time zone."
-        >
+        <ListSection label="Profile" footer="Reminders follow this phone’s time zone.">
           <ListRow
             title="Name"
             detail={user.displayName}

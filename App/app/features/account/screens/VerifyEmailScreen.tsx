@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import type { User } from '@tapsake/data/account/schemas';
-import { EMAIL_CODE_LIFETIME_MINUTES, verifyEmailRequestSchema } from '@tapsake/data/auth/schemas';
+import { verifyEmailRequestSchema } from '@tapsake/data/auth/schemas';
 
 import { useApi } from '@app/api/useApi';
 import { useApiMutation } from '@app/api/useApiMutation';
@@ -51,7 +51,7 @@ export function VerifyEmailScreen({ navigation }: ScreenProps<'VerifyEmail'>) {
         <FormIntro
           picture={<ToneIcon icon="email-outline" tone="primary" size={72} />}
           title="Check your email"
-          message={`Enter the code that we sent to ${email}. It works for ${EMAIL_CODE_LIFETIME_MINUTES} minutes.`}
+          message={`Enter the code that we sent to ${email}.`}
         />
         <ListSection>
           <FormField

@@ -66,5 +66,5 @@ export function SignInForm() {
 
 const styles = StyleSheet.create({
   links: { flexDirection: 'row', flexWrap: 'wrap' },
-  link: { flexGrow: 1 },
+  link: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });

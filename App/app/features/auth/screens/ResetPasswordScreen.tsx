@@ -1,8 +1,4 @@
-import {
-  EMAIL_CODE_LIFETIME_MINUTES,
-  resetPasswordRequestSchema,
-  type Session,
-} from '@tapsake/data/auth/schemas';
+import { resetPasswordRequestSchema, type Session } from '@tapsake/data/auth/schemas';
 
 import { useSession } from '@app/api/useSession';
 import { FormField } from '@app/components/FormField';
@@ -40,7 +36,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
         <FormIntro
           picture={<ToneIcon icon="email-outline" tone="primary" size={72} />}
           title="Check your email"
-          message={`If ${email} has an account, we’ve sent it a code that works for ${EMAIL_CODE_LIFETIME_MINUTES} minutes.`}
+          message={`If ${email} has an account, we’ve sent it a code.`}
         />
         <ListSection footer="This signs you out on every other phone.">
           <FormField

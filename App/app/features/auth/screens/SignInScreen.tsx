@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -13,9 +13,11 @@ import { SignInForm } from '../components/SignInForm';
 
 /** Keeps the button under the password field above the keyboard. */
 const KEYBOARD_OFFSET = ROW_MIN_HEIGHT + spacing.xl * 2;
+const SHORT_SCREEN_HEIGHT = 700;
 
 export function SignInScreen() {
   const { isSessionRevoked } = useSession();
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   return (
     <SafeAreaView style={styles.screen}>
       <KeyboardAwareScrollView
@@ -23,9 +25,9 @@ export function SignInScreen() {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        <View style={styles.main}>
+        <View style={[styles.main, { gap: isShortScreen ? spacing.lg : spacing.xl }]}>
           <FormIntro
-            picture={<BrandMark size={96} />}
+            picture={<BrandMark size={isShortScreen ? 64 : 96} />}
             title="Tapsake"
             titleVariant="largeTitle"
             message="Tap it. Track it. Get it back."
@@ -48,5 +50,5 @@ export function SignInScreen() {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
-  main: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl },
+  main: { flexGrow: 1, justifyContent: 'center' },
 });

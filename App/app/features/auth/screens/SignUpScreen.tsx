@@ -8,6 +8,7 @@ import { FormField } from '@app/components/FormField';
 import { ListSection } from '@app/components/ListSection';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScrollContent } from '@app/components/ScrollContent';
+import { useDiscardGuard } from '@app/hooks/useDiscardGuard';
 import type { ScreenProps } from '@app/navigation/RootStack';
 import { getLocalTimeZone } from '@app/utils/formatDates';
 
@@ -26,6 +27,7 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>) {
     onSuccess: (session) => setSession(session),
     fieldError: { code: 'EMAIL_ALREADY_USED', name: 'email' },
   });
+  useDiscardGuard(form.isDirty && !form.isPending);
 
   return (
     <ScreenLayout title="">
@@ -57,7 +59,7 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>) {
           />
         </ListSection>
         <SubmitSection form={form} label="Create account" />
-        <Footnote icon="lock" text="Your name and email are hidden from finders." isCentered />
+        <Footnote icon="lock" text="Finders don’t see your name or email." isCentered />
       </ScrollContent>
     </ScreenLayout>
   );

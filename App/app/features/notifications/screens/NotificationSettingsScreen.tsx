@@ -33,7 +33,7 @@ export function NotificationSettingsScreen() {
               />
               <Footnote
                 icon="bell-outline"
-                text="Push arrives while Tapsake is running. Keep email on to hear from it when it’s closed."
+                text="Push works while Tapsake is running. When it’s closed, alerts reach you by email."
               />
             </View>
           </>
