@@ -4,8 +4,9 @@ import { extractText } from 'unpdf';
 
 import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
 import { createOrgFixture } from '@tapsake/dev/testing/orgFixtures';
-import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
+import { createUserFixture, FIXTURE_PASSWORD } from '@tapsake/dev/testing/userFixtures';
 
+import { buildToolLines, openCsvScreen, pickCsvFile } from './support/csvFixtures.ts';
 import { expect, test } from './support/fixtures.ts';
 
 async function decodeQrCodeInPdf(phone) {
@@ -87,3 +88,58 @@ for (const [paperName, expectedLabelCounts] of [
     expect(pages.map((page) => page.match(/Found me\?/g)?.length)).toEqual(expectedLabelCounts);
   });
 }
+
+test('opens Link Tag after sign-in when a new sticker launched the app', async ({
+  server,
+  openPhone,
+}) => {
+  const user = await createUserFixture(server);
+  const phone = await openPhone({ initialUrl: `${server.url}/setup` });
+
+  await phone.page.getByLabel('Email', { exact: true }).fill(user.email);
+  await phone.page.getByLabel('Password', { exact: true }).fill(FIXTURE_PASSWORD);
+  await phone.getButton('Sign in').click();
+
+  await expect(phone.getButton('Scan the tag')).toBeVisible();
+});
+
+test("opens the Finder view for someone else's tag and logs one scan", async ({
+  server,
+  openPhone,
+}) => {
+  const owner = await createUserFixture(server);
+  const item = await createItemFixture(server, { owner, isLost: true });
+  const phone = await openPhone({ user: await createUserFixture(server) });
+
+  await phone.getButton('Link your first tag').click();
+  await phone.tapTag(item);
+  await phone.getButton('Message owner').click();
+
+  const { data } = await owner.client.get(`/api/items/${item.id}/scans`);
+  expect(data.scans).toMatchObject([{ anonymous: true }]);
+});
+
+test('imports 50 rows, links three tags in a row and checks one tool out', async ({
+  server,
+  openPhone,
+}) => {
+  const org = await createOrgFixture(server);
+  const phone = await openPhone({ user: org.owner });
+  await openCsvScreen(phone, 'Import');
+  await pickCsvFile(phone, buildToolLines(50));
+  await phone.getButton('Show preview').click();
+  await phone.getButton('Import 50 items').click();
+
+  await phone.getButton('Tag items').click();
+  await phone.getButton('Start tagging').click();
+  const [uid] = [await phone.tapTag(), await phone.tapTag(), await phone.tapTag()];
+  await expect(phone.getText('3 of 50 tagged')).toBeVisible();
+  await phone.getButton('Back').click();
+  await phone.openTab('Items');
+  await phone.getButton(/^(Scan|Link your first tag)$/).click();
+  await phone.tapTag({ uid });
+
+  await expect(phone.getButton('Undo')).toBeVisible();
+  const { data } = await org.owner.client.get(`/api/items?orgId=${org.id}&hasTag=true`);
+  expect(data.items.map((item) => item.status)).toEqual(['checked_out', 'active', 'active']);
+});

@@ -6,11 +6,11 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, SvgXml } from 'react-native-svg';
 
 import { BrandMark } from '@app/components/BrandMark';
 import { Glyph } from '@app/components/Glyph';
-import { darkColors, lightColors } from '@app/theme/colors';
+import { lightColors } from '@app/theme/colors';
 import { radii } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
 
@@ -23,6 +23,14 @@ const BADGES = {
   warning: { icon: 'exclamation-thick', tone: 'warning' },
   failure: { icon: 'close-thick', tone: 'danger' },
 } as const;
+
+const PHONE_SVG = `<svg viewBox="-70 -77 140 154" width="116" height="128"><g transform="rotate(-32)">
+<rect x="-32" y="-58" width="64" height="120" rx="15" fill="#26262B" stroke="#66666B" stroke-width="1.5"/>
+<rect x="-27" y="-53" width="54" height="110" rx="10.5" fill="#FFF"/>
+<circle cy="-46" r="2.4" fill="#26262B"/><circle cy="-10" r="16" fill="#E6EEFD"/>
+<g fill="#1D5FDB"><circle cx="-7.5" cy="-10" r="2.4"/><circle cy="-10" r="2.4"/><circle cx="7.5" cy="-10" r="2.4"/></g>
+<path d="M-15 20h30M-9 31h18" stroke="#D8D8DC" stroke-width="5" stroke-linecap="round"/>
+</g></svg>`;
 
 /** Reanimated skips the pulse under the system's Reduce Motion setting. */
 function PulsingRings() {
@@ -44,37 +52,6 @@ function PulsingRings() {
   );
 }
 
-function PhoneIllustration() {
-  return (
-    <Svg width={116} height={128} viewBox="-70 -77 140 154" style={styles.phone}>
-      <G transform="rotate(-32)">
-        <Rect
-          x={-32}
-          y={-58}
-          width={64}
-          height={120}
-          rx={15}
-          fill={darkColors.surfaceVariant}
-          stroke={lightColors.textSecondary}
-          strokeWidth={1.5}
-        />
-        <Rect x={-27} y={-53} width={54} height={110} rx={10.5} fill={lightColors.surface} />
-        <Circle cy={-46} r={2.4} fill={darkColors.surfaceVariant} />
-        <Circle cy={-10} r={16} fill={lightColors.primaryContainer} />
-        {[-7.5, 0, 7.5].map((cx) => (
-          <Circle key={cx} cx={cx} cy={-10} r={2.4} fill={lightColors.primary} />
-        ))}
-        <Path
-          d="M-15 20h30M-9 31h18"
-          stroke={lightColors.separator}
-          strokeWidth={5}
-          strokeLinecap="round"
-        />
-      </G>
-    </Svg>
-  );
-}
-
 export function ScanGraphic({ status }: Pick<ScanSheetState, 'status'>) {
   const { colors } = useTheme();
 
@@ -89,7 +66,7 @@ export function ScanGraphic({ status }: Pick<ScanSheetState, 'status'>) {
             <ActivityIndicator size="large" color={colors.onScanAccent} />
           )}
         </View>
-        {status === 'waiting' && <PhoneIllustration />}
+        {status === 'waiting' && <SvgXml xml={PHONE_SVG} style={styles.phone} />}
       </View>
     );
   }
@@ -117,7 +94,7 @@ const styles = StyleSheet.create({
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
   graphic: { width: SIZE, height: SIZE, alignSelf: 'center' },
   sticker: { width: 80, height: 80, borderWidth: 4, borderColor: lightColors.surface },
-  phone: { position: 'absolute', left: 106, top: 76 },
+  phone: { position: 'absolute', left: 108, top: 70 },
   ring: { width: 160, height: 160, borderWidth: 32 },
   badge: { position: 'absolute', left: 116, top: 116, width: 42, height: 42, borderWidth: 3 },
 });

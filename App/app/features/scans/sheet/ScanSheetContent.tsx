@@ -10,7 +10,7 @@ import { ScanGraphic } from './ScanGraphic';
 import type { ScanSheetState } from './ScanSheetState';
 
 /** Fits the tallest state, so that the sheet keeps its height between states. */
-const MIN_CONTENT_HEIGHT = 424;
+const MIN_CONTENT_HEIGHT = 432;
 
 interface Props {
   state: ScanSheetState;
@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
   content: { minHeight: MIN_CONTENT_HEIGHT, gap: spacing.xl },
   summary: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
   title: { marginTop: spacing.sm },
-  message: { paddingHorizontal: spacing.lg },
+  message: { maxWidth: 296, alignSelf: 'center' },
   buttons: { gap: spacing.xs },
 });
