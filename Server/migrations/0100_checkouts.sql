@@ -8,7 +8,9 @@ CREATE TABLE checkouts (
   checked_out_at timestamptz(3) NOT NULL DEFAULT now(),
   checkout_method text NOT NULL CHECK (checkout_method IN ('tag', 'manual')),
   returned_at timestamptz(3),
-  return_method text CHECK (return_method IN ('tag', 'manual'))
+  return_method text CHECK (return_method IN ('tag', 'manual')),
+  -- The id of the return or reassignment request that ended the checkout; it identifies a retry.
+  return_id uuid
 );
 CREATE UNIQUE INDEX checkouts_one_open_per_item ON checkouts (item_id) WHERE returned_at IS NULL;
 CREATE INDEX ON checkouts (item_id, checked_out_at, id);

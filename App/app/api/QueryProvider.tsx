@@ -11,11 +11,15 @@ import { useServices } from '@app/services/ServicesContext';
 
 import { hasErrorCode } from './ApiError';
 
+/** How long the data of an unused query stays readable offline, in memory and in storage. */
+export const QUERY_RETENTION_MS = 21 * 24 * 60 * 60_000;
+
 function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       queries: {
         staleTime: 5_000,
+        gcTime: QUERY_RETENTION_MS,
         retry: (failureCount, error) => failureCount === 0 && hasErrorCode(error, 'NETWORK_ERROR'),
         retryDelay: 300,
       },

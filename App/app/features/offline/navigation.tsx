@@ -1,5 +1,6 @@
-// PLACEHOLDER
-import '@app/navigation/RootStack';
+import { RootStack } from '@app/navigation/RootStack';
+
+import { OperationQueueScreen } from './screens/OperationQueueScreen';
 
 declare module '@app/navigation/RootStack' {
   interface RouteParams {
@@ -7,4 +8,6 @@ declare module '@app/navigation/RootStack' {
   }
 }
 
-export const offlineScreens = <></>;
+export const offlineScreens = (
+  <RootStack.Screen name="OperationQueue" component={OperationQueueScreen} />
+);

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+import type { OperationKind } from '@app/features/offline/queue/OperationKind';
+
+export const AUDIT_OPERATION_KINDS: OperationKind[] = [];

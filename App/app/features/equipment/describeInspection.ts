@@ -1,0 +1,37 @@
+import dayjs from 'dayjs';
+
+import { INSPECTION_DUE_SOON_DAYS } from '@tapsake/data/equipment/schemas';
+
+import { formatQuantity } from '@app/utils/formatCounts';
+import { getLocalCalendarDate } from '@app/utils/formatDates';
+
+interface InspectionWarning {
+  tone: 'danger' | 'warning';
+  /** "5 days overdue", "due today" or "due in 3 days". */
+  summary: string;
+  advice: string;
+}
+
+function describeDaysAhead(dayCount: number): string {
+  if (dayCount === 0) return 'today';
+  return dayCount === 1 ? 'tomorrow' : `in ${dayCount} days`;
+}
+
+/** Null unless the inspection is overdue or due within INSPECTION_DUE_SOON_DAYS. */
+export function describeInspection(nextInspection: string | null): InspectionWarning | null {
+  if (!nextInspection) return null;
+  const dayCount = dayjs(nextInspection).diff(getLocalCalendarDate(), 'day');
+  if (dayCount > INSPECTION_DUE_SOON_DAYS) return null;
+  if (dayCount < 0) {
+    return {
+      tone: 'danger',
+      summary: `${formatQuantity(-dayCount, 'day')} overdue`,
+      advice: 'Have it checked before it’s used.',
+    };
+  }
+  return {
+    tone: 'warning',
+    summary: `due ${describeDaysAhead(dayCount)}`,
+    advice: `Have it checked by ${dayjs(nextInspection).format('dddd D MMMM')}.`,
+  };
+}

@@ -1,0 +1,52 @@
+import { AppButton } from '@app/components/AppButton';
+import { NoticeCard } from '@app/components/NoticeCard';
+import { StatusCard } from '@app/components/StatusCard';
+import { ToneIcon } from '@app/components/ToneIcon';
+import { useIsOnline } from '@app/hooks/useIsOnline';
+import { formatQuantity } from '@app/utils/formatCounts';
+
+import { useOfflineStore } from '../hooks/useOfflineStore';
+import { useQueueStatus } from '../hooks/useQueueStatus';
+
+export function QueueSummary() {
+  const { queue } = useOfflineStore();
+  const { pendingCount, rejectedCount } = useQueueStatus();
+  const isOnline = useIsOnline();
+
+  return (
+    <>
+      {rejectedCount > 0 && (
+        <NoticeCard
+          tone="danger"
+          title={`${formatQuantity(rejectedCount, 'change')} not accepted`}
+          message="The reason is below. Your other changes aren’t affected."
+        />
+      )}
+      {pendingCount > 0 && (
+        <StatusCard
+          leading={
+            <ToneIcon
+              icon={isOnline ? 'cloud-upload-outline' : 'cloud-off-outline'}
+              tone="neutral"
+            />
+          }
+          title={`${formatQuantity(pendingCount, 'change')} saved on this phone`}
+          detail={
+            isOnline
+              ? 'Tapsake keeps trying until everything is sent.'
+              : 'Sending starts once you’re connected and the app is open.'
+          }
+        >
+          {isOnline && (
+            <AppButton
+              label="Send now"
+              variant="tonal"
+              isCompact
+              onPress={() => queue.resumeUploads()}
+            />
+          )}
+        </StatusCard>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+import { idSchema } from '@tapsake/data/fields';
+
+import { decodeCursor } from '../../database/pagination.ts';
+
+/** A PostgreSQL snapshot: every transaction below `nextId` had ended, except `runningIds`. */
+const horizonSchema = z.object({ nextId: z.int(), runningIds: z.array(z.int()) });
+export type TransactionHorizon = z.infer<typeof horizonSchema>;
+
+const changeCursorSchema = z.object({
+  scopeVersion: z.string(),
+  /** The client has the changes of every transaction that had ended here. Null at the start. */
+  horizon: horizonSchema.nullable(),
+  /** Set while the changes after `horizon` are being read in several pages. */
+  paging: z
+    .object({
+      /** Taken before the first page. It replaces `horizon` after the last. */
+      nextHorizon: horizonSchema,
+      lastChange: z.object({ transactionId: z.int(), itemId: idSchema }),
+    })
+    .nullable(),
+});
+export type ChangeCursor = z.infer<typeof changeCursorSchema>;
+
+export function decodeChangeCursor(cursor: string | undefined): ChangeCursor | null {
+  return decodeCursor(cursor, changeCursorSchema);
+}
+
+export function encodeChangeCursor(cursor: ChangeCursor): string {
+  return Buffer.from(JSON.stringify(cursor)).toString('base64url');
+}
