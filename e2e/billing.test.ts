@@ -1,0 +1,111 @@
+import {
+  createSubscriberFixture,
+  fetchBillingSummary,
+  listPayPalStatuses,
+} from '@tapsake/dev/testing/billingFixtures';
+import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
+import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
+
+import { getPayPalButton, openPlans, selectPlan } from './support/billing.ts';
+import { expect, test } from './support/fixtures.ts';
+import { fillFields } from './support/forms.ts';
+
+async function createFreeUser(server, tagCount) {
+  const owner = await createUserFixture(server);
+  await Promise.all(Array.from({ length: tagCount }, () => createItemFixture(server, { owner })));
+  return owner;
+}
+
+async function purchasePro(phone) {
+  await phone.getButton('Get Pro with PayPal').click();
+  await getPayPalButton(phone, 'Agree and subscribe').click();
+}
+
+test.afterEach(({ server }) => {
+  server.payPal.setFault(null);
+  server.payPal.webhooks.isPaused = false;
+});
+
+test('a user at the Free limit buys Pro, links a fourth tag and cancels', async ({
+  server,
+  openPhone,
+}) => {
+  const user = await createFreeUser(server, 3);
+  const phone = await openPhone({ user });
+  await phone.getButton('Scan').click();
+  const uid = await phone.tapTag();
+  await expect(phone.getText('You’ve used all 3 free tags')).toBeVisible();
+
+  await test.step('buy Pro', async () => {
+    await purchasePro(phone);
+    await expect(phone.getText('Pro plan confirmed')).toBeVisible();
+  });
+
+  await test.step('link the fourth tag', async () => {
+    await phone.getButton('Scan').click();
+    await phone.tapTag({ uid });
+    await fillFields(phone, { Name: 'Umbrella' });
+    await phone.getButton('Save').click();
+    await phone.tapTag({ uid });
+    await expect(phone.getButton('Mark lost')).toBeVisible();
+  });
+
+  await test.step('cancel', async () => {
+    await phone.getButton('Back').click();
+    await openPlans(phone);
+    await phone.getButton('Cancel subscription').click();
+    await phone.getButton('Cancel Pro').click();
+    await expect(phone.getText(/^Pro ends on/)).toBeVisible();
+    expect(listPayPalStatuses(server, user)).toEqual(['CANCELLED']);
+  });
+});
+
+test('an upgrade keeps the Link Tag form', async ({ server, openPhone }) => {
+  const user = await createFreeUser(server, 2);
+  const phone = await openPhone({ user });
+  await phone.getButton('Scan').click();
+  await phone.tapTag();
+  await fillFields(phone, { Name: 'Umbrella' });
+  await createItemFixture(server, { owner: user });
+  await phone.getButton('Save').click();
+
+  await purchasePro(phone);
+
+  await expect(phone.page.getByRole('textbox', { name: 'Name', exact: true })).toHaveValue(
+    'Umbrella',
+  );
+});
+
+test('a purchase that PayPal rejects shows a retry message', async ({ server, openPhone }) => {
+  const user = await createUserFixture(server);
+  const phone = await openPhone({ user });
+  await openPlans(phone);
+  server.payPal.setFault({ status: 422, pathPattern: /subscriptions/ });
+
+  await phone.getButton('Get Pro with PayPal').click();
+
+  await expect(phone.getText(/Your plan hasn’t changed. Please try again/)).toBeVisible();
+  expect(await fetchBillingSummary(user)).toMatchObject({ plan: 'free' });
+});
+
+test('"Check now" confirms a purchase whose webhook is late', async ({ server, openPhone }) => {
+  const phone = await openPhone({ user: await createUserFixture(server) });
+  await openPlans(phone);
+  server.payPal.webhooks.isPaused = true;
+  await purchasePro(phone);
+
+  await phone.getButton('Check now').click();
+
+  await expect(phone.getText('Pro is active')).toBeVisible();
+});
+
+test('a downgrade shows when Business ends', async ({ server, openPhone }) => {
+  const phone = await openPhone({ user: await createSubscriberFixture(server, 'business') });
+  await openPlans(phone);
+  await selectPlan(phone, 'Pro');
+
+  await phone.getButton('Switch to Pro').click();
+  await getPayPalButton(phone, 'Agree and subscribe').click();
+
+  await expect(phone.getText(/^Business until/)).toBeVisible();
+});

@@ -1,0 +1,99 @@
+import { createSubscriberFixture, purchasePlan } from '@tapsake/dev/testing/billingFixtures';
+import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
+import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
+
+import { getPayPalButton, openPlans, selectPlan } from '../support/billing.ts';
+import { expect, test } from '../support/fixtures.ts';
+import type { Phone } from '../support/Phone.ts';
+import { captureScreen } from './captureScreen.ts';
+
+async function captureWithText(phone: Phone, text: string | RegExp, name: string) {
+  await expect(phone.getText(text)).toBeVisible();
+  await captureScreen(phone.page, `billing/${name}`);
+}
+
+test.afterEach(({ server }) => {
+  server.payPal.setFault(null);
+  server.payPal.webhooks.isPaused = false;
+});
+
+test('upgrade and approval', async ({ server, seed, openPhone }) => {
+  await createItemFixture(server, { owner: seed.users.free, name: 'Wallet', category: 'Wallet' });
+  const phone = await openPhone({ user: seed.users.free });
+  await phone.getButton('Scan').click();
+  await phone.tapTag();
+  await captureWithText(phone, '$0', 'upgrade');
+
+  await phone.getButton('Get Pro with PayPal').click();
+  await expect(getPayPalButton(phone, 'Agree and subscribe')).toBeVisible();
+  await captureScreen(phone.page, 'billing/approval');
+
+  await getPayPalButton(phone, 'Use a declined card').click();
+  await captureWithText(phone, 'Payment declined', 'approval-declined');
+
+  server.payPal.webhooks.isPaused = true;
+  await phone.getButton('Try again').click();
+  await phone.getButton('Get Pro with PayPal').click();
+  await getPayPalButton(phone, 'Agree and subscribe').click();
+  await captureWithText(phone, 'Waiting for PayPal', 'approval-waiting');
+});
+
+test('active and cancelled plan', async ({ server, openPhone }) => {
+  const phone = await openPhone({ user: await createSubscriberFixture(server, 'pro') });
+  await openPlans(phone);
+  await captureWithText(phone, '$0', 'plans-active');
+
+  await selectPlan(phone, 'Business');
+  await captureScreen(phone.page, 'billing/plans-change');
+
+  await phone.getButton('Cancel subscription').click();
+  await captureWithText(phone, 'Keep it', 'plans-cancel-confirmation');
+
+  await phone.getButton('Cancel Pro').click();
+  await selectPlan(phone, 'Pro');
+  await captureWithText(phone, /^Pro ends on/, 'plans-cancelled');
+});
+
+test('scheduled downgrade', async ({ server, openPhone }) => {
+  const user = await createSubscriberFixture(server, 'business');
+  await purchasePlan(server, user, 'pro');
+  const phone = await openPhone({ user });
+  await openPlans(phone);
+  await captureWithText(phone, '$0', 'plans-downgraded');
+});
+
+test('failed payment', async ({ server, openPhone }) => {
+  const paidUntil = new Date().toISOString();
+  const user = await createUserFixture(server, { plan: 'pro', planStatus: 'past_due', paidUntil });
+  const phone = await openPhone({ user });
+  await openPlans(phone);
+  await captureWithText(phone, '$0', 'plans-payment-failed');
+});
+
+test('lapsed plan', async ({ server, openPhone }) => {
+  const paidUntil = new Date().toISOString();
+  const user = await createUserFixture(server, { plan: 'pro', planStatus: 'cancelled', paidUntil });
+  const phone = await openPhone({ user });
+  await phone.getButton('Link your first tag').click();
+  await phone.tapTag();
+  await selectPlan(phone, 'Free');
+  await captureWithText(phone, '$0', 'upgrade-lapsed');
+});
+
+test('offline and PayPal unavailable', async ({ server, openPhone }) => {
+  const phone = await openPhone({
+    user: await createUserFixture(server),
+    settings: { network: 'offline' },
+  });
+  await openPlans(phone);
+  await captureWithText(phone, 'You’re offline', 'plans-offline');
+
+  server.payPal.setFault({ status: 500 });
+  await phone.updateSettings({ network: 'online' });
+  await captureWithText(phone, 'Try again', 'plans-prices-error');
+
+  server.payPal.setFault({ status: 500, pathPattern: /subscriptions/ });
+  await phone.getButton('Try again').click();
+  await phone.getButton('Get Pro with PayPal').click();
+  await captureWithText(phone, /Please try again/, 'plans-purchase-error');
+});
