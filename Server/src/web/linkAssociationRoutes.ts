@@ -10,7 +10,11 @@ const APP_BUNDLE_ID = 'app.tapsake';
 export function registerLinkAssociationRoutes(router: Router, { config }: ServerContext): void {
   router.get('/.well-known/apple-app-site-association', (_request, response) => {
     const appIDs = [`${config.appleTeamId}.${APP_BUNDLE_ID}`];
-    const components = [{ '/': `/t/${'?'.repeat(TAG_CODE_LENGTH)}` }, { '/': '/setup' }];
+    const components = [
+      { '/': `/t/${'?'.repeat(TAG_CODE_LENGTH)}` },
+      { '/': '/setup' },
+      { '/': '/open/*' },
+    ];
     response.json({ applinks: { details: [{ appIDs, components }] } });
   });
 

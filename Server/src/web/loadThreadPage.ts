@@ -62,6 +62,7 @@ export async function loadThreadPage(
     earlierPath: nextCursor && `${threadPath}?cursor=${nextCursor}`,
     banner: await variant.getBanner(context, thread),
     readOnlyReason: getReadOnlyReason(thread),
+    seenSequence: messages.at(-1)?.sequence ?? 0,
     messageId: randomUUID(),
     attachmentId: randomUUID(),
   };

@@ -242,6 +242,15 @@ describe('thread page', () => {
     );
   });
 
+  test('marks the shown messages as read when the form is submitted', async () => {
+    const { browser, owner, threadId, threadPath } = await createWebThread();
+    await postMessage(owner, threadId);
+
+    await submitHtmlForm(browser, `${threadPath}/messages`, { body: 'Hi', seenSequence: '2' });
+
+    assert.equal((await fetchThread({ client: browser }, threadId)).unreadCount, 0);
+  });
+
   test('keeps a message over the length limit and names the limit', async () => {
     const { browser, threadPath } = await createWebThread();
     const body = 'a'.repeat(MAX_MESSAGE_LENGTH + 1);

@@ -36,7 +36,7 @@ export function sendPage(response: Response, templateName: string, data: object 
     .send(eta.render(templateName, { ...data, ...helpers }));
 }
 
-interface Notice {
+export interface Notice {
   icon: WebIconName;
   tone: 'success' | 'danger' | 'primary' | 'neutral';
   title: string;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { tagCodeSchema } from '@tapsake/data/tags/tagCode';
 
-import { sendPage } from './sendPage.ts';
+import { sendNoticePage, sendPage } from './sendPage.ts';
 
 const homeQuerySchema = z.object({ code: z.string().optional() });
 
@@ -18,6 +18,17 @@ export function registerSitePages(router: Router): void {
     const result = tagCodeSchema.safeParse(code.replace(/^.*\/t\//i, ''));
     if (result.success) response.redirect(303, `/t/${result.data}`);
     else sendPage(response.status(400), 'home', { code, error: result.error.issues[0]?.message });
+  });
+
+  // The buttons of notification emails. A phone with the app opens them there.
+  router.get('/open/*target', (_request, response) => {
+    sendNoticePage(response, {
+      icon: 'tag',
+      tone: 'primary',
+      title: 'Open Tapsake on your phone',
+      message:
+        'This link opens in the Tapsake app. Use it on the phone where you’re signed in, or open the app yourself.',
+    });
   });
 
   router.get('/setup', (_request, response) => sendPage(response, 'setup'));

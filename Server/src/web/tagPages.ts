@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { ErrorRequestHandler, Response, Router } from 'express';
+import type { Response, Router } from 'express';
 import { z } from 'zod';
 
 import { finderMessageRequestSchema } from '@tapsake/data/finder/schemas';
@@ -13,8 +13,9 @@ import { requirePublicTag } from '../features/finder/requirePublicTag.ts';
 import { messageOwner } from '../features/finder/service.ts';
 import { getClientAddress } from '../http/rateLimit.ts';
 import { RequestError } from '../http/RequestError.ts';
+import { createNotFoundHandler } from './createNotFoundHandler.ts';
 import { describeFormError } from './describeFormError.ts';
-import { sendNoticePage, sendPage } from './sendPage.ts';
+import { sendPage } from './sendPage.ts';
 import { loadThreadPage, type ThreadPageVariant } from './loadThreadPage.ts';
 
 export const FOUND_THREAD_VARIANT: ThreadPageVariant = {
@@ -47,19 +48,12 @@ function sendTagPage(response: Response, { tagCode, item }: ResolvedTag, data: o
   sendPage(response, 'tag', { tagCode, item, statusText: describePublicStatus(item), ...data });
 }
 
-const handleUnknownTag: ErrorRequestHandler = (error: unknown, _request, response, next) => {
-  if (!(error instanceof RequestError) || error.code !== 'NOT_FOUND') {
-    next(error);
-    return;
-  }
-  sendNoticePage(response.status(404), {
-    icon: 'tag',
-    tone: 'neutral',
-    title: 'This tag isn’t in use',
-    message: 'It isn’t linked to an item. If you typed the code, check it against the label.',
-    link: { label: 'Enter a tag code', path: '/' },
-  });
-};
+const handleUnknownTag = createNotFoundHandler({
+  icon: 'tag',
+  title: 'This tag isn’t in use',
+  message: 'It isn’t linked to an item. If you typed the code, check it against the label.',
+  link: { label: 'Enter a tag code', path: '/' },
+});
 
 export function registerTagPages(router: Router, context: ServerContext): void {
   // This records nothing: link previews and crawlers fetch it too. The script reports `visit`.

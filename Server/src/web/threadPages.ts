@@ -3,19 +3,37 @@ import { randomUUID } from 'node:crypto';
 import { type Request, type Response, Router } from 'express';
 import { z } from 'zod';
 
-import { messageDraftSchema, reportRequestSchema } from '@tapsake/data/chat/schemas';
+import {
+  messageDraftSchema,
+  reportRequestSchema,
+  sequenceSchema,
+} from '@tapsake/data/chat/schemas';
 
 import type { ServerContext } from '../context.ts';
+import { markThreadRead } from '../features/chat/markThreadRead.ts';
 import { reportThread } from '../features/chat/reportThread.ts';
 import { receiveAttachment, sendMessage } from '../features/chat/sendMessage.ts';
 import { setThreadBlocked } from '../features/chat/setThreadBlocked.ts';
+import { createNotFoundHandler } from './createNotFoundHandler.ts';
 import { describeFormError } from './describeFormError.ts';
 import { loadThreadPage, requireBrowserThread, type ThreadPageVariant } from './loadThreadPage.ts';
 import { sendNoticePage, sendPage } from './sendPage.ts';
 
+/** The newest message that the page with the form showed. */
+const seenSequenceSchema = z.object({
+  seenSequence: z.coerce.number().pipe(sequenceSchema).default(0),
+});
+
 // The forms as they were typed, which a rejection sends back.
 const messageFormSchema = z.object({ id: z.string().default(randomUUID), body: z.string() });
 const reportFormSchema = z.object({ id: z.string().default(randomUUID), reason: z.string() });
+
+const handleUnknownThread = createNotFoundHandler({
+  icon: 'message',
+  title: 'Conversation not found',
+  message:
+    'Use the link that you were sent, or the browser that you wrote from. Cookies must be on.',
+});
 
 /** The thread page and its forms, all of which work without JavaScript. */
 export function registerThreadPages(
@@ -40,11 +58,10 @@ export function registerThreadPages(
     const { caller, thread, threadPath } = await requireBrowserThread(context, request, variant);
     const values = messageFormSchema.parse(request.body);
     try {
-      await sendMessage(
-        context,
-        caller,
-        messageDraftSchema.parse({ ...values, threadId: thread.id }),
-      );
+      const draft = messageDraftSchema.parse({ ...values, threadId: thread.id });
+      const { seenSequence } = seenSequenceSchema.parse(request.body);
+      await markThreadRead(context, caller, thread.id, seenSequence);
+      await sendMessage(context, caller, draft);
       response.redirect(303, threadPath);
     } catch (error) {
       await sendRejection(request, response, error, values.body);
@@ -95,4 +112,6 @@ export function registerThreadPages(
       sendPage(response.status(status), 'report', { threadPath, values, errors });
     }
   });
+
+  router.use(handleUnknownThread);
 }

@@ -19,7 +19,7 @@ import {
   type ResolvedTag,
 } from './queries.ts';
 
-const VISIT_RATE_LIMIT: RateLimit = { name: 'finderVisit', maxCount: 120, windowSeconds: 600 };
+const SCAN_RATE_LIMIT: RateLimit = { name: 'finderScan', maxCount: 120, windowSeconds: 600 };
 
 // The item's limit is the higher one, so that one client cannot lock out other finders.
 const THREADS_BY_ADDRESS_RATE_LIMIT: RateLimit = {
@@ -39,7 +39,7 @@ export async function recordVisit(
   scanId: string,
   clientAddress: string,
 ): Promise<void> {
-  await consumeRateLimit(context, VISIT_RATE_LIMIT, clientAddress);
+  await consumeRateLimit(context, SCAN_RATE_LIMIT, clientAddress);
   await runTransaction(context.pool, (transaction) =>
     recordAnonymousScan(transaction, { id: scanId, itemId }, context.clock.getCurrentTime()),
   );
@@ -53,6 +53,7 @@ export async function messageOwner(
   clientAddress: string,
 ) {
   const { itemId } = tag;
+  await consumeRateLimit(context, SCAN_RATE_LIMIT, clientAddress);
   if (!tag.threadId) {
     await consumeRateLimit(context, THREADS_BY_ADDRESS_RATE_LIMIT, clientAddress);
     await consumeRateLimit(context, THREADS_BY_ITEM_RATE_LIMIT, itemId);

@@ -37,5 +37,6 @@ export function sendWithRetry(label: string, send: SendOperation): void {
   }
 
   startAttempt();
-  row.scrollIntoView();
+  // In the reversed column, 0 is the end, where the position follows new content.
+  getElement('history', HTMLElement).scrollTop = 0;
 }

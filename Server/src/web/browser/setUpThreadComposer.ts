@@ -4,6 +4,7 @@ import { MAX_MESSAGE_LENGTH } from '@tapsake/data/limits';
 
 import { getReadOnlyReason } from '@tapsake/data/chat/messageRules';
 import { getElement, setFormError } from './dom.ts';
+import { generateMessageId } from './generateMessageId.ts';
 import { sendWithRetry } from './sendWithRetry.ts';
 import { setUpPinOption } from './setUpPinOption.ts';
 import { uploadAttachment } from './uploadAttachment.ts';
@@ -37,7 +38,7 @@ export function setUpThreadComposer(client: SocketClient, getThread: () => Threa
       setFormError(`Use at most ${MAX_MESSAGE_LENGTH} characters.`);
       return;
     }
-    const draft = { id: crypto.randomUUID(), threadId, body, pin: pinOption.getPin() };
+    const draft = { id: generateMessageId(), threadId, body, pin: pinOption.getPin() };
     sendWithRetry(body || 'Shared location', async () => {
       await client.sendMessage(draft);
     });
@@ -50,7 +51,7 @@ export function setUpThreadComposer(client: SocketClient, getThread: () => Threa
   function sendFile(): void {
     const file = fileInput.files?.[0];
     if (!file) return;
-    const id = crypto.randomUUID();
+    const id = generateMessageId();
     sendWithRetry(file.name, (onProgress) => uploadAttachment({ id, threadId, file, onProgress }));
     fileInput.value = '';
     attachMenu.open = false;
@@ -64,5 +65,6 @@ export function setUpThreadComposer(client: SocketClient, getThread: () => Threa
   fileInput.addEventListener('change', sendFile);
   fileButton.addEventListener('click', () => fileInput.click());
   fileButton.hidden = false;
+  getElement('file-form', HTMLFormElement).remove();
   return renderControls;
 }

@@ -33,6 +33,7 @@ client.subscribe((event) => {
   if (event.type === 'connection.changed') renderControls();
 });
 client.connect();
+getElement('refresh', HTMLAnchorElement).remove();
 
 window.addEventListener('offline', client.disconnect);
 window.addEventListener('online', client.connect);

@@ -96,8 +96,7 @@ h1,
     0 0 0 1px var(--separator),
     0 8px 24px #0003;
 
-  & > :not(noscript),
-  & .file-form {
+  & > * {
     width: 100%;
     padding: 13px 16px;
     box-shadow: 0 1px var(--separator);
