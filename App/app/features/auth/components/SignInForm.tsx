@@ -7,6 +7,7 @@ import { AppButton } from '@app/components/AppButton';
 import { FormField } from '@app/components/FormField';
 import { ListSection } from '@app/components/ListSection';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
+import { spacing } from '@app/theme/metrics';
 
 import { EMAIL_FIELD_PROPS, PASSWORD_FIELD_PROPS } from '../fieldProps';
 import { useRequestForm } from '../hooks/useRequestForm';
