@@ -23,4 +23,8 @@ export async function seedActivity(server: DevServer, { users, org, items }: See
   await addEntry(27, 'admin', { action: 'equipment.updated', item: items.generator });
   await addEntry(6, 'admin', { action: 'service_entry.added', item: items.drill });
   await addEntry(2, 'member', { action: 'item.marked_lost', item: items.thermalCamera });
+  await addEntry(1, 'admin', {
+    action: 'invitation.sent',
+    details: { email: 'dana@example.com', role: 'member' },
+  });
 }

@@ -1,4 +1,103 @@
-// PLACEHOLDER
+import type { ReceivedInvitation, ReceivedInvitationPage } from '@tapsake/data/orgs/invitations';
+import { ROLE_PHRASES } from '@tapsake/data/orgs/permissions';
+import type { Org } from '@tapsake/data/orgs/schemas';
+
+import { useApi } from '@app/api/useApi';
+import { useApiMutation } from '@app/api/useApiMutation';
+import { AppButton } from '@app/components/AppButton';
+import { ButtonRow } from '@app/components/ButtonRow';
+import { IconTile } from '@app/components/IconTile';
+import { StatusCard } from '@app/components/StatusCard';
+import { useToast } from '@app/hooks/useToast';
+import { useAppNavigation } from '@app/navigation/useAppNavigation';
+
+import { useAllRowsQuery } from '../hooks/useAllRowsQuery';
+import { useOrgSelection } from '../hooks/useOrgSelection';
+import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
+
+const INVITATIONS_PATH = '/api/invitations';
+const ORG_TILE = <IconTile icon="office-building" color="blue" size={44} />;
+
+interface CardProps {
+  invitation: ReceivedInvitation;
+  sender: NonNullable<ReceivedInvitation['sender']>;
+}
+
+function InvitationCard({ invitation, sender }: CardProps) {
+  const api = useApi();
+  const showToast = useToast();
+  const { selectOrg } = useOrgSelection();
+  const path = `${INVITATIONS_PATH}/${invitation.id}`;
+
+  const acceptMutation = useApiMutation({
+    mutationFn: () => api.post<Org>(`${path}/accept`),
+    async onSuccess(org) {
+      await selectOrg(org);
+      showToast({ tone: 'success', title: `You joined ${org.name}` });
+    },
+  });
+  const declineMutation = useApiMutation({ mutationFn: () => api.post(`${path}/decline`) });
+  if (acceptMutation.isSuccess || declineMutation.isSuccess) return null;
+
+  return (
+    <StatusCard
+      leading={ORG_TILE}
+      title={`Join ${sender.orgName}?`}
+      detail={`${sender.inviterName} invited you as ${ROLE_PHRASES[invitation.role]}.`}
+    >
+      <ButtonRow>
+        <AppButton
+          label="Decline"
+          variant="tonal"
+          isCompact
+          isPending={declineMutation.isPending}
+          isDisabled={acceptMutation.isPending}
+          onPress={declineMutation.mutate}
+        />
+        <AppButton
+          label="Accept"
+          isCompact
+          isPending={acceptMutation.isPending}
+          isDisabled={declineMutation.isPending}
+          onPress={acceptMutation.mutate}
+        />
+      </ButtonRow>
+    </StatusCard>
+  );
+}
+
+function VerificationCard({ email }: { email: string }) {
+  const navigation = useAppNavigation();
+  return (
+    <StatusCard
+      leading={ORG_TILE}
+      title="You’re invited to an organization"
+      detail={`Verify ${email} to see the invitation.`}
+    >
+      <AppButton
+        label="Verify email"
+        variant="tonal"
+        isCompact
+        onPress={() => navigation.navigate('VerifyEmail')}
+      />
+    </StatusCard>
+  );
+}
+
+/** The open invitations to the user's address. */
 export function InvitationCards() {
-  return null;
+  const { data: invitations = [] } = useAllRowsQuery(
+    INVITATIONS_PATH,
+    (page: ReceivedInvitationPage) => page.invitations,
+  );
+  useRefetchOnFocus(INVITATIONS_PATH);
+
+  const hiddenInvitation = invitations.find(({ sender }) => sender === null);
+  if (hiddenInvitation) return <VerificationCard email={hiddenInvitation.email} />;
+  return invitations.map(
+    (invitation) =>
+      invitation.sender && (
+        <InvitationCard key={invitation.id} invitation={invitation} sender={invitation.sender} />
+      ),
+  );
 }

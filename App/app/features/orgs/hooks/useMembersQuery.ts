@@ -1,15 +1,7 @@
-// PLACEHOLDER
-import { useQuery } from '@tanstack/react-query';
+import type { MemberPage } from '@tapsake/data/orgs/schemas';
 
-import type { Member } from '@tapsake/data/orgs/schemas';
-
-import { useApi } from '@app/api/useApi';
+import { useAllRowsQuery } from './useAllRowsQuery';
 
 export function useMembersQuery(orgId: string) {
-  const api = useApi();
-  const path = `/api/orgs/${orgId}/members`;
-  return useQuery({
-    queryKey: [path],
-    queryFn: async () => (await api.get<{ members: Member[] }>(path)).members,
-  });
+  return useAllRowsQuery(`/api/orgs/${orgId}/members`, (page: MemberPage) => page.members);
 }

@@ -1,15 +1,9 @@
-// PLACEHOLDER
-import { useQuery } from '@tanstack/react-query';
+import type { OrgPage } from '@tapsake/data/orgs/schemas';
 
-import type { Org } from '@tapsake/data/orgs/schemas';
+import { useAllRowsQuery } from './useAllRowsQuery';
 
-import { useApi } from '@app/api/useApi';
+export const ORGS_PATH = '/api/orgs';
 
 export function useOrgsQuery() {
-  const api = useApi();
-  const path = '/api/orgs';
-  return useQuery({
-    queryKey: [path],
-    queryFn: async () => (await api.get<{ orgs: Org[] }>(path)).orgs,
-  });
+  return useAllRowsQuery(ORGS_PATH, (page: OrgPage) => page.orgs);
 }

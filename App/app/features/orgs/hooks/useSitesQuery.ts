@@ -1,15 +1,7 @@
-// PLACEHOLDER
-import { useQuery } from '@tanstack/react-query';
+import type { SitePage } from '@tapsake/data/orgs/schemas';
 
-import type { Site } from '@tapsake/data/orgs/schemas';
+import { useAllRowsQuery } from './useAllRowsQuery';
 
-import { useApi } from '@app/api/useApi';
-
-export function useSitesQuery(orgId: string) {
-  const api = useApi();
-  const path = `/api/orgs/${orgId}/sites`;
-  return useQuery({
-    queryKey: [path],
-    queryFn: async () => (await api.get<{ sites: Site[] }>(path)).sites,
-  });
+export function useSitesQuery(orgId: string, params?: { includeItemCount: boolean }) {
+  return useAllRowsQuery(`/api/orgs/${orgId}/sites`, (page: SitePage) => page.sites, params);
 }

@@ -1,0 +1,38 @@
+import { EmptyState } from '@app/components/EmptyState';
+import { PagedList } from '@app/components/PagedList';
+import { ScreenLayout } from '@app/components/ScreenLayout';
+import { ItemRow } from '@app/features/items/components/ItemRow';
+import { useItemListQuery } from '@app/features/items/hooks/useItemListQuery';
+import { useSearchText } from '@app/hooks/useSearchText';
+import type { ScreenProps } from '@app/navigation/RootStack';
+
+/** Sets the item filter of the Activity log that opened it. */
+export function ActivityItemPickerScreen({ route, navigation }: ScreenProps<'ActivityItemPicker'>) {
+  const { orgId } = route.params;
+  const [search, setSearchText] = useSearchText();
+  const itemsQuery = useItemListQuery({ orgId, search });
+
+  function selectItem(itemId: string) {
+    navigation.popTo('ActivityLog', { orgId, itemId }, { merge: true });
+  }
+
+  return (
+    <ScreenLayout
+      title="Choose Item"
+      search={{ placeholder: 'Search by name or number', onChangeText: setSearchText }}
+      leftAction={{ label: 'Cancel', onPress: () => navigation.goBack() }}
+    >
+      <PagedList
+        query={itemsQuery}
+        renderRow={(item) => <ItemRow item={item} onPress={() => selectItem(item.id)} />}
+        emptyState={
+          <EmptyState
+            icon="magnify"
+            title={search ? 'No results' : 'No items'}
+            message={search ? 'Try another name or number.' : 'This organization has no items yet.'}
+          />
+        }
+      />
+    </ScreenLayout>
+  );
+}

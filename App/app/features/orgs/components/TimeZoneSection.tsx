@@ -1,0 +1,80 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { useApi } from '@app/api/useApi';
+import { FieldRow } from '@app/components/FieldRow';
+import { ListRow } from '@app/components/ListRow';
+import { ListSection } from '@app/components/ListSection';
+import { SectionPlaceholder } from '@app/components/SectionPlaceholder';
+import { getLocalTimeZone } from '@app/utils/formatDates';
+
+import { formatTimeZone } from '../formatTimeZone';
+import { matchesSearch } from '../matchesSearch';
+
+const TIME_ZONES_PATH = '/api/time-zones';
+const MAX_MATCH_COUNT = 6;
+
+interface Props {
+  timeZone: string;
+  onChange: (timeZone: string) => void;
+}
+
+/** Without `search`, the options are the current time zone and the phone's. */
+function TimeZoneOptions({ search, timeZone, onChange }: Props & { search: string }) {
+  const api = useApi();
+  const query = useQuery({
+    queryKey: [TIME_ZONES_PATH],
+    queryFn: () => api.get<{ timeZones: string[] }>(TIME_ZONES_PATH),
+  });
+  const options = search
+    ? query.data?.timeZones.filter((name) => matchesSearch(name, search)).slice(0, MAX_MATCH_COUNT)
+    : [...new Set([timeZone, getLocalTimeZone()])];
+
+  if (!options) return <SectionPlaceholder query={query} />;
+  if (options.length === 0) {
+    return <ListRow title="No results" detail="Try the largest city in your time zone." />;
+  }
+  return options.map((option) => (
+    <ListRow
+      key={option}
+      title={formatTimeZone(option)}
+      value={option.includes('/') ? option.split('/')[0] : undefined}
+      selection={{ role: 'radio', isSelected: option === timeZone }}
+      onPress={() => onChange(option)}
+    />
+  ));
+}
+
+/** A row that expands into a search by city. */
+export function TimeZoneSection({ timeZone, onChange }: Props) {
+  const [searchText, setSearchText] = useState<string | null>(null);
+
+  function selectTimeZone(selectedTimeZone: string) {
+    onChange(selectedTimeZone);
+    setSearchText(null);
+  }
+
+  return (
+    <ListSection footer="Inspection dates and the times in exports follow this time zone.">
+      {searchText === null ? (
+        <ListRow
+          title="Time zone"
+          value={formatTimeZone(timeZone)}
+          onPress={() => setSearchText('')}
+        />
+      ) : (
+        <FieldRow
+          label="Time zone"
+          placeholder="Search for a city"
+          value={searchText}
+          onChangeText={setSearchText}
+          autoCorrect={false}
+          autoFocus
+        />
+      )}
+      {searchText !== null && (
+        <TimeZoneOptions search={searchText.trim()} timeZone={timeZone} onChange={selectTimeZone} />
+      )}
+    </ListSection>
+  );
+}

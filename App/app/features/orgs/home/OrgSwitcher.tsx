@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+
+import { ROLE_PHRASES } from '@tapsake/data/orgs/permissions';
+import type { Org } from '@tapsake/data/orgs/schemas';
+
+import { AppText } from '@app/components/AppText';
+import { FilterChip } from '@app/components/FilterChip';
+import { useOptionMenu } from '@app/hooks/useOptionMenu';
+import { spacing } from '@app/theme/metrics';
+
+import { useOrgSelection } from '../hooks/useOrgSelection';
+import { useOrgsQuery } from '../hooks/useOrgsQuery';
+import { useOrgCreation } from './useOrgCreation';
+
+export function OrgSwitcher({ selectedOrg }: { selectedOrg: Org }) {
+  const showMenu = useOptionMenu();
+  const { data: orgs = [] } = useOrgsQuery();
+  const { selectOrg } = useOrgSelection();
+  const { startOrgCreation } = useOrgCreation();
+
+  function showOrgMenu() {
+    showMenu('Organizations', [
+      ...orgs.map((org) => ({ label: org.name, onPress: () => void selectOrg(org) })),
+      { label: 'New organization…', onPress: startOrgCreation },
+    ]);
+  }
+
+  return (
+    <View style={styles.row}>
+      <FilterChip label={selectedOrg.name} isActive onPress={showOrgMenu} />
+      <AppText variant="detail" color="textSecondary" maxFontSizeMultiplier={1.3}>
+        You’re {ROLE_PHRASES[selectedOrg.role]}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+});

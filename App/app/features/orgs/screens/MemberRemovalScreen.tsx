@@ -1,0 +1,123 @@
+import { useState } from 'react';
+
+import { hasPermission } from '@tapsake/data/orgs/permissions';
+import type { MemberDetail, Org } from '@tapsake/data/orgs/schemas';
+
+import { AppButton } from '@app/components/AppButton';
+import { BottomBar } from '@app/components/BottomBar';
+import { ListRow } from '@app/components/ListRow';
+import { ListSection } from '@app/components/ListSection';
+import { NoticeCard } from '@app/components/NoticeCard';
+import { QueryPlaceholder } from '@app/components/QueryPlaceholder';
+import { ScreenLayout } from '@app/components/ScreenLayout';
+import { ScrollContent } from '@app/components/ScrollContent';
+import { SectionPlaceholder } from '@app/components/SectionPlaceholder';
+import { ToneIcon } from '@app/components/ToneIcon';
+import type { ScreenProps } from '@app/navigation/RootStack';
+import { formatQuantity } from '@app/utils/formatCounts';
+
+import { MemberRow } from '../components/MemberRow';
+import { OrgLoader } from '../components/OrgLoader';
+import { useMemberQuery } from '../hooks/useMemberQuery';
+import { useMemberRemoval } from '../hooks/useMemberRemoval';
+import { useMembersQuery } from '../hooks/useMembersQuery';
+
+const TITLE = 'Held Items';
+
+interface NewHolderProps {
+  orgId: string;
+  removedUserId: string;
+  holderUserId: string | null;
+  onChange: (holderUserId: string) => void;
+}
+
+function NewHolderSection({ orgId, removedUserId, holderUserId, onChange }: NewHolderProps) {
+  const membersQuery = useMembersQuery(orgId);
+  const candidates = membersQuery.data?.filter(({ id }) => id !== removedUserId);
+  return (
+    <ListSection
+      label="Or reassign to"
+      footer="A lost item stays lost and isn’t reassigned."
+      leadingWidth={44}
+    >
+      {candidates?.map((candidate) => (
+        <MemberRow
+          key={candidate.id}
+          member={candidate}
+          selection={{ role: 'radio', isSelected: candidate.id === holderUserId }}
+          onPress={() => onChange(candidate.id)}
+        />
+      )) ?? <SectionPlaceholder query={membersQuery} />}
+    </ListSection>
+  );
+}
+
+function MemberRemovalForm({ org, member }: { org: Org; member: MemberDetail }) {
+  const { isLeaving, isPending, removeMember } = useMemberRemoval(org, member);
+  const [holderUserId, setHolderUserId] = useState<string | null>(null);
+  const quantity = formatQuantity(member.heldItemCount, 'item');
+  const notice = isLeaving
+    ? { title: `You still hold ${quantity}`, message: 'Choose what happens when you leave.' }
+    : {
+        title: `${member.displayName} still holds ${quantity}`,
+        message: 'Choose what happens when they lose access.',
+      };
+
+  return (
+    <>
+      <ScrollContent>
+        <NoticeCard tone="warning" {...notice} />
+        <ListSection>
+          <ListRow
+            title="Mark as returned"
+            detail="Available for others to check out"
+            leading={<ToneIcon icon="keyboard-return" tone="success" />}
+            selection={{ role: 'radio', isSelected: holderUserId === null }}
+            onPress={() => setHolderUserId(null)}
+          />
+        </ListSection>
+        {hasPermission(org.role, 'manageCheckouts') && (
+          <NewHolderSection
+            orgId={org.id}
+            removedUserId={member.id}
+            holderUserId={holderUserId}
+            onChange={setHolderUserId}
+          />
+        )}
+      </ScrollContent>
+      <BottomBar>
+        <AppButton
+          label={`${holderUserId ? 'Reassign' : 'Return'} and ${isLeaving ? 'leave' : 'remove'}`}
+          variant="destructive"
+          isPending={isPending}
+          onPress={() =>
+            removeMember(holderUserId ? { action: 'reassign', holderUserId } : { action: 'return' })
+          }
+        />
+      </BottomBar>
+    </>
+  );
+}
+
+/** Asks what happens to the items of a member who is removed or leaves. */
+export function MemberRemovalScreen({ route, navigation }: ScreenProps<'MemberRemoval'>) {
+  const { orgId, userId } = route.params;
+  const memberQuery = useMemberQuery(orgId, userId);
+  const member = memberQuery.data;
+  const cancelAction = { label: 'Cancel', onPress: () => navigation.goBack() };
+  return (
+    <OrgLoader orgId={orgId} title={TITLE}>
+      {(org) => (
+        <ScreenLayout title={TITLE} leftAction={cancelAction}>
+          {member ? (
+            <MemberRemovalForm org={org} member={member} />
+          ) : (
+            <ScrollContent>
+              <QueryPlaceholder query={memberQuery} />
+            </ScrollContent>
+          )}
+        </ScreenLayout>
+      )}
+    </OrgLoader>
+  );
+}
