@@ -28,5 +28,7 @@ export function useSocketClient(token: string | undefined): SocketClient | null 
     };
   }, [client, isOnline]);
 
+  useEffect(() => () => client?.close(), [client]);
+
   return client;
 }

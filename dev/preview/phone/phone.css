@@ -41,3 +41,8 @@ body > [style*='safe-area-inset-top'] {
 [style*='system-ui'] {
   font-family: var(--font-family) !important;
 }
+
+/* A multiline field grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -19,7 +19,7 @@ export class MessageRejectedError extends Error {
 interface PendingMessage {
   draft: MessageDraft;
   resolve: (message: Message) => void;
-  reject: (error: MessageRejectedError) => void;
+  reject: (error: Error) => void;
 }
 
 /** The socket of one caller. It stays closed until `connect` is called. */
@@ -71,6 +71,15 @@ export function createSocketClient(options: SocketOptions) {
         pendingMessagesById.set(draft.id, { draft, resolve, reject });
         sendDraft(draft);
       }),
+
+    /** Like `disconnect`, and rejects the messages that would be resent after `connect`. */
+    close: () => {
+      transport.disconnect();
+      pendingMessagesById.forEach(({ reject }, id) =>
+        reject(new Error(`Socket closed before message ${id} was acknowledged`)),
+      );
+      pendingMessagesById.clear();
+    },
   };
 }
 

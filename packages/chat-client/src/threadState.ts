@@ -18,9 +18,9 @@ export function getOlderMessagesCursor({ messages: [oldest] }: ThreadState): num
 }
 
 /** Returns null when the two runs of consecutive messages have a gap between them. */
-function joinMessages(loaded: Message[], received: Message[]): Message[] | null {
+function joinMessages(preferred: Message[], additional: Message[]): Message[] | null {
   const bySequence = new Map(
-    [...received, ...loaded].map((message) => [message.sequence, message]),
+    [...additional, ...preferred].map((message) => [message.sequence, message]),
   );
   const messages = [...bySequence.values()].sort((left, right) => left.sequence - right.sequence);
   const firstSequence = messages[0]?.sequence ?? 0;
@@ -54,10 +54,13 @@ function advanceReadSequences(
   });
 }
 
-/** Takes a state from the server, and keeps the loaded messages that adjoin its messages. */
-export function applySnapshot(state: ThreadState, { thread, messages }: ThreadState): ThreadState {
+/** Takes a state from the server. Loaded messages are kept, unless a gap separates them from newer ones. */
+export function applySnapshot(state: ThreadState, snapshot: ThreadState): ThreadState {
+  const newerState = getNewestSequence(snapshot) > getNewestSequence(state) ? snapshot : state;
+  const messages = joinMessages(snapshot.messages, state.messages) ?? newerState.messages;
+  const lastSequence = Math.max(state.thread.lastSequence, snapshot.thread.lastSequence);
   return advanceReadSequences(
-    addMessages({ thread, messages }, state.messages),
+    { thread: { ...snapshot.thread, lastSequence }, messages },
     state.thread.readSequences,
   );
 }

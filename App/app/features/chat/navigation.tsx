@@ -1,14 +1,33 @@
-// PLACEHOLDER
-import '@app/navigation/RootStack';
+import { MODAL_OPTIONS, RootStack } from '@app/navigation/RootStack';
+
+import { ItemThreadListScreen } from './screens/ItemThreadListScreen';
+import { PhotoViewerScreen } from './screens/PhotoViewerScreen';
+import { ThreadReportScreen } from './screens/ThreadReportScreen';
+import { ThreadScreen } from './screens/ThreadScreen';
 
 declare module '@app/navigation/RootStack' {
   interface RouteParams {
-    Thread: { threadId: string };
+    /** With `finderToken`, the screen never sends the session token. */
+    Thread: { threadId: string; finderToken?: string };
+    ThreadReport: { threadId: string; finderToken?: string };
+    PhotoViewer: { path: string; fileName: string; finderToken?: string };
     ItemThreadList: { itemId: string };
   }
 }
 
-export const chatScreens = <></>;
+export const chatScreens = (
+  <RootStack.Screen name="ItemThreadList" component={ItemThreadListScreen} />
+);
 
 /** Screens that also open without an account. */
-export const publicChatScreens = <></>;
+export const publicChatScreens = (
+  <>
+    <RootStack.Screen name="Thread" component={ThreadScreen} />
+    <RootStack.Screen name="ThreadReport" component={ThreadReportScreen} options={MODAL_OPTIONS} />
+    <RootStack.Screen
+      name="PhotoViewer"
+      component={PhotoViewerScreen}
+      options={{ presentation: 'fullScreenModal' }}
+    />
+  </>
+);

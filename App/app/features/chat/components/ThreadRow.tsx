@@ -1,0 +1,95 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { describeMessage, isMessageRead } from '@tapsake/data/chat/messageRules';
+import type { Thread } from '@tapsake/data/chat/schemas';
+
+import { AppText } from '@app/components/AppText';
+import { CountBadge } from '@app/components/CountBadge';
+import { useAppNavigation } from '@app/navigation/useAppNavigation';
+import { spacing } from '@app/theme/metrics';
+import { useTheme } from '@app/theme/useTheme';
+import { formatTimeOrDay } from '@app/utils/formatDates';
+import { capitalizeFirstLetter, joinDetails } from '@app/utils/formatText';
+
+import { FinderTokenProvider } from './FinderTokenProvider';
+import { ReadTick } from './ReadTick';
+import { ThreadStatusChip } from './ThreadStatusChip';
+import { ThreadThumbnail } from './ThreadThumbnail';
+
+interface Props {
+  thread: Thread;
+  finderToken?: string;
+}
+
+export function ThreadRow({ thread, finderToken }: Props) {
+  const navigation = useAppNavigation();
+  const { colors } = useTheme();
+  const { subject, counterpartName, lastMessage, unreadCount } = thread;
+  const [title, subtitle] =
+    thread.kind === 'support' ? [counterpartName, subject] : [subject, counterpartName];
+  const preview = lastMessage
+    ? describeMessage(lastMessage).replace(/\s+/g, ' ')
+    : 'No messages yet';
+  const time = capitalizeFirstLetter(formatTimeOrDay(thread.lastMessageAt));
+  const isUnread = unreadCount > 0;
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={joinDetails(title, subtitle, isUnread && `${unreadCount} unread`, time, preview)}
+      onPress={() => navigation.navigate('Thread', { threadId: thread.id, finderToken })}
+      style={({ pressed }) => [styles.row, pressed && { backgroundColor: colors.surfaceVariant }]}
+    >
+      <FinderTokenProvider finderToken={finderToken}>
+        <ThreadThumbnail thread={thread} />
+      </FinderTokenProvider>
+      <View style={styles.texts}>
+        <View style={styles.line}>
+          <AppText variant="rowTitle" numberOfLines={1} style={styles.title}>
+            {title}
+          </AppText>
+          <ThreadStatusChip thread={thread} />
+          <AppText
+            variant="detail"
+            color={isUnread ? 'primary' : 'textSecondary'}
+            style={styles.time}
+          >
+            {time}
+          </AppText>
+        </View>
+        <AppText variant="detail" color="textSecondary" numberOfLines={1}>
+          {subtitle}
+        </AppText>
+        <View style={styles.line}>
+          {lastMessage?.side === thread.side && (
+            <ReadTick isRead={isMessageRead(thread, lastMessage)} />
+          )}
+          <AppText
+            variant="detail"
+            color={isUnread ? 'text' : 'textSecondary'}
+            numberOfLines={1}
+            style={[styles.preview, isUnread && styles.unreadPreview]}
+          >
+            {preview}
+          </AppText>
+          <CountBadge count={unreadCount} color="primary" />
+        </View>
+      </View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  texts: { flex: 1, gap: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  title: { flexShrink: 1 },
+  time: { flexShrink: 0, marginLeft: 'auto' },
+  preview: { flex: 1 },
+  unreadPreview: { fontWeight: '500' },
+});
