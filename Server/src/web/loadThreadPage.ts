@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Request } from 'express';
 
+import { getReadOnlyReason } from '@tapsake/data/chat/messageRules';
 import { messageListQuerySchema, type Thread } from '@tapsake/data/chat/schemas';
 
 import type { ServerContext } from '../context.ts';
@@ -10,7 +11,6 @@ import { getThread } from '../features/chat/getThread.ts';
 import { listMessages } from '../features/chat/messageQueries.ts';
 import { parsePathId } from '../http/parsePathId.ts';
 import { RequestError } from '../http/RequestError.ts';
-import { getReadOnlyReason } from '@tapsake/data/chat/messageRules';
 import { renderMessageRows } from './messageRows.ts';
 
 export interface ThreadBanner {

@@ -15,8 +15,8 @@ import { getClientAddress } from '../http/rateLimit.ts';
 import { RequestError } from '../http/RequestError.ts';
 import { createNotFoundHandler } from './createNotFoundHandler.ts';
 import { describeFormError } from './describeFormError.ts';
-import { sendPage } from './sendPage.ts';
 import { loadThreadPage, type ThreadPageVariant } from './loadThreadPage.ts';
+import { sendPage } from './sendPage.ts';
 
 export const FOUND_THREAD_VARIANT: ThreadPageVariant = {
   kind: 'found',

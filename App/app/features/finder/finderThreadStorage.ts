@@ -3,7 +3,7 @@ import type { FinderThreadAccess } from '@tapsake/data/finder/schemas';
 import type { KeyValueStorage } from '@app/services/KeyValueStorage';
 
 /** The key is not tied to an account, so the threads survive signing in and out. */
-export const FINDER_THREADS_STORAGE_KEY = 'finderThreads.v1';
+const FINDER_THREADS_STORAGE_KEY = 'finderThreads.v1';
 
 export interface StoredFinderThread extends FinderThreadAccess {
   tagCode: string;

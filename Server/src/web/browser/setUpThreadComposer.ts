@@ -1,8 +1,8 @@
 import type { SocketClient } from '@tapsake/chat-client';
+import { getReadOnlyReason } from '@tapsake/data/chat/messageRules';
 import type { Thread } from '@tapsake/data/chat/schemas';
 import { MAX_MESSAGE_LENGTH } from '@tapsake/data/limits';
 
-import { getReadOnlyReason } from '@tapsake/data/chat/messageRules';
 import { getElement, setFormError } from './dom.ts';
 import { generateMessageId } from './generateMessageId.ts';
 import { sendWithRetry } from './sendWithRetry.ts';

@@ -1,0 +1,36 @@
+import { useQuery } from '@tanstack/react-query';
+
+import type { Thread } from '@tapsake/data/chat/schemas';
+
+import { hasErrorCode } from '@app/api/ApiError';
+import { createApiClient } from '@app/api/createApiClient';
+import type { AppServices } from '@app/services/AppServices';
+import { useServices } from '@app/services/ServicesContext';
+
+import { readFinderThreads, type StoredFinderThread } from '../finderThreadStorage';
+
+/** Resolves to null if the thread was deleted or the token revoked. */
+async function fetchThread(services: AppServices, { threadId, finderToken }: StoredFinderThread) {
+  const api = createApiClient({ services, token: finderToken });
+  try {
+    return { ...(await api.get<Thread>(`/api/threads/${threadId}`)), finderToken };
+  } catch (error) {
+    if (hasErrorCode(error, 'NOT_FOUND', 'UNAUTHENTICATED')) return null;
+    throw error;
+  }
+}
+
+/** Each thread has its own token and request, so that the server cannot link them to one finder. */
+export function useFinderThreadListQuery() {
+  const services = useServices();
+  return useQuery({
+    queryKey: ['finderThreads'],
+    async queryFn() {
+      const storedThreads = await readFinderThreads(services.storage);
+      const threads = await Promise.all(
+        storedThreads.map((thread) => fetchThread(services, thread)),
+      );
+      return threads.filter((thread) => thread !== null);
+    },
+  });
+}

@@ -1,0 +1,89 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { CommonActions } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+
+import { finderMessageFieldsSchema, type FinderThreadAccess } from '@tapsake/data/finder/schemas';
+
+import { AppButton } from '@app/components/AppButton';
+import { Footnote } from '@app/components/Footnote';
+import { FormField } from '@app/components/FormField';
+import { ListRow } from '@app/components/ListRow';
+import { ListSection } from '@app/components/ListSection';
+import { ScreenLayout } from '@app/components/ScreenLayout';
+import { ScrollContent } from '@app/components/ScrollContent';
+import { ItemThumbnail } from '@app/features/items/components/ItemThumbnail';
+import { useDiscardGuard } from '@app/hooks/useDiscardGuard';
+import type { ScreenProps } from '@app/navigation/RootStack';
+
+import { PinOptionCard } from '../components/PinOptionCard';
+import { useMessageOwnerMutation } from '../hooks/useMessageOwnerMutation';
+import { usePinOption } from '../hooks/usePinOption';
+
+export function FinderComposerScreen({ route, navigation }: ScreenProps<'FinderComposer'>) {
+  const { tagCode, scanId, itemName, thumbnailUrl } = route.params;
+  const pinOption = usePinOption();
+  const sendMutation = useMessageOwnerMutation(tagCode);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(finderMessageFieldsSchema),
+    defaultValues: { body: '', email: '' },
+  });
+  useDiscardGuard(formState.isDirty && !sendMutation.isPending);
+
+  /** Replaces this screen and the Finder view under it. */
+  function openThread(params: FinderThreadAccess) {
+    navigation.dispatch((state) => {
+      const routes = [...state.routes.slice(0, -2), { name: 'Thread', params }];
+      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+    });
+  }
+
+  const sendMessage = handleSubmit((fields) =>
+    sendMutation.mutate({ ...fields, scanId, pin: pinOption.pin }, { onSuccess: openThread }),
+  );
+
+  return (
+    <ScreenLayout title="Message Owner">
+      <ScrollContent>
+        <ListSection>
+          <ListRow
+            title={`About ${itemName}`}
+            leading={<ItemThumbnail item={{ category: 'Other', thumbnailUrl }} />}
+          />
+          <FormField
+            control={control}
+            name="body"
+            label="Message"
+            placeholder="Say where it is"
+            multiline
+            autoFocus
+          />
+        </ListSection>
+        <PinOptionCard state={pinOption.state} onChange={pinOption.setIsOn} />
+        <ListSection footer="The owner never sees your email address.">
+          <FormField
+            control={control}
+            name="email"
+            label="Email me when the owner replies (optional)"
+            placeholder="you@example.com"
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+        </ListSection>
+        <AppButton
+          label="Send"
+          icon="send"
+          isPending={sendMutation.isPending}
+          isDisabled={pinOption.state?.status === 'locating'}
+          onPress={() => void sendMessage()}
+        />
+        <Footnote
+          icon="shield-check-outline"
+          text="The owner sees you only as “Finder”."
+          isCentered
+        />
+      </ScrollContent>
+    </ScreenLayout>
+  );
+}
