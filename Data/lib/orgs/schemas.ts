@@ -32,6 +32,9 @@ export const createOrgRequestSchema = orgFieldsSchema.extend({ id: idSchema });
 export type CreateOrgRequest = z.infer<typeof createOrgRequestSchema>;
 export const updateOrgRequestSchema = orgFieldsSchema.partial();
 
+export const timeZoneListSchema = z.object({ timeZones: z.array(z.string()) });
+export type TimeZoneList = z.infer<typeof timeZoneListSchema>;
+
 export const handoverRequestSchema = z.object({
   userId: idSchema,
   /** Accepts that the organization lapses because the new Owner has no Business plan. */

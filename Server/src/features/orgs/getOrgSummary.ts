@@ -1,8 +1,7 @@
+import { INSPECTION_DUE_SOON_DAYS } from '@tapsake/data/equipment/schemas';
 import type { Org, OrgSummary } from '@tapsake/data/orgs/schemas';
 
 import { type Database, queryOneRow } from '../../database/query.ts';
-
-const DUE_SOON_DAYS = 30;
 
 // Separate subqueries let each count use its own index.
 const SUMMARY_SQL = `
@@ -19,7 +18,7 @@ const SUMMARY_SQL = `
   FROM equipment_records
   JOIN items ON items.id = equipment_records.item_id
   CROSS JOIN (SELECT ($2::timestamptz AT TIME ZONE $3)::date AS today) AS calendar
-  WHERE items.org_id = $1 AND next_inspection <= today + ${DUE_SOON_DAYS}`;
+  WHERE items.org_id = $1 AND next_inspection <= today + ${INSPECTION_DUE_SOON_DAYS}`;
 
 export function getOrgSummary(database: Database, org: Org, now: Date): Promise<OrgSummary> {
   return queryOneRow<OrgSummary>(database, SUMMARY_SQL, [org.id, now, org.timeZone]);

@@ -9,7 +9,6 @@ import { GlyphButton } from '@app/components/GlyphButton';
 import { ListRow } from '@app/components/ListRow';
 import { ListSection } from '@app/components/ListSection';
 import { SectionPlaceholder } from '@app/components/SectionPlaceholder';
-import { ToneIcon } from '@app/components/ToneIcon';
 import { useConfirmation } from '@app/hooks/useConfirmation';
 import { useTheme } from '@app/theme/useTheme';
 import { formatDay } from '@app/utils/formatDates';
@@ -41,7 +40,6 @@ function SentInvitationRow({ org, invitation }: { org: Org; invitation: Invitati
     <ListRow
       title={email}
       detail={joinDetails(ROLE_NAMES[role], `Invited ${formatDay(createdAt)}`)}
-      leading={<ToneIcon icon="email-outline" tone="neutral" />}
       isPending={isRevoking}
       trailing={
         canManageRole(org.role, role) &&
@@ -67,7 +65,7 @@ export function SentInvitationsSection({ org }: { org: Org }) {
     return <Footnote icon="email-outline" text="Invite your team by email. They join for free." />;
   }
   return (
-    <ListSection label="Invited" leadingWidth={44}>
+    <ListSection label="Invited">
       {query.data?.map((invitation) => (
         <SentInvitationRow key={invitation.id} org={org} invitation={invitation} />
       )) ?? <SectionPlaceholder query={query} />}

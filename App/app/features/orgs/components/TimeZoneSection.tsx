@@ -1,6 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import type { TimeZoneList } from '@tapsake/data/orgs/schemas';
+
 import { useApi } from '@app/api/useApi';
 import { FieldRow } from '@app/components/FieldRow';
 import { ListRow } from '@app/components/ListRow';
@@ -19,15 +21,21 @@ interface Props {
   onChange: (timeZone: string) => void;
 }
 
+function findTimeZonesByCity(timeZones: string[], cityPrefix: string): string[] {
+  return timeZones
+    .filter((name) => matchesSearch(`/${name}`, `/${cityPrefix}`))
+    .slice(0, MAX_MATCH_COUNT);
+}
+
 /** Without `search`, the options are the current time zone and the phone's. */
 function TimeZoneOptions({ search, timeZone, onChange }: Props & { search: string }) {
   const api = useApi();
   const query = useQuery({
     queryKey: [TIME_ZONES_PATH],
-    queryFn: () => api.get<{ timeZones: string[] }>(TIME_ZONES_PATH),
+    queryFn: () => api.get<TimeZoneList>(TIME_ZONES_PATH),
   });
   const options = search
-    ? query.data?.timeZones.filter((name) => matchesSearch(name, search)).slice(0, MAX_MATCH_COUNT)
+    ? query.data && findTimeZonesByCity(query.data.timeZones, search)
     : [...new Set([timeZone, getLocalTimeZone()])];
 
   if (!options) return <SectionPlaceholder query={query} />;
