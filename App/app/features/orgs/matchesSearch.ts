@@ -1,14 +1,6 @@
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
+import { normalizeSearchText } from '@app/features/offline/cache/filterItems';
 
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(COMBINING_MARKS, '')
-    .replace(/[\s_]+/g, ' ')
-    .toLowerCase();
-}
-
-/** Whether `text` contains `search`, ignoring case and accents. An underscore counts as a space. */
+/** Whether `text` contains `search`, ignoring case and accents. */
 export function matchesSearch(text: string, search: string): boolean {
-  return normalizeText(text).includes(normalizeText(search));
+  return normalizeSearchText(text).includes(normalizeSearchText(search));
 }

@@ -21,10 +21,10 @@ interface Props {
   onChange: (timeZone: string) => void;
 }
 
+/** "new y" finds `America/New_York`. */
 function findTimeZonesByCity(timeZones: string[], cityPrefix: string): string[] {
-  return timeZones
-    .filter((name) => matchesSearch(`/${name}`, `/${cityPrefix}`))
-    .slice(0, MAX_MATCH_COUNT);
+  const pattern = `/${cityPrefix.replace(/\s+/g, '_')}`;
+  return timeZones.filter((name) => matchesSearch(`/${name}`, pattern)).slice(0, MAX_MATCH_COUNT);
 }
 
 /** Without `search`, the options are the current time zone and the phone's. */

@@ -2,10 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useApi } from '@app/api/useApi';
 
+type RowSelector<Page, Row> = (page: Page) => Row[];
+
 /** Fetches every page of a short list, for the menus and lookups that need all of its rows. */
 export function useAllRowsQuery<Page extends { nextCursor: string | null }, Row>(
   path: string,
-  getRows: (page: Page) => Row[],
+  getRows: RowSelector<Page, Row>,
   params?: object,
 ) {
   const api = useApi();

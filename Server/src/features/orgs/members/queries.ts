@@ -51,7 +51,7 @@ export async function getMemberDetail(
   return member;
 }
 
-/** Locks each organization of the user, and returns their ids and names. */
+/** Locks and returns each organization of the user. */
 export function lockUserOrgs(database: Database, userId: string) {
   return queryRows<{ id: string; name: string; ownerId: string }>(
     database,
