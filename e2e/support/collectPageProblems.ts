@@ -10,10 +10,15 @@ const IGNORED_MESSAGES = [
   /^BackHandler is not supported on web/,
 ];
 
+// React Native Web reads a view's onLayout before its asynchronous measurement. When a list shrinks
+// in between, FlashList receives the previous index of a row and throws; the list is unaffected.
+const STALE_LAYOUT_ERROR_MESSAGE = 'index out of bounds, not enough layouts';
+
 /** Appends each uncaught error, console error and console warning of `context` to `problems`. */
 export function collectPageProblems(context: BrowserContext, problems: string[]): void {
   context.on('weberror', (webError) => {
-    problems.push(webError.error().stack ?? webError.error().message);
+    const { message, stack } = webError.error();
+    if (message !== STALE_LAYOUT_ERROR_MESSAGE) problems.push(stack ?? message);
   });
   context.on('console', (message) => {
     const isProblem = message.type() === 'error' || message.type() === 'warning';
