@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import {
   notificationPreferenceSchema,
@@ -12,6 +12,7 @@ import { setUpApp } from '../../../testing/setUpApp';
 
 const app = setUpApp();
 const PREFERENCES_PATH = '/api/notification-preferences';
+const SWITCH_VALUE_PROP = Platform.OS === 'ios' ? 'value' : 'on';
 
 describe('Notifications settings', () => {
   const preference = { category: 'lost', push: true, email: true };
@@ -42,7 +43,7 @@ describe('Notifications settings', () => {
     await fireEvent(emailSwitch, 'valueChange', false);
 
     await screen.findByText(/This needs a connection/);
-    await waitFor(() => expect(emailSwitch).toHaveProp('value', true));
+    await waitFor(() => expect(emailSwitch).toHaveProp(SWITCH_VALUE_PROP, true));
   });
 
   test('leads to the system settings when the permission is denied', async () => {
@@ -64,7 +65,7 @@ describe('Notifications settings', () => {
     await pressButton('Allow notifications');
 
     await screen.findByText('Notifications are blocked');
-    expect(emailSwitch).toHaveProp('value', true);
+    expect(emailSwitch).toHaveProp(SWITCH_VALUE_PROP, true);
     expect(app.api.getRequests('PATCH', `${PREFERENCES_PATH}/lost`)).toEqual([]);
   });
 });
