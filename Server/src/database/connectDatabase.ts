@@ -7,6 +7,7 @@ import { ConfigError } from '../config.ts';
 
 const MAX_CONNECTION_COUNT = 12;
 const CONNECTION_TIMEOUT_MS = 15_000;
+const KEEPALIVE_DELAY_MS = 10_000;
 
 // pg takes the default role from $USER, which containers often leave unset.
 pg.defaults.user ??= os.userInfo().username;
@@ -23,6 +24,9 @@ export async function connectDatabase(databaseUrl: string, logger: Logger): Prom
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // A LISTEN connection sends nothing, so only TCP keepalive reveals that its peer is gone.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEPALIVE_DELAY_MS,
     max: MAX_CONNECTION_COUNT,
     options: '-c TimeZone=UTC -c jit=off',
     types: typeParsers,

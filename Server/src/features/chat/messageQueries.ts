@@ -27,8 +27,8 @@ export interface NewMessage extends MessageDraft {
 }
 
 /**
- * Stores the message under the thread's next sequence number. A sender who had read everything
- * still has afterwards. Returns null when `id` is taken; the transaction must then roll back.
+ * Stores the message under the thread's next sequence number. The sender's read position advances
+ * if it was at the end. Returns null when `id` is taken; the transaction must then roll back.
  */
 export function insertMessage(
   database: Database,

@@ -8,6 +8,7 @@ import type { Message } from '@tapsake/data/chat/schemas';
 
 import { EmptyState } from '@app/components/EmptyState';
 import { ScreenLayout } from '@app/components/ScreenLayout';
+import { OfflineBanner } from '@app/features/offline/components/OfflineBanner';
 import { useTheme } from '@app/theme/useTheme';
 
 import { useConnectionStatus } from '../hooks/useConnectionStatus';
@@ -15,7 +16,6 @@ import { useOlderMessages } from '../hooks/useOlderMessages';
 import { useOutbox } from '../hooks/useOutbox';
 import { useReadReceipts } from '../hooks/useReadReceipts';
 import { useThreadMenuAction } from '../hooks/useThreadMenuAction';
-import { DisconnectedBar } from './DisconnectedBar';
 import { MessageComposer } from './MessageComposer';
 import { MessageList } from './MessageList';
 import { ReadOnlyNotice } from './ReadOnlyNotice';
@@ -56,7 +56,7 @@ export function Conversation({ client, state, storeMessages }: Props) {
         style={styles.screen}
       >
         <ThreadBanner thread={thread} />
-        {isOffline && <DisconnectedBar />}
+        <OfflineBanner isDisconnected={isOffline} />
         {messages.length + outbox.entries.length > 0 ? (
           <MessageList
             state={state}

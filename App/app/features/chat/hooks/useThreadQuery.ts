@@ -21,17 +21,15 @@ export function useThreadQuery(
 ) {
   const api = useThreadApi(finderToken);
   const queryClient = useQueryClient();
-  const queryKey = useMemo(
-    () => ['thread', threadId, finderToken ? 'finder' : 'user'],
-    [threadId, finderToken],
-  );
+  const path = `/api/threads/${threadId}`;
+  const queryKey = useMemo(() => [path, finderToken ? 'finder' : 'user'], [path, finderToken]);
 
   const query = useQuery({
     queryKey,
     async queryFn(): Promise<ThreadState> {
       const [thread, { messages }] = await Promise.all([
-        api.get<Thread>(`/api/threads/${threadId}`),
-        api.get<MessagePage>(`/api/threads/${threadId}/messages`),
+        api.get<Thread>(path),
+        api.get<MessagePage>(`${path}/messages`),
       ]);
       const cachedState = queryClient.getQueryData<ThreadState>(queryKey);
       return cachedState ? applySnapshot(cachedState, { thread, messages }) : { thread, messages };

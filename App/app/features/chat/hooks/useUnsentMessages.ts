@@ -31,12 +31,12 @@ export function useUnsentMessages(threadId: string) {
     gcTime: Infinity,
   });
 
-  function listOtherMessages(messageId: string): UnsentMessage[] {
-    const currentMessages = queryClient.getQueryData<UnsentMessage[]>([storageKey]) ?? [];
-    return currentMessages.filter(({ id }) => id !== messageId);
-  }
+  function replaceMessage(messageId: string, replacements: UnsentMessage[]): void {
+    const currentMessages = queryClient.getQueryData<UnsentMessage[]>([storageKey]);
+    // Sign-out clears the cache, and the stored list then stays as it is.
+    if (!currentMessages) return;
 
-  function writeMessages(nextMessages: UnsentMessage[]): void {
+    const nextMessages = [...currentMessages.filter(({ id }) => id !== messageId), ...replacements];
     queryClient.setQueryData([storageKey], nextMessages);
     void (nextMessages.length > 0
       ? storage.setItem(storageKey, JSON.stringify(nextMessages))
@@ -45,8 +45,7 @@ export function useUnsentMessages(threadId: string) {
 
   return {
     messages,
-    saveMessage: (message: UnsentMessage) =>
-      writeMessages([...listOtherMessages(message.id), message]),
-    removeMessage: (messageId: string) => writeMessages(listOtherMessages(messageId)),
+    saveMessage: (message: UnsentMessage) => replaceMessage(message.id, [message]),
+    removeMessage: (messageId: string) => replaceMessage(messageId, []),
   };
 }
