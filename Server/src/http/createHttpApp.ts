@@ -17,16 +17,10 @@ export function createHttpApp(context: ServerContext): Express {
 
   app.use(
     helmet({
+      // sendPage replaces this policy with that of the pages.
       contentSecurityPolicy: {
         useDefaults: false,
-        directives: {
-          defaultSrc: ["'self'"],
-          connectSrc: ["'self'", config.publicUrl.replace(/^http/, 'ws')],
-          imgSrc: ["'self'", 'blob:', 'data:'],
-          baseUri: ["'none'"],
-          formAction: ["'self'"],
-          frameAncestors: ["'none'"],
-        },
+        directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
       },
     }),
   );

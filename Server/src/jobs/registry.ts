@@ -4,7 +4,6 @@ import { AUTH_JOBS } from '../features/auth/jobs.ts';
 import { BILLING_JOBS } from '../features/billing/jobs.ts';
 import { CHAT_JOBS } from '../features/chat/jobs.ts';
 import { FILE_JOBS } from '../features/files/jobs.ts';
-import { FINDER_JOBS } from '../features/finder/jobs.ts';
 import { LOAN_JOBS } from '../features/loans/jobs.ts';
 import { NOTIFICATION_JOBS } from '../features/notifications/jobs.ts';
 import { SCAN_JOBS } from '../features/scans/jobs.ts';
@@ -18,7 +17,6 @@ export const JOB_DEFINITIONS: JobDefinition[] = [
   ...BILLING_JOBS,
   ...CHAT_JOBS,
   ...FILE_JOBS,
-  ...FINDER_JOBS,
   ...LOAN_JOBS,
   ...NOTIFICATION_JOBS,
   ...SCAN_JOBS,
