@@ -24,6 +24,7 @@ const phoneControls: PhoneControls = {
   readTag: (options) => new PersistentTag(options).toJSON(),
   openLink: (url) => links.emitUrl(url),
   pressLatestNotification: () => notifications.pressLatestNotification(),
+  listStorageKeys: () => previewServices.storage.getAllKeys(),
   getLog: () => ({
     haptics: haptics.triggeredKinds,
     notifications: notifications.shownNotifications,

@@ -21,6 +21,7 @@ export interface PhoneControls {
   openLink: (url: string) => void;
   pressLatestNotification: () => void;
   getLog: () => DeviceLog;
+  listStorageKeys: () => Promise<string[]>;
 }
 
 declare global {

@@ -9,6 +9,7 @@ import { persistQueries } from './cache/persistQueries';
 import { createOfflineStore } from './createOfflineStore';
 import { useItemSync } from './hooks/useItemSync';
 import { useQueueUploads } from './hooks/useQueueUploads';
+import { useRejectionToast } from './hooks/useRejectionToast';
 import { OfflineContext } from './OfflineContext';
 
 /** The background work of a signed-in user. */
@@ -18,6 +19,7 @@ function OfflineTasks({ userId }: { userId: string }) {
   useEffect(() => persistQueries(queryClient, storage, userId), [queryClient, storage, userId]);
   useItemSync(userId);
   useQueueUploads();
+  useRejectionToast();
   return null;
 }
 

@@ -1,28 +1,41 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+
+import { CACHE_KEY_PREFIX } from '@app/features/offline/cache/cacheKeys';
 import type { KeyValueStorage } from '@app/services/KeyValueStorage';
 
 import { APP_KEY_PREFIX } from '../../state/storageKeys.ts';
 
-function readValue(key: string): string | null {
-  return localStorage.getItem(APP_KEY_PREFIX + key);
-}
+// The offline cache outgrows the 5 MB of `localStorage`, so its keys are in IndexedDB. The others
+// are in `localStorage`, where the panel and browser tests set the session.
+const cacheStorage = createAsyncStorage('tapsake-cache');
+
+const isCacheKey = (key: string) => key.startsWith(CACHE_KEY_PREFIX);
 
 export const browserStorage: KeyValueStorage = {
-  getItem: (key) => Promise.resolve(readValue(key)),
+  getItem: async (key) => (await browserStorage.getMany([key]))[key] ?? null,
   setItem: (key, value) => browserStorage.setMany({ [key]: value }),
   removeItem: (key) => browserStorage.removeMany([key]),
-  getAllKeys() {
-    const appKeys = Object.keys(localStorage).filter((key) => key.startsWith(APP_KEY_PREFIX));
-    return Promise.resolve(appKeys.map((key) => key.slice(APP_KEY_PREFIX.length)));
+  async getAllKeys() {
+    const localKeys = Object.keys(localStorage)
+      .filter((key) => key.startsWith(APP_KEY_PREFIX))
+      .map((key) => key.slice(APP_KEY_PREFIX.length));
+    return [...localKeys, ...(await cacheStorage.getAllKeys())];
   },
-  getMany: (keys) => Promise.resolve(Object.fromEntries(keys.map((key) => [key, readValue(key)]))),
-  setMany(entries) {
+  async getMany(keys) {
+    const cacheValues = keys.some(isCacheKey) ? await cacheStorage.getMany(keys) : {};
+    return Object.fromEntries(
+      keys.map((key) => [key, cacheValues[key] ?? localStorage.getItem(APP_KEY_PREFIX + key)]),
+    );
+  },
+  async setMany(entries) {
+    const cacheEntries = Object.entries(entries).filter(([key]) => isCacheKey(key));
     for (const [key, value] of Object.entries(entries)) {
-      localStorage.setItem(APP_KEY_PREFIX + key, value);
+      if (!isCacheKey(key)) localStorage.setItem(APP_KEY_PREFIX + key, value);
     }
-    return Promise.resolve();
+    if (cacheEntries.length > 0) await cacheStorage.setMany(Object.fromEntries(cacheEntries));
   },
   removeMany(keys) {
     for (const key of keys) localStorage.removeItem(APP_KEY_PREFIX + key);
-    return Promise.resolve();
+    return cacheStorage.removeMany(keys);
   },
 };

@@ -1,9 +1,44 @@
+import { onlineManager } from '@tanstack/react-query';
+
 import type { ScanRequest, ScanResult } from '@tapsake/data/scans/schemas';
 
-import { useApi } from '@app/api/useApi';
+import { useOfflineStore } from '@app/features/offline/hooks/useOfflineStore';
+import { isPermanentError } from '@app/features/offline/isPermanentError';
+import { scanKind } from '@app/features/offline/scanKind';
+
+export interface ResolvedItemScan extends Extract<ScanResult, { outcome: 'item' }> {
+  /** Left to the Checkout sheet, which sends it inside its own request. */
+  unsentScan?: ScanRequest;
+}
 
 /** Returns `resolveScan`, which finds what a tag is to the signed-in user and logs the scan. */
 export function useResolveScan() {
-  const api = useApi();
-  return (request: ScanRequest) => api.post<ScanResult>('/api/scans', request);
+  const { api, itemCache, queue } = useOfflineStore();
+
+  async function resolveOnServer(request: ScanRequest): Promise<ScanResult> {
+    try {
+      return await api.post<ScanResult>('/api/scans', request);
+    } catch (error) {
+      // The tag may be on someone's lost item, whose owner should still get the alert.
+      if (request.tagCode && !isPermanentError(error)) {
+        await queue.enqueueOperation(scanKind, { request, itemName: null });
+      }
+      throw error;
+    }
+  }
+
+  return async function resolveScan(scan: ScanRequest): Promise<ScanResult | ResolvedItemScan> {
+    const request = { ...scan, scannedAt: new Date().toISOString() };
+    await itemCache.loadItems();
+    const item = itemCache.findItemByTag(request);
+    if (!item) return resolveOnServer(request);
+
+    // A sticker with another code may have been linked to another item since the download.
+    const needsServer = item.tagCode !== request.tagCode && onlineManager.isOnline();
+    if (item.orgId && !needsServer) return { outcome: 'item', item, unsentScan: request };
+
+    const outcome = await queue.submitOperation(scanKind, { request, itemName: item.name });
+    if (outcome?.status === 'rejected') throw outcome.error;
+    return outcome?.result ?? { outcome: 'item', item };
+  };
 }

@@ -1,13 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { v4 as generateUuid } from 'uuid';
 
-import type { Item } from '@tapsake/data/items/schemas';
 import { readTag, type TagReading } from '@tapsake/ntag';
 
 import { hasErrorCode } from '@app/api/ApiError';
 import { useSession } from '@app/api/useSession';
 import { useCheckoutSheet } from '@app/features/checkouts/hooks/useCheckoutSheet';
-import { getItemQueryKey } from '@app/features/items/hooks/useItemQuery';
+import { getItemQueryKey } from '@app/features/items/itemQueryData';
 import { approveTag } from '@app/features/tags/linking/linkSteps';
 import { offerRepair } from '@app/features/tags/linking/repairSteps';
 import { findTagCode } from '@app/features/tags/linking/tagContent';
@@ -19,7 +18,7 @@ import { SCAN_ANOTHER_ACTION } from '../sheet/describeScanError';
 import { ScanError } from '../sheet/ScanError';
 import type { ScanDialog } from '../sheet/ScanSheetState';
 import { READY_PROMPT, type ScanTask } from '../sheet/ScanTask';
-import { useResolveScan } from './useResolveScan';
+import { type ResolvedItemScan, useResolveScan } from './useResolveScan';
 import type { LinkDefaults } from './useScanSheet';
 
 const LOOKUP_TITLE = 'Looking up this tag';
@@ -48,11 +47,14 @@ export function useTagDispatch() {
   const resolveScan = useResolveScan();
   const { openCheckoutSheet } = useCheckoutSheet();
 
-  function openItem(item: Item, source: 'tag' | 'url') {
+  function openItem({ item, unsentScan }: ResolvedItemScan, source: 'tag' | 'url') {
+    if (item.orgId) {
+      openCheckoutSheet(item, source, unsentScan);
+      return;
+    }
     queryClient.setQueryData(getItemQueryKey(item.id), item);
     void queryClient.invalidateQueries();
-    if (item.orgId) openCheckoutSheet(item, source);
-    else navigation.navigate('ItemDetail', { itemId: item.id });
+    navigation.navigate('ItemDetail', { itemId: item.id });
   }
 
   async function openLinkForm(task: ScanTask, reading: TagReading, defaults: LinkDefaults) {
@@ -83,7 +85,7 @@ export function useTagDispatch() {
     if (result.outcome === 'item') {
       const canRepair = isOnline && reading.isWritable && tagCode !== result.item.tagCode;
       if (canRepair) await offerRepair({ task, api, serverUrl }, result.item);
-      openItem(result.item, 'tag');
+      openItem(result, 'tag');
     } else if (result.outcome === 'finder' && tagCode) {
       navigation.navigate('FinderView', { tagCode, scanId });
     } else {
@@ -102,7 +104,7 @@ export function useTagDispatch() {
     const result = await resolveScan({ id: scanId, tagCode }).finally(() => clearTimeout(timer));
     task.throwIfCancelled();
     if (result.outcome === 'item') {
-      openItem(result.item, 'url');
+      openItem(result, 'url');
     } else if (result.outcome === 'finder') {
       navigation.navigate('FinderView', { tagCode, scanId });
     } else {

@@ -1,0 +1,34 @@
+import dayjs from 'dayjs';
+
+import type { Checkout } from '@tapsake/data/checkouts/schemas';
+
+import { ListRow } from '@app/components/ListRow';
+import { StatusChip } from '@app/components/StatusChip';
+import { UserAvatar } from '@app/components/UserAvatar';
+import { formatDayAndTime, formatTimeOfDay } from '@app/utils/formatDates';
+import { capitalizeFirstLetter, joinDetails } from '@app/utils/formatText';
+
+function describePeriod({ checkedOutAt, returnedAt }: Checkout): string {
+  const start = formatDayAndTime(checkedOutAt);
+  if (!returnedAt) return `Since ${start}`;
+  const formatEnd = dayjs(returnedAt).isSame(checkedOutAt, 'day')
+    ? formatTimeOfDay
+    : formatDayAndTime;
+  return `${capitalizeFirstLetter(start)} to ${formatEnd(returnedAt)}`;
+}
+
+function describeMethods({ checkoutMethod, returnMethod }: Checkout): string | null {
+  if (checkoutMethod === 'manual') return returnMethod === 'tag' ? 'Manual checkout' : 'Manual';
+  return returnMethod === 'manual' ? 'Manual return' : null;
+}
+
+export function CheckoutRow({ checkout }: { checkout: Checkout }) {
+  return (
+    <ListRow
+      title={checkout.holderName}
+      detail={joinDetails(describePeriod(checkout), describeMethods(checkout))}
+      leading={<UserAvatar name={checkout.holderName} size={30} />}
+      trailing={checkout.returnedAt === null && <StatusChip label="Has it" tone="info" />}
+    />
+  );
+}

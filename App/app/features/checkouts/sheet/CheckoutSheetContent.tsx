@@ -1,0 +1,85 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { Item } from '@tapsake/data/items/schemas';
+
+import { AppButton } from '@app/components/AppButton';
+import { Footnote } from '@app/components/Footnote';
+import { NoticeCard } from '@app/components/NoticeCard';
+import { EquipmentRecordCard } from '@app/features/equipment/components/EquipmentRecordCard';
+import { recountLoanDays } from '@app/features/offline/cache/recountLoanDays';
+import { useCachedItem } from '@app/features/offline/hooks/useCachedItem';
+import { usePendingPayloads } from '@app/features/offline/hooks/usePendingPayloads';
+import { useIsOnline } from '@app/hooks/useIsOnline';
+import { useAppNavigation } from '@app/navigation/useAppNavigation';
+import { spacing } from '@app/theme/metrics';
+
+import { applyHolderChanges, holderChangeKind } from '../holderChanges';
+import { describeSheet } from './describeSheet';
+import type { SheetResult } from './sheetActions';
+import { SheetButtons, type SheetCallbacks } from './SheetButtons';
+import { SheetHeader } from './SheetHeader';
+
+interface Props extends SheetCallbacks {
+  item: Item;
+  result: SheetResult | null;
+  userId: string;
+}
+
+export function CheckoutSheetContent({ item: resolvedItem, result, userId, ...callbacks }: Props) {
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const itemId = resolvedItem.id;
+  const cachedItem = useCachedItem(itemId);
+  const holderChanges = usePendingPayloads(holderChangeKind);
+  const item = applyHolderChanges(
+    cachedItem ? recountLoanDays(cachedItem) : resolvedItem,
+    holderChanges,
+  );
+  const description = describeSheet(item, userId, result);
+  const isQueued = result !== null && holderChanges.some((change) => change.itemId === itemId);
+
+  function openItemDetail() {
+    callbacks.onClose();
+    navigation.navigate('ItemDetail', { itemId });
+  }
+
+  return (
+    <>
+      <View>
+        <SheetHeader item={item} description={description} />
+        <AppButton
+          label="Details"
+          variant="text"
+          isCompact
+          onPress={openItemDetail}
+          style={styles.detailsButton}
+        />
+      </View>
+      {(isQueued || !isOnline) && (
+        <Footnote
+          icon="cloud-off-outline"
+          text={
+            isQueued
+              ? 'Saved on this phone, waiting to send'
+              : 'Offline, so this may be out of date'
+          }
+          isCentered
+        />
+      )}
+      {description.notice && <NoticeCard {...description.notice} />}
+      {cachedItem && (
+        <EquipmentRecordCard
+          itemId={itemId}
+          record={cachedItem.equipmentRecord}
+          isWarningInline={description.notice !== undefined}
+          onNavigate={callbacks.onClose}
+        />
+      )}
+      <SheetButtons itemId={itemId} button={description.button} {...callbacks} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  detailsButton: { position: 'absolute', top: -spacing.sm, right: -spacing.md },
+});

@@ -1,0 +1,338 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { describe, test } from 'node:test';
+
+import { holderPageSchema } from '@tapsake/data/checkouts/schemas';
+import { itemSnapshotSchema } from '@tapsake/data/offline/schemas';
+import {
+  createCheckoutFixture,
+  createCrewFixture,
+  fetchCheckouts,
+} from '@tapsake/dev/testing/checkoutFixtures';
+import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
+import { createMemberFixture, createSiteFixture } from '@tapsake/dev/testing/orgFixtures';
+import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
+import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
+
+const server = await setUpTestServer();
+const MORNING = '2026-05-04T07:42:00.000Z';
+
+function postChange(user, item, collection, body) {
+  return user.client.post(`/api/items/${item.id}/${collection}`, { id: randomUUID(), ...body });
+}
+
+const postCheckout = (user, item, body) => postChange(user, item, 'checkouts', body);
+const postReturn = (user, item, body) => postChange(user, item, 'returns', body);
+const postReassignment = (user, item, body) => postChange(user, item, 'reassignments', body);
+
+async function fetchHolderName(org, item) {
+  const { data } = await org.owner.client.get(`/api/items/${item.id}`);
+  return data.checkout?.holderName ?? null;
+}
+
+async function fetchActivitySentences(org) {
+  const { data } = await org.owner.client.get(`/api/orgs/${org.id}/activity`);
+  return data.activities.map(({ userName, description }) => `${userName} ${description}`);
+}
+
+async function fetchScanIds(org, item) {
+  const { data } = await org.owner.client.get(`/api/items/${item.id}/scans`);
+  return data.scans.map(({ id }) => id);
+}
+
+describe('checkout', () => {
+  test('makes the caller the holder and keeps the site', async () => {
+    const { org, ben } = await createCrewFixture(server);
+    const site = await createSiteFixture(server, org);
+    const saw = await createItemFixture(server, { org, site });
+
+    const response = await postCheckout(ben, saw);
+
+    assert.partialDeepStrictEqual(itemSnapshotSchema.parse(response.data), {
+      status: 'checked_out',
+      checkout: { holderName: 'Ben' },
+      siteId: site.id,
+    });
+  });
+
+  test('names the holder and changes nothing when the item is held', async () => {
+    const { org, ben, cara, drill } = await createCrewFixture(server);
+    await createCheckoutFixture(ben, drill, { method: 'tag' });
+
+    const response = await postCheckout(cara, drill);
+
+    assert.deepEqual(response.data.error, { code: 'ITEM_ALREADY_HELD', message: 'Held by Ben' });
+    assert.equal(await fetchHolderName(org, drill), 'Ben');
+    assert.deepEqual(await fetchActivitySentences(org), ['Ben checked out Cordless drill']);
+  });
+
+  test('leaves one holder and one Activity entry after twenty concurrent requests', async () => {
+    const { org, drill } = await createCrewFixture(server);
+    const members = await Promise.all(
+      Array.from({ length: 20 }, () => createMemberFixture(server, org)),
+    );
+
+    const responses = await Promise.all(
+      members.map((member) =>
+        postCheckout(member, drill, { scan: { id: randomUUID(), tagUid: drill.tagUid } }),
+      ),
+    );
+
+    assert.deepEqual(responses.map(({ status }) => status).sort(), [201, ...Array(19).fill(409)]);
+    assert.equal((await fetchCheckouts(org.owner, drill)).length, 1);
+    assert.equal((await fetchActivitySentences(org)).length, 1);
+  });
+
+  test('does not return the item when it is retried', async () => {
+    const { org, ben, drill } = await createCrewFixture(server);
+    const id = await createCheckoutFixture(ben, drill);
+
+    const response = await postCheckout(ben, drill, { id });
+
+    assert.equal(response.data.checkout.id, id);
+    assert.deepEqual(await fetchActivitySentences(org), [
+      'Ben checked out Cordless drill manually',
+    ]);
+  });
+
+  test('is not applied again by a duplicate that arrives after the return', async () => {
+    const { org, ben, drill } = await createCrewFixture(server);
+    const id = await createCheckoutFixture(ben, drill);
+    await postReturn(ben, drill, { checkoutId: id });
+
+    const response = await postCheckout(ben, drill, { id });
+
+    assert.equal(response.status, 201);
+    assert.equal(await fetchHolderName(org, drill), null);
+  });
+
+  test('rejects the id of another checkout', async () => {
+    const { org, ben, drill } = await createCrewFixture(server);
+    const id = await createCheckoutFixture(ben, await createItemFixture(server, { org }));
+
+    const response = await postCheckout(ben, drill, { id });
+
+    assert.equal(response.data.error.code, 'ID_ALREADY_USED');
+    assert.equal(await fetchHolderName(org, drill), null);
+  });
+
+  test('rejects a lost item', async () => {
+    const { org, ben, drill } = await createCrewFixture(server);
+    await ben.client.put(`/api/items/${drill.id}/lost`);
+
+    const response = await postCheckout(ben, drill);
+
+    assert.equal(response.data.error.code, 'ITEM_LOST');
+    assert.equal(await fetchHolderName(org, drill), null);
+  });
+
+  test('rejects a personal item', async () => {
+    const owner = await createUserFixture(server);
+    const item = await createItemFixture(server, { owner });
+
+    const response = await postCheckout(owner, item);
+
+    assert.equal(response.data.error.code, 'ITEM_NOT_IN_ORG');
+    assert.equal(await fetchHolderName({ owner }, item), null);
+  });
+
+  test('continues in an organization whose plan has lapsed', async () => {
+    const { org, ben, drill } = await createCrewFixture(server);
+    await server.pool.query(`UPDATE users SET plan = 'free' WHERE id = $1`, [org.owner.id]);
+
+    const response = await postCheckout(ben, drill);
+
+    assert.equal(response.status, 201);
+  });
+});
+
+describe('the scan and the time of a request', () => {
+  test('logs the scan of a repeated checkout once', async () => {
+    const { org, ben, drill } = await createCrewFixture(server);
+    const scan = { id: randomUUID(), tagUid: drill.tagUid };
+
+    const id = await createCheckoutFixture(ben, drill, { scan });
+    await postCheckout(ben, drill, { id, scan });
+
+    assert.deepEqual(await fetchScanIds(org, drill), [scan.id]);
+  });
+
+  test('logs the scan of a rejected checkout', async () => {
+    const { org, ben, cara, drill } = await createCrewFixture(server);
+    await createCheckoutFixture(ben, drill);
+    const scan = { id: randomUUID(), tagUid: drill.tagUid };
+
+    await postCheckout(cara, drill, { scan });
+
+    assert.deepEqual(await fetchScanIds(org, drill), [scan.id]);
+  });
+
+  test('keeps the time at which an offline checkout happened', async () => {
+    const { ben, drill } = await createCrewFixture(server);
+
+    await postCheckout(ben, drill, { occurredAt: MORNING });
+
+    assert.equal((await fetchCheckouts(ben, drill))[0].checkedOutAt, MORNING);
+  });
+
+  test('stores no time in the future', async () => {
+    const { ben, drill } = await createCrewFixture(server);
+
+    const { data } = await postCheckout(ben, drill, { occurredAt: '2999-01-01T00:00:00Z' });
+
+    assert.ok(new Date(data.checkout.checkedOutAt) <= new Date());
+  });
+
+  test('starts a late checkout after the previous return', async () => {
+    const { ben, cara, drill } = await createCrewFixture(server);
+    await postReturn(ben, drill, { checkoutId: await createCheckoutFixture(ben, drill) });
+
+    await postCheckout(cara, drill, { occurredAt: MORNING });
+
+    const [latest, previous] = await fetchCheckouts(cara, drill);
+    assert.equal(latest.holderName, 'Cara');
+    assert.ok(latest.checkedOutAt > previous.returnedAt);
+  });
+});
+
+describe('return', () => {
+  test('does not end the next checkout when it is retried', async () => {
+    const { org, ben, cara, drill } = await createCrewFixture(server);
+    const request = { id: randomUUID(), checkoutId: await createCheckoutFixture(ben, drill) };
+    await postReturn(ben, drill, request);
+    await createCheckoutFixture(cara, drill);
+
+    const response = await postReturn(ben, drill, request);
+
+    assert.equal(response.status, 201);
+    assert.equal(await fetchHolderName(org, drill), 'Cara');
+  });
+
+  test('is rejected when another request has ended the checkout', async () => {
+    const { org, ben, drill } = await createCrewFixture(server);
+    const checkoutId = await createCheckoutFixture(ben, drill);
+    await postReturn(org.owner, drill, { checkoutId });
+
+    const response = await postReturn(ben, drill, { checkoutId });
+
+    assert.equal(response.data.error.code, 'CHECKOUT_ENDED');
+    assert.equal((await fetchActivitySentences(org)).length, 2);
+  });
+
+  test('is rejected for the checkout of another item', async () => {
+    const { org, ben, drill } = await createCrewFixture(server);
+    const checkoutId = await createCheckoutFixture(ben, drill);
+    const other = await createCrewFixture(server);
+
+    const response = await postReturn(other.org.owner, other.drill, { checkoutId });
+
+    assert.equal(response.data.error.code, 'CHECKOUT_NOT_RECORDED');
+    assert.equal(await fetchHolderName(org, drill), 'Ben');
+  });
+
+  test('is forbidden to a Member who is not the holder', async () => {
+    const { org, ben, cara, drill } = await createCrewFixture(server);
+    const checkoutId = await createCheckoutFixture(ben, drill);
+
+    const response = await postReturn(cara, drill, { checkoutId });
+
+    assert.equal(response.status, 403);
+    assert.equal(await fetchHolderName(org, drill), 'Ben');
+  });
+
+  test('is open to a manager for an absent holder', async () => {
+    const { org, ben, drill } = await createCrewFixture(server);
+    const checkoutId = await createCheckoutFixture(ben, drill);
+
+    await postReturn(org.owner, drill, { checkoutId });
+
+    const [sentence] = await fetchActivitySentences(org);
+    assert.equal(sentence, 'Olivia Owner returned Cordless drill for Ben manually');
+  });
+
+  test('clears lost', async () => {
+    const { ben, drill } = await createCrewFixture(server);
+    const checkoutId = await createCheckoutFixture(ben, drill);
+    await ben.client.put(`/api/items/${drill.id}/lost`);
+
+    const response = await postReturn(ben, drill, { checkoutId });
+
+    assert.equal(response.data.status, 'active');
+  });
+});
+
+describe('reassignment', () => {
+  test('changes the holder with one Activity entry, also when it is retried', async () => {
+    const { org, ben, cara, drill } = await createCrewFixture(server);
+    const checkoutId = await createCheckoutFixture(ben, drill, { method: 'tag' });
+    const request = { id: randomUUID(), checkoutId, holderUserId: cara.id };
+
+    await postReassignment(org.owner, drill, request);
+    const response = await postReassignment(org.owner, drill, request);
+
+    assert.equal(response.data.checkout.holderName, 'Cara');
+    assert.deepEqual(await fetchActivitySentences(org), [
+      'Olivia Owner reassigned Cordless drill to Cara',
+      'Ben checked out Cordless drill',
+    ]);
+  });
+
+  test('is forbidden to a Member', async () => {
+    const { org, ben, cara, drill } = await createCrewFixture(server);
+    const checkoutId = await createCheckoutFixture(ben, drill);
+
+    const response = await postReassignment(ben, drill, { checkoutId, holderUserId: cara.id });
+
+    assert.equal(response.status, 403);
+    assert.equal(await fetchHolderName(org, drill), 'Ben');
+  });
+
+  test('rejects a new holder outside the organization', async () => {
+    const { org, ben, drill } = await createCrewFixture(server);
+    const checkoutId = await createCheckoutFixture(ben, drill);
+    const { id: holderUserId } = await createUserFixture(server);
+
+    const response = await postReassignment(org.owner, drill, { checkoutId, holderUserId });
+
+    assert.equal(response.data.error.code, 'MEMBER_NOT_FOUND');
+    assert.equal(await fetchHolderName(org, drill), 'Ben');
+  });
+});
+
+describe('lists', () => {
+  test('groups held items by holder, with a count and the first three', async () => {
+    const { org, ben, cara, drill } = await createCrewFixture(server);
+    await createCheckoutFixture(cara, drill);
+    for (const name of ['Saw', 'Level', 'Grinder', 'Ladder']) {
+      await createCheckoutFixture(ben, await createItemFixture(server, { org, name }));
+    }
+
+    const response = await cara.client.get(`/api/orgs/${org.id}/holders`);
+
+    const { holders } = holderPageSchema.parse(response.data);
+    assert.deepEqual(
+      holders.map(({ displayName, itemCount, items }) => [
+        displayName,
+        itemCount,
+        items.map(({ name }) => name),
+      ]),
+      [
+        ['Ben', 4, ['Grinder', 'Ladder', 'Level']],
+        ['Cara', 1, ['Cordless drill']],
+      ],
+    );
+  });
+
+  test('hides the checkout history from the next owner of the item', async () => {
+    const { ben, drill } = await createCrewFixture(server);
+    await postReturn(ben, drill, { checkoutId: await createCheckoutFixture(ben, drill) });
+    const nextOwner = await createUserFixture(server);
+
+    await server.pool.query('UPDATE items SET org_id = NULL, owner_user_id = $2 WHERE id = $1', [
+      drill.id,
+      nextOwner.id,
+    ]);
+
+    assert.deepEqual(await fetchCheckouts(nextOwner, drill), []);
+  });
+});

@@ -1,0 +1,148 @@
+import {
+  createCheckoutFixture,
+  createCrewFixture,
+  fetchCheckouts,
+} from '@tapsake/dev/testing/checkoutFixtures';
+import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
+import { createSiteFixture } from '@tapsake/dev/testing/orgFixtures';
+import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
+
+import { expect, test } from './support/fixtures.ts';
+import { scanItem, waitForCachedItem } from './support/offlineSteps.ts';
+
+async function restartOffline(phone, cachedItem) {
+  await waitForCachedItem(phone, cachedItem);
+  await phone.page.waitForLoadState('networkidle');
+  await phone.updateSettings({ network: 'offline' });
+  await phone.restartApp();
+}
+
+/** Returns an array that receives each later API request of the phone. */
+async function recordRequests(phone) {
+  await phone.page.waitForLoadState('networkidle');
+  const requests = [];
+  phone.page.on('request', (request) => {
+    const { pathname } = new URL(request.url());
+    if (pathname.startsWith('/api/')) requests.push(`${request.method()} ${pathname}`);
+  });
+  return requests;
+}
+
+test('an invited user accepts, checks a tool out and returns it', async ({ server, openPhone }) => {
+  const { org, drill } = await createCrewFixture(server);
+  const dan = await createUserFixture(server, { displayName: 'Dan' });
+  const ownerPhone = await openPhone({ user: org.owner });
+  await ownerPhone.openTab('Organization');
+  await ownerPhone.getButton(/^Members/).click();
+  await ownerPhone.getButton('Invite').click();
+  await ownerPhone.page.getByLabel('Email', { exact: true }).fill(dan.email);
+  await ownerPhone.getButton('Send').click();
+  await expect(ownerPhone.getText('Invitation sent')).toBeVisible();
+  const phone = await openPhone({ user: dan });
+
+  await phone.getButton('Accept').click();
+  await expect(phone.getText(`You joined ${org.name}`)).toBeVisible();
+  await phone.getButton('Personal').click();
+  await phone.getButton(org.name).click();
+  await scanItem(phone, drill);
+  await expect(phone.getText('Checked out to you')).toBeVisible();
+  await phone.getButton('Done').click();
+  await phone.page.clock.setSystemTime(Date.now() + 60_000);
+  await scanItem(phone, drill);
+
+  await expect(phone.getText('Returned')).toBeVisible();
+  await expect
+    .poll(() => fetchCheckouts(org.owner, drill))
+    .toMatchObject([{ holderName: 'Dan', checkoutMethod: 'tag', returnMethod: 'tag' }]);
+});
+
+test('checks out a cached tag with one request', async ({ server, openPhone }) => {
+  const { ben, drill } = await createCrewFixture(server);
+  const phone = await openPhone({ user: ben });
+  await waitForCachedItem(phone, drill);
+  const requests = await recordRequests(phone);
+
+  await scanItem(phone, drill);
+
+  await expect(phone.getText('Checked out to you')).toBeVisible();
+  expect(requests).toEqual([`POST /api/items/${drill.id}/checkouts`]);
+});
+
+test('returns a cached tag with one request', async ({ server, openPhone }) => {
+  const { ben, drill } = await createCrewFixture(server);
+  await createCheckoutFixture(ben, drill);
+  const phone = await openPhone({ user: ben });
+  await waitForCachedItem(phone, drill);
+  const requests = await recordRequests(phone);
+
+  await scanItem(phone, drill);
+
+  await expect(phone.getText('Returned')).toBeVisible();
+  expect(requests).toEqual([`POST /api/items/${drill.id}/returns`]);
+});
+
+test('uploads the checkout of a never-opened tag that followed an offline start', async ({
+  server,
+  openPhone,
+}) => {
+  const { ben, drill } = await createCrewFixture(server);
+  const phone = await openPhone({ user: ben });
+  await restartOffline(phone, drill);
+
+  await scanItem(phone, drill);
+  await expect(phone.getText('Checked out to you')).toBeVisible();
+  await phone.restartApp();
+  await expect(phone.getButton('Offline · 1 change waiting')).toBeVisible();
+  await phone.updateSettings({ network: 'online' });
+
+  await expect
+    .poll(() => fetchCheckouts(ben, drill))
+    .toMatchObject([{ holderName: 'Ben', checkoutMethod: 'tag' }]);
+  await expect(phone.getButton(/waiting/)).toBeHidden();
+});
+
+test('tells an offline Member who holds the tool when another checkout arrived first', async ({
+  server,
+  openPhone,
+}) => {
+  const { ben, cara, drill } = await createCrewFixture(server);
+  const phone = await openPhone({ user: cara });
+  await restartOffline(phone, drill);
+  await scanItem(phone, drill);
+  await expect(phone.getText('Checked out to you')).toBeVisible();
+  await createCheckoutFixture(ben, drill);
+
+  await phone.updateSettings({ network: 'online' });
+
+  await expect(phone.getText('Checkout of Cordless drill not accepted')).toBeVisible();
+  await expect(phone.page.getByRole('heading', { name: 'Held by Ben' })).toBeVisible();
+  expect(await fetchCheckouts(cara, drill)).toMatchObject([{ holderName: 'Ben' }]);
+});
+
+test('filters and searches 10,000 items after an offline start', async ({ server, openPhone }) => {
+  const { org, ben } = await createCrewFixture(server);
+  const site = await createSiteFixture(server, org, { name: 'Van 2', kind: 'van' });
+  await server.pool.query(
+    `INSERT INTO items (id, org_id, site_id, name, category)
+     SELECT gen_random_uuid(), $1, $2, 'Clamp ' || number, 'Tool'
+     FROM generate_series(1, 10000) AS number`,
+    [org.id, site.id],
+  );
+  const saw = await createItemFixture(server, {
+    org,
+    site,
+    name: 'Säbelsäge',
+    serialNumber: 'SN-77',
+  });
+  const phone = await openPhone({ user: ben });
+  await restartOffline(phone, saw);
+
+  await phone.getButton('Personal').click();
+  await phone.getButton(org.name).click();
+  await phone.getButton('All sites').click();
+  await phone.getButton('Van 2').click();
+  await phone.page.getByRole('searchbox').fill('sabel');
+  await phone.getText('Säbelsäge').click();
+
+  await expect(phone.getText('SN-77')).toBeVisible();
+});
