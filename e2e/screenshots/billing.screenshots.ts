@@ -18,7 +18,7 @@ test.afterEach(({ server }) => {
 });
 
 test('upgrade and approval', async ({ server, seed, openPhone }) => {
-  await createItemFixture(server, { owner: seed.users.free, name: 'Wallet', category: 'Wallet' });
+  await createItemFixture(server, { owner: seed.users.free, name: 'Keys', category: 'Keys' });
   const phone = await openPhone({ user: seed.users.free });
   await phone.getButton('Scan').click();
   await phone.tapTag();

@@ -31,7 +31,7 @@ export function ApprovalResult({ approval, onConfirmed, onRetry }: Props) {
         icon="credit-card-off-outline"
         tone="danger"
         title="Payment declined"
-        message="Your plan hasn’t changed. Check your payment method in PayPal and try again."
+        message="Your plan hasn’t changed. Try another payment method in PayPal."
       >
         <AppButton label="Try again" onPress={onRetry} />
       </EmptyState>

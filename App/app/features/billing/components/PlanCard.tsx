@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FREE_TAG_LIMIT, type Plan, PLAN_NAMES } from '@tapsake/data/billing/planRules';
 
@@ -10,6 +10,9 @@ import { radii, spacing } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
 
 import { PlanPrice } from './PlanPrice';
+
+/** With larger text, the name and the price no longer fit side by side. */
+const MAX_SINGLE_ROW_FONT_SCALE = 1.15;
 
 const FEATURES_BY_PLAN: Record<Plan, string[]> = {
   free: [`Up to ${FREE_TAG_LIMIT} tags`],
@@ -31,6 +34,7 @@ interface Props {
 
 export function PlanCard({ plan, isCurrent, isSelectable, isSelected, onSelect }: Props) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const glyphColor = isSelected ? colors.primary : colors.textSecondary;
   const borderColor = isSelected ? colors.primary : colors.surface;
   const radioGlyph = isSelected ? 'check-circle' : 'circle-outline';
@@ -43,13 +47,13 @@ export function PlanCard({ plan, isCurrent, isSelectable, isSelected, onSelect }
       onPress={onSelect}
       style={[styles.card, { backgroundColor: colors.surface, borderColor }]}
     >
-      <View style={styles.header}>
+      <View style={[styles.header, fontScale > MAX_SINGLE_ROW_FONT_SCALE && styles.wrapped]}>
         <Glyph name={isSelectable ? radioGlyph : 'tag-outline'} size={24} color={glyphColor} />
-        <AppText variant="sectionTitle">{PLAN_NAMES[plan]}</AppText>
-        {isCurrent && <StatusChip label="Current plan" tone="neutral" />}
-        <View style={styles.price}>
-          <PlanPrice plan={plan} />
+        <View style={styles.name}>
+          <AppText variant="sectionTitle">{PLAN_NAMES[plan]}</AppText>
+          {isCurrent && <StatusChip label="Current plan" tone="neutral" />}
         </View>
+        <PlanPrice plan={plan} />
       </View>
       {FEATURES_BY_PLAN[plan].map((feature) => (
         <View key={feature} style={styles.feature}>
@@ -69,14 +73,17 @@ export function PlanCard({ plan, isCurrent, isSelectable, isSelected, onSelect }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, padding: 14, borderWidth: 2, borderRadius: radii.card },
-  header: {
+  header: { flexDirection: 'row', gap: spacing.sm, marginBottom: spacing.xs },
+  name: {
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
-    marginBottom: spacing.xs,
+    rowGap: spacing.xs,
   },
-  price: { marginLeft: 'auto' },
+  wrapped: { flexWrap: 'wrap' },
   feature: { flexDirection: 'row', gap: 11, paddingLeft: 3 },
   featureText: { flex: 1 },
 });

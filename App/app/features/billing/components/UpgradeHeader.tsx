@@ -11,7 +11,7 @@ import { UsedTagRow } from './UsedTagRow';
 const CONTENT_BY_REASON = {
   tagLimit: {
     picture: <UsedTagRow />,
-    title: `You’ve used all ${FREE_TAG_LIMIT} free tags`,
+    title: `You’ve used all ${FREE_TAG_LIMIT}\u00a0free\u00a0tags`,
     message: 'Upgrade to link as many as you like.',
   },
   planLapsed: {
@@ -50,5 +50,5 @@ export function UpgradeHeader({ reason }: { reason: UpgradeReason }) {
 
 const styles = StyleSheet.create({
   header: { alignItems: 'center', gap: spacing.xs },
-  title: { marginTop: spacing.md },
+  title: { maxWidth: 290, marginTop: spacing.md },
 });
