@@ -31,9 +31,11 @@ export async function chooseMenuOption(label: string): Promise<void> {
     const menuCancelButton = (await screen.findAllByRole('button', { name: 'Cancel' })).at(-1);
     // The menu ignores presses until its opening animation ends, and reports after it has closed.
     await waitFor(async () => {
-      const option =
-        menuCancelButton?.parent && screen.queryAllByRole('button', { name: label }).at(-1);
-      if (option) await fireEvent.press(option);
+      const isMenuOpen = screen
+        .queryAllByRole('button')
+        .some((button) => button === menuCancelButton);
+      const option = screen.queryAllByRole('button', { name: label }).at(-1);
+      if (isMenuOpen && option) await fireEvent.press(option);
       expect(menuCancelButton).not.toBeOnTheScreen();
     });
     return;

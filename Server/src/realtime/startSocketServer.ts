@@ -28,16 +28,13 @@ export async function startSocketServer(context: ServerContext, httpServer: http
   });
   const logSocketError = (err: unknown) => logger.debug({ err }, 'Socket failed');
 
-  async function serveConnection(socket: WebSocket, credentials: Credentials): Promise<void> {
-    const connection = new Connection(socket, credentials);
+  function serveConnection(socket: WebSocket, credentials: Credentials): void {
+    const connection = new Connection(socket, credentials, (frame) =>
+      handleFrame(context, credentials.caller, frame),
+    );
     socket.once('close', registry.addConnection(connection));
     // A revocation that was published during the handshake did not find this connection.
     closeRevokedConnections(pool, [connection]).catch(() => socket.terminate());
-
-    for await (const frame of connection.readFrames()) {
-      const reply = await handleFrame(context, credentials.caller, frame);
-      if (reply) connection.sendEvent(reply);
-    }
   }
 
   async function upgradeRequest(request: http.IncomingMessage, stream: Duplex, head: Buffer) {
@@ -45,7 +42,7 @@ export async function startSocketServer(context: ServerContext, httpServer: http
     socketServer.handleUpgrade(request, stream, head, (socket) => {
       socket.on('error', logSocketError);
       // A client cannot read the status of a rejected handshake, but it can read a close code.
-      if (credentials) serveConnection(socket, credentials).catch(logSocketError);
+      if (credentials) serveConnection(socket, credentials);
       else socket.close(UNAUTHORIZED_CLOSE_CODE);
     });
   }
