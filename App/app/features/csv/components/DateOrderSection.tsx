@@ -20,7 +20,7 @@ export function DateOrderSection({ ambiguousDate, selectedOrder, onSelect }: Pro
   return (
     <ListSection
       title={`Which date is ${ambiguousDate.text}?`}
-      footer={`It’s in row ${ambiguousDate.rowNumber}. Your answer applies to the whole file.`}
+      footer={`It’s in row ${ambiguousDate.rowNumber}. Your answer applies to all rows.`}
     >
       {OPTIONS.map(({ dateOrder, label }) => (
         <ListRow

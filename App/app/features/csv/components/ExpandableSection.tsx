@@ -30,11 +30,7 @@ export function ExpandableSection({ title, totalCount, leadingWidth, children }:
     >
       {isCollapsed ? children.slice(0, COLLAPSED_ROW_COUNT) : children}
       {isCollapsed && (
-        <ListRow
-          title={`Show ${children.length - COLLAPSED_ROW_COUNT} more`}
-          titleColor="primary"
-          onPress={() => setIsExpanded(true)}
-        />
+        <ListRow title="Show more" titleColor="primary" onPress={() => setIsExpanded(true)} />
       )}
     </ListSection>
   );

@@ -7,10 +7,7 @@ import { spacing } from '@app/theme/metrics';
 export function IgnoredColumnsSection({ headers }: { headers: string[] }) {
   if (headers.length === 0) return null;
   return (
-    <ListSection
-      title="Ignored columns"
-      footer="Nothing in these columns is saved or shown to finders."
-    >
+    <ListSection title="Ignored columns" footer="Nothing in these columns is saved.">
       <AppText style={styles.headers}>{headers.join(', ')}</AppText>
     </ListSection>
   );

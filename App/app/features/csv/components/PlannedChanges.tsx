@@ -5,8 +5,9 @@ import { calendarDateSchema } from '@tapsake/data/fields';
 import { IconTile } from '@app/components/IconTile';
 import { ListRow } from '@app/components/ListRow';
 import { getCategoryStyle } from '@app/features/items/categoryStyles';
+import { SITE_KIND_STYLES } from '@app/features/orgs/siteKindStyles';
 import { formatCalendarDate } from '@app/utils/formatDates';
-import { capitalizeFirstLetter, joinDetails } from '@app/utils/formatText';
+import { joinDetails } from '@app/utils/formatText';
 
 import { ExpandableSection } from './ExpandableSection';
 
@@ -42,9 +43,9 @@ export function PlannedChanges({ report }: { report: ImportReport }) {
         {report.createdSites.map(({ name, kind }) => (
           <ListRow
             key={name}
-            leading={<IconTile icon="warehouse" color="teal" />}
+            leading={<IconTile {...SITE_KIND_STYLES[kind]} />}
             title={name}
-            value={capitalizeFirstLetter(kind)}
+            value={SITE_KIND_STYLES[kind].label}
           />
         ))}
       </ExpandableSection>

@@ -116,7 +116,7 @@ test('exports activity in words', async () => {
 
   assert.partialDeepStrictEqual(rows.at(-1), {
     Person: 'Olivia Owner',
-    Action: 'Item marked lost',
+    Action: 'marked Drill lost',
     Item: 'Drill',
   });
 });

@@ -24,7 +24,7 @@ import { createDateParser } from './parseDate.ts';
 import { parseRecords } from './parseRecords.ts';
 import { type ImportRow, validateRecord } from './validateRecord.ts';
 
-interface ReadOptions extends ImportOptions {
+interface ImportFileOptions extends ImportOptions {
   timeZone: string;
 }
 
@@ -86,7 +86,10 @@ async function readRecords(
 }
 
 /** Turns an uploaded file into rows and row errors. Throws when the whole file is unusable. */
-export async function readImportFile(bytes: Buffer, options: ReadOptions): Promise<ImportFile> {
+export async function readImportFile(
+  bytes: Buffer,
+  options: ImportFileOptions,
+): Promise<ImportFile> {
   const text = decodeFile(bytes);
   const header = findHeader(text);
   const columns = listColumns(header);
