@@ -190,20 +190,38 @@ test.describe('web', () => {
   });
 });
 
-test('a finder without an account returns to their thread in the app', async ({
-  server,
-  openPhone,
-}) => {
-  const { owner, item } = await createLostItemFixture(server);
-  const phone = await openPhone({ initialUrl: item.tagUrl });
-  await phone.getButton('Message owner').click();
-  await phone.page.getByRole('textbox', { name: 'Message' }).fill('Found at café');
-  await phone.page.getByRole('switch', { name: 'Share my location' }).click();
-  await phone.getButton('Send').click();
-  await expect(phone.page.getByTestId('map-pin')).toBeVisible();
-  await postMessage(owner, (await fetchInbox(owner)).threads[0].id, 'On my way');
+test.describe('app without an account', () => {
+  async function createAnsweredThread(server, openPhone) {
+    const { owner, item } = await createLostItemFixture(server);
+    const phone = await openPhone({ initialUrl: item.tagUrl });
+    await phone.getButton('Message owner').click();
+    await phone.page.getByRole('textbox', { name: 'Message' }).fill('Found at café');
+    await phone.page.getByRole('switch', { name: 'Share my location' }).click();
+    await phone.getButton('Send').click();
+    await expect(phone.page.getByTestId('map-pin')).toBeVisible();
+    await postMessage(owner, (await fetchInbox(owner)).threads[0].id, 'On my way');
+    return { phone, owner, item };
+  }
 
-  await phone.restartApp(item.tagUrl);
+  test('resumes the thread when the tag is opened again', async ({ server, openPhone }) => {
+    const { phone, item } = await createAnsweredThread(server, openPhone);
 
-  await expect(phone.getText('On my way')).toBeVisible();
+    await phone.restartApp(item.tagUrl);
+
+    await expect(phone.getText('On my way')).toBeVisible();
+  });
+
+  test('lists the newest message after going back from a thread', async ({ server, openPhone }) => {
+    const { phone, owner } = await createAnsweredThread(server, openPhone);
+    await phone.restartApp();
+    await phone.getButton(/Things you found/).click();
+
+    await phone.getButton(/On my way/).click();
+    await phone.page.getByRole('textbox', { name: 'Message' }).fill('See you');
+    await phone.getButton('Send').click();
+    await expect.poll(async () => (await fetchInbox(owner)).threads[0].lastSequence).toBe(3);
+    await phone.getButton('Back').click();
+
+    await expect(phone.getButton(/Green backpack.*See you/)).toBeVisible();
+  });
 });

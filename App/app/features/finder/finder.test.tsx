@@ -2,8 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { messagePageSchema, threadSchema } from '@tapsake/data/chat/schemas';
 import { finderThreadAccessSchema, publicTagSchema } from '@tapsake/data/finder/schemas';
-
 import { buildThread } from '@tapsake/dev/testing/chatBuilders';
+
 import { pressButton } from '../../../testing/interactions';
 import { setUpApp } from '../../../testing/setUpApp';
 import { readFinderThreads, saveFinderThread } from './finderThreadStorage';

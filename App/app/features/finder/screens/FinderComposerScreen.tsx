@@ -32,7 +32,10 @@ export function FinderComposerScreen({ route, navigation }: ScreenProps<'FinderC
   /** Replaces this screen and the Finder view under it. */
   function openThread(params: FinderThreadAccess) {
     navigation.dispatch((state) => {
-      const routes = [...state.routes.slice(0, -2), { name: 'Thread', params }];
+      const otherRoutes = state.routes.filter(
+        ({ name }) => name !== 'FinderView' && name !== 'FinderComposer',
+      );
+      const routes = [...otherRoutes, { name: 'Thread', params }];
       return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
     });
   }

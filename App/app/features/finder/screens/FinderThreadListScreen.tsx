@@ -1,3 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+
 import { EmptyState } from '@app/components/EmptyState';
 import { Footnote } from '@app/components/Footnote';
 import { PagedList } from '@app/components/PagedList';
@@ -8,6 +11,10 @@ import { useFinderThreadListQuery } from '../hooks/useFinderThreadListQuery';
 
 export function FinderThreadListScreen() {
   const query = useFinderThreadListQuery();
+  const { refetch } = query;
+  // No socket updates this list, and reading or replying in a thread changes its row.
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+
   return (
     <ScreenLayout title="Things You Found">
       <PagedList
