@@ -60,6 +60,11 @@ export function ModalSheet({ isOpen, onClose, children }: Props) {
     return () => subscription.remove();
   }, [isOpen]);
 
+  // The library drops a dismiss() that precedes its first layout, and opens the sheet anyway.
+  function repeatDroppedDismissal(snapIndex: number) {
+    if (snapIndex >= 0 && !isPresentedRef.current) sheetRef.current?.dismiss();
+  }
+
   function handleDismiss() {
     if (!isPresentedRef.current) return;
     isPresentedRef.current = false;
@@ -72,6 +77,7 @@ export function ModalSheet({ isOpen, onClose, children }: Props) {
       accessible={false}
       stackBehavior="push"
       topInset={insets.top + spacing.lg}
+      onChange={repeatDroppedDismissal}
       onDismiss={handleDismiss}
       backdropComponent={SheetBackdrop}
       containerComponent={WindowOverlay}
