@@ -80,7 +80,7 @@ test('batch linking', async ({ server, seed, openPhone }) => {
   }
   const phone = await openPhone({ user: seed.users.business });
   await phone.openTab('Organization');
-  await phone.getButton(/^Tag items/).click();
+  await phone.getButton(/Tag items/).click();
   await captureWithText(phone, 'Next to tag', 'batch');
   await phone.getButton('Start tagging').click();
   await phone.tapTag();

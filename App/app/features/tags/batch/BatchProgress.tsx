@@ -35,7 +35,7 @@ export function BatchProgress({ orgId, siteId }: { orgId: string; siteId: string
 }
 
 const styles = StyleSheet.create({
-  progress: { gap: spacing.sm },
+  progress: { gap: spacing.sm, marginBottom: spacing.sm },
   counts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

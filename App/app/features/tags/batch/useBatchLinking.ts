@@ -10,6 +10,7 @@ import { describeScanError } from '@app/features/scans/sheet/describeScanError';
 import { useConfirmation } from '@app/hooks/useConfirmation';
 import { scanTagsContinuously } from '@app/services/runNfcSession';
 import { useServices } from '@app/services/ServicesContext';
+import { joinDetails } from '@app/utils/formatText';
 
 import { reserveTag, setItemTag } from '../api';
 import {
@@ -42,7 +43,8 @@ export function useBatchLinking(items: ItemSummary[], onTagged: (itemId: string)
   /** The iOS system sheet covers the screen, so its text names the next item. */
   function buildPrompt(result: TapResult | null): string {
     const nextItem = findNextItem();
-    const lines = [result?.title, nextItem && `Tap a sticker for ${nextItem.name}`];
+    const itemLabel = joinDetails(nextItem?.name, nextItem?.assetNumber);
+    const lines = [result?.title, itemLabel && `Tap a sticker for ${itemLabel}`];
     return lines.filter(Boolean).join('\n');
   }
 
