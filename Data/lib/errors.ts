@@ -9,6 +9,7 @@ import { CSV_ERRORS } from './csv/errors.ts';
 import { ITEM_ERRORS } from './items/errors.ts';
 import { LOAN_ERRORS } from './loans/errors.ts';
 import { ORG_ERRORS } from './orgs/errors.ts';
+import { SUPPORT_ERRORS } from './support/errors.ts';
 import { TAG_ERRORS } from './tags/errors.ts';
 import { TRANSFER_ERRORS } from './transfers/errors.ts';
 
@@ -33,6 +34,7 @@ export const ERROR_DEFINITIONS = {
   ...ITEM_ERRORS,
   ...LOAN_ERRORS,
   ...ORG_ERRORS,
+  ...SUPPORT_ERRORS,
   ...TAG_ERRORS,
   ...TRANSFER_ERRORS,
 } satisfies Record<string, { status: number; message: string }>;

@@ -5,6 +5,7 @@ import { type Seed, seedCoreRecords } from './seedCoreRecords.ts';
 import { seedEquipment } from './seedEquipment.ts';
 import { seedLoans } from './seedLoans.ts';
 import { seedScans } from './seedScans.ts';
+import { seedReport, seedSupportThreads } from './seedSupport.ts';
 import { seedFinderThreads } from './seedThreads.ts';
 import { seedTransfer } from './seedTransfer.ts';
 
@@ -13,6 +14,8 @@ export async function seedDatabase(server: DevServer): Promise<Seed> {
   const seed = await seedCoreRecords(server);
   await seedScans(server, seed);
   await seedFinderThreads(server, seed);
+  await seedSupportThreads(server, seed);
+  await seedReport(server, seed);
   await seedLoans(server, seed);
   await seedTransfer(server, seed);
   await seedCheckouts(server, seed);

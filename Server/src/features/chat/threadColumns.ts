@@ -39,7 +39,7 @@ const LOAN_SQL = `
     'daysUntilDue', due_at - ($3::timestamptz AT TIME ZONE time_zone)::date)
   FROM loans WHERE item_id = threads.item_id AND thread_id = threads.id`;
 
-const LAST_MESSAGE_SQL = `
+export const LAST_MESSAGE_SQL = `
   SELECT to_json(message) FROM (
     SELECT ${MESSAGE_COLUMNS} FROM messages
     WHERE thread_id = threads.id AND sequence = threads.last_sequence

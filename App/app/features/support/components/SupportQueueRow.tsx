@@ -1,0 +1,82 @@
+import dayjs from 'dayjs';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { PLAN_NAMES } from '@tapsake/data/billing/planRules';
+import { describeMessage } from '@tapsake/data/chat/messageRules';
+import type { SupportQueueEntry } from '@tapsake/data/support/schemas';
+
+import { AppText } from '@app/components/AppText';
+import { GlyphButton } from '@app/components/GlyphButton';
+import { StatusChip } from '@app/components/StatusChip';
+import { UserAvatar } from '@app/components/UserAvatar';
+import { useAppNavigation } from '@app/navigation/useAppNavigation';
+import { spacing } from '@app/theme/metrics';
+import { useTheme } from '@app/theme/useTheme';
+import { formatDayAndTime } from '@app/utils/formatDates';
+import { joinDetails } from '@app/utils/formatText';
+
+interface Props {
+  entry: SupportQueueEntry;
+  onRemove: () => void;
+}
+
+export function SupportQueueRow({ entry, onRemove }: Props) {
+  const navigation = useAppNavigation();
+  const { colors } = useTheme();
+  const { requesterName, plan, subject, replyDueAt } = entry;
+  const preview = describeMessage(entry.lastMessage).replace(/\s+/g, ' ');
+  const isOverdue = dayjs().isAfter(replyDueAt);
+  const deadline = `${isOverdue ? 'Was due' : 'Reply by'} ${formatDayAndTime(replyDueAt)}`;
+
+  return (
+    <View style={styles.row}>
+      <Pressable
+        role="button"
+        aria-label={joinDetails(requesterName, PLAN_NAMES[plan], subject, deadline, preview)}
+        onPress={() => navigation.navigate('Thread', { threadId: entry.id })}
+        style={({ pressed }) => [
+          styles.summary,
+          pressed && { backgroundColor: colors.surfaceVariant },
+        ]}
+      >
+        <UserAvatar name={requesterName} />
+        <View style={styles.texts}>
+          <View style={styles.titleLine}>
+            <AppText variant="rowTitle" numberOfLines={1} style={styles.name}>
+              {requesterName}
+            </AppText>
+            {plan !== 'free' && <StatusChip label={PLAN_NAMES[plan]} tone="primary" />}
+          </View>
+          <AppText variant="detail">{subject}</AppText>
+          <AppText variant="detail" color="textSecondary" numberOfLines={2}>
+            {preview}
+          </AppText>
+          <AppText variant="label" color={isOverdue ? 'error' : 'text'} style={styles.deadline}>
+            {deadline}
+          </AppText>
+        </View>
+      </Pressable>
+      <GlyphButton
+        icon="check-circle-outline"
+        label={`No reply needed for ${requesterName}`}
+        color={colors.textSecondary}
+        onPress={onRemove}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  texts: { flex: 1, gap: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  name: { flexShrink: 1 },
+  deadline: { marginTop: spacing.xs },
+});
