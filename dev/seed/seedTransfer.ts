@@ -12,7 +12,6 @@ export async function seedTransfer(server: DevServer, { users, items }: Seed): P
     item_id: items.bike.id,
     from_user_id: users.business.id,
     to_email: users.pro.email,
-    to_user_id: users.pro.id,
     created_at: getPastTime(1, 'day'),
     expires_at: dayjs().add(13, 'days').toDate(),
   });

@@ -9,6 +9,7 @@ import type { ServerContext } from '../context.ts';
 import { convertToRequestError } from '../http/errorHandler.ts';
 import { RequestError } from '../http/RequestError.ts';
 import { SCRIPTS } from './assets.ts';
+import { registerBorrowerPages } from './borrowerPages.ts';
 import { registerEmailLinkPages } from './emailLinkPages.ts';
 import { registerLinkAssociationRoutes } from './linkAssociationRoutes.ts';
 import { sendNoticePage } from './sendPage.ts';
@@ -60,6 +61,7 @@ export function createWebRouter(context: ServerContext): Router {
 
   registerTagPages(router, context);
   registerThreadPages(router, context, FOUND_THREAD_VARIANT);
+  registerBorrowerPages(router, context);
   registerEmailLinkPages(router, context);
   registerSitePages(router);
   registerLinkAssociationRoutes(router, context);

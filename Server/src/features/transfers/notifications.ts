@@ -1,0 +1,67 @@
+import { type Transfer, TRANSFER_LIFETIME_DAYS } from '@tapsake/data/transfers/schemas';
+
+import type { Database } from '../../database/query.ts';
+import { listItemManagerIds } from '../items/access.ts';
+import { enqueueEmail } from '../notifications/enqueueEmail.ts';
+import { enqueueNotification } from '../notifications/enqueueNotification.ts';
+import { findRecipient } from './queries.ts';
+
+/** The target is the item list, because either side may have no access to the item by then. */
+function notifyUser(database: Database, userId: string, title: string, body: string) {
+  return enqueueNotification(database, {
+    userId,
+    category: 'transfer',
+    title,
+    body,
+    target: { type: 'itemList' },
+  });
+}
+
+/** Notifies the current managers of the transfer's item. */
+export async function notifyManagers(
+  database: Database,
+  { itemId }: Transfer,
+  { title, body }: { title: string; body: string },
+): Promise<void> {
+  for (const managerId of await listItemManagerIds(database, itemId)) {
+    await notifyUser(database, managerId, title, body);
+  }
+}
+
+/** An address without an account gets an invitation. */
+export async function notifyRecipientOfRequest(
+  database: Database,
+  { toEmail, fromUserName, itemName }: Transfer,
+): Promise<void> {
+  const title = `Transfer request from ${fromUserName}`;
+  const offer = `${fromUserName} wants to make you the owner of ${itemName}.`;
+  const recipient = await findRecipient(database, toEmail);
+  if (recipient) {
+    const body = `${offer} Accept or decline within ${TRANSFER_LIFETIME_DAYS} days.`;
+    await notifyUser(database, recipient.id, title, body);
+    return;
+  }
+  await enqueueEmail(database, {
+    to: toEmail,
+    subject: title,
+    paragraphs: [
+      `${offer} It has a Tapsake record, which lets a finder reach you if you ever lose it.`,
+      `To accept, install the Tapsake app and create a free account with ${toEmail}. The request waits there for ${TRANSFER_LIFETIME_DAYS} days.`,
+    ],
+    footer: 'If you weren’t expecting this request, you can ignore it.',
+  });
+}
+
+export async function notifyRecipientOfCancellation(
+  database: Database,
+  { toEmail, itemName }: Transfer,
+): Promise<void> {
+  const recipient = await findRecipient(database, toEmail);
+  if (!recipient) return;
+  await notifyUser(
+    database,
+    recipient.id,
+    'Transfer cancelled',
+    `${itemName} is no longer offered to you.`,
+  );
+}
