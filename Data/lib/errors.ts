@@ -6,6 +6,7 @@ import { BILLING_ERRORS } from './billing/errors.ts';
 import { CHAT_ERRORS } from './chat/errors.ts';
 import { CHECKOUT_ERRORS } from './checkouts/errors.ts';
 import { CSV_ERRORS } from './csv/errors.ts';
+import { EQUIPMENT_ERRORS } from './equipment/errors.ts';
 import { ITEM_ERRORS } from './items/errors.ts';
 import { LOAN_ERRORS } from './loans/errors.ts';
 import { ORG_ERRORS } from './orgs/errors.ts';
@@ -31,6 +32,7 @@ export const ERROR_DEFINITIONS = {
   ...CHAT_ERRORS,
   ...CHECKOUT_ERRORS,
   ...CSV_ERRORS,
+  ...EQUIPMENT_ERRORS,
   ...ITEM_ERRORS,
   ...LOAN_ERRORS,
   ...ORG_ERRORS,

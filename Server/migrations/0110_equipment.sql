@@ -11,9 +11,11 @@ CREATE TABLE service_entries (
   item_id uuid NOT NULL REFERENCES items ON DELETE CASCADE,
   date date NOT NULL,
   note text NOT NULL,
-  by_user_id uuid REFERENCES users ON DELETE SET NULL
+  by_user_id uuid REFERENCES users ON DELETE SET NULL,
+  created_at timestamptz(3) NOT NULL DEFAULT now()
 );
-CREATE INDEX ON service_entries (item_id, date, id);
+CREATE INDEX ON service_entries (item_id, date, created_at, id);
+CREATE INDEX ON service_entries (by_user_id);
 
 CREATE TABLE manuals (
   id uuid PRIMARY KEY,

@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
+import { writeFileContent } from '@tapsake/server/features/files/fileContent';
+
 import type { DevServer } from '../startDevServer.ts';
+import { buildManualPdf } from './buildManualPdf.ts';
 import type { Seed } from './seedCoreRecords.ts';
 import { getDateFromToday, insertRow } from './seedHelpers.ts';
 
 const WARRANTY_DAY_COUNT = 3 * 365;
 
-export async function seedEquipment(server: DevServer, { users, items }: Seed): Promise<void> {
+async function seedDates(server: DevServer, { items }: Seed): Promise<void> {
   const records = [
     { item: items.drill, installDayOffset: -727, inspectionDayOffset: 3 },
     { item: items.ladder, installDayOffset: -400, inspectionDayOffset: 12 },
@@ -21,7 +24,9 @@ export async function seedEquipment(server: DevServer, { users, items }: Seed): 
       next_inspection: getDateFromToday(inspectionDayOffset),
     });
   }
+}
 
+async function seedServiceEntries(server: DevServer, { users, items }: Seed): Promise<void> {
   const serviceEntries = [
     { item: items.drill, dayOffset: -362, note: 'Annual electrical test passed' },
     { item: items.drill, dayOffset: -140, note: 'Replaced the chuck' },
@@ -37,4 +42,27 @@ export async function seedEquipment(server: DevServer, { users, items }: Seed): 
       by_user_id: users.admin.id,
     });
   }
+}
+
+async function seedManual(server: DevServer, { items }: Seed): Promise<void> {
+  const fileId = randomUUID();
+  const content = buildManualPdf();
+  await writeFileContent(server.context, fileId, 'original', content);
+  await insertRow(server, 'files', {
+    id: fileId,
+    name: 'Drill guide.pdf',
+    mime_type: 'application/pdf',
+    byte_count: content.length,
+  });
+  await insertRow(server, 'manuals', {
+    id: randomUUID(),
+    item_id: items.drill.id,
+    file_id: fileId,
+  });
+}
+
+export async function seedEquipment(server: DevServer, seed: Seed): Promise<void> {
+  await seedDates(server, seed);
+  await seedServiceEntries(server, seed);
+  await seedManual(server, seed);
 }

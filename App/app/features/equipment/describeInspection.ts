@@ -5,7 +5,7 @@ import { INSPECTION_DUE_SOON_DAYS } from '@tapsake/data/equipment/schemas';
 import { formatQuantity } from '@app/utils/formatCounts';
 import { getLocalCalendarDate } from '@app/utils/formatDates';
 
-interface InspectionWarning {
+export interface InspectionWarning {
   tone: 'danger' | 'warning';
   /** "5 days overdue", "due today" or "due in 3 days". */
   summary: string;
@@ -17,10 +17,16 @@ function describeDaysAhead(dayCount: number): string {
   return dayCount === 1 ? 'tomorrow' : `in ${dayCount} days`;
 }
 
-/** Null unless the inspection is overdue or due within INSPECTION_DUE_SOON_DAYS. */
-export function describeInspection(nextInspection: string | null): InspectionWarning | null {
-  if (!nextInspection) return null;
-  const dayCount = dayjs(nextInspection).diff(getLocalCalendarDate(), 'day');
+/** Counted in the phone's time zone; negative for a past date. */
+export function countDaysUntil(date: string): number {
+  return dayjs(date).diff(getLocalCalendarDate(), 'day');
+}
+
+/** Null unless the inspection on `date` is overdue or due within INSPECTION_DUE_SOON_DAYS. */
+export function describeInspection(
+  date: string,
+  dayCount = countDaysUntil(date),
+): InspectionWarning | null {
   if (dayCount > INSPECTION_DUE_SOON_DAYS) return null;
   if (dayCount < 0) {
     return {
@@ -32,6 +38,6 @@ export function describeInspection(nextInspection: string | null): InspectionWar
   return {
     tone: 'warning',
     summary: `due ${describeDaysAhead(dayCount)}`,
-    advice: `Have it checked by ${dayjs(nextInspection).format('dddd D MMMM')}.`,
+    advice: `Have it checked by ${dayjs(date).format('dddd D MMMM')}.`,
   };
 }

@@ -49,6 +49,12 @@ export function AccountMenuScreen() {
             title="Lending tools"
             onPress={() => navigation.navigate('LendingTools')}
           />
+          <MenuRow
+            icon="calendar-clock"
+            color="teal"
+            title="Inspections"
+            onPress={() => navigation.navigate('InspectionList', {})}
+          />
         </ListSection>
         <ListSection footer="Questions, tag replacements, business onboarding or ideas. We reply within one business day.">
           <MenuRow

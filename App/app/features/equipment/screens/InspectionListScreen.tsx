@@ -1,0 +1,55 @@
+import { INSPECTION_DUE_SOON_DAYS, type InspectionItem } from '@tapsake/data/equipment/schemas';
+
+import { EmptyState } from '@app/components/EmptyState';
+import { Footnote } from '@app/components/Footnote';
+import { PagedList } from '@app/components/PagedList';
+import { ScreenLayout } from '@app/components/ScreenLayout';
+import { ItemRow } from '@app/features/items/components/ItemRow';
+import { OfflineBanner } from '@app/features/offline/components/OfflineBanner';
+import type { ScreenProps } from '@app/navigation/RootStack';
+import { formatCalendarDate } from '@app/utils/formatDates';
+import { joinDetails } from '@app/utils/formatText';
+
+import { InspectionChip } from '../components/InspectionChip';
+import { describeInspection } from '../describeInspection';
+import { useInspectionListQuery } from '../hooks/useInspectionListQuery';
+
+function InspectionRow({ item }: { item: InspectionItem }) {
+  const warning = describeInspection(item.nextInspection, item.daysUntilInspection);
+  const location = item.checkout ? `Held by ${item.checkout.holderName}` : item.siteName;
+  return (
+    <ItemRow
+      item={item}
+      detail={joinDetails(formatCalendarDate(item.nextInspection), location)}
+      trailing={warning && <InspectionChip warning={warning} />}
+    />
+  );
+}
+
+export function InspectionListScreen({ route }: ScreenProps<'InspectionList'>) {
+  const { orgId } = route.params;
+  const inspectionQuery = useInspectionListQuery(orgId);
+  return (
+    <ScreenLayout title="Inspections">
+      <OfflineBanner />
+      <PagedList
+        query={inspectionQuery}
+        renderRow={(item) => <InspectionRow item={item} />}
+        footer={
+          <Footnote
+            icon="calendar-clock"
+            text={`Overdue, or due within ${INSPECTION_DUE_SOON_DAYS} days. An item leaves this list when its equipment record gets a later date.`}
+          />
+        }
+        emptyState={
+          <EmptyState
+            icon="calendar-check"
+            tone="success"
+            title="No inspections due"
+            message={`${orgId ? 'Items' : 'Your personal items'} appear here ${INSPECTION_DUE_SOON_DAYS} days before the next inspection in their equipment record.`}
+          />
+        }
+      />
+    </ScreenLayout>
+  );
+}
