@@ -43,4 +43,16 @@ export async function seedLoans(server: DevServer, { users, items }: Seed): Prom
     start_at: startAt,
     due_at: getDateFromToday(1),
   });
+
+  const templates = [
+    { borrower_user_id: users.free.id, duration_days: 7 },
+    { borrower_name: 'Aunt Rosa', duration_days: 14 },
+  ];
+  for (const template of templates) {
+    await insertRow(server, 'loan_templates', {
+      id: randomUUID(),
+      user_id: users.pro.id,
+      ...template,
+    });
+  }
 }

@@ -1,5 +1,6 @@
-// PLACEHOLDER
-import '@app/navigation/RootStack';
+import { MODAL_OPTIONS, RootStack } from '@app/navigation/RootStack';
+
+import { TransferScreen } from './screens/TransferScreen';
 
 declare module '@app/navigation/RootStack' {
   interface RouteParams {
@@ -7,4 +8,6 @@ declare module '@app/navigation/RootStack' {
   }
 }
 
-export const transferScreens = <></>;
+export const transferScreens = (
+  <RootStack.Screen name="Transfer" component={TransferScreen} options={MODAL_OPTIONS} />
+);

@@ -1,0 +1,97 @@
+import { Keyboard } from 'react-native';
+
+import { MAX_BORROWER_SEARCH_LENGTH } from '@tapsake/data/loans/borrowers';
+
+import { FieldRow } from '@app/components/FieldRow';
+import { ListRow } from '@app/components/ListRow';
+import { ListSection } from '@app/components/ListSection';
+import { SectionPlaceholder } from '@app/components/SectionPlaceholder';
+import { ToneIcon } from '@app/components/ToneIcon';
+import { UserAvatar } from '@app/components/UserAvatar';
+import { joinDetails } from '@app/utils/formatText';
+
+import { useBorrowerSearchQuery } from '../hooks/useBorrowerSearchQuery';
+import { type BorrowerAccount, type BorrowerChoice, isEmailAddress } from './borrowerChoice';
+
+interface Props {
+  value: BorrowerChoice;
+  errorMessage?: string;
+  onChange: (value: BorrowerChoice) => void;
+}
+
+function describeAccount({ hasBorrowed, isColleague }: BorrowerAccount): string {
+  return joinDetails(isColleague ? 'Colleague' : 'On Tapsake', hasBorrowed && 'Borrowed before');
+}
+
+/** Searches for an account while the user types, and offers the typed name as an alternative. */
+export function BorrowerField({ value, errorMessage, onChange }: Props) {
+  const text = value.text.trim();
+  const chosenAccount = value.account;
+  const searchQuery = useBorrowerSearchQuery(text);
+  const { matches } = searchQuery;
+
+  const accounts =
+    chosenAccount && !matches.some(({ id }) => id === chosenAccount.id)
+      ? [chosenAccount, ...matches]
+      : matches;
+  const isName = text !== '' && !isEmailAddress(text);
+  const isUnmatchedAddress = isEmailAddress(text) && accounts.length === 0;
+
+  function chooseAccount(account: BorrowerAccount | null) {
+    Keyboard.dismiss();
+    onChange({ ...value, account });
+  }
+
+  function renderSearchStatus() {
+    const hasFailed = text !== '' && (searchQuery.isPaused || searchQuery.error !== null);
+    if (hasFailed || (isUnmatchedAddress && searchQuery.isSearching)) {
+      return <SectionPlaceholder query={searchQuery} />;
+    }
+    return (
+      isUnmatchedAddress && (
+        <ListRow
+          title="No account found"
+          detail="Check the address, or enter their name instead."
+          leading={<ToneIcon icon="account-question-outline" tone="neutral" />}
+        />
+      )
+    );
+  }
+
+  return (
+    <ListSection title="Who’s borrowing it?">
+      <FieldRow
+        label="Borrower"
+        placeholder="Name or email address"
+        value={value.text}
+        errorMessage={errorMessage}
+        onChangeText={(newText) => onChange({ text: newText, account: null })}
+        maxLength={MAX_BORROWER_SEARCH_LENGTH}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+      {accounts.map((account) => (
+        <ListRow
+          key={account.id}
+          title={account.displayName}
+          detail={describeAccount(account)}
+          leading={<UserAvatar name={account.displayName} />}
+          selection={{ role: 'radio', isSelected: account.id === chosenAccount?.id }}
+          onPress={() => chooseAccount(account)}
+        />
+      ))}
+      {isName && (
+        <ListRow
+          title={`Use the name “${text}”`}
+          detail="For someone without an account"
+          leading={<ToneIcon icon="account-plus-outline" tone="neutral" />}
+          selection={{ role: 'radio', isSelected: chosenAccount === null }}
+          onPress={() => chooseAccount(null)}
+        />
+      )}
+      {renderSearchStatus()}
+    </ListSection>
+  );
+}

@@ -1,0 +1,85 @@
+import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
+import { createLenderFixture, fetchItem, lendItem } from '@tapsake/dev/testing/loanFixtures';
+import { createTransferFixture } from '@tapsake/dev/testing/transferFixtures';
+import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
+
+import { getWebButton, sendWebMessage } from './support/finderPages.ts';
+import { expect, test } from './support/fixtures.ts';
+import { fillFields } from './support/forms.ts';
+
+test('a borrower without an account returns the item through the shared link', async ({
+  server,
+  openPhone,
+  openBrowser,
+}) => {
+  const { lender, item } = await createLenderFixture(server);
+  const phone = await openPhone({ user: lender });
+  await phone.getText(item.name).click();
+  await phone.getButton('Lend').click();
+  await fillFields(phone, { Borrower: 'Aunt Rosa' });
+  await phone.getButton('Save').click();
+  await phone.getText('Share link').click();
+  const sharedText = (await phone.receiveShare()).content.toString();
+  const page = await openBrowser(sharedText.slice(sharedText.indexOf('http')), {
+    javaScriptEnabled: false,
+  });
+
+  await getWebButton(page, 'Return').click();
+
+  await expect(page.getByText('Thanks for returning it')).toBeVisible();
+  await expect(phone.getText('Active')).toBeVisible();
+});
+
+test('a message from the borrower’s web page reaches the lender', async ({
+  server,
+  openPhone,
+  openBrowser,
+}) => {
+  const { lender, item } = await createLenderFixture(server);
+  const loan = await lendItem(lender, item);
+  const link = await lender.client.post(`/api/loans/${loan.id}/links`);
+  const page = await openBrowser(link.data.url);
+
+  await sendWebMessage(page, 'Can I keep it until Friday?');
+
+  const phone = await openPhone({ user: lender });
+  await phone.getText(item.name).click();
+  await phone.getText('Aunt Rosa').click();
+  await phone.getButton('Message Aunt Rosa').click();
+  await expect(phone.getText('Can I keep it until Friday?')).toBeVisible();
+});
+
+test('a borrower found by email returns the item from Borrowed', async ({ server, openPhone }) => {
+  const { lender, item } = await createLenderFixture(server);
+  const borrower = await createUserFixture(server, { displayName: 'Leo Tester' });
+  const lenderPhone = await openPhone({ user: lender });
+  await lenderPhone.getText(item.name).click();
+  await lenderPhone.getButton('Lend').click();
+  await fillFields(lenderPhone, { Borrower: borrower.email });
+  await lenderPhone.getText('Leo Tester').click();
+  await lenderPhone.getButton('Save').click();
+  await expect(lenderPhone.getText('With Leo Tester')).toBeVisible();
+  const borrowerPhone = await openPhone({ user: borrower });
+  await borrowerPhone.getButton('Personal').click();
+  await borrowerPhone.getButton('Borrowed').click();
+  await borrowerPhone.getText(item.name).click();
+
+  await borrowerPhone.getButton('Return').click();
+
+  await expect(borrowerPhone.getText(/^Returned today/)).toBeVisible();
+  expect((await fetchItem(lender, item)).status).toBe('active');
+});
+
+test('a transfer at the tag limit opens the upgrade screen and stays pending', async ({
+  server,
+  openPhone,
+}) => {
+  const { recipient } = await createTransferFixture(server);
+  await Promise.all([1, 2, 3].map(() => createItemFixture(server, { owner: recipient })));
+  const phone = await openPhone({ user: recipient });
+
+  await phone.getButton('Accept').click();
+
+  await expect(phone.getText('You’ve used all 3 free tags')).toBeVisible();
+  expect((await recipient.client.get('/api/transfers')).data.transfers).toHaveLength(1);
+});
