@@ -46,6 +46,7 @@ export const activityActionSchema = z.enum([
   'manual.added',
   'manual.deleted',
   'audit.started',
+  'audit.updated',
   'audit.finished',
   'audit.exported',
   'items.exported',

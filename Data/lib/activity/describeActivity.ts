@@ -82,6 +82,7 @@ const TEMPLATES: Record<ActivityAction, (phrases: ReturnType<typeof buildPhrases
   'manual.added': ({ item }) => `added a manual to ${item}`,
   'manual.deleted': ({ item }) => `deleted a manual from ${item}`,
   'audit.started': ({ site = 'a site' }) => `started an audit of ${site}`,
+  'audit.updated': ({ item, site = 'a site' }) => `audited ${item} at ${site}`,
   'audit.finished': ({ site = 'a site' }) => `finished the audit of ${site}`,
   'audit.exported': ({ site = 'a site' }) => `exported the audit of ${site}`,
   'items.exported': () => 'exported the items',

@@ -1,1 +1,7 @@
-export const AUDIT_ERRORS = {};
+export const AUDIT_ERRORS = {
+  AUDIT_NOT_FINISHED: { status: 409, message: 'Finish the audit before you export it.' },
+  AUDIT_CHANGED: {
+    status: 409,
+    message: 'More scans arrived while this PDF was being made. Open it again to include them.',
+  },
+};

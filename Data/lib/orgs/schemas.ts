@@ -49,6 +49,7 @@ export const orgSummarySchema = z.object({
   holderCount: z.int(),
   memberCount: z.int(),
   siteCount: z.int(),
+  openAuditCount: z.int(),
   overdueInspectionCount: z.int(),
   dueSoonInspectionCount: z.int(),
 });

@@ -37,11 +37,15 @@ export function decodeNewestFirstCursor(cursor: string | undefined): [string, st
   );
 }
 
-/** Splits the rows of a query limited by PAGE_QUERY_LIMIT into one page and its cursor. */
-export function buildPage<Row>(rows: Row[], getSortKey: (row: Row) => unknown[]) {
-  const lastRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
+/** Splits the rows of a query limited to `pageSize + 1` into one page and its cursor. */
+export function buildPage<Row>(
+  rows: Row[],
+  getSortKey: (row: Row) => unknown[],
+  pageSize = PAGE_SIZE,
+) {
+  const lastRow = rows.length > pageSize ? rows[pageSize - 1] : undefined;
   return {
-    rows: rows.slice(0, PAGE_SIZE),
+    rows: rows.slice(0, pageSize),
     nextCursor: lastRow
       ? Buffer.from(JSON.stringify(getSortKey(lastRow))).toString('base64url')
       : null,

@@ -13,6 +13,7 @@ const SUMMARY_SQL = `
      WHERE org_id = $1 AND status IN ('checked_out', 'lost')) AS "holderCount",
     (SELECT count(*) FROM memberships WHERE org_id = $1) AS "memberCount",
     (SELECT count(*) FROM sites WHERE org_id = $1) AS "siteCount",
+    (SELECT count(*) FROM audits WHERE org_id = $1 AND finished_at IS NULL) AS "openAuditCount",
     count(*) FILTER (WHERE next_inspection < today) AS "overdueInspectionCount",
     count(*) FILTER (WHERE next_inspection >= today) AS "dueSoonInspectionCount"
   FROM equipment_records

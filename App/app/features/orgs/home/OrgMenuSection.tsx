@@ -46,6 +46,11 @@ export function OrgMenuSection({ orgId }: { orgId: string }) {
       />
       <ListRow
         title="Audits"
+        value={
+          summary?.openAuditCount
+            ? `${formatInteger(summary.openAuditCount)} in progress`
+            : undefined
+        }
         leading={<IconTile icon="clipboard-check" color="green" />}
         onPress={() => navigation.navigate('AuditList', { orgId })}
       />

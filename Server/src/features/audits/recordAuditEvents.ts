@@ -1,0 +1,129 @@
+import type { PoolClient } from 'pg';
+
+import { applyAuditEvent, buildUnknownLine } from '@tapsake/data/audits/lineRules';
+import type {
+  AuditEvent,
+  AuditEventsRequest,
+  AuditEventsResult,
+  AuditLine,
+} from '@tapsake/data/audits/schemas';
+import { updateTally } from '@tapsake/data/audits/tally';
+import { hasPermission } from '@tapsake/data/orgs/permissions';
+
+import type { ServerContext } from '../../context.ts';
+import { runTransaction } from '../../database/runTransaction.ts';
+import { recordActivity } from '../activity/recordActivity.ts';
+import { alertIfLost } from '../scans/lostAlerts.ts';
+import { type AuditAccess, type AuditCaller, lockAudit } from './access.ts';
+import { saveAuditRevision } from './auditQueries.ts';
+import { correctClientTime } from './correctClientTime.ts';
+import {
+  type AuditedItem,
+  countEventsAfterFinish,
+  insertItemScans,
+  insertNewEvents,
+  lockAuditedItems,
+} from './eventQueries.ts';
+import { insertUnexpectedLines, listLinesById, upsertLines } from './lineQueries.ts';
+
+/**
+ * A phone names a tag that it does not know by its UID. This replaces the UID with the id of the
+ * tag's item, unless the tag got a line of its own before it was linked.
+ */
+function resolveTagUids(
+  events: AuditEvent[],
+  items: AuditedItem[],
+  lines: AuditLine[],
+): AuditEvent[] {
+  const itemIdsByTagUid = new Map(items.map(({ tagUid, id }) => [tagUid, id]));
+  for (const line of lines) itemIdsByTagUid.delete(line.id);
+  return events.map((event) => ({
+    ...event,
+    lineId: itemIdsByTagUid.get(event.lineId) ?? event.lineId,
+  }));
+}
+
+function applyEventsToLines(
+  { audit, userId }: AuditAccess,
+  lines: AuditLine[],
+  events: AuditEvent[],
+): AuditLine[] {
+  const linesById = new Map(lines.map((line) => [line.id, line]));
+  for (const event of events) {
+    const line = linesById.get(event.lineId) ?? buildUnknownLine(audit.id, event.lineId);
+    linesById.set(line.id, applyAuditEvent(line, event, userId));
+  }
+  return [...linesById.values()];
+}
+
+/** As outside an audit, every scan is logged and a Member's scan of a lost item raises an alert. */
+async function logItemScans(
+  transaction: PoolClient,
+  { userId, role }: AuditAccess,
+  items: AuditedItem[],
+  events: AuditEvent[],
+  now: Date,
+): Promise<void> {
+  const itemsById = new Map(items.map((item) => [item.id, item]));
+  const scans = events.filter(({ type, lineId }) => type === 'scan' && itemsById.has(lineId));
+  await insertItemScans(transaction, userId, scans);
+  if (hasPermission(role, 'manageItems')) return;
+  for (const { lineId } of scans) {
+    if (itemsById.get(lineId)?.isLost) await alertIfLost(transaction, lineId, now);
+  }
+}
+
+async function saveEvents(
+  transaction: PoolClient,
+  access: AuditAccess,
+  events: AuditEvent[],
+  now: Date,
+): Promise<void> {
+  const { audit, userId } = access;
+  const lineIds = [...new Set(events.map(({ lineId }) => lineId))];
+  const items = await lockAuditedItems(transaction, audit.orgId, lineIds);
+  const itemIds = items.map(({ id }) => id);
+  await insertUnexpectedLines(transaction, audit, itemIds);
+
+  const oldLines = await listLinesById(transaction, audit.id, [...lineIds, ...itemIds]);
+  const resolvedEvents = resolveTagUids(events, items, oldLines);
+  const newLines = applyEventsToLines(access, oldLines, resolvedEvents);
+  const tally = updateTally(audit.tally, oldLines, newLines);
+  await upsertLines(transaction, audit, newLines);
+  await saveAuditRevision(transaction, audit.id, userId, tally);
+
+  await logItemScans(transaction, access, items, resolvedEvents, now);
+  await recordActivity(transaction, {
+    orgId: audit.orgId,
+    userId,
+    action: 'audit.updated',
+    ...(lineIds.length === 1 ? { item: items[0] } : { batchItemIds: itemIds }),
+    details: { siteName: audit.siteName, itemCount: lineIds.length },
+    at: events.at(-1)?.occurredAt,
+  });
+}
+
+/** Applies, in order, the events that are new and were not made after the finish. */
+export function recordAuditEvents(
+  { pool, clock }: ServerContext,
+  caller: AuditCaller,
+  request: AuditEventsRequest,
+): Promise<AuditEventsResult> {
+  const now = clock.getCurrentTime();
+  const events = request.events.map((event) => ({
+    ...event,
+    occurredAt: correctClientTime(event.occurredAt, request.sentAt, now),
+  }));
+  return runTransaction(pool, async (transaction) => {
+    const access = await lockAudit(transaction, caller, 'scanInAudit');
+    const { audit } = access;
+    const newEvents = await insertNewEvents(transaction, audit.id, events);
+    const countedEvents = newEvents.filter(
+      ({ occurredAt }) => !audit.finishedAt || occurredAt <= audit.finishedAt,
+    );
+    if (countedEvents.length > 0) await saveEvents(transaction, access, countedEvents, now);
+    return {
+      ignoredCount: audit.finishedAt ? await countEventsAfterFinish(transaction, audit, events) : 0,
+    };
+  });
+}
