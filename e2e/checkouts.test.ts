@@ -3,22 +3,24 @@ import {
   createCrewFixture,
   fetchCheckouts,
 } from '@tapsake/dev/testing/checkoutFixtures';
+import { createFoundThreadFixture, postMessage } from '@tapsake/dev/testing/chatFixtures';
 import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
 import { createSiteFixture } from '@tapsake/dev/testing/orgFixtures';
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 
 import { expect, test } from './support/fixtures.ts';
-import { scanItem, waitForCachedItem } from './support/offlineSteps.ts';
+import { scanItem, waitForCachedItem, waitForStorageKey } from './support/offlineSteps.ts';
 
 async function restartOffline(phone, cachedItem) {
   await waitForCachedItem(phone, cachedItem);
-  await phone.page.waitForLoadState('networkidle');
+  await waitForStorageKey(phone, '/sites');
   await phone.updateSettings({ network: 'offline' });
   await phone.restartApp();
 }
 
 /** Returns an array that receives each later API request of the phone. */
 async function recordRequests(phone) {
+  await waitForStorageKey(phone, '/sites');
   await phone.page.waitForLoadState('networkidle');
   const requests = [];
   phone.page.on('request', (request) => {
@@ -42,8 +44,6 @@ test('an invited user accepts, checks a tool out and returns it', async ({ serve
 
   await phone.getButton('Accept').click();
   await expect(phone.getText(`You joined ${org.name}`)).toBeVisible();
-  await phone.getButton('Personal').click();
-  await phone.getButton(org.name).click();
   await scanItem(phone, drill);
   await expect(phone.getText('Checked out to you')).toBeVisible();
   await phone.getButton('Done').click();
@@ -137,12 +137,27 @@ test('filters and searches 10,000 items after an offline start', async ({ server
   const phone = await openPhone({ user: ben });
   await restartOffline(phone, saw);
 
-  await phone.getButton('Personal').click();
-  await phone.getButton(org.name).click();
   await phone.getButton('All sites').click();
   await phone.getButton('Van 2').click();
   await phone.page.getByRole('searchbox').fill('sabel');
   await phone.getText('Säbelsäge').click();
 
   await expect(phone.getText('SN-77')).toBeVisible();
+});
+
+test('shows a recently opened thread after an offline start', async ({ server, openPhone }) => {
+  const { owner, finder, threadId } = await createFoundThreadFixture(server);
+  await postMessage(finder, threadId, 'Found at café');
+  await postMessage(finder, threadId, 'Ask at the counter');
+  const phone = await openPhone({ user: owner });
+  await phone.openTab('Inbox');
+  await phone.getText(/Ask at the counter/).click();
+  await waitForStorageKey(phone, threadId);
+
+  await phone.updateSettings({ network: 'offline' });
+  await phone.restartApp();
+  await phone.openTab('Inbox');
+  await phone.getText(/Ask at the counter/).click();
+
+  await expect(phone.getText('Found at café')).toBeVisible();
 });

@@ -66,8 +66,6 @@ test('who has what', async ({ seed, openPhone }) => {
 test('offline queue', async ({ seed: { users, items }, openPhone }) => {
   const phone = await openPhone({ user: users.member });
   await waitForCachedItem(phone, items.compressor);
-  await phone.getButton('Personal').click();
-  await phone.getButton('Example Builders').click();
   await phone.updateSettings({ network: 'offline' });
   await scanItem(phone, items.compressor);
   await captureWithText(phone, 'Checked out to you', 'sheet-offline');

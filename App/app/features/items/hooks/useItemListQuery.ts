@@ -6,6 +6,7 @@ import { usePagedQuery } from '@app/api/usePagedQuery';
 import type { RowQuery } from '@app/components/PagedList';
 import { applyHolderChanges, holderChangeKind } from '@app/features/checkouts/holderChanges';
 import { useFallbackItems } from '@app/features/offline/hooks/useFallbackItems';
+import { useIsCacheLoaded } from '@app/features/offline/hooks/useIsCacheLoaded';
 import { usePendingPayloads } from '@app/features/offline/hooks/usePendingPayloads';
 
 import { ITEM_LIST_PATH } from '../itemQueryData';
@@ -16,6 +17,7 @@ const getItemRows = (page: ItemPage) => page.items;
 export function useItemListQuery(filter: ItemFilter): RowQuery<ItemSummary> {
   const query = usePagedQuery({ path: ITEM_LIST_PATH, params: filter, getRows: getItemRows });
   const fallbackItems = useFallbackItems(filter, query);
+  const isCacheLoaded = useIsCacheLoaded();
   const holderChanges = usePendingPayloads(holderChangeKind);
   const items = useMemo(
     () => query.data?.map((item) => applyHolderChanges(item, holderChanges)),
@@ -24,5 +26,5 @@ export function useItemListQuery(filter: ItemFilter): RowQuery<ItemSummary> {
 
   return fallbackItems
     ? { ...query, data: fallbackItems, hasNextPage: false, isFetchNextPageError: false }
-    : { ...query, data: items };
+    : { ...query, data: items, isPaused: query.isPaused && isCacheLoaded };
 }

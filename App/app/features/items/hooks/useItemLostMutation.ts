@@ -7,7 +7,7 @@ import { useApiMutation } from '@app/api/useApiMutation';
 import { useNotificationPrompt } from '@app/features/notifications/hooks/useNotificationPrompt';
 import { useServices } from '@app/services/ServicesContext';
 
-import { getItemQueryKey } from './useItemQuery';
+import { getItemQueryKey } from '../itemQueryData';
 
 /** `mutate(true)` marks the item lost, and `mutate(false)` marks it found. */
 export function useItemLostMutation(itemId: string) {

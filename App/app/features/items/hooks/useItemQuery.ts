@@ -9,17 +9,17 @@ import type { QueryStatus } from '@app/components/QueryPlaceholder';
 import { applyHolderChanges, holderChangeKind } from '@app/features/checkouts/holderChanges';
 import { recountLoanDays } from '@app/features/offline/cache/recountLoanDays';
 import { useCachedItem } from '@app/features/offline/hooks/useCachedItem';
+import { useIsCacheLoaded } from '@app/features/offline/hooks/useIsCacheLoaded';
 import { usePendingPayloads } from '@app/features/offline/hooks/usePendingPayloads';
 import { useIsOnline } from '@app/hooks/useIsOnline';
 
 import { getItemQueryKey } from '../itemQueryData';
 
-export { getItemQueryKey };
-
 /** The server's item, or the cached one while the server has not answered, with pending changes. */
 export function useItemQuery(itemId: string): QueryStatus & { data: Item | undefined } {
   const api = useApi();
   const isOnline = useIsOnline();
+  const isCacheLoaded = useIsCacheLoaded();
   const cachedItem = useCachedItem(itemId);
   const holderChanges = usePendingPayloads(holderChangeKind);
   const { data, error, isPaused, refetch } = useQuery({
@@ -34,5 +34,10 @@ export function useItemQuery(itemId: string): QueryStatus & { data: Item | undef
   }, [hasResponse, data, cachedItem, holderChanges]);
 
   // A cached copy must not outlive the user's access to the item.
-  return { data: hasErrorCode(error, 'NOT_FOUND') ? undefined : item, error, isPaused, refetch };
+  return {
+    data: hasErrorCode(error, 'NOT_FOUND') ? undefined : item,
+    error,
+    isPaused: isPaused && isCacheLoaded,
+    refetch,
+  };
 }

@@ -7,20 +7,28 @@ import { useServices } from '@app/services/ServicesContext';
 
 import type { ItemSelection } from '../components/ItemFilterBar';
 
+/** Someone who joined an organization and has no tags of their own starts on its items. */
+function getDefaultSelection(tagCount: number, orgs: Org[] | undefined): ItemSelection {
+  const joinedOrg = orgs?.find(({ role }) => role !== 'owner');
+  return tagCount === 0 && joinedOrg ? { orgId: joinedOrg.id } : {};
+}
+
 /** The filters of the Items tab. The chosen organization survives a restart. */
 export function useItemSelection(orgs: Org[] | undefined) {
   const { storage } = useServices();
-  const storageKey = `itemListOrgId.v1.${useCurrentUser().id}`;
-  const [selection, setSelection] = useState<ItemSelection>({});
+  const user = useCurrentUser();
+  const storageKey = `itemListOrgId.v1.${user.id}`;
+  const [chosenSelection, setChosenSelection] = useState<ItemSelection | null>(null);
+  const selection = chosenSelection ?? getDefaultSelection(user.tagCount, orgs);
 
   useEffect(() => {
     void storage.getItem(storageKey).then((orgId) => {
-      if (orgId) setSelection({ orgId });
+      if (orgId !== null) setChosenSelection(orgId ? { orgId } : {});
     });
   }, [storage, storageKey]);
 
   function changeSelection(newSelection: ItemSelection) {
-    setSelection(newSelection);
+    setChosenSelection(newSelection);
     if (newSelection !== 'borrowed') void storage.setItem(storageKey, newSelection.orgId ?? '');
   }
 

@@ -9,6 +9,7 @@ import { getScopeCachePrefix, getUserCachePrefix } from './cacheKeys';
 
 /** The items of one user and their organizations, in memory and each under its own storage key. */
 export class ItemCache extends ChangeNotifier {
+  isLoaded = false;
   private readonly itemsById = new Map<string, ItemSnapshot>();
   /** Keyed by tag UID and by tag code, which differ in length. */
   private readonly itemsByTag = new Map<string, ItemSnapshot>();
@@ -121,6 +122,7 @@ export class ItemCache extends ChangeNotifier {
     const items = await readStoredValues<ItemSnapshot>(this.storage, this.itemKeyPrefix);
     this.cursorsByScopeId = new Map(JSON.parse(cursorsJson ?? '[]') as [string, string][]);
     for (const item of items) this.addToMemory(item);
+    this.isLoaded = true;
     this.notifyListeners();
   }
 

@@ -9,7 +9,7 @@ import { getErrorMessage } from '@app/api/ApiError';
 import { useApi } from '@app/api/useApi';
 import { useApiMutation } from '@app/api/useApiMutation';
 import type { ItemFormValues } from '@app/features/items/form/useItemForm';
-import { getItemQueryKey } from '@app/features/items/hooks/useItemQuery';
+import { getItemQueryKey } from '@app/features/items/itemQueryData';
 import { useToast } from '@app/hooks/useToast';
 import type { LocalFile } from '@app/services/FileService';
 
