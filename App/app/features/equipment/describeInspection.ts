@@ -5,7 +5,7 @@ import { INSPECTION_DUE_SOON_DAYS } from '@tapsake/data/equipment/schemas';
 import { formatQuantity } from '@app/utils/formatCounts';
 import { getLocalCalendarDate } from '@app/utils/formatDates';
 
-export interface InspectionWarning {
+interface InspectionWarning {
   tone: 'danger' | 'warning';
   /** "5 days overdue", "due today" or "due in 3 days". */
   summary: string;

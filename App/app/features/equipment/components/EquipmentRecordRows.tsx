@@ -7,14 +7,15 @@ import { Glyph } from '@app/components/Glyph';
 import { ListRow } from '@app/components/ListRow';
 import { ListSection } from '@app/components/ListSection';
 import type { SectionAction } from '@app/components/SectionTitle';
+import { StatusChip } from '@app/components/StatusChip';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { spacing } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
 import { formatQuantity } from '@app/utils/formatCounts';
 import { formatCalendarDate, getLocalCalendarDate } from '@app/utils/formatDates';
+import { capitalizeFirstLetter } from '@app/utils/formatText';
 
 import { describeInspection } from '../describeInspection';
-import { InspectionChip } from './InspectionChip';
 
 interface Props {
   heading: { label: string } | { title: string; action?: SectionAction };
@@ -36,9 +37,8 @@ function NextInspectionRow({ date, hasWarningChip }: { date: string; hasWarningC
   const warning = describeInspection(date);
   if (!warning) return <ListRow title={title} value={dateText} />;
   if (hasWarningChip) {
-    return (
-      <ListRow title={title} detail={dateText} trailing={<InspectionChip warning={warning} />} />
-    );
+    const chip = <StatusChip tone={warning.tone} label={capitalizeFirstLetter(warning.summary)} />;
+    return <ListRow title={title} detail={dateText} trailing={chip} />;
   }
   const coloredDate = (
     <AppText variant="button" tone={warning.tone}>

@@ -18,7 +18,7 @@ import { useEquipmentForm } from '../form/useEquipmentForm';
 import { useSaveRecordMutation } from '../form/useSaveRecordMutation';
 import { useEquipmentRecordQuery } from '../hooks/useEquipmentRecordQuery';
 
-const TITLE = 'Equipment Record';
+const TITLE = 'Equipment';
 
 interface FormProps {
   itemId: string;

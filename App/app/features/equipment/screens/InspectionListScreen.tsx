@@ -1,5 +1,6 @@
 import { INSPECTION_DUE_SOON_DAYS, type InspectionItem } from '@tapsake/data/equipment/schemas';
 
+import { AppText } from '@app/components/AppText';
 import { EmptyState } from '@app/components/EmptyState';
 import { Footnote } from '@app/components/Footnote';
 import { PagedList } from '@app/components/PagedList';
@@ -7,23 +8,26 @@ import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ItemRow } from '@app/features/items/components/ItemRow';
 import { OfflineBanner } from '@app/features/offline/components/OfflineBanner';
 import type { ScreenProps } from '@app/navigation/RootStack';
-import { formatCalendarDate } from '@app/utils/formatDates';
-import { joinDetails } from '@app/utils/formatText';
+import { capitalizeFirstLetter } from '@app/utils/formatText';
 
-import { InspectionChip } from '../components/InspectionChip';
 import { describeInspection } from '../describeInspection';
 import { useInspectionListQuery } from '../hooks/useInspectionListQuery';
 
 function InspectionRow({ item }: { item: InspectionItem }) {
   const warning = describeInspection(item.nextInspection, item.daysUntilInspection);
   const location = item.checkout ? `Held by ${item.checkout.holderName}` : item.siteName;
-  return (
-    <ItemRow
-      item={item}
-      detail={joinDetails(formatCalendarDate(item.nextInspection), location)}
-      trailing={warning && <InspectionChip warning={warning} />}
-    />
+  // A chip at the right would leave too little width for the name on a small phone.
+  const detail = (
+    <>
+      {warning && (
+        <AppText variant="detail" tone={warning.tone}>
+          {capitalizeFirstLetter(warning.summary)}
+        </AppText>
+      )}
+      {location !== null && ` · ${location}`}
+    </>
   );
+  return <ItemRow item={item} detail={detail} trailing={null} hasChevron />;
 }
 
 export function InspectionListScreen({ route }: ScreenProps<'InspectionList'>) {
@@ -38,7 +42,7 @@ export function InspectionListScreen({ route }: ScreenProps<'InspectionList'>) {
         footer={
           <Footnote
             icon="calendar-clock"
-            text={`Overdue, or due within ${INSPECTION_DUE_SOON_DAYS} days. An item leaves this list when its equipment record gets a later date.`}
+            text={`Overdue, or due within ${INSPECTION_DUE_SOON_DAYS} days. After an inspection, set the next date on the item.`}
           />
         }
         emptyState={

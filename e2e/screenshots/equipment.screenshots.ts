@@ -1,0 +1,58 @@
+import { expect, test } from '../support/fixtures.ts';
+import { fillFields } from '../support/forms.ts';
+import { captureScreen } from './captureScreen.ts';
+
+test('inspections, the record and its form', async ({ seed, openPhone }) => {
+  const phone = await openPhone({ user: seed.users.admin });
+  await phone.openTab('Organization');
+  await phone.getButton(/^Inspections/).click();
+  await expect(phone.getButton(/^Cordless drill/)).toBeVisible();
+  await captureScreen(phone.page, 'equipment/inspections');
+
+  await phone.getButton(/^Cordless drill/).click();
+  await phone.getText('Warranty').evaluate((row) => row.scrollIntoView({ block: 'center' }));
+  await captureScreen(phone.page, 'equipment/section');
+
+  await phone.getButton('Edit, Equipment record').click();
+  await phone.getButton('Clear Warranty ends').click();
+  await captureScreen(phone.page, 'equipment/form');
+
+  await phone.pickFile(phone.getButton('Add manual'), {
+    name: 'Battery charger safety instructions, second edition.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from('Plain text'),
+  });
+  await phone.getButton('Add service entry').click();
+  await fillFields(phone, { 'What was done': 'Cleaned the vents and replaced both brushes' });
+  await phone.getButton('Save').click();
+  await expect(phone.getText(/^Not uploaded/)).toBeVisible();
+  await captureScreen(phone.page, 'equipment/form-error');
+});
+
+test('the record after a scan', async ({ seed, openPhone }) => {
+  const { tagUrl } = seed.items.drill;
+  const phone = await openPhone({ user: seed.users.member, initialUrl: tagUrl });
+  await expect(phone.getButton(/^Manual/)).toBeVisible();
+  await captureScreen(phone.page, 'equipment/sheet');
+
+  await phone.getButton(/^Service history/).click();
+  await expect(phone.getText('Replaced the chuck')).toBeVisible();
+  await captureScreen(phone.page, 'equipment/service-history');
+
+  await phone.openLink(tagUrl);
+  await phone.getButton(/^Manual/).click();
+  await expect(phone.page.getByAltText(/Quick guide/)).toBeVisible();
+  await captureScreen(phone.page, 'equipment/manual');
+});
+
+test('empty states', async ({ seed, openPhone }) => {
+  const phone = await openPhone({ user: seed.users.pro });
+  await phone.openTab('More');
+  await phone.getButton('Inspections').click();
+  await expect(phone.getText('No inspections due')).toBeVisible();
+  await captureScreen(phone.page, 'equipment/inspections-empty');
+
+  await phone.openLink(seed.items.camera.tagUrl);
+  await phone.getText('Add details').evaluate((row) => row.scrollIntoView({ block: 'center' }));
+  await captureScreen(phone.page, 'equipment/section-empty');
+});
