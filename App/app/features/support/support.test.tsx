@@ -49,7 +49,7 @@ describe('Support', () => {
     await openSupport({ threads: [THREAD] });
 
     expect(await screen.findByText('My tag cracked.')).toBeOnTheScreen();
-    expect(screen.getByText('We reply within one business day.')).toBeOnTheScreen();
+    expect(screen.getByText(/We reply within one business day/)).toBeOnTheScreen();
   });
 
   test.each([

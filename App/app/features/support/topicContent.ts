@@ -14,19 +14,19 @@ export const TOPIC_CONTENT: Record<SupportTopic, TopicContent> = {
   question: {
     icon: 'chat-question',
     color: 'blue',
-    detail: 'Items, tags, plans or your account',
+    detail: 'Items, tags or your plan',
     placeholder: 'What would you like to know?',
   },
   tag_replacement: {
     icon: 'tag',
     color: 'orange',
-    detail: 'A tag is damaged or won’t scan',
+    detail: 'Damaged or won’t scan',
     placeholder: 'Which item is the tag on, and what happens when you scan it?',
   },
   business_onboarding: {
     icon: 'office-building',
     color: 'indigo',
-    detail: 'Set up your team, sites and tools',
+    detail: 'Get your team set up',
     placeholder: 'How many people, sites and tools do you have?',
   },
   feature_request: {

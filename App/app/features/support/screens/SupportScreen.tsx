@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { includesPlan, PLAN_NAMES } from '@tapsake/data/billing/planRules';
+import { type Entitlement, includesPlan, PLAN_NAMES } from '@tapsake/data/billing/planRules';
 import type { ThreadPage } from '@tapsake/data/chat/schemas';
 import { supportTopicSchema } from '@tapsake/data/support/schemas';
 
 import { useCurrentUser } from '@app/api/useCurrentUser';
 import { usePagedQuery } from '@app/api/usePagedQuery';
 import { BrandMark } from '@app/components/BrandMark';
-import { Footnote } from '@app/components/Footnote';
+import { ListRow } from '@app/components/ListRow';
 import { ListSection } from '@app/components/ListSection';
 import { PagedList } from '@app/components/PagedList';
 import { ScreenLayout } from '@app/components/ScreenLayout';
@@ -23,7 +23,14 @@ import { TopicRow } from '../components/TopicRow';
 
 const getRows = (page: ThreadPage) => page.threads;
 
-function SupportHeader({ hasThreads }: { hasThreads: boolean }) {
+function describeReplyTime(entitlement: Entitlement): string {
+  const replyTime = 'We reply within one business day.';
+  return includesPlan(entitlement, 'pro')
+    ? `${replyTime} Your ${PLAN_NAMES[entitlement.plan]} plan includes priority support.`
+    : replyTime;
+}
+
+function SupportHeader() {
   const navigation = useAppNavigation();
   const user = useCurrentUser();
   return (
@@ -31,15 +38,8 @@ function SupportHeader({ hasThreads }: { hasThreads: boolean }) {
       <StatusCard
         leading={<BrandMark size={44} />}
         title="How can we help?"
-        detail="We reply within one business day."
-      >
-        {includesPlan(user, 'pro') && (
-          <Footnote
-            icon="lightning-bolt-outline"
-            text={`Your ${PLAN_NAMES[user.plan]} plan includes priority support.`}
-          />
-        )}
-      </StatusCard>
+        detail={describeReplyTime(user)}
+      />
       <ListSection title="Choose a topic" leadingWidth={30}>
         {supportTopicSchema.options.map((topic) => (
           <TopicRow
@@ -49,7 +49,7 @@ function SupportHeader({ hasThreads }: { hasThreads: boolean }) {
           />
         ))}
       </ListSection>
-      {hasThreads && <SectionTitle title="Your requests" />}
+      <SectionTitle title="Your requests" />
     </View>
   );
 }
@@ -63,14 +63,12 @@ export function SupportScreen() {
       <OfflineBanner />
       <PagedList
         query={threadsQuery}
-        header={<SupportHeader hasThreads={Boolean(threadsQuery.data?.length)} />}
+        header={<SupportHeader />}
         renderRow={(thread) => <ThreadRow thread={thread} />}
         emptyState={
-          <Footnote
-            icon="message-text-outline"
-            text="Our replies appear here and in your Inbox."
-            isCentered
-          />
+          <ListSection>
+            <ListRow title="No requests yet" detail="Our replies appear here and in your Inbox." />
+          </ListSection>
         }
       />
     </ScreenLayout>
@@ -78,5 +76,5 @@ export function SupportScreen() {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.xl, paddingVertical: spacing.sm },
+  header: { gap: spacing.xl, paddingTop: spacing.sm },
 });
