@@ -1,4 +1,4 @@
-const TEST_FILES = '\\.test\\.m?tsx?$|^App/testing/';
+const TEST_FILES = '\\.test\\.m?tsx?$|^App/testing/|^Server/src/system-tests/';
 const DEVICE_LIBRARIES = [
   '@dr.pogodin/react-native-fs',
   '@react-native-async-storage',

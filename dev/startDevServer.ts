@@ -1,13 +1,12 @@
-import { once } from 'node:events';
 import http from 'node:http';
-import type { AddressInfo } from 'node:net';
 
 import { type LevelWithSilent, pino } from 'pino';
 
-import { ConfigError, parseConfig } from '@tapsake/server/config';
+import { parseConfig } from '@tapsake/server/config';
 import { createServerContext } from '@tapsake/server/context';
 import { createServer } from '@tapsake/server/createServer';
 import { migrateDatabase } from '@tapsake/server/database/migrateDatabase';
+import { listenOnPort } from '@tapsake/server/http/listenOnPort';
 import type { CRON_ITEMS } from '@tapsake/server/jobs/registry';
 
 import { allowLoopbackOrigins } from './allowLoopbackOrigins.ts';
@@ -30,23 +29,11 @@ interface DevServerOptions {
   publicUrl?: string;
 }
 
-async function bindPort(
-  httpServer: http.Server,
-  { port = 0, host = '127.0.0.1' }: DevServerOptions,
-): Promise<number> {
-  try {
-    await once(httpServer.listen(port, host), 'listening');
-  } catch (error) {
-    throw new ConfigError(`Cannot listen on HOST ${host}, PORT ${port}. ${String(error)}`);
-  }
-  return (httpServer.address() as AddressInfo).port;
-}
-
 /** Starts the real server with the fakes passed in. */
 export async function startDevServer(options: DevServerOptions) {
   await createDatabaseIfAbsent(options.databaseUrl);
   const httpServer = http.createServer();
-  const port = await bindPort(httpServer, options);
+  const port = await listenOnPort(httpServer, options.host ?? '127.0.0.1', options.port ?? 0);
   const url = options.publicUrl ?? `http://localhost:${port}`;
 
   const clock = new FakeClock();

@@ -30,7 +30,9 @@ const environmentSchema = z.object({
 export class ConfigError extends Error {}
 
 export function parseConfig(environment: Record<string, string | undefined>) {
-  const result = environmentSchema.safeParse(environment, {
+  // A line such as `SECRET_KEY=` in .env sets no value.
+  const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== '');
+  const result = environmentSchema.safeParse(Object.fromEntries(nonEmptyEntries), {
     error: (issue) => (issue.input === undefined ? 'is not set' : undefined),
   });
   if (!result.success) {

@@ -10,7 +10,7 @@ function serializeError(error: unknown): object {
     type: error.constructor.name,
     code: 'code' in error ? error.code : undefined,
     constraint: 'constraint' in error ? error.constraint : undefined,
-    stackFrames: error.stack?.match(/(?<=^ {4}at ).+/gm),
+    stackFrames: error.stack?.replace(error.message, '').match(/(?<=^ {4}at ).+/gm),
     cause: error.cause === undefined ? undefined : serializeError(error.cause),
   };
 }

@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import http from 'node:http';
 
 import { parseConfig } from './config.ts';
@@ -6,8 +5,12 @@ import { createServerContext } from './context.ts';
 import { createLogger } from './createLogger.ts';
 import { createServer } from './createServer.ts';
 import { migrateDatabase } from './database/migrateDatabase.ts';
+import { listenOnPort } from './http/listenOnPort.ts';
 import { CRON_ITEMS } from './jobs/registry.ts';
 import { runProcess, waitForTerminationSignal } from './runProcess.ts';
+
+/** Longer than a proxy's usual 60 seconds, so that it never reuses a connection that is closing. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 await runProcess(async () => {
   const config = parseConfig(process.env);
@@ -15,10 +18,15 @@ await runProcess(async () => {
   const context = await createServerContext(config, logger);
   await migrateDatabase(context);
 
-  const httpServer = http.createServer();
+  const httpServer = http.createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
   const server = await createServer({ context, httpServer, cronItems: CRON_ITEMS });
-  await once(httpServer.listen(config.port, config.host), 'listening');
-  logger.info({ address: httpServer.address() }, 'Server listening');
+  const port = await listenOnPort(httpServer, config.host, config.port);
+  logger.info({ host: config.host, port }, 'Server listening');
+  // Node would print the error's message and properties, which can quote user data.
+  process.on('uncaughtException', (err) => {
+    logger.fatal({ err }, 'Uncaught exception');
+    process.exit(1);
+  });
 
   const signal = await waitForTerminationSignal();
   logger.info({ signal }, 'Server stopping');

@@ -28,7 +28,8 @@ export async function connectDatabase(databaseUrl: string, logger: Logger): Prom
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEPALIVE_DELAY_MS,
     max: MAX_CONNECTION_COUNT,
-    options: '-c TimeZone=UTC -c jit=off',
+    // tcp_keepalives_* make PostgreSQL release the locks of an instance whose host is unreachable.
+    options: '-c TimeZone=UTC -c jit=off -c tcp_keepalives_idle=30 -c tcp_keepalives_interval=5',
     types: typeParsers,
   });
   // Without these listeners, a dropped connection would crash the process.

@@ -1,6 +1,5 @@
 import type { CronItem } from 'graphile-worker';
 
-import { AUTH_JOBS } from '../features/auth/jobs.ts';
 import { BILLING_JOBS } from '../features/billing/jobs.ts';
 import { CHAT_JOBS } from '../features/chat/jobs.ts';
 import { FILE_JOBS } from '../features/files/jobs.ts';
@@ -11,9 +10,9 @@ import { TAG_JOBS } from '../features/tags/jobs.ts';
 import { TRANSFER_JOBS } from '../features/transfers/jobs.ts';
 import { HTTP_JOBS } from '../http/jobs.ts';
 import type { JobDefinition } from './JobDefinition.ts';
+import { QUEUE_JOBS } from './queueJobs.ts';
 
 export const JOB_DEFINITIONS: JobDefinition[] = [
-  ...AUTH_JOBS,
   ...BILLING_JOBS,
   ...CHAT_JOBS,
   ...FILE_JOBS,
@@ -23,6 +22,7 @@ export const JOB_DEFINITIONS: JobDefinition[] = [
   ...TAG_JOBS,
   ...TRANSFER_JOBS,
   ...HTTP_JOBS,
+  ...QUEUE_JOBS,
 ];
 
 export const CRON_ITEMS: CronItem[] = JOB_DEFINITIONS.flatMap(({ name, schedule }) =>

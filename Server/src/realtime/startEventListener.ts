@@ -1,13 +1,11 @@
 import { on } from 'node:events';
-import { setTimeout } from 'node:timers/promises';
 
 import type { Notification } from 'pg';
 
 import type { ServerContext } from '../context.ts';
 import type { Database } from '../database/query.ts';
+import { startSupervisedTask } from '../startSupervisedTask.ts';
 import { EVENT_CHANNEL, type InstanceEvent } from './publishEvent.ts';
-
-const RECONNECT_DELAY_MS = 500;
 
 interface EventHandlers {
   /** Called for one event at a time, in commit order, with the listener's own connection. */
@@ -17,15 +15,11 @@ interface EventHandlers {
 }
 
 /** Receives the events of `publishEvent`, and reconnects after a failure. Resolves once it listens. */
-export async function startEventListener(
+export function startEventListener(
   { pool, logger }: ServerContext,
   { onEvent, onListening }: EventHandlers,
 ) {
-  const stopController = new AbortController();
-  const { signal } = stopController;
-  const firstConnection = Promise.withResolvers<undefined>();
-
-  async function listenUntilFailure(): Promise<void> {
+  return startSupervisedTask(logger, 'eventListener', async (signal, onReady) => {
     const client = await pool.connect();
     try {
       const notifications = on(client, 'notification', { signal }) as AsyncIterable<
@@ -33,7 +27,7 @@ export async function startEventListener(
       >;
       await client.query(`SET application_name = ${EVENT_CHANNEL}; LISTEN ${EVENT_CHANNEL}`);
       onListening();
-      firstConnection.resolve(undefined);
+      onReady();
       for await (const [{ payload }] of notifications) {
         await onEvent(client, JSON.parse(payload) as InstanceEvent);
       }
@@ -41,24 +35,5 @@ export async function startEventListener(
       // Closing the connection ends its LISTEN.
       client.release(true);
     }
-  }
-
-  async function listenUntilStopped(): Promise<void> {
-    while (!signal.aborted) {
-      await listenUntilFailure().catch(async (err: unknown) => {
-        if (signal.aborted) return;
-        logger.warn({ err }, 'Event listener failed; reconnecting');
-        await setTimeout(RECONNECT_DELAY_MS);
-      });
-    }
-  }
-
-  const completion = listenUntilStopped();
-  await firstConnection.promise;
-  return {
-    stop(): Promise<void> {
-      stopController.abort();
-      return completion;
-    },
-  };
+  });
 }

@@ -5,6 +5,7 @@ import { idSchema } from '@tapsake/data/fields';
 import type { JobDefinition } from '../../jobs/JobDefinition.ts';
 import { deleteFileContent } from './fileContent.ts';
 import { findFile } from './queries.ts';
+import { deleteAbandonedUploads } from './temporaryUploads.ts';
 
 const payloadSchema = z.object({ fileId: idSchema });
 
@@ -18,4 +19,5 @@ export const FILE_JOBS: JobDefinition[] = [
       await deleteFileContent(context, fileId);
     },
   },
+  { name: 'deleteAbandonedUploads', schedule: '25 * * * *', run: deleteAbandonedUploads },
 ];

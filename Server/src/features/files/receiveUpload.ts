@@ -10,6 +10,7 @@ import { formatByteCount, MAX_JSON_BODY_BYTES } from '@tapsake/data/limits';
 import type { ServerContext } from '../../context.ts';
 import { consumeRateLimit, getClientAddress, type RateLimit } from '../../http/rateLimit.ts';
 import { RequestError } from '../../http/RequestError.ts';
+import { ensureUploadDirectory } from './temporaryUploads.ts';
 
 const UPLOAD_RATE_LIMIT: RateLimit = { name: 'upload', maxCount: 120, windowSeconds: 600 };
 
@@ -33,17 +34,16 @@ export function createFileSizeError(maxByteCount: number): RequestError {
   );
 }
 
-async function parseMultipartBody({
-  request,
-  response,
-  maxByteCount,
-}: UploadOptions): Promise<void> {
-  const middleware = multer({
-    storage: multer.diskStorage({}),
-    defParamCharset: 'utf8',
-    limits: { fileSize: maxByteCount, files: 1, fields: 10, fieldSize: MAX_JSON_BODY_BYTES / 10 },
-  }).single('file');
+async function parseMultipartBody(
+  context: ServerContext,
+  { request, response, maxByteCount }: UploadOptions,
+): Promise<void> {
   try {
+    const middleware = multer({
+      dest: await ensureUploadDirectory(context),
+      defParamCharset: 'utf8',
+      limits: { fileSize: maxByteCount, files: 1, fields: 10, fieldSize: MAX_JSON_BODY_BYTES / 10 },
+    }).single('file');
     await promisify(middleware)(request, response);
   } catch (cause) {
     if (cause instanceof multer.MulterError && cause.code === 'LIMIT_FILE_SIZE') {
@@ -72,7 +72,7 @@ export async function receiveUpload<Result>(
     throw createFileSizeError(maxByteCount);
   }
   await consumeRateLimit(context, UPLOAD_RATE_LIMIT, getClientAddress(request));
-  await parseMultipartBody(options);
+  await parseMultipartBody(context, options);
 
   const { file } = request;
   if (!file) throw new RequestError('INVALID_REQUEST', 'Choose a file to send.');

@@ -15,6 +15,7 @@ import { encodeImage } from './encodeImage.ts';
 import { writeFileContent } from './fileContent.ts';
 import { insertFile, type StoredFile } from './queries.ts';
 import { createFileSizeError, type Upload } from './receiveUpload.ts';
+import { MAX_UPLOAD_AGE_MS } from './temporaryUploads.ts';
 
 const FILE_KINDS = {
   image: {
@@ -74,6 +75,9 @@ export async function storeUpload<Result>(
   }
 
   const fileId = randomUUID();
+  // A killed process never reaches the catch block. The job keeps content that has a row.
+  const runAt = new Date(Date.now() + MAX_UPLOAD_AGE_MS);
+  await enqueueJob(context.pool, 'deleteFileContent', { fileId }, { runAt });
   try {
     const file = await kind.writeContent(context, fileId, upload);
     return await runTransaction(context.pool, async (transaction) => {

@@ -1,3 +1,0 @@
-import type { JobDefinition } from '../../jobs/JobDefinition.ts';
-
-export const AUTH_JOBS: JobDefinition[] = [];

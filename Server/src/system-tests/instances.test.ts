@@ -1,0 +1,168 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { describe, test } from 'node:test';
+
+import { createSocketClient, followThread } from '@tapsake/chat-client';
+import { UNAUTHORIZED_CLOSE_CODE } from '@tapsake/data/chat/socketProtocol';
+import {
+  createFoundThreadFixture,
+  fetchThread,
+  postMessage,
+} from '@tapsake/dev/testing/chatFixtures';
+import { createLoanFixture } from '@tapsake/dev/testing/loanFixtures';
+import { openTestSocket } from '@tapsake/dev/testing/openTestSocket';
+import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
+import { waitUntil } from '@tapsake/dev/testing/waitUntil';
+
+import { enqueueJob } from '../jobs/enqueueJob.ts';
+import { setUpDeployment } from './support/setUpDeployment.ts';
+
+const { pool, smtp, startInstance, waitForJobs } = await setUpDeployment();
+// Both migrate the empty database at the same time.
+const [first, second] = await Promise.all([startInstance(), startInstance()]);
+
+describe('two instances', () => {
+  test('delivers a message to a socket on the other instance', async () => {
+    const { owner, finder, threadId } = await createFoundThreadFixture(first);
+    const ownerSocket = await openTestSocket(second, owner);
+
+    await postMessage(finder, threadId, 'Found at café');
+
+    assert.equal((await ownerSocket.waitForEvent('message.new')).message.body, 'Found at café');
+  });
+
+  test('delivers a read receipt to a socket on the other instance', async () => {
+    const { owner, finder, threadId } = await createFoundThreadFixture(first);
+    await postMessage(finder, threadId);
+    const finderSocket = await openTestSocket(second, finder);
+
+    await owner.client.put(`/api/threads/${threadId}/read`, { sequence: 1 });
+
+    assert.partialDeepStrictEqual(await finderSocket.waitForEvent('message.read'), {
+      side: 'owner',
+      sequence: 1,
+    });
+  });
+
+  test('enforces a block on a socket on the other instance', async () => {
+    const { owner, finder, threadId } = await createFoundThreadFixture(first);
+    const finderSocket = await openTestSocket(second, finder);
+
+    await owner.client.put(`/api/threads/${threadId}/block`);
+    await finderSocket.waitForEvent('thread.blocked');
+    finderSocket.sendEvent({ type: 'message.send', id: randomUUID(), threadId, body: 'Hello' });
+
+    assert.equal((await finderSocket.waitForEvent('error')).code, 'THREAD_BLOCKED');
+  });
+
+  test('closes the socket of a session that the other instance revoked', async () => {
+    const user = await createUserFixture(first);
+    const socket = await openTestSocket(second, user);
+
+    await user.client.delete('/api/sessions/current');
+
+    assert.equal(await socket.waitForCloseCode(), UNAUTHORIZED_CLOSE_CODE);
+  });
+
+  test('sends each reminder once when both instances run the reminder job', async () => {
+    // The job runs in the lender's daytime, and it is noon in this time zone.
+    const hoursBehindUtc = new Date().getUTCHours() - 12;
+    const timeZone = `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
+    const loans = await Array.fromAsync({ length: 5 }, () =>
+      createLoanFixture(first, { dueAt: '2020-01-01', timeZone }),
+    );
+
+    await Promise.all(Array.from({ length: 8 }, () => enqueueJob(pool, 'sendLoanReminders', {})));
+    await waitForJobs();
+
+    const reminderCounts = loans.map(
+      ({ borrower }) =>
+        smtp.listEmailsTo(borrower.email).filter(({ subject }) => subject.includes('overdue'))
+          .length,
+    );
+    assert.deepEqual(reminderCounts, [1, 1, 1, 1, 1]);
+  });
+});
+
+describe('faults during writes', () => {
+  /** A thread, the ids of the messages that its finder will send, and its owner's view of it. */
+  async function createConversation(messageCount) {
+    const fixture = await createFoundThreadFixture(first);
+    let state = { thread: await fetchThread(fixture.owner, fixture.threadId), messages: [] };
+    return {
+      ...fixture,
+      messageIds: Array.from({ length: messageCount }, () => randomUUID()),
+      ownerStore: { getState: () => state, setState: (nextState) => (state = nextState) },
+    };
+  }
+
+  function connectOwner(t, instance, { owner, ownerStore }) {
+    const client = createSocketClient({ serverUrl: instance.url, token: owner.token });
+    t.after(client.disconnect);
+    followThread(client, ownerStore);
+    client.connect();
+  }
+
+  /** Resends each message until it is acknowledged, and never after that. */
+  async function sendMessages({ finder, threadId, messageIds }, getInstance) {
+    for (const id of messageIds) {
+      await waitUntil(async () => {
+        finder.client.defaults.baseURL = getInstance().url;
+        const response = await postMessage(finder, threadId, 'Hello', { id }).catch(() => null);
+        return response?.status === 201;
+      });
+    }
+  }
+
+  function waitForDelivery({ ownerStore }, messageCount) {
+    return waitUntil(() => ownerStore.getState().messages.length >= messageCount, 60_000);
+  }
+
+  async function assertStoredAndDeliveredOnce(conversation) {
+    const { threadId, messageIds, ownerStore } = conversation;
+    await waitForDelivery(conversation, messageIds.length);
+    const { rows } = await pool.query(
+      'SELECT id FROM messages WHERE thread_id = $1 ORDER BY sequence',
+      [threadId],
+    );
+    assert.deepEqual(
+      rows.map(({ id }) => id),
+      messageIds,
+    );
+    assert.deepEqual(
+      ownerStore.getState().messages.map(({ id }) => id),
+      messageIds,
+    );
+  }
+
+  test('keeps each message once when every database connection is dropped', async (t) => {
+    const conversations = await Array.fromAsync({ length: 5 }, () => createConversation(30));
+    conversations.forEach((conversation) => connectOwner(t, second, conversation));
+
+    const writes = conversations.map((conversation) => sendMessages(conversation, () => first));
+    await waitForDelivery(conversations[0], 5);
+    await pool.query(
+      `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+       WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`,
+    );
+    await Promise.all(writes);
+
+    await Promise.all(conversations.map(assertStoredAndDeliveredOnce));
+  });
+
+  // This test is last because it kills `first`.
+  test('keeps each of 1,000 messages once when an instance is killed', async (t) => {
+    let instance = first;
+    const conversations = await Array.fromAsync({ length: 10 }, () => createConversation(100));
+    conversations.forEach((conversation) => connectOwner(t, instance, conversation));
+
+    const writes = conversations.map((conversation) => sendMessages(conversation, () => instance));
+    await waitForDelivery(conversations[0], 30);
+    instance = second;
+    await first.stop('SIGKILL');
+    await Promise.all(writes);
+    conversations.forEach((conversation) => connectOwner(t, second, conversation));
+
+    await Promise.all(conversations.map(assertStoredAndDeliveredOnce));
+  });
+});

@@ -1,0 +1,60 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import os from 'node:os';
+import path from 'node:path';
+
+import { buildDevEnvironment } from '../buildDevEnvironment.ts';
+import { buildDatabaseUrl, createDatabaseIfAbsent, dropDatabase } from '../databases.ts';
+import { startFakePayPal } from '../fakes/paypal/startFakePayPal.ts';
+import { startFakeSmtpServer } from '../fakes/startFakeSmtpServer.ts';
+import { waitForJobs } from './jobHelpers.ts';
+
+import { parseConfig } from '@tapsake/server/config';
+import { createServerContext } from '@tapsake/server/context';
+import { createLogger } from '@tapsake/server/createLogger';
+import {
+  type ProcessOptions,
+  type ServerProcess,
+  startServerProcess,
+} from './startServerProcess.ts';
+
+/**
+ * Creates what server processes share: an empty database, a file directory and the fake SMTP and
+ * PayPal servers. `stop` kills the processes and removes the rest.
+ */
+export async function createDeployment() {
+  const databaseUrl = buildDatabaseUrl(`tapsake_test_${randomBytes(6).toString('hex')}`);
+  await createDatabaseIfAbsent(databaseUrl);
+  const fileStorageDirectory = await mkdtemp(path.join(os.tmpdir(), 'tapsake-test-'));
+  const [smtp, payPal] = await Promise.all([startFakeSmtpServer(), startFakePayPal()]);
+  const environment = buildDevEnvironment({
+    databaseUrl,
+    fileStorageDirectory,
+    publicUrl: 'https://tapsake.example',
+    smtpUrl: smtp.url,
+    payPal: payPal.settings,
+  });
+  const context = await createServerContext(parseConfig(environment), createLogger('error'));
+  const { pool, clock } = context;
+  const serverProcesses: ServerProcess[] = [];
+
+  return {
+    environment,
+    databaseUrl,
+    fileStorageDirectory,
+    pool,
+    smtp,
+    waitForJobs: () => waitForJobs(pool),
+    /** The result also serves as the `server` argument of the fixtures. */
+    async startInstance(options?: ProcessOptions) {
+      const serverProcess = await startServerProcess(environment, options);
+      serverProcesses.push(serverProcess);
+      return { ...serverProcess, context, pool, clock, smtp, waitForJobs: () => waitForJobs(pool) };
+    },
+    async stop(): Promise<void> {
+      await Promise.all(serverProcesses.map((serverProcess) => serverProcess.stop('SIGKILL')));
+      await Promise.all([pool.end(), smtp.stop(), payPal.stop()]);
+      await Promise.all([dropDatabase(databaseUrl), rm(fileStorageDirectory, { recursive: true })]);
+    },
+  };
+}
