@@ -25,6 +25,9 @@ CREATE TABLE items (
   search_text text NOT NULL GENERATED ALWAYS AS (
     normalize_text(name || ' ' || coalesce(serial_number, '') || ' ' || coalesce(asset_number, ''))
   ) STORED,
+  -- A trigger on tags sets this, so that a list needs no join to show or filter by the tag.
+  tag_code text,
+  has_tag boolean NOT NULL GENERATED ALWAYS AS (tag_code IS NOT NULL) STORED,
   -- The statement that inserts a scan also sets this.
   last_scanned_at timestamptz(3),
   created_at timestamptz(3) NOT NULL DEFAULT now(),
@@ -35,13 +38,19 @@ CREATE TABLE items (
     ON DELETE SET NULL (site_id)
 ) WITH (fillfactor = 85);
 
+-- Each of these returns a filtered list in name order.
 CREATE INDEX ON items (owner_user_id, sort_name, id) WHERE owner_user_id IS NOT NULL;
 CREATE INDEX ON items (org_id, sort_name, id);
 CREATE INDEX ON items (org_id, status, sort_name, id);
+CREATE INDEX ON items (org_id, has_tag, sort_name, id);
 CREATE INDEX ON items (site_id, sort_name, id) WHERE site_id IS NOT NULL;
-CREATE INDEX ON items (holder_user_id, sort_name, id) WHERE holder_user_id IS NOT NULL;
+CREATE INDEX ON items (site_id, status, sort_name, id) WHERE site_id IS NOT NULL;
+CREATE INDEX ON items (site_id, has_tag, sort_name, id) WHERE site_id IS NOT NULL;
+CREATE INDEX ON items (holder_user_id, org_id, sort_name, id) WHERE holder_user_id IS NOT NULL;
+
 CREATE INDEX ON items (photo_file_id) WHERE photo_file_id IS NOT NULL;
-CREATE INDEX ON items USING gin (search_text gin_trgm_ops);
+-- Every search reads the whole pending list, so it is limited to 256 kB instead of 4 MB.
+CREATE INDEX ON items USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 256);
 
 CREATE TRIGGER delete_photo AFTER DELETE OR UPDATE OF photo_file_id ON items
   FOR EACH ROW WHEN (OLD.photo_file_id IS NOT NULL)

@@ -8,6 +8,16 @@ CREATE TABLE tags (
   created_at timestamptz(3) NOT NULL DEFAULT now()
 );
 
+-- A tag keeps its code and its item until the item is deleted, so only an insert changes the copy.
+CREATE FUNCTION copy_tag_code_to_item() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE items SET tag_code = NEW.code WHERE id = NEW.item_id AND tag_code IS DISTINCT FROM NEW.code;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER copy_to_item AFTER INSERT ON tags
+  FOR EACH ROW EXECUTE FUNCTION copy_tag_code_to_item();
+
 -- A code that is issued for a sticker and not yet linked. It resolves to nothing.
 CREATE TABLE tag_reservations (
   uid text NOT NULL,

@@ -31,7 +31,7 @@ export const ITEM_SUMMARY_COLUMNS = `
   items.last_scanned_at AS "lastScannedAt", items.created_at AS "createdAt",
   ${PHOTO_URL_SQL} || '/thumbnail' AS "thumbnailUrl",
   (SELECT name FROM sites WHERE id = items.site_id) AS "siteName",
-  (SELECT code FROM tags WHERE item_id = items.id) AS "tagCode",
+  items.tag_code AS "tagCode",
   CASE WHEN items.open_loan_id IS NOT NULL THEN (${OPEN_LOAN_SQL}) END AS loan,
   CASE WHEN items.holder_user_id IS NOT NULL THEN (${OPEN_CHECKOUT_SQL}) END AS checkout`;
 

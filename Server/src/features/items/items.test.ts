@@ -12,6 +12,8 @@ import {
 import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 
+import { MAX_CANDIDATE_COUNT } from './listItems.ts';
+
 const server = await setUpTestServer();
 
 async function listItemNames(user, params = {}) {
@@ -29,6 +31,18 @@ async function createOwnerWithItems(...itemOptions) {
     itemOptions.map((options) => createItemFixture(server, { owner, ...options })),
   );
   return { owner, item: items[0] };
+}
+
+/** Inserts "Drill 0001" and onwards. */
+async function createOrgWithDrills(itemCount) {
+  const org = await createOrgFixture(server);
+  await server.pool.query(
+    `INSERT INTO items (id, org_id, name, category)
+     SELECT gen_random_uuid(), $1, 'Drill ' || to_char(number, 'FM0000'), 'Tool'
+     FROM generate_series(1, $2) AS number`,
+    [org.id, itemCount],
+  );
+  return org;
 }
 
 describe('listing items', () => {
@@ -86,6 +100,44 @@ describe('listing items', () => {
       assert.deepEqual(await listItemNames(owner, { search }), [expectedName]);
     });
   }
+
+  test('continues a search on the next page', async () => {
+    const org = await createOrgWithDrills(PAGE_SIZE + 1);
+    const params = { orgId: org.id, search: 'drill' };
+    const { data: firstPage } = await org.owner.client.get('/api/items', { params });
+
+    const names = await listItemNames(org.owner, { ...params, cursor: firstPage.nextCursor });
+
+    assert.deepEqual(names, ['Drill 0051']);
+  });
+
+  test('finds matches both among and after the first MAX_CANDIDATE_COUNT items', async () => {
+    const org = await createOrgWithDrills(MAX_CANDIDATE_COUNT);
+    await createItemFixture(server, { org, name: 'Table saw' });
+    await createItemFixture(server, { org, name: 'Band saw' });
+
+    const names = await listItemNames(org.owner, { orgId: org.id, search: 'saw' });
+
+    assert.deepEqual(names, ['Band saw', 'Table saw']);
+  });
+
+  test('filters by site', async () => {
+    const org = await createOrgWithDrills(1);
+    const site = await createSiteFixture(server, org);
+    await createItemFixture(server, { org, site, name: 'Saw' });
+
+    assert.deepEqual(await listItemNames(org.owner, { orgId: org.id, siteId: site.id }), ['Saw']);
+  });
+
+  test('lists nothing for a site of another organization', async () => {
+    const org = await createOrgFixture(server);
+    const otherOrg = await createOrgFixture(server);
+    const site = await createSiteFixture(server, otherOrg);
+    await createItemFixture(server, { org: otherOrg, site });
+
+    assert.deepEqual(await listItemNames(org.owner, { orgId: org.id, siteId: site.id }), []);
+    assert.deepEqual(await listItemNames(org.owner, { siteId: site.id }), []);
+  });
 
   test('filters by status', async () => {
     const { owner } = await createOwnerWithItems({ name: 'Keys', isLost: true }, { name: 'Bike' });

@@ -1,47 +1,51 @@
 import type { ItemListQuery, ItemPage, ItemSummary } from '@tapsake/data/items/schemas';
 
 import type { ServerContext } from '../../context.ts';
-import {
-  buildPage,
-  decodeCursor,
-  PAGE_QUERY_LIMIT,
-  textCursorSchema,
-} from '../../database/pagination.ts';
-import { queryRows } from '../../database/query.ts';
+import { buildPage, PAGE_QUERY_LIMIT } from '../../database/pagination.ts';
+import { type Database, queryOneRow, queryRows } from '../../database/query.ts';
 import { requireOrgPermission } from '../orgs/access.ts';
+import { buildListConditions, type ListConditions } from './buildListConditions.ts';
 import { ITEM_SUMMARY_COLUMNS } from './itemColumns.ts';
 
-/** Only the filters in use appear in the SQL, so that each combination gets its own query plan. */
-function buildListStatement(userId: string, query: ItemListQuery, now: Date) {
-  const values: unknown[] = [query.orgId ?? userId, now];
-  const bindValue = (value: unknown) => `$${values.push(value)}`;
-  const conditions = [query.orgId ? 'org_id = $1' : 'owner_user_id = $1'];
+/** How many items a search or a filter by site kind tests in name order before it uses an index. */
+export const MAX_CANDIDATE_COUNT = 1_500;
 
-  if (query.status) conditions.push(`status = ${bindValue(query.status)}`);
-  if (query.siteId) conditions.push(`site_id = ${bindValue(query.siteId)}`);
-  if (query.holderUserId) conditions.push(`holder_user_id = ${bindValue(query.holderUserId)}`);
-  if (query.siteKind) {
-    conditions.push(
-      `site_id IN (SELECT id FROM sites WHERE org_id = $1 AND kind = ${bindValue(query.siteKind)})`,
-    );
-  }
-  if (query.hasTag !== undefined) {
-    conditions.push(
-      `${query.hasTag ? '' : 'NOT'} EXISTS (SELECT FROM tags WHERE item_id = items.id)`,
-    );
-  }
-  if (query.search)
-    conditions.push(`search_text LIKE build_search_pattern(${bindValue(query.search)})`);
-  const cursor = decodeCursor(query.cursor, textCursorSchema);
-  if (cursor) {
-    const [name, id] = cursor;
-    conditions.push(`(sort_name, id) > (normalize_text(${bindValue(name)}), ${bindValue(id)})`);
-  }
+/**
+ * The subquery hides `rowCount` from the planner, which then reads an index in order. A generic plan
+ * would otherwise expect the few items of an average organization, and sort all of a large one.
+ */
+function selectFirstRows(sourceSql: string, rowCount: number): string {
+  return `(SELECT * FROM ${sourceSql} ORDER BY sort_name, id LIMIT (SELECT ${rowCount})) AS items`;
+}
 
-  const sql = `
-    SELECT ${ITEM_SUMMARY_COLUMNS} FROM items WHERE ${conditions.join(' AND ')}
-    ORDER BY sort_name, id LIMIT ${PAGE_QUERY_LIMIT}`;
-  return { sql, values };
+function buildPageSql(sourceSql: string): string {
+  return `SELECT ${ITEM_SUMMARY_COLUMNS} FROM ${selectFirstRows(sourceSql, PAGE_QUERY_LIMIT)}
+          ORDER BY sort_name, id`;
+}
+
+async function queryPageRows(
+  database: Database,
+  { orderedSql, unorderedSql, values }: ListConditions,
+): Promise<ItemSummary[]> {
+  const sourceSql = `items WHERE ${orderedSql}`;
+  if (!unorderedSql) return queryRows(database, buildPageSql(sourceSql), values);
+
+  // When matches are frequent, the first candidates fill the page.
+  const candidatesSql = `${selectFirstRows(sourceSql, MAX_CANDIDATE_COUNT)} WHERE ${unorderedSql}`;
+  const rows = await queryRows<ItemSummary>(database, buildPageSql(candidatesSql), values);
+  if (rows.length === PAGE_QUERY_LIMIT) return rows;
+
+  // OFFSET 0 makes PostgreSQL find all matches before it sorts. The best index for that depends on
+  // the values, so the statement is not prepared.
+  const matchesSql = `(SELECT * FROM ${sourceSql} AND ${unorderedSql} OFFSET 0) AS items`;
+  return (await database.query<ItemSummary>(buildPageSql(matchesSql), values)).rows;
+}
+
+/** Inside the list statement, a generic plan would build the pattern again for each row. */
+async function getSearchPattern(database: Database, search: string): Promise<string> {
+  const sql = 'SELECT build_search_pattern($1) AS pattern';
+  const { pattern } = await queryOneRow<{ pattern: string }>(database, sql, [search]);
+  return pattern;
 }
 
 export async function listItems(
@@ -50,10 +54,12 @@ export async function listItems(
   query: ItemListQuery,
 ): Promise<ItemPage> {
   if (query.orgId) await requireOrgPermission(pool, userId, query.orgId, 'view');
-  const { sql, values } = buildListStatement(userId, query, clock.getCurrentTime());
-  const { rows, nextCursor } = buildPage(
-    await queryRows<ItemSummary>(pool, sql, values),
-    (item) => [item.name, item.id],
+  const searchPattern = query.search && (await getSearchPattern(pool, query.search));
+  const conditions = buildListConditions(
+    userId,
+    { ...query, searchPattern },
+    clock.getCurrentTime(),
   );
-  return { items: rows, nextCursor };
+  const page = buildPage(await queryPageRows(pool, conditions), (item) => [item.name, item.id]);
+  return { items: page.rows, nextCursor: page.nextCursor };
 }

@@ -113,9 +113,8 @@ export function getTagProgress(
 ): Promise<TagProgress> {
   return queryOneRow(
     database,
-    `SELECT count(*) AS "itemCount", count(tags.id) AS "taggedCount"
-     FROM items LEFT JOIN tags ON tags.item_id = items.id
-     WHERE org_id = $1 AND ($2::uuid IS NULL OR site_id = $2)`,
+    `SELECT count(*) AS "itemCount", count(*) FILTER (WHERE has_tag) AS "taggedCount"
+     FROM items WHERE org_id = $1 AND ($2::uuid IS NULL OR site_id = $2)`,
     [orgId, siteId],
   );
 }
