@@ -1,5 +1,6 @@
 import type { DevServer } from '../startDevServer.ts';
 import { seedActivity } from './seedActivity.ts';
+import { seedAudits } from './seedAudits.ts';
 import { seedCheckouts } from './seedCheckouts.ts';
 import { type Seed, seedCoreRecords } from './seedCoreRecords.ts';
 import { seedEquipment } from './seedEquipment.ts';
@@ -20,6 +21,7 @@ export async function seedDatabase(server: DevServer): Promise<Seed> {
   await seedTransfer(server, seed);
   await seedCheckouts(server, seed);
   await seedEquipment(server, seed);
+  await seedAudits(seed);
   await seedActivity(server, seed);
   return seed;
 }

@@ -1,0 +1,44 @@
+import { findPrimaryMark } from '@tapsake/data/audits/lineRules';
+import type { Audit, AuditLine } from '@tapsake/data/audits/schemas';
+
+import { formatDay, formatTimeOrDay } from '@app/utils/formatDates';
+import { joinDetails } from '@app/utils/formatText';
+
+/** "Scanned 10:21 by Ben". Null for a missing line. */
+export function describePresence(
+  audit: Audit,
+  line: AuditLine,
+  formatTime: (timestamp: string) => string,
+): string | null {
+  const mark = findPrimaryMark(line);
+  if (!mark) return null;
+  const action = mark.type === 'scan' ? 'Scanned' : 'Marked manually';
+  const auditor = audit.auditors.find(({ id }) => id === mark.userId);
+  return `${action} ${formatTime(mark.occurredAt)}${auditor ? ` by ${auditor.name}` : ''}`;
+}
+
+/** Why the line is unexpected. Null for an expected line. */
+export function describeOrigin(audit: Audit, line: AuditLine): string | null {
+  if (line.isExpected) return null;
+  if (!line.itemId) return 'Not an item of this organization';
+  if (line.siteName === audit.siteName) return 'Added after the audit started';
+  return line.siteName ? `Belongs at ${line.siteName}` : 'Not assigned to a site';
+}
+
+/** The best hint at where a missing item is. */
+function describeAbsence({ holderName, tagUid, lastScannedAt, category }: AuditLine): string {
+  if (holderName) return `Held by ${holderName}`;
+  if (!tagUid) return 'No tag';
+  return lastScannedAt ? `Last scanned ${formatDay(lastScannedAt)}` : category;
+}
+
+/** The detail line of a row. */
+export function describeLine(audit: Audit, line: AuditLine): string {
+  return joinDetails(
+    line.assetNumber ?? line.serialNumber,
+    line.isLost && 'Marked lost',
+    describeOrigin(audit, line) ??
+      describePresence(audit, line, formatTimeOrDay) ??
+      describeAbsence(line),
+  );
+}

@@ -1,0 +1,98 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useApiMutation } from '@app/api/useApiMutation';
+import { AppButton } from '@app/components/AppButton';
+import { ScanButton } from '@app/components/ScanButton';
+import { useConfirmation } from '@app/hooks/useConfirmation';
+import { useServices } from '@app/services/ServicesContext';
+import { radii, spacing } from '@app/theme/metrics';
+import { formatQuantity } from '@app/utils/formatCounts';
+
+import { useLineChangeMutation } from '../hooks/useLineChangeMutation';
+import type { AuditReplica } from '../replica/AuditReplica';
+import type { ScanFeedback } from './recordTagScan';
+import { ScanFeedbackCard } from './ScanFeedbackCard';
+import { useAuditScanner } from './useAuditScanner';
+
+function describeFinish(missingCount: number): string {
+  const result =
+    missingCount > 0
+      ? `${formatQuantity(missingCount, 'item')} will be recorded as missing.`
+      : 'Everything is accounted for.';
+  return `${result} Finishing ends the audit for everyone.`;
+}
+
+export function ScanControls({
+  replica,
+  canFinish,
+}: {
+  replica: AuditReplica;
+  canFinish: boolean;
+}) {
+  const { nfc } = useServices();
+  const requestConfirmation = useConfirmation();
+  const { isScanning, feedback, startScanning, stopScanning, clearFeedback } =
+    useAuditScanner(replica);
+  const changeMutation = useLineChangeMutation(replica);
+  const finishMutation = useApiMutation({ mutationFn: () => replica.finishAudit() });
+
+  function buildAction({ undoChange, isNfcDisabled }: ScanFeedback) {
+    if (isNfcDisabled) return { label: 'Open Settings', onPress: () => void nfc.openSettings() };
+    if (!undoChange) return undefined;
+    return {
+      label: 'Undo',
+      onPress: () => changeMutation.mutate(undoChange, { onSuccess: clearFeedback }),
+    };
+  }
+
+  async function confirmFinish() {
+    stopScanning();
+    const isConfirmed = await requestConfirmation({
+      title: 'Finish this audit?',
+      message: describeFinish(replica.getState().audit.tally.missingCount),
+      confirmLabel: 'Finish audit',
+    });
+    if (isConfirmed) finishMutation.mutate();
+  }
+
+  return (
+    <>
+      {feedback && <ScanFeedbackCard {...feedback} action={buildAction(feedback)} />}
+      {isScanning && !feedback && (
+        <ScanFeedbackCard
+          outcome="waiting"
+          title="Ready to scan"
+          message="Hold your phone near each tag."
+        />
+      )}
+      <View style={styles.buttons}>
+        {isScanning ? (
+          <AppButton
+            label="Pause scanning"
+            icon="pause"
+            variant="tonal"
+            onPress={stopScanning}
+            style={[styles.pill, styles.mainButton]}
+          />
+        ) : (
+          <ScanButton label="Scan tags" onPress={startScanning} style={styles.mainButton} />
+        )}
+        {canFinish && (
+          <AppButton
+            label="Finish"
+            variant="tonal"
+            isPending={finishMutation.isPending}
+            onPress={() => void confirmFinish()}
+            style={styles.pill}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  mainButton: { flex: 1 },
+  pill: { minWidth: 88, minHeight: 52, borderRadius: radii.pill },
+});

@@ -1,0 +1,96 @@
+import { useQuery } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { hasPermission } from '@tapsake/data/orgs/permissions';
+
+import { hasErrorCode } from '@app/api/ApiError';
+import { ScreenLayout } from '@app/components/ScreenLayout';
+import { OfflineBanner } from '@app/features/offline/components/OfflineBanner';
+import { OrgLoader } from '@app/features/orgs/components/OrgLoader';
+import { useSearchText } from '@app/hooks/useSearchText';
+import type { ScreenProps } from '@app/navigation/RootStack';
+import { spacing } from '@app/theme/metrics';
+
+import { AuditActionBar } from '../components/AuditActionBar';
+import { AuditLineList } from '../components/AuditLineList';
+import { AuditSummary } from '../components/AuditSummary';
+import { RejectedAuditCard } from '../components/RejectedAuditCard';
+import { AuditPlaceholder, ReplicaLoader } from '../components/ReplicaLoader';
+import { buildDownloadOptions } from '../hooks/useReplicaQuery';
+import type { AuditReplica } from '../replica/AuditReplica';
+import { OpenReportButton } from '../report/OpenReportButton';
+import { ScanControls } from '../scanning/ScanControls';
+
+const POLL_INTERVAL_MS = 3_000;
+
+interface Props {
+  title: string;
+  replica: AuditReplica;
+  canManage: boolean;
+}
+
+function AuditContent({ title, replica, canManage }: Props) {
+  const state = useSyncExternalStore(replica.subscribe, replica.getState);
+  const downloadQuery = useQuery({
+    ...buildDownloadOptions(replica),
+    refetchInterval: POLL_INTERVAL_MS,
+  });
+  const [search, setSearchText] = useSearchText();
+  const { audit } = state;
+
+  const hasLines = state.lineRevision > 0 || audit.revision === 0 || audit.tally.expectedCount > 0;
+  if (!hasLines) return <AuditPlaceholder title={title} query={downloadQuery} />;
+
+  const isRejected = audit.revision === 0 && hasErrorCode(downloadQuery.error, 'NOT_FOUND');
+  const header = (
+    <View style={styles.header}>
+      {isRejected && <RejectedAuditCard replica={replica} />}
+      <AuditSummary audit={audit} />
+    </View>
+  );
+  return (
+    <ScreenLayout
+      title={title}
+      search={{ placeholder: 'Search this audit', onChangeText: setSearchText }}
+    >
+      <OfflineBanner />
+      <AuditLineList replica={replica} state={state} search={search} header={header} />
+      {audit.finishedAt === null && (
+        <AuditActionBar>
+          <ScanControls replica={replica} canFinish={canManage} />
+        </AuditActionBar>
+      )}
+      {audit.finishedAt !== null && canManage && (
+        <AuditActionBar>
+          <OpenReportButton replica={replica} />
+        </AuditActionBar>
+      )}
+    </ScreenLayout>
+  );
+}
+
+/** An audit in progress, which becomes its result at the finish. */
+export function AuditScreen({ route }: ScreenProps<'Audit'>) {
+  const { audit } = route.params;
+  const title = `${audit.siteName} audit`;
+  return (
+    <OrgLoader orgId={audit.orgId} title={title}>
+      {(org) => (
+        <ReplicaLoader audit={audit} title={title}>
+          {(replica) => (
+            <AuditContent
+              title={title}
+              replica={replica}
+              canManage={hasPermission(org.role, 'manageAudits')}
+            />
+          )}
+        </ReplicaLoader>
+      )}
+    </OrgLoader>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm, paddingTop: spacing.sm },
+});
