@@ -1,9 +1,9 @@
+import { createFoundThreadFixture, postMessage } from '@tapsake/dev/testing/chatFixtures';
 import {
   createCheckoutFixture,
   createCrewFixture,
   fetchCheckouts,
 } from '@tapsake/dev/testing/checkoutFixtures';
-import { createFoundThreadFixture, postMessage } from '@tapsake/dev/testing/chatFixtures';
 import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
 import { createSiteFixture } from '@tapsake/dev/testing/orgFixtures';
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';

@@ -41,10 +41,12 @@ const listBodies = (collection) =>
   app.api.getRequests('POST', getPath(collection)).map(({ body }) => body);
 const findHeading = (name) => screen.findByRole('heading', { name });
 
-/** The response is newer than the cached item. */
+/** Each response is newer than the cached item. */
 function stubSnapshot(method, collection, item) {
-  const body = { ...item, readAt: new Date().toISOString() };
-  app.api.setResponse(method, getPath(collection), { schema: itemSnapshotSchema, body });
+  app.api.setResponse(method, getPath(collection), () => ({
+    schema: itemSnapshotSchema,
+    body: { ...item, readAt: new Date().toISOString() },
+  }));
 }
 
 function stubRejection(collection, code, status = 409) {

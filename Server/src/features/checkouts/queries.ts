@@ -1,4 +1,4 @@
-import type { CheckoutMethod, CheckoutPage, Checkout } from '@tapsake/data/checkouts/schemas';
+import type { Checkout, CheckoutMethod, CheckoutPage } from '@tapsake/data/checkouts/schemas';
 import { DELETED_USER_NAME } from '@tapsake/data/fields';
 
 import { buildPage, decodeNewestFirstCursor, PAGE_QUERY_LIMIT } from '../../database/pagination.ts';

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Item } from '@tapsake/data/items/schemas';
 
@@ -19,6 +19,9 @@ import type { SheetResult } from './sheetActions';
 import { SheetButtons, type SheetCallbacks } from './SheetButtons';
 import { SheetHeader } from './SheetHeader';
 
+/** In a shorter window the buttons precede the equipment record, so that they need no scrolling. */
+const FULL_SHEET_HEIGHT = 800;
+
 interface Props extends SheetCallbacks {
   item: Item;
   result: SheetResult | null;
@@ -28,6 +31,7 @@ interface Props extends SheetCallbacks {
 export function CheckoutSheetContent({ item: resolvedItem, result, userId, ...callbacks }: Props) {
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
+  const { height, fontScale } = useWindowDimensions();
   const itemId = resolvedItem.id;
   const cachedItem = useCachedItem(itemId);
   const holderChanges = usePendingPayloads(holderChangeKind);
@@ -37,6 +41,8 @@ export function CheckoutSheetContent({ item: resolvedItem, result, userId, ...ca
   );
   const description = describeSheet(item, userId, result);
   const isQueued = result !== null && holderChanges.some((change) => change.itemId === itemId);
+  const isShortWindow = height < FULL_SHEET_HEIGHT * fontScale;
+  const buttons = <SheetButtons itemId={itemId} button={description.button} {...callbacks} />;
 
   function openItemDetail() {
     callbacks.onClose();
@@ -67,6 +73,7 @@ export function CheckoutSheetContent({ item: resolvedItem, result, userId, ...ca
         />
       )}
       {description.notice && <NoticeCard {...description.notice} />}
+      {isShortWindow && buttons}
       {cachedItem && (
         <EquipmentRecordCard
           itemId={itemId}
@@ -75,7 +82,7 @@ export function CheckoutSheetContent({ item: resolvedItem, result, userId, ...ca
           onNavigate={callbacks.onClose}
         />
       )}
-      <SheetButtons itemId={itemId} button={description.button} {...callbacks} />
+      {!isShortWindow && buttons}
     </>
   );
 }

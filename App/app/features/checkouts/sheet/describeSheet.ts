@@ -38,7 +38,7 @@ function describeUnavailableItem(
       ...FAILURE,
       title: 'Marked lost',
       detail: `Since ${formatTimeOrDay(lostSince)}`,
-      notice: buildUnchangedNotice('If you have it, mark it found so the team stops looking.'),
+      notice: buildUnchangedNotice('If you have it, mark it found first.'),
       button: 'markFound',
     };
   }
@@ -57,7 +57,7 @@ function describeUnavailableItem(
     detail: `Since ${formatTimeOrDay(checkout.checkedOutAt)}`,
     badge: { icon: 'account', color: 'indigo' },
     haptic: 'warning',
-    notice: buildUnchangedNotice(`You can check it out once ${checkout.holderName} returns it.`),
+    notice: buildUnchangedNotice('You can check it out once it’s returned.'),
   };
 }
 
