@@ -10,7 +10,7 @@ export const borrowerFieldsSchema = z
   .object({ borrowerUserId: idSchema.nullish(), borrowerName: nameSchema.nullish() })
   .refine(({ borrowerUserId, borrowerName }) => Boolean(borrowerUserId) !== Boolean(borrowerName), {
     path: ['borrowerName'],
-    message: 'Either choose a person or enter a name.',
+    error: 'Either choose a person or enter a name.',
   });
 export type BorrowerFields = z.infer<typeof borrowerFieldsSchema>;
 

@@ -99,7 +99,7 @@ describe('Lend', () => {
     await openLend({ matches: [PRIYA] });
 
     await fillFields({ Borrower: 'Priya' });
-    await chooseRadio(/^Priya Nair/);
+    await chooseRadio(/Priya Nair/);
     await pressButton('Save');
 
     const { body } = await waitForRequest('POST', ITEM_LOANS_PATH);
@@ -152,7 +152,7 @@ describe('Lend', () => {
     });
     await openLend({ user: PRO_USER });
 
-    await pressButton('Use a loan template');
+    await pressButton(/Use a loan template/);
     await chooseMenuOption('Priya Nair · 10 days');
     await pressButton('Save');
 
@@ -202,15 +202,15 @@ describe('Loan Detail', () => {
     await openLoan({ side: 'borrower' });
 
     expect(await screen.findByRole('button', { name: 'Return' })).toBeVisible();
-    expect(screen.queryByRole('button', { name: /^(Due date|Film camera)/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /Due date|Film camera/ })).toBeNull();
   });
 
   test('sends the picked due date unchanged', async () => {
     stubLoanResponse('PATCH', '/api/loans/:loanId');
     await openLoan();
 
-    await pressButton(/^Due date.*Fri 9 May/);
-    await pressButton(/^Due date\W+9 May 2025/);
+    await pressButton(/Due date.*Fri 9 May/);
+    await pressButton(/Due date\W+9 May 2025/);
     await fireEvent(await screen.findByTestId('date-picker-view'), 'change', '2025-06-01');
     await pressButton('Save');
 
@@ -226,7 +226,7 @@ describe('Loan Detail', () => {
     });
     await openLoan({ canShareLink: true });
 
-    await pressButton('Share loan link');
+    await pressButton(/Share loan link/);
 
     await waitFor(() => expect(app.services.sharing.sharedTexts).toEqual([link.text]));
   });
@@ -239,7 +239,7 @@ describe('Items', () => {
     await app.render();
 
     expect(await screen.findAllByText('Film camera · With Leo')).toHaveLength(2);
-    expect(screen.getByRole('button', { name: 'All overdue loans' })).toBeVisible();
+    expect(screen.getByRole('button', { name: /All overdue loans/ })).toBeVisible();
   });
 
   test('lists borrowed items with their lender', async () => {
@@ -265,7 +265,7 @@ describe('Lending Tools', () => {
     stubTemplates();
     await app.render({ user: PRO_USER, route: { name: 'LendingTools' } });
 
-    await pressButton(/^Export lending history/);
+    await pressButton(/Export lending history/);
 
     await waitFor(() =>
       expect(app.services.sharing.sharedFiles).toMatchObject([

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '@app/components/AppButton';
 import { EmptyState } from '@app/components/EmptyState';
 import { PagedList } from '@app/components/PagedList';
 import { SectionTitle } from '@app/components/SectionTitle';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
+import { spacing } from '@app/theme/metrics';
 
 import { useLoanTemplatesQuery } from '../hooks/useLoanTemplatesQuery';
 import { LoanExportSection } from './LoanExportSection';
@@ -21,7 +23,9 @@ export function LendingToolList({ orgId, header }: { orgId: string | null; heade
       header={
         <>
           {header}
-          <LoanExportSection orgId={orgId} />
+          <View style={styles.exportSection}>
+            <LoanExportSection orgId={orgId} />
+          </View>
           {Boolean(templatesQuery.data?.length) && (
             <SectionTitle title="Loan templates" action={{ label: 'Add', onPress: addTemplate }} />
           )}
@@ -40,3 +44,7 @@ export function LendingToolList({ orgId, header }: { orgId: string | null; heade
     />
   );
 }
+
+const styles = StyleSheet.create({
+  exportSection: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
+});

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '@app/components/AppButton';
+import { AppText } from '@app/components/AppText';
 import { BottomBar } from '@app/components/BottomBar';
-import { EmptyState } from '@app/components/EmptyState';
 import { IconTile } from '@app/components/IconTile';
 import { ListRow } from '@app/components/ListRow';
 import { ListSection } from '@app/components/ListSection';
 import { ScrollContent } from '@app/components/ScrollContent';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
+import { spacing } from '@app/theme/metrics';
 
 /** Describes the lending tools to a user whose plan lacks them. */
 export function LendingToolsOffer({ header }: { header: ReactNode }) {
@@ -16,11 +18,15 @@ export function LendingToolsOffer({ header }: { header: ReactNode }) {
     <>
       <ScrollContent>
         {header}
-        <EmptyState
-          icon="hand-extended-outline"
-          title="For people who lend a lot"
-          message="Loans, reminders and returns are free on every plan. Pro adds these tools."
-        />
+        <View style={styles.intro}>
+          <IconTile icon="hand-extended" color="orange" size={56} />
+          <AppText role="heading" variant="sectionTitle" isCentered>
+            For people who lend a lot
+          </AppText>
+          <AppText color="textSecondary" isCentered>
+            Loans, reminders and returns are free on every plan. Pro adds these tools.
+          </AppText>
+        </View>
         <ListSection leadingWidth={44}>
           <ListRow
             title="Loan templates"
@@ -43,3 +49,7 @@ export function LendingToolsOffer({ header }: { header: ReactNode }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  intro: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.sm },
+});
