@@ -5,13 +5,13 @@ import { describe, test } from 'node:test';
 import { MAX_MANUAL_COUNT, serviceEntryPageSchema } from '@tapsake/data/equipment/schemas';
 import { PAGE_SIZE } from '@tapsake/data/limits';
 import { createCrewFixture } from '@tapsake/dev/testing/checkoutFixtures';
-import { createImageFixture, PDF_FIXTURE } from '@tapsake/dev/testing/fileFixtures';
 import {
   fetchEquipmentRecord,
   patchEquipmentDates,
   putServiceEntry,
   uploadManual,
 } from '@tapsake/dev/testing/equipmentFixtures';
+import { createImageFixture, PDF_FIXTURE } from '@tapsake/dev/testing/fileFixtures';
 import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
 import { createMemberFixture } from '@tapsake/dev/testing/orgFixtures';
 import { listActivitySentences } from '@tapsake/dev/testing/orgHelpers';

@@ -22,8 +22,8 @@ import {
   deleteManualRow,
   findManual,
   getEquipmentRecord,
-  upsertEquipmentDates,
   insertManual,
+  upsertEquipmentDates,
 } from './queries.ts';
 import {
   deleteServiceEntryRow,
