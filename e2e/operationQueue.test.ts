@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { setImmediate } from 'node:timers/promises';
 
 import * as fc from 'fast-check';
 
@@ -7,7 +6,6 @@ import { FakeKeyValueStorage } from '@tapsake/dev/fakes/devices/FakeKeyValueStor
 import { createCrewFixture } from '@tapsake/dev/testing/checkoutFixtures';
 import { waitUntil } from '@tapsake/dev/testing/waitUntil';
 
-import { createNetworkError } from '../App/app/api/ApiError.ts';
 import { createApiClient } from '../App/app/api/createApiClient.ts';
 import {
   applyHolderChanges,
@@ -18,64 +16,19 @@ import { ItemCache } from '../App/app/features/offline/cache/ItemCache.ts';
 import { EntryStore } from '../App/app/features/offline/queue/EntryStore.ts';
 import { OperationQueue } from '../App/app/features/offline/queue/OperationQueue.ts';
 import { scanKind } from '../App/app/features/offline/scanKind.ts';
+import {
+  createProcessStorage,
+  faultListArbitrary,
+  FaultyNetwork,
+} from './support/faultInjection.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const SEED = 20_270_514;
 
-/** Applies one of `faults` to each request, and delivers requests unchanged after the last. */
-class FaultyNetwork {
-  delayedDeliveries = [];
-  runningRequests = new Set();
-
-  constructor(faults) {
-    this.faults = [...faults];
-  }
-
-  async sendRequest(callServer) {
-    const deliverRequest = () => {
-      const request = callServer().finally(() => this.runningRequests.delete(request));
-      this.runningRequests.add(request);
-      return request;
-    };
-
-    switch (this.faults.shift()) {
-      case 'dropRequest':
-        throw createNetworkError('request dropped');
-      case 'dropResponse':
-        await deliverRequest();
-        throw createNetworkError('response dropped');
-      case 'repeatRequest':
-        return (await Promise.all([deliverRequest(), deliverRequest()]))[0];
-      case 'delayRequest':
-        this.delayedDeliveries.push(deliverRequest);
-        throw createNetworkError('request timed out');
-      case 'delayResponse': {
-        const response = await deliverRequest();
-        return new Promise((resolve) => this.delayedDeliveries.push(() => resolve(response)));
-      }
-      default:
-        return deliverRequest();
-    }
-  }
-
-  async deliverDelayedMessages() {
-    await Promise.all(this.delayedDeliveries.splice(0).map((deliverMessage) => deliverMessage()));
-  }
-
-  async waitUntilIdle() {
-    do {
-      await Promise.allSettled(this.runningRequests);
-      await setImmediate();
-    } while (this.runningRequests.size > 0);
-  }
-}
-
 /** The app's own queue and cache. After `killProcess`, none of their storage calls completes. */
 async function launchApp({ server, user, disk, network }) {
-  let isKilled = false;
-  const storage = new Proxy(disk, {
-    get: (target, name) => (isKilled ? () => Promise.race([]) : target[name]),
-  });
+  const killController = new AbortController();
+  const storage = createProcessStorage(disk, killController.signal);
   const client = createApiClient({ services: { serverUrl: server.url }, token: user.token });
   const itemCache = new ItemCache(storage, user.id);
   const queue = new OperationQueue(new EntryStore(storage, user.id, [scanKind, holderChangeKind]), {
@@ -86,7 +39,7 @@ async function launchApp({ server, user, disk, network }) {
   queue.resumeUploads();
 
   function killProcess() {
-    isKilled = true;
+    killController.abort();
     queue.pauseUploads();
   }
   return { itemCache, queue, killProcess };
@@ -165,28 +118,16 @@ test('stores each confirmed operation once and in order, whatever the faults and
       ),
     },
   );
-  const faultArbitrary = fc.constantFrom(
-    'none',
-    'dropRequest',
-    'dropResponse',
-    'repeatRequest',
-    'delayRequest',
-    'delayResponse',
-  );
-  const constraints = { maxLength: 30, size: 'max' };
+  const stepListArbitrary = fc.array(stepArbitrary, { maxLength: 30, size: 'max' });
 
   await fc.assert(
-    fc.asyncProperty(
-      fc.array(stepArbitrary, constraints),
-      fc.array(faultArbitrary, constraints),
-      async (steps, faults) => {
-        const crew = await createCrewFixture(server);
+    fc.asyncProperty(stepListArbitrary, faultListArbitrary, async (steps, faults) => {
+      const crew = await createCrewFixture(server);
 
-        const confirmedOperations = await runScenario(server, crew, steps, faults);
+      const confirmedOperations = await runScenario(server, crew, steps, faults);
 
-        expect(await readStoredOperations(server, crew.drill)).toEqual(confirmedOperations);
-      },
-    ),
+      expect(await readStoredOperations(server, crew.drill)).toEqual(confirmedOperations);
+    }),
     { seed: SEED, numRuns: 30 },
   );
 });

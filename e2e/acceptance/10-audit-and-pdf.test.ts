@@ -1,10 +1,10 @@
 import { createWarehouseFixture, fetchAudits } from '@tapsake/dev/testing/auditFixtures';
 
 import {
+  extractPageTexts,
   finishOpenAudit,
   openAuditList,
   scanExpectedItems,
-  shareOpenPdf,
   startSiteAudit,
 } from '../support/auditSteps.ts';
 import { expect, test } from '../support/fixtures.ts';
@@ -25,7 +25,8 @@ test('scanning 3 of 5 items gives 3 present and 2 missing, on screen and in the 
   await expect(phone.page.getByLabel('2 Missing', { exact: true })).toBeVisible();
   await phone.getButton('Open PDF').click();
   await expect(phone.page.getByTestId('pdf-view').getByRole('img')).toBeVisible();
-  const { pageTexts } = await shareOpenPdf(phone);
+  await phone.getButton('Share').click();
+  const pageTexts = await extractPageTexts((await phone.receiveShare()).content);
   expect(pageTexts[0]).toContain('5 expected 3 present 2 missing');
   await expect.poll(() => fetchAudits(owner, org)).toMatchObject([{ pdfUrl: expect.any(String) }]);
 });

@@ -38,10 +38,7 @@ export async function finishOpenAudit(phone: Phone): Promise<void> {
   await expect(phone.getButton('Open PDF')).toBeVisible();
 }
 
-/** Shares the PDF that is open in the viewer, and returns its content and the text of each page. */
-export async function shareOpenPdf(phone: Phone) {
-  await phone.getButton('Share').click();
-  const { content } = await phone.receiveShare();
-  const { text } = await extractText(new Uint8Array(content));
-  return { content, pageTexts: text.map((pageText) => pageText.replace(/\s+/g, ' ')) };
+export async function extractPageTexts(pdf: Buffer): Promise<string[]> {
+  const { text } = await extractText(new Uint8Array(pdf));
+  return text.map((pageText) => pageText.replace(/\s+/g, ' '));
 }

@@ -11,6 +11,8 @@ interface Props {
   title: string;
   /** The second line. It may nest AppText for a coloured part. */
   detail?: ReactNode;
+  /** Shows all of `detail` instead of its first three lines. */
+  isDetailExpanded?: boolean;
   /** Grey text at the right. */
   value?: string;
   isValueMonospaced?: boolean;
@@ -28,6 +30,7 @@ interface Props {
 export function ListRow({
   title,
   detail,
+  isDetailExpanded,
   value,
   isValueMonospaced,
   leading,
@@ -47,7 +50,11 @@ export function ListRow({
           {title}
         </AppText>
         {Boolean(detail) && (
-          <AppText variant="detail" color="textSecondary" numberOfLines={3}>
+          <AppText
+            variant="detail"
+            color="textSecondary"
+            numberOfLines={isDetailExpanded ? undefined : 3}
+          >
             {detail}
           </AppText>
         )}

@@ -50,6 +50,7 @@ export function AuditLineRow({ audit, line, isFirst, isLast, actions }: Props) {
           <ListRow
             title={line.name}
             detail={<LineDetail line={line} text={describeLine(audit, line)} />}
+            isDetailExpanded
             leading={hasTile && <IconTile {...getCategoryStyle(line.category)} size={TILE_SIZE} />}
             trailing={<LineStatusChip line={line} />}
             hasChevron={false}
