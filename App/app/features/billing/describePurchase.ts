@@ -1,5 +1,6 @@
 import {
   getPeriodEnd,
+  includesPlan,
   type PaidPlan,
   type Plan,
   PLAN_NAMES,
@@ -34,9 +35,11 @@ export function describePurchaseTerms(
   if (summary.paidUntil === null || summary.isPlanLapsed) {
     return `${priceText}. Renews ${formatCalendarDate(getPeriodEnd(new Date()))}. Cancel any time.`;
   }
+  if (!includesPlan(summary, plan)) {
+    return `${priceText} from today. It replaces ${PLAN_NAMES[summary.plan]}; unused days aren’t refunded.`;
+  }
 
   const firstCharge = `${priceText} from ${formatCalendarDate(summary.paidUntil)}.`;
   if (summary.plan === plan) return `Nothing to pay today. ${firstCharge}`;
-  if (plan === 'business') return `Starts today. ${firstCharge}`;
   return `${firstCharge} Until then you keep the plan you paid for.`;
 }

@@ -1,33 +1,27 @@
+import { includesPlan } from '@tapsake/data/billing/planRules';
 import type { Approval, ApprovalRequest } from '@tapsake/data/billing/schemas';
 
 import type { ServerContext } from '../../context.ts';
 import { RequestError } from '../../http/RequestError.ts';
 import type { PayPalApprovalRequest } from '../../services/paypal/PayPalClient.ts';
-import {
-  getPlanState,
-  insertSubscription,
-  listOpenSubscriptions,
-  type SubscriptionRow,
-} from './queries.ts';
+import { getBillingSummary } from './getBillingSummary.ts';
+import { insertSubscription, listOpenSubscriptions, type SubscriptionRow } from './queries.ts';
 import { derivePlanStatus, isBillable } from './subscriptionRules.ts';
 import { syncUserSubscriptions } from './syncSubscription.ts';
 
+/** The first payment is due on approval, or at `startAt` when it is given. */
 async function createSubscription(
-  { pool, clock, payPalClient }: ServerContext,
+  { pool, payPalClient }: ServerContext,
   userId: string,
   request: PayPalApprovalRequest,
+  startAt?: string,
 ) {
-  // A user who subscribes again after cancelling does not pay twice for the remaining days.
-  const { paidUntil } = await getPlanState(pool, userId);
-  const isStartDeferred = paidUntil !== null && new Date(paidUntil) > clock.getCurrentTime();
-  const startAt = isStartDeferred ? paidUntil : undefined;
-
   const created = await payPalClient.createSubscription({ ...request, userId, startAt });
   await insertSubscription(pool, {
     id: created.subscriptionId,
     userId,
     plan: request.plan,
-    isStartDeferred,
+    isStartDeferred: startAt !== undefined,
   });
   return created;
 }
@@ -42,6 +36,30 @@ async function reviseSubscription(
   return { subscriptionId: subscription.id, approvalUrl };
 }
 
+async function requestApprovalLink(
+  context: ServerContext,
+  userId: string,
+  request: PayPalApprovalRequest,
+) {
+  const billable = (await listOpenSubscriptions(context.pool, userId)).filter(isBillable);
+  if (billable.some(({ stage }) => stage === 'pending')) {
+    throw new RequestError('PAYMENT_IN_PROGRESS');
+  }
+
+  // PayPal does not prorate a revision, so an upgrade is a new subscription that is paid at once.
+  const { paidUntil, ...entitlement } = await getBillingSummary(context, userId);
+  if (!includesPlan(entitlement, request.plan)) return createSubscription(context, userId, request);
+
+  const current = billable.find(({ stage }) => stage === 'current');
+  if (current && derivePlanStatus(current) === 'active') {
+    return reviseSubscription(context, current, request);
+  }
+
+  // A user who subscribes again after cancelling does not pay twice for the remaining days.
+  const hasPaidDays = paidUntil !== null && new Date(paidUntil) > context.clock.getCurrentTime();
+  return createSubscription(context, userId, request, hasPaidDays ? paidUntil : undefined);
+}
+
 /** Returns the PayPal page where the user approves `plan`. The plan changes only after that. */
 export async function createApproval(
   context: ServerContext,
@@ -49,18 +67,14 @@ export async function createApproval(
   { id, plan }: ApprovalRequest,
 ): Promise<Approval> {
   await syncUserSubscriptions(context, userId);
-  const billable = (await listOpenSubscriptions(context.pool, userId)).filter(isBillable);
-  if (billable.some(({ stage }) => stage === 'pending')) {
-    throw new RequestError('PAYMENT_IN_PROGRESS');
-  }
-
   const returnUrl = `${context.config.publicUrl}/api/billing/approved`;
   const cancelUrl = `${context.config.publicUrl}/api/billing/cancelled`;
-  const request = { plan, returnUrl, cancelUrl, requestId: `${userId}-${plan}-${id}` };
-  const current = billable.find(({ stage }) => stage === 'current');
-  const link =
-    current && derivePlanStatus(current) === 'active'
-      ? await reviseSubscription(context, current, request)
-      : await createSubscription(context, userId, request);
+  const requestId = `${userId}-${plan}-${id}`;
+  const link = await requestApprovalLink(context, userId, {
+    plan,
+    returnUrl,
+    cancelUrl,
+    requestId,
+  });
   return { ...link, plan, returnUrl, cancelUrl };
 }

@@ -13,7 +13,11 @@ import { type Database, queryOneRow } from '../../database/query.ts';
 import { RequestError } from '../../http/RequestError.ts';
 import { getPlanState, lockUser } from './queries.ts';
 
-async function getEntitlement(database: Database, userId: string, now: Date): Promise<Entitlement> {
+export async function getEntitlement(
+  database: Database,
+  userId: string,
+  now: Date,
+): Promise<Entitlement> {
   const planState = await getPlanState(database, userId);
   return { plan: planState.plan, isPlanLapsed: hasPlanLapsed(planState, now) };
 }

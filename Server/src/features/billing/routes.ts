@@ -8,7 +8,8 @@ import { consumeRateLimit, type RateLimit } from '../../http/rateLimit.ts';
 import { RequestError } from '../../http/RequestError.ts';
 import { sendNoticePage } from '../../web/sendPage.ts';
 import { authenticateUser } from '../auth/authenticateUser.ts';
-import { cancelSubscription, chooseFreePlan } from './cancelSubscription.ts';
+import { cancelSubscription } from './cancelSubscription.ts';
+import { chooseFreePlan } from './chooseFreePlan.ts';
 import { createApproval } from './createApproval.ts';
 import { getBillingSummary } from './getBillingSummary.ts';
 import { mapPayPalErrors } from './mapPayPalErrors.ts';
@@ -65,7 +66,7 @@ export function registerBillingRoutes(router: Router, context: ServerContext): v
 
   router.delete('/billing/subscription', async (request, response) => {
     const user = await authenticateWithRateLimit(request);
-    await mapPayPalErrors(context, cancelSubscription(context, user.id));
+    await mapPayPalErrors(context, cancelSubscription(context, user.id, 'Cancelled in Tapsake'));
     response.json(await getBillingSummary(context, user.id));
   });
 

@@ -41,11 +41,10 @@ export function mergeSubscription(
   };
 }
 
-/** An upgrade applies at once. A downgrade applies with the first payment at the lower price. */
+/** The user has the plan of their last payment, so a downgrade applies with the next one. */
 export function derivePlanState(current: SubscriptionRow, previousState: PlanState): PlanState {
-  const paidPlan = current.paidPlan ?? previousState.plan;
   return {
-    plan: paidPlan === 'business' ? paidPlan : current.plan,
+    plan: current.paidPlan ?? previousState.plan,
     planStatus: derivePlanStatus(current),
     paidUntil: current.lastPaymentAt
       ? getPeriodEnd(current.lastPaymentAt)

@@ -116,13 +116,42 @@ describe('purchase', () => {
 });
 
 describe('plan change', () => {
-  test('applies an upgrade at once, on the same subscription', async () => {
+  test('starts a paid Business period on an upgrade', async () => {
+    server.clock.setTime('2027-03-01T12:00:00Z');
+    const user = await createSubscriberFixture(server, 'pro');
+    server.clock.setTime('2027-03-20T12:00:00Z');
+
+    await purchasePlan(server, user, 'business');
+
+    await assertBilling(user, { plan: 'business', paidUntil: '2027-04-20T12:00:00.000Z' });
+  });
+
+  test('cancels Pro once an upgrade is paid', async () => {
     const user = await createSubscriberFixture(server, 'pro');
 
     await purchasePlan(server, user, 'business');
 
-    await assertBilling(user, { plan: 'business', paidUntil: user.paidUntil });
-    assert.deepEqual(listPayPalStatuses(server, user), ['ACTIVE']);
+    assert.deepEqual(listPayPalStatuses(server, user), ['CANCELLED', 'ACTIVE']);
+  });
+
+  test('keeps Pro when the payment of an upgrade is declined', async () => {
+    const user = await createSubscriberFixture(server, 'pro');
+    const { approvalUrl } = await requestApproval(user, 'business');
+
+    await payPal.grantApproval(approvalUrl, { isPaymentDeclined: true });
+
+    await assertBilling(user, { plan: 'pro', planStatus: 'active', paidUntil: user.paidUntil });
+    assert.deepEqual(listPayPalStatuses(server, user), ['ACTIVE', 'CANCELLED']);
+  });
+
+  test('does not defer the payment of an upgrade from a cancelled plan', async () => {
+    const user = await createSubscriberFixture(server, 'pro');
+    await user.client.delete('/api/billing/subscription');
+
+    const subscriptionId = await purchasePlan(server, user, 'business');
+
+    const { lastPayment } = payPal.subscriptions.requireSubscription(subscriptionId);
+    assert.equal(lastPayment.amount.value, '19.0');
   });
 
   test('does not apply an unapproved upgrade', async () => {
@@ -152,13 +181,14 @@ describe('plan change', () => {
     await assertBilling(user, { plan: 'pro', scheduledPlan: null });
   });
 
-  test('reverts an unpaid upgrade at once on a downgrade', async () => {
-    const user = await createSubscriberFixture(server, 'pro');
-    await purchasePlan(server, user, 'business');
-
+  test('withdraws a downgrade without a new payment', async () => {
+    const user = await createSubscriberFixture(server, 'business');
     await purchasePlan(server, user, 'pro');
 
-    await assertBilling(user, { plan: 'pro', scheduledPlan: null });
+    await purchasePlan(server, user, 'business');
+
+    await assertBilling(user, { plan: 'business', scheduledPlan: null });
+    assert.deepEqual(listPayPalStatuses(server, user), ['ACTIVE']);
   });
 
   test('rejects the plan that is already billed', async () => {
@@ -249,14 +279,14 @@ describe('PayPal failure', () => {
     await assertBilling(user, { plan: 'free' });
   });
 
-  test('a rejected plan change leaves the plan unchanged', async () => {
-    const user = await createSubscriberFixture(server, 'pro');
+  test('a rejected downgrade leaves the plan unchanged', async () => {
+    const user = await createSubscriberFixture(server, 'business');
     payPal.setFault({ status: 422, pathPattern: /revise/ });
 
-    const response = await postApproval(user, 'business');
+    const response = await postApproval(user, 'pro');
 
     assert.equal(response.data.error.code, 'PAYPAL_UNAVAILABLE');
-    await assertBilling(user, { plan: 'pro', scheduledPlan: null });
+    await assertBilling(user, { plan: 'business', scheduledPlan: null });
   });
 
   test('a rejected cancellation leaves the plan active', async () => {

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
 import { reportPageSchema, reportSchema } from '@tapsake/data/support/schemas';
+import { listPayPalStatuses, purchasePlan } from '@tapsake/dev/testing/billingFixtures';
 import {
   createFinderFixture,
   createFoundThreadFixture,
@@ -74,16 +75,19 @@ describe('a report', () => {
     assert.equal((await fetchReport(reportId)).reportedUser.id, admin.id);
   });
 
-  test('returns 403 to a user who is not staff', async () => {
+  test('cannot be read by a user who is not staff', async () => {
     const { lender, reportId } = await createReportedLoanFixture(server);
 
-    const statuses = [
-      await fetchStatus(lender, '/api/reports'),
-      await fetchStatus(lender, `/api/reports/${reportId}`),
-      (await putResolution(reportId, 'account_suspended', lender)).status,
-    ];
+    assert.equal(await fetchStatus(lender, '/api/reports'), 403);
+    assert.equal(await fetchStatus(lender, `/api/reports/${reportId}`), 403);
+  });
 
-    assert.deepEqual(statuses, [403, 403, 403]);
+  test('cannot be resolved by a user who is not staff', async () => {
+    const { lender, reportId } = await createReportedLoanFixture(server);
+
+    const response = await putResolution(reportId, 'account_suspended', lender);
+
+    assert.equal(response.status, 403);
     assert.equal(await isReportListed(reportId, 'open'), true);
   });
 
@@ -138,14 +142,31 @@ describe('resolving a report', () => {
     assert.equal((await postMessage(borrower, threadId)).data.error.code, 'THREAD_CLOSED');
   });
 
-  test('by suspension locks the reported user out and closes the thread', async () => {
-    const { lender, borrower, threadId, reportId } = await createReportedLoanFixture(server);
+  test('by suspension locks the reported user out', async () => {
+    const { borrower, reportId } = await createReportedLoanFixture(server);
 
     await putResolution(reportId, 'account_suspended');
 
     assert.equal(await fetchStatus(borrower, '/api/account'), 401);
     assert.equal((await signIn(borrower)).data.error.code, 'ACCOUNT_SUSPENDED');
+  });
+
+  test('by suspension closes the thread', async () => {
+    const { lender, threadId, reportId } = await createReportedLoanFixture(server);
+
+    await putResolution(reportId, 'account_suspended');
+
     assert.equal((await fetchThread(lender, threadId)).isClosed, true);
+  });
+
+  test('by suspension cancels the subscription of the reported user', async () => {
+    const { borrower, reportId } = await createReportedLoanFixture(server);
+    await purchasePlan(server, borrower, 'pro');
+
+    await putResolution(reportId, 'account_suspended');
+    await server.waitForJobs();
+
+    assert.deepEqual(listPayPalStatuses(server, borrower), ['CANCELLED']);
   });
 
   test('cannot suspend a finder, who has no account', async () => {

@@ -5,6 +5,7 @@ import { executeStatement } from '../../database/query.ts';
 import { runTransaction } from '../../database/runTransaction.ts';
 import { RequestError } from '../../http/RequestError.ts';
 import { suspendUser } from '../account/suspendUser.ts';
+import { enqueueCancellation } from '../billing/jobs.ts';
 import { getReport } from './reportQueries.ts';
 
 /** A report is resolved once; repeating its resolution changes nothing. */
@@ -21,7 +22,9 @@ export function resolveReport(
 
     if (resolution === 'account_suspended') {
       if (!report.reportedUser) throw new RequestError('NO_REPORTED_ACCOUNT');
-      await suspendUser(transaction, report.reportedUser.id, now);
+      const userId = report.reportedUser.id;
+      await suspendUser(transaction, userId, now);
+      await enqueueCancellation(transaction, { userId, reason: 'Tapsake account suspended' });
     }
     if (resolution !== 'dismissed') {
       await executeStatement(

@@ -224,12 +224,19 @@ describe('the support queue', () => {
   });
 
   test('returns 403 to a user who is not staff', async () => {
+    const user = await createUserFixture(server);
+
+    const response = await user.client.get('/api/support-queue');
+
+    assert.equal(response.status, 403);
+  });
+
+  test('rejects a removal by a user who is not staff', async () => {
     const { user, threadId } = await createRequest();
 
-    const listResponse = await user.client.get('/api/support-queue');
-    const removalResponse = await removeFromQueue(user, threadId, 1);
+    const response = await removeFromQueue(user, threadId, 1);
 
-    assert.deepEqual([listResponse.status, removalResponse.status], [403, 403]);
+    assert.equal(response.status, 403);
     assert.deepEqual(await fetchQueuedIds(), [threadId]);
   });
 });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { hasPlanLapsed, type PlanState } from '@tapsake/data/billing/planRules';
 import { idSchema, timestampSchema } from '@tapsake/data/fields';
 import type { SupportQueueEntry, SupportQueuePage } from '@tapsake/data/support/schemas';
 
@@ -12,9 +13,8 @@ import { getReplyDeadline } from './getReplyDeadline.ts';
 
 type EntryRow = Omit<SupportQueueEntry, 'replyDueAt'> & { timeZone: string };
 
-/** The SQL counterpart of `hasPlanLapsed`, which the sort order needs. $2 is the current time. */
-const EFFECTIVE_PLAN_SQL = `
-  CASE WHEN plan_status = 'active' OR paid_until > $2 THEN plan ELSE 'free' END`;
+/** $2 holds the ids of the users with priority support. */
+const EFFECTIVE_PLAN_SQL = `CASE WHEN users.id = ANY ($2) THEN plan ELSE 'free' END`;
 
 const SORT_KEY_SQL = `${EFFECTIVE_PLAN_SQL} = 'free', awaiting_reply_since, threads.id`;
 const sortKeySchema = z.tuple([z.boolean(), timestampSchema, idSchema]);
@@ -30,6 +30,16 @@ const QUEUE_PAGE_SQL = `
     AND (${SORT_KEY_SQL}) > ($3, $4, $5)
   ORDER BY ${SORT_KEY_SQL} LIMIT ${PAGE_QUERY_LIMIT}`;
 
+/** The users in the queue whose paid plan has not lapsed. */
+async function listPriorityUserIds(database: Database, now: Date): Promise<string[]> {
+  const users = await queryRows<PlanState & { id: string }>(
+    database,
+    `SELECT id, plan, plan_status AS "planStatus", paid_until AS "paidUntil" FROM users
+     WHERE plan <> 'free' AND id IN (SELECT owner_id FROM threads WHERE awaiting_reply_since IS NOT NULL)`,
+  );
+  return users.filter((user) => !hasPlanLapsed(user, now)).map(({ id }) => id);
+}
+
 /**
  * The threads that await a reply: paid plans first, then the longest wait. It omits the threads of
  * `staffUserId`, who cannot answer them, and of suspended users, who cannot read an answer.
@@ -41,7 +51,7 @@ export async function listSupportQueue(
 ): Promise<SupportQueuePage> {
   const entryRows = await queryRows<EntryRow>(pool, QUEUE_PAGE_SQL, [
     staffUserId,
-    clock.getCurrentTime(),
+    await listPriorityUserIds(pool, clock.getCurrentTime()),
     ...(decodeCursor(cursor, sortKeySchema) ?? MIN_SORT_KEY),
   ]);
   const { rows, nextCursor } = buildPage(entryRows, getSortKey);

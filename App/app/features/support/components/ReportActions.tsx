@@ -4,7 +4,7 @@ import { ListRow } from '@app/components/ListRow';
 import { ListSection } from '@app/components/ListSection';
 import { useConfirmation } from '@app/hooks/useConfirmation';
 
-import { useResolutionMutation } from '../hooks/useReport';
+import { useResolutionMutation } from '../hooks/useResolutionMutation';
 
 const ACTION_TEXTS = {
   dismissed: {
@@ -21,7 +21,7 @@ const ACTION_TEXTS = {
     label: 'Suspend account',
     confirmLabel: 'Suspend',
     message:
-      'The reported person is signed out everywhere and can’t sign in again. The conversation closes, and their data is kept.',
+      'The reported person is signed out everywhere and can’t sign in again. The conversation closes and any subscription is cancelled. Their data is kept.',
   },
 };
 

@@ -7,7 +7,7 @@ import type { ScreenProps } from '@app/navigation/RootStack';
 import { ReportActions } from '../components/ReportActions';
 import { ReportParticipants } from '../components/ReportParticipants';
 import { ReportSummary } from '../components/ReportSummary';
-import { useReportQuery } from '../hooks/useReport';
+import { useReportQuery } from '../hooks/useReportQuery';
 
 export function ReportDetailScreen({ route }: ScreenProps<'ReportDetail'>) {
   const reportQuery = useReportQuery(route.params.reportId);

@@ -35,7 +35,7 @@ export function SupportQueueScreen() {
   }
 
   return (
-    <ScreenLayout title="Support queue">
+    <ScreenLayout title="Support Queue">
       <OfflineBanner />
       <PagedList
         query={queueQuery}

@@ -38,7 +38,7 @@ export function SupportRequestScreen({ route, navigation }: ScreenProps<'Support
 
   return (
     <FormLayout
-      title="New request"
+      title="New Request"
       saveLabel="Send"
       hasUnsavedChanges={formState.isDirty}
       isSaving={requestMutation.isPending}

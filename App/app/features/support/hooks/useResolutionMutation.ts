@@ -1,17 +1,11 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 
 import type { Report, ReportResolution } from '@tapsake/data/support/schemas';
 
 import { useApi } from '@app/api/useApi';
 import { useApiMutation } from '@app/api/useApiMutation';
 
-const getReportPath = (reportId: string) => `/api/reports/${reportId}`;
-
-export function useReportQuery(reportId: string) {
-  const api = useApi();
-  const path = getReportPath(reportId);
-  return useQuery({ queryKey: [path], queryFn: () => api.get<Report>(path) });
-}
+import { getReportPath } from './useReportQuery';
 
 export function useResolutionMutation(reportId: string) {
   const api = useApi();
