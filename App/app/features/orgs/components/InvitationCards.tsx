@@ -4,8 +4,8 @@ import type { Org } from '@tapsake/data/orgs/schemas';
 
 import { useApi } from '@app/api/useApi';
 import { useApiMutation } from '@app/api/useApiMutation';
+import { AnswerButtons } from '@app/components/AnswerButtons';
 import { AppButton } from '@app/components/AppButton';
-import { ButtonRow } from '@app/components/ButtonRow';
 import { IconTile } from '@app/components/IconTile';
 import { StatusCard } from '@app/components/StatusCard';
 import { useToast } from '@app/hooks/useToast';
@@ -45,23 +45,7 @@ function InvitationCard({ invitation, sender }: CardProps) {
       title={`Join ${sender.orgName}?`}
       detail={`${sender.inviterName} invited you as ${ROLE_PHRASES[invitation.role]}.`}
     >
-      <ButtonRow>
-        <AppButton
-          label="Decline"
-          variant="tonal"
-          isCompact
-          isPending={declineMutation.isPending}
-          isDisabled={acceptMutation.isPending}
-          onPress={declineMutation.mutate}
-        />
-        <AppButton
-          label="Accept"
-          isCompact
-          isPending={acceptMutation.isPending}
-          isDisabled={declineMutation.isPending}
-          onPress={acceptMutation.mutate}
-        />
-      </ButtonRow>
+      <AnswerButtons acceptMutation={acceptMutation} declineMutation={declineMutation} />
     </StatusCard>
   );
 }

@@ -1,8 +1,7 @@
 import type { Transfer, TransferPage } from '@tapsake/data/transfers/schemas';
 
 import { usePagedQuery } from '@app/api/usePagedQuery';
-import { AppButton } from '@app/components/AppButton';
-import { ButtonRow } from '@app/components/ButtonRow';
+import { AnswerButtons } from '@app/components/AnswerButtons';
 import { StatusCard } from '@app/components/StatusCard';
 import { ItemThumbnail } from '@app/features/items/components/ItemThumbnail';
 import { useRefetchOnFocus } from '@app/features/orgs/hooks/useRefetchOnFocus';
@@ -26,23 +25,7 @@ function IncomingTransferCard({ transfer }: { transfer: Transfer }) {
       title={`Transfer request from ${transfer.fromUserName}`}
       detail={joinDetails(transfer.itemName, describeExpiry(transfer.expiresAt))}
     >
-      <ButtonRow>
-        <AppButton
-          label="Decline"
-          variant="tonal"
-          isCompact
-          isPending={declineMutation.isPending}
-          isDisabled={acceptMutation.isPending}
-          onPress={declineMutation.mutate}
-        />
-        <AppButton
-          label="Accept"
-          isCompact
-          isPending={acceptMutation.isPending}
-          isDisabled={declineMutation.isPending}
-          onPress={acceptMutation.mutate}
-        />
-      </ButtonRow>
+      <AnswerButtons acceptMutation={acceptMutation} declineMutation={declineMutation} />
     </StatusCard>
   );
 }
