@@ -4,12 +4,11 @@ import type {
   AuditEventsRequest,
   AuditEventsResult,
   FinishAuditRequest,
-  StartAuditRequest,
 } from '@tapsake/data/audits/schemas';
 
 import { ApiError } from '../../api/ApiError';
-import type { OperationKind } from '../offline/queue/OperationKind';
 import { formatQuantity } from '../../utils/formatCounts';
+import type { OperationKind } from '../offline/queue/OperationKind';
 
 interface AuditReference {
   auditId: string;

@@ -21,7 +21,7 @@ export function buildDownloadOptions(replica: AuditReplica) {
 /** Waits briefly for the server's changes. Without a response, the replica stays as it is. */
 export async function refreshReplica(client: QueryClient, replica: AuditReplica): Promise<void> {
   if (!onlineManager.isOnline()) return;
-  await limitResponseTime(client.prefetchQuery(buildDownloadOptions(replica)));
+  await limitResponseTime(client.query(buildDownloadOptions(replica)).catch(() => null));
 }
 
 /** Loads the replica of `audit`, which every open screen of that audit shares. */

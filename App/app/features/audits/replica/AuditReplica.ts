@@ -4,7 +4,6 @@ import { applyAuditEvent, buildUnknownLine } from '@tapsake/data/audits/lineRule
 import type { Audit, AuditEvent, AuditLine } from '@tapsake/data/audits/schemas';
 
 import { ChangeNotifier } from '../../offline/ChangeNotifier';
-
 import { auditEventKind, auditFinishKind, auditStartKind } from '../operationKinds';
 import type { AuditContext } from './AuditContext';
 import { AuditLineIndex } from './AuditLineIndex';

@@ -2,9 +2,10 @@ import dayjs from 'dayjs';
 
 import type { Audit, AuditEvent, AuditLine } from '@tapsake/data/audits/schemas';
 
+import type { KeyValueStorage } from '@app/services/KeyValueStorage';
+
 import { getScopeCachePrefix } from '../../offline/cache/cacheKeys';
 import { listStorageKeys, readStoredValues, removeStorageKeys } from '../../offline/storageBatches';
-import type { KeyValueStorage } from '@app/services/KeyValueStorage';
 
 const FINISHED_AUDIT_RETENTION_DAYS = 21;
 

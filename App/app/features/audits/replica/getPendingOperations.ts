@@ -1,5 +1,4 @@
 import type { OperationQueue } from '../../offline/queue/OperationQueue';
-
 import { auditEventKind, auditFinishKind, auditStartKind } from '../operationKinds';
 
 /** What the queue has yet to upload for one audit. */
