@@ -47,6 +47,8 @@ const UNSUPPORTED_YEAR_MESSAGE = 'Choose a year from 1900 to 2999.';
 export const calendarDateSchema = z.iso.date().refine(hasSupportedYear, UNSUPPORTED_YEAR_MESSAGE);
 export const timestampSchema = z.iso
   .datetime({ offset: true })
+  // PostgreSQL rejects an offset of 16 hours or more, and a very long fraction of a second.
+  .regex(/T[\d:]+(\.\d{1,9})?(Z|[+-](0\d|1[0-5]):\d\d)$/, 'Invalid ISO datetime')
   .refine(hasSupportedYear, UNSUPPORTED_YEAR_MESSAGE);
 
 export const pageQuerySchema = z.object({ cursor: z.string().max(4_000).optional() });

@@ -5,6 +5,7 @@ import { beforeEach, describe, test } from 'node:test';
 import { buildUploadForm, createImageFixture } from '@tapsake/dev/testing/fileFixtures';
 import { createLostItemFixture } from '@tapsake/dev/testing/finderFixtures';
 import { runDelayedJobs } from '@tapsake/dev/testing/jobHelpers';
+import { createOrgFixture } from '@tapsake/dev/testing/orgFixtures';
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 import { waitUntil } from '@tapsake/dev/testing/waitUntil';
 
@@ -125,6 +126,23 @@ describe('recovery', () => {
 
     assert.equal(abandonedPaths.length, 3);
     assert.deepEqual(await listFiles(fileStorageDirectory), []);
+  });
+
+  test('serves other requests while more exports are stalled than the pool has connections', async () => {
+    const { id, owner } = await createOrgFixture(instance);
+    const lock = await acquireLock('LOCK TABLE checkouts');
+    const exports = Array.from({ length: 15 }, () =>
+      owner.client.get(`/api/orgs/${id}/exports/checkouts`),
+    );
+    await waitUntil(
+      async () => (await pool.query('SELECT FROM activities')).rowCount === exports.length,
+    );
+
+    const response = await owner.client.get('/health');
+
+    lock.release();
+    await Promise.all(exports);
+    assert.equal(response.status, 204);
   });
 
   test('keeps running jobs when a connection drops while it records a job’s result', async () => {

@@ -1,6 +1,7 @@
 import { pipeline } from 'node:stream/promises';
 
 import type { Response } from 'express';
+import pLimit from 'p-limit';
 import Papa from 'papaparse';
 import type { Pool } from 'pg';
 import Cursor from 'pg-cursor';
@@ -12,6 +13,8 @@ const BYTE_ORDER_MARK = '\ufeff';
 const BATCH_SIZE = 500;
 /** A stalled download would otherwise hold a database connection indefinitely. */
 const IDLE_TIMEOUT_MS = 30_000;
+/** Each download holds a database connection, so slow clients could otherwise exhaust the pool. */
+const limitConcurrentExports = pLimit(3);
 
 type CsvCell = string | number | null | undefined;
 
@@ -38,8 +41,7 @@ async function* generateCsv<Row>(cursor: Cursor<Row>, columns: CsvExport<Row>['c
   }
 }
 
-/** Streams the result of `sql` as a CSV download, with one batch of rows in memory at a time. */
-export async function sendCsv<Row>(
+async function streamCsv<Row>(
   pool: Pool,
   response: Response,
   { fileName, sql, parameters, columns }: CsvExport<Row>,
@@ -55,6 +57,15 @@ export async function sendCsv<Row>(
     client.release(true);
     throw error;
   }
+}
+
+/** Streams the result of `sql` as a CSV download, with one batch of rows in memory at a time. */
+export function sendCsv<Row>(
+  pool: Pool,
+  response: Response,
+  csvExport: CsvExport<Row>,
+): Promise<void> {
+  return limitConcurrentExports(() => streamCsv(pool, response, csvExport));
 }
 
 /** Returns a formatter to `YYYY-MM-DD HH:mm:ss` in `timeZone`, which Excel reads as a time. */

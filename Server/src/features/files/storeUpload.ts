@@ -3,6 +3,7 @@ import { createReadStream } from 'node:fs';
 import path from 'node:path';
 
 import { fileTypeFromFile } from 'file-type';
+import pLimit from 'p-limit';
 import type { PoolClient } from 'pg';
 
 import { MAX_IMAGE_BYTES, MAX_NAME_LENGTH } from '@tapsake/data/limits';
@@ -16,6 +17,9 @@ import { writeFileContent } from './fileContent.ts';
 import { insertFile, type StoredFile } from './queries.ts';
 import { createFileSizeError, type Upload } from './receiveUpload.ts';
 import { MAX_UPLOAD_AGE_MS } from './temporaryUploads.ts';
+
+/** Some formats are decoded whole, which takes hundreds of megabytes at MAX_IMAGE_PIXELS. */
+const limitConcurrentDecoding = pLimit(1);
 
 const FILE_KINDS = {
   image: {
@@ -35,7 +39,9 @@ function buildFileName(upload: Upload, extension: string): string {
 
 async function writeImage(context: ServerContext, id: string, upload: Upload): Promise<StoredFile> {
   if (upload.byteCount > MAX_IMAGE_BYTES) throw createFileSizeError(MAX_IMAGE_BYTES);
-  const { original, thumbnail, width, height } = await encodeImage(upload.path);
+  const { original, thumbnail, width, height } = await limitConcurrentDecoding(() =>
+    encodeImage(upload.path),
+  );
   await writeFileContent(context, id, 'original', original);
   await writeFileContent(context, id, 'thumbnail', thumbnail);
   const name = buildFileName(upload, 'jpg');
