@@ -1,10 +1,32 @@
 CREATE TABLE equipment_records (
   item_id uuid PRIMARY KEY REFERENCES items ON DELETE CASCADE,
+  -- The user or organization that owns the item, copied so that one index lists its inspections.
+  scope_id uuid NOT NULL,
   install_date date,
   warranty_end date,
   next_inspection date
 );
-CREATE INDEX ON equipment_records (next_inspection, item_id) WHERE next_inspection IS NOT NULL;
+CREATE INDEX ON equipment_records (scope_id, next_inspection, item_id)
+  WHERE next_inspection IS NOT NULL;
+
+CREATE FUNCTION set_equipment_record_scope() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  SELECT coalesce(org_id, owner_user_id) INTO NEW.scope_id FROM items WHERE id = NEW.item_id;
+  RETURN NEW;
+END $$;
+
+CREATE TRIGGER set_scope BEFORE INSERT ON equipment_records
+  FOR EACH ROW EXECUTE FUNCTION set_equipment_record_scope();
+
+CREATE FUNCTION copy_scope_to_equipment_record() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE equipment_records SET scope_id = coalesce(NEW.org_id, NEW.owner_user_id)
+  WHERE item_id = NEW.id;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER copy_scope_to_equipment_record AFTER UPDATE OF owner_user_id, org_id ON items
+  FOR EACH ROW EXECUTE FUNCTION copy_scope_to_equipment_record();
 
 CREATE TABLE service_entries (
   id uuid PRIMARY KEY,

@@ -64,6 +64,26 @@ describe('Items', () => {
     expect(await screen.findByText('Last item')).toBeVisible();
   });
 
+  test('mounts a constant number of rows while scrolling through 10,000 items', async () => {
+    app.stubItems(
+      ...Array.from({ length: 10_000 }, (_, index) => buildItem({ name: `Tool ${index}` })),
+    );
+    await app.render();
+    await screen.findByText('Tool 0');
+    const [list] = screen.container.queryAll((element) => 'refreshControl' in element.props);
+
+    const mountedRowCounts = [];
+    for (const y of [1_000, 100_000, 900_000]) {
+      await fireEvent.scroll(list, { nativeEvent: { contentOffset: { y } } });
+      mountedRowCounts.push(
+        screen.getAllByText(/^Tool \d+$/, { includeHiddenElements: true }).length,
+      );
+    }
+
+    expect(screen.queryAllByText(/^Tool \d{4}$/)).not.toHaveLength(0);
+    expect(Math.max(...mountedRowCounts)).toBeLessThanOrEqual(20);
+  });
+
   test('shows "No results" for a search without matches', async () => {
     await app.render();
     await screen.findByText('No items yet');

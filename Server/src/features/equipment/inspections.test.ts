@@ -71,6 +71,20 @@ test('lists only personal items without orgId', async () => {
   );
 });
 
+test('lists an inspection only for the new owner after the item changes owner', async () => {
+  const org = await createOrgFixture(server);
+  const newOwner = await createUserFixture(server);
+  const itemId = await createInspectionFixture({ org }, '2026-05-01');
+
+  await server.pool.query('UPDATE items SET org_id = NULL, owner_user_id = $2 WHERE id = $1', [
+    itemId,
+    newOwner.id,
+  ]);
+
+  assert.equal((await fetchInspections(newOwner)).items[0].id, itemId);
+  assert.deepEqual((await fetchInspections(org.owner, { orgId: org.id })).items, []);
+});
+
 test('returns 404 to a user outside the organization', async () => {
   const org = await createOrgFixture(server);
   const otherUser = await createUserFixture(server);

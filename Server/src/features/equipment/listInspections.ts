@@ -18,21 +18,21 @@ const cursorSchema = z.tuple([calendarDateSchema, idSchema]);
 const FIRST_PAGE_SORT_KEY = ['-infinity', '00000000-0000-0000-0000-000000000000'];
 
 /** $1 is the id of the items' owner, $2 the current time, and $3 and $4 the cursor's sort key. */
-function buildListSql(ownerTable: 'orgs' | 'users', ownerColumn: 'org_id' | 'owner_user_id') {
+function buildListSql(ownerTable: 'orgs' | 'users') {
   const todaySql = `(
     SELECT ($2::timestamptz AT TIME ZONE time_zone)::date FROM ${ownerTable} WHERE id = $1)`;
   return `
     SELECT ${ITEM_SUMMARY_COLUMNS}, next_inspection AS "nextInspection",
            next_inspection - ${todaySql} AS "daysUntilInspection"
     FROM equipment_records JOIN items ON items.id = item_id
-    WHERE items.${ownerColumn} = $1
+    WHERE scope_id = $1
       AND next_inspection <= ${todaySql} + ${INSPECTION_DUE_SOON_DAYS}
       AND (next_inspection, item_id) > ($3, $4)
     ORDER BY next_inspection, item_id LIMIT ${PAGE_QUERY_LIMIT}`;
 }
 
-const ORG_LIST_SQL = buildListSql('orgs', 'org_id');
-const PERSONAL_LIST_SQL = buildListSql('users', 'owner_user_id');
+const ORG_LIST_SQL = buildListSql('orgs');
+const PERSONAL_LIST_SQL = buildListSql('users');
 
 /** The items whose inspection is overdue or due soon, earliest date first. */
 export async function listInspections(

@@ -111,10 +111,13 @@ export function getTagProgress(
   orgId: string,
   siteId: string | undefined,
 ): Promise<TagProgress> {
+  const condition = siteId
+    ? 'site_id = (SELECT id FROM sites WHERE org_id = $1 AND id = $2)'
+    : 'org_id = $1';
   return queryOneRow(
     database,
     `SELECT count(*) AS "itemCount", count(*) FILTER (WHERE has_tag) AS "taggedCount"
-     FROM items WHERE org_id = $1 AND ($2::uuid IS NULL OR site_id = $2)`,
-    [orgId, siteId],
+     FROM items WHERE ${condition}`,
+    siteId ? [orgId, siteId] : [orgId],
   );
 }
