@@ -70,10 +70,10 @@ describe('Access', () => {
     expect(await screen.findByText('For the Owner and Admins')).toBeVisible();
   });
 
-  test('offers the plans to an Owner whose plan has lapsed', async () => {
+  test('offers renewal to an Owner whose plan has lapsed', async () => {
     await openScreen('CsvImport', buildOrg({ isPlanLapsed: true }));
 
-    expect(await screen.findByRole('button', { name: 'See plans' })).toBeVisible();
+    expect(await screen.findByRole('button', { name: 'Renew Business' })).toBeVisible();
   });
 
   test('refers an Admin to the Owner when the plan has lapsed', async () => {

@@ -85,10 +85,21 @@ describe('Organization tab', () => {
     expect(screen.queryByText(/^(Import|Export|Tag items|Print labels)$/)).toBeNull();
   });
 
-  test('offers renewal to the Owner of a lapsed organization', async () => {
+  test('leads the Owner of a lapsed organization to Business', async () => {
     await openOrgTab({ ...ORG, isPlanLapsed: true });
 
-    expect(await screen.findByRole('button', { name: 'Renew Business' })).toBeVisible();
+    await pressButton('Renew Business');
+
+    expect(await screen.findByText('Track equipment as a team')).toBeVisible();
+  });
+
+  test('closes the screen of an organization that the user is no longer in', async () => {
+    app.stubOrgs();
+    await app.render({ route: { name: 'InvitationForm', params: { orgId: ORG.id } } });
+
+    await pressButton('Close');
+
+    await waitFor(() => expect(screen.queryByText('No longer available')).toBeNull());
   });
 
   test('opens the items behind a count', async () => {

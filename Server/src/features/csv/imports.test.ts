@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { importReportSchema } from '@tapsake/data/csv/schemas';
 import { MAX_CSV_BYTES } from '@tapsake/data/limits';
+import { countBlockedStatements } from '@tapsake/dev/testing/countBlockedStatements';
 import { buildUploadForm } from '@tapsake/dev/testing/fileFixtures';
 import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
 import {
@@ -208,15 +210,35 @@ test('rejects an import when the Owner is not on Business', async () => {
   assert.deepEqual(await countOrgRows(org), NO_ROWS);
 });
 
-test('reports progress only while the transaction is open', async () => {
+test('reports the number of saved rows before the commit', async () => {
   const org = await createOrgFixture(server);
   const finishImport = await startBlockedImport(org);
 
-  const progressDuringImport = await getProgress(org);
+  const progress = await getProgress(org);
   await finishImport();
 
-  assert.deepEqual(progressDuringImport, { savedRowCount: 1, totalRowCount: 2 });
+  assert.deepEqual(progress, { savedRowCount: 1, totalRowCount: 2 });
+});
+
+test('reports no progress after the commit', async () => {
+  const org = await createOrgFixture(server);
+
+  await postImport(org, 'Name\nDrill\n');
+
   assert.equal(await getProgress(org), null);
+});
+
+test('rejects a new site whose name a running import has just used', async () => {
+  const org = await createOrgFixture(server);
+  const finishImport = await startBlockedImport(org);
+  const site = { id: randomUUID(), name: 'Van 1', kind: 'van' };
+
+  const pendingResponse = org.owner.client.post(`/api/orgs/${org.id}/sites`, site);
+  await waitUntil(async () => (await countBlockedStatements(server)) === 2);
+  await finishImport();
+
+  assert.equal((await pendingResponse).data.error.code, 'SITE_NAME_ALREADY_USED');
+  assert.equal((await countOrgRows(org)).sites, 1);
 });
 
 test('rejects a second import while one is running', async () => {

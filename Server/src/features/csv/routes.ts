@@ -6,12 +6,11 @@ import { EXPORT_KINDS, importRequestSchema } from '@tapsake/data/csv/schemas';
 import { MAX_CSV_BYTES } from '@tapsake/data/limits';
 
 import type { ServerContext } from '../../context.ts';
-import { parsePathId } from '../../http/parsePathId.ts';
 import { RequestError } from '../../http/RequestError.ts';
-import { authenticateUser } from '../auth/authenticateUser.ts';
 import { requireOrgPlan } from '../billing/entitlements.ts';
 import { receiveUpload } from '../files/receiveUpload.ts';
 import { requireOrgPermission } from '../orgs/access.ts';
+import { authenticateOrgRequest } from '../orgs/authenticateOrgRequest.ts';
 import { sendOrgExport } from './exports/sendOrgExport.ts';
 import { importItems, previewImport } from './importItems.ts';
 import { findImportProgress } from './importProgress.ts';
@@ -19,11 +18,10 @@ import { readImportFile } from './parsing/readImportFile.ts';
 import { getOrgTimeZone } from './queries.ts';
 
 async function authorizeRequest(context: ServerContext, request: Request) {
-  const user = await authenticateUser(context, request);
-  const orgId = parsePathId(request.params.orgId);
-  await requireOrgPermission(context.pool, user.id, orgId, 'importAndExport');
+  const { userId, orgId } = await authenticateOrgRequest(context, request);
+  await requireOrgPermission(context.pool, userId, orgId, 'importAndExport');
   await requireOrgPlan(context.pool, orgId, context.clock.getCurrentTime());
-  return { userId: user.id, orgId };
+  return { userId, orgId };
 }
 
 export function registerCsvRoutes(router: Router, context: ServerContext): void {

@@ -51,7 +51,7 @@ export function PlanCard({ plan, isCurrent, isSelectable, isSelected, onSelect }
         <Glyph name={isSelectable ? radioGlyph : 'tag-outline'} size={24} color={glyphColor} />
         <View style={styles.name}>
           <AppText variant="sectionTitle">{PLAN_NAMES[plan]}</AppText>
-          {isCurrent && <StatusChip label="Current plan" tone="neutral" />}
+          {isCurrent && <StatusChip label="Current" tone="neutral" />}
         </View>
         <PlanPrice plan={plan} />
       </View>

@@ -45,7 +45,12 @@ export function CsvAccessGuard({ orgId, children }: { orgId: string; children: R
           title="Part of the Business plan"
           message={`${isOwner ? 'Renew' : 'Ask the Owner to renew'} the plan to import and export again. Nothing has been deleted.`}
         >
-          {isOwner && <AppButton label="See plans" onPress={() => navigation.navigate('Plans')} />}
+          {isOwner && (
+            <AppButton
+              label="Renew Business"
+              onPress={() => navigation.navigate('Upgrade', { reason: 'organizations' })}
+            />
+          )}
         </EmptyState>
       </ScrollContent>
     );

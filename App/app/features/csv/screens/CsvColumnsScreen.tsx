@@ -42,7 +42,7 @@ export function CsvColumnsScreen({ route, navigation }: ScreenProps<'CsvColumns'
   }
 
   return (
-    <ScreenLayout title="Match columns">
+    <ScreenLayout title="Match Columns">
       <ScrollContent>
         <ListSection>
           <ListRow

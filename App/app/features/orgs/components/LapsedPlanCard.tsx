@@ -23,7 +23,11 @@ export function LapsedPlanCard({ org }: { org: Org }) {
       detail={canRenew ? LAPSE_EFFECTS : `${LAPSE_EFFECTS} The Owner can renew it.`}
     >
       {canRenew && (
-        <AppButton label="Renew Business" isCompact onPress={() => navigation.navigate('Plans')} />
+        <AppButton
+          label="Renew Business"
+          isCompact
+          onPress={() => navigation.navigate('Upgrade', { reason: 'organizations' })}
+        />
       )}
     </StatusCard>
   );

@@ -216,6 +216,14 @@ describe('pickDocument', () => {
     await expect(nativeFileService.pickDocument('pdf')).resolves.toBeNull();
   });
 
+  test('offers tab-separated files for a CSV import', async () => {
+    pick.mockRejectedValue({ code: 'OPERATION_CANCELED' });
+
+    await nativeFileService.pickDocument('csv');
+
+    expect(pick.mock.lastCall[0].type).toContainEqual(expect.stringContaining('tab-separated'));
+  });
+
   test('describes a document whose provider reports no metadata', async () => {
     mockFiles.set('/cache/copy.pdf', Buffer.alloc(7));
     pick.mockResolvedValue([{ uri: 'content://documents/1', name: null, type: null, size: null }]);

@@ -5,15 +5,22 @@ import {
   pick,
   types,
 } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 
 import type { LocalFile } from '../../FileService';
 import { moveFileToCache } from './fileCache';
 import { convertUriToPath } from './fileUri';
 
+const TSV_TYPE =
+  Platform.OS === 'ios' ? 'public.tab-separated-values-text' : 'text/tab-separated-values';
+
 const DOCUMENT_KINDS = {
   pdf: { mimeType: 'application/pdf', pickerTypes: [types.pdf] },
   // Mail and storage apps often label a CSV file as plain text or as an Excel workbook.
-  csv: { mimeType: 'text/csv', pickerTypes: [types.csv, types.plainText, types.xls].flat() },
+  csv: {
+    mimeType: 'text/csv',
+    pickerTypes: [types.csv, TSV_TYPE, types.plainText, types.xls].flat(),
+  },
 };
 
 export async function pickDocument(kind: keyof typeof DOCUMENT_KINDS): Promise<LocalFile | null> {

@@ -1,5 +1,7 @@
 import Papa from 'papaparse';
 
+import { normalizeHeader } from '@tapsake/data/csv/importFields';
+
 import { RequestError } from '../../../http/RequestError.ts';
 import { matchColumns } from './matchColumns.ts';
 import { countFilledCells } from './parseRecords.ts';
@@ -20,16 +22,20 @@ function countKnownHeaders(cells: string[]): number {
   return Object.keys(matchColumns(cells)).length;
 }
 
-/** The row with the most known headers, or else the first row that is wider than a title. */
+function hasNameHeader(cells: string[]): boolean {
+  return cells.some((cell) => normalizeHeader(cell) === 'name');
+}
+
+/** Prefers the row with the most known headers, then one with "Name", then one wider than a title. */
 function findHeaderIndex(rows: string[][]): number {
   const maxWidth = Math.max(...rows.map(countFilledCells));
   const knownCounts = rows.map(countKnownHeaders);
   const maxKnownCount = Math.max(...knownCounts);
   // A single match in a wider table can be a value, such as the category "Tool".
   const minKnownCount = maxWidth > 1 ? 2 : 1;
-  return maxKnownCount >= minKnownCount
-    ? knownCounts.indexOf(maxKnownCount)
-    : rows.findIndex((row) => countFilledCells(row) > maxWidth / 2);
+  if (maxKnownCount >= minKnownCount) return knownCounts.indexOf(maxKnownCount);
+  if (rows.some(hasNameHeader)) return rows.findIndex(hasNameHeader);
+  return rows.findIndex((row) => countFilledCells(row) > maxWidth / 2);
 }
 
 function findCandidate(sample: string, delimiter: string): CsvHeader {

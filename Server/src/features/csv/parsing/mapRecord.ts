@@ -4,13 +4,8 @@ import {
   type ImportField,
 } from '@tapsake/data/csv/importFields';
 
-import { unescapeCell } from '../cellEscaping.ts';
-import { normalizeText } from '../itemValues.ts';
 import { countFilledCells, type CsvRecord } from './parseRecords.ts';
-
-const PLACEHOLDER_PATTERN = /^(\p{Pd}+|\?+|#?n\/a|n\.a\.|na|nan|none|null|unknown|tb[acd])$/iu;
-/** Fields in which a word such as "Unknown" is the user's text and not a placeholder. */
-const FREE_TEXT_FIELDS: ImportField[] = ['name', 'publicNote'];
+import { readFieldValue } from './readCell.ts';
 
 export interface MappedRecord {
   rowNumber: number;
@@ -18,10 +13,6 @@ export interface MappedRecord {
   cells: Partial<Record<ImportField, string>>;
   /** True when a value lies beyond the last header, as after an unquoted delimiter. */
   hasExtraCells: boolean;
-}
-
-export function readCell(cell = '', field?: ImportField): string {
-  return normalizeText(unescapeCell(cell.trim()), field);
 }
 
 /** Keeps only the mapped cells of `record`, so that ignored columns use no memory. */
@@ -34,9 +25,8 @@ export function mapRecord(
   for (const field of IMPORT_FIELDS) {
     const columnIndex = columnMapping[field];
     if (columnIndex === undefined) continue;
-    const text = readCell(record.cells[columnIndex], field);
-    const isPlaceholder = !FREE_TEXT_FIELDS.includes(field) && PLACEHOLDER_PATTERN.test(text);
-    if (text !== '' && !isPlaceholder) cells[field] = text;
+    const text = readFieldValue(record.cells[columnIndex], field);
+    if (text !== '') cells[field] = text;
   }
   return {
     rowNumber: record.rowNumber,

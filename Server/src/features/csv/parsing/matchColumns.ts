@@ -19,6 +19,9 @@ const HEADER_ALIASES: Partial<Record<ImportField, string[]>> = {
     'Tool',
     'Equipment',
     'Asset',
+    'Product name',
+    'Item description',
+    'Description',
   ],
   fallbackName: ['Model', 'Model name'],
   category: ['Category name', 'Asset type', 'Item type', 'Tool type', 'Type'],
@@ -45,6 +48,8 @@ const HEADER_ALIASES: Partial<Record<ImportField, string[]>> = {
     'Purchase date',
     'Purchased',
     'Date purchased',
+    'Date of purchase',
+    'Purchased time',
     'HB.purchase_date',
     'HB.purchase_time',
   ],
@@ -60,6 +65,14 @@ const HEADER_ALIASES: Partial<Record<ImportField, string[]>> = {
   nextInspection: ['Next inspection date', 'Next inspection due', 'Inspection due'],
 };
 
+/** Columns that match an alias but hold something else in a file with the `identifyingHeaders`. */
+const EXPORT_LAYOUTS = [
+  // Inventory: "Serial" is a counter, and "Item Type" says whether the item is a container.
+  { identifyingHeaders: ['ID', 'Reference No.'], ignoredHeaders: ['Serial', 'Item Type'] },
+  // Snipe-IT: "Title" and "Type" describe the holder.
+  { identifyingHeaders: ['Asset Tag', 'Model', 'Checked Out'], ignoredHeaders: ['Title', 'Type'] },
+];
+
 /** Spells out `#`, so that "Asset #" is an asset number and not the name column "Asset". */
 function getHeaderKey(header: string): string {
   return normalizeHeader(header.replace(/#\s*$/, 'number'));
@@ -67,9 +80,11 @@ function getHeaderKey(header: string): string {
 
 function listHeaderKeys(headers: string[]): string[] {
   const headerKeys = headers.map(getHeaderKey);
-  // In an Inventory export, "Serial" only counts the items that share a reference number.
-  const isInventoryExport = headerKeys.includes('id') && headerKeys.includes('referenceno');
-  return headerKeys.map((key) => (isInventoryExport && key === 'serial' ? '' : key));
+  const layout = EXPORT_LAYOUTS.find(({ identifyingHeaders }) =>
+    identifyingHeaders.every((header) => headerKeys.includes(getHeaderKey(header))),
+  );
+  const ignoredKeys = layout?.ignoredHeaders.map(getHeaderKey) ?? [];
+  return headerKeys.map((key) => (ignoredKeys.includes(key) ? '' : key));
 }
 
 /** Maps each field to the first column whose header is the field's label or one of its aliases. */

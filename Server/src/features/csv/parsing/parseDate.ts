@@ -54,9 +54,11 @@ function parseFormats(text: string, formats: string[]): string | null {
   return calendarDateSchema.safeParse(date.format(ISO_FORMAT)).data ?? null;
 }
 
-/** Excel saves an unformatted date as a day count, and Inventory as Unix time in milliseconds. */
+/** Reads Excel's day count, whose fraction is the time, and Unix time in seconds or milliseconds. */
 function parseDateNumber(text: string, timestampFormat: Intl.DateTimeFormat): string | null {
-  if (/^\d{5}$/.test(text)) return EXCEL_EPOCH.add(Number(text), 'day').format(ISO_FORMAT);
+  if (/^\d{5}([.,]\d+)?$/.test(text))
+    return EXCEL_EPOCH.add(parseInt(text, 10), 'day').format(ISO_FORMAT);
+  if (/^\d{10}$/.test(text)) return timestampFormat.format(Number(text) * 1_000);
   return /^\d{12,13}$/.test(text) ? timestampFormat.format(Number(text)) : null;
 }
 

@@ -15,7 +15,7 @@ export interface CsvRecord {
 }
 
 export function countFilledCells(cells: string[]): number {
-  return cells.filter((cell) => cell.trim() !== '').length;
+  return cells.filter((cell) => /[^\s\p{Cc}]/u.test(cell)).length;
 }
 
 async function* iterateChunks(text: string): AsyncGenerator<string> {

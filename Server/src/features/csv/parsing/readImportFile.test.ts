@@ -36,6 +36,7 @@ describe('file formats', () => {
     'a title above the header': `Tools, March\n\n${cleanFile.replaceAll(',', ';')}`,
     'a repeated header': `${cleanFile}Name,Site,Serial number\n`,
     'padded cells': cleanFile.replaceAll(',', '\u00a0, '),
+    'a DOS end-of-file character': `${cleanFile}\x1a`,
     'decomposed accents': cleanFile.normalize('NFD'),
   };
 
@@ -53,6 +54,12 @@ describe('file formats', () => {
     assert.deepEqual(values.at(-1), { name: 'Säge' });
   });
 
+  test('finds a header with one known column below a title of several cells', async () => {
+    const values = await readValues('Tool list,March 2025,\nName,Cost,Notes\nDrill,120,Old\n');
+
+    assert.deepEqual(values, [{ name: 'Drill' }]);
+  });
+
   test('reads quoted cells that span parser chunks', async () => {
     const content = `Name,Site\n${'"Saw, 12"" blade","Van\n1"\n'.repeat(10_000)}`;
 
@@ -63,6 +70,7 @@ describe('file formats', () => {
 
   for (const [description, content, message] of [
     ['an empty file', '', /empty/],
+    ['a file of blank lines', ' \n\n', /empty/],
     ['a file with only a header', 'Name,Site\n', /no rows/],
     ['an XLSX workbook', Buffer.from('504b0304'.padEnd(200, '0'), 'hex'), /workbook/],
     ['an XLS workbook', Buffer.from('d0cf11e0a1b11ae1'.padEnd(200, '0'), 'hex'), /workbook/],
@@ -96,6 +104,22 @@ describe('columns', () => {
     ]);
   });
 
+  test('ignores the job title and the type of the holder in a Snipe-IT report', async () => {
+    const content = 'Asset Tag,Model,Checked Out,Type,Title\nA-7,DCD791,Ben,user,Foreman\n';
+
+    const values = await readValues(content);
+
+    assert.deepEqual(values, [{ name: 'DCD791', assetNumber: 'A-7' }]);
+  });
+
+  test('reads the names in the JSON cells of a Shelf backup', async () => {
+    const content = 'id;title;category;location\nclx1;Drill;{"id":"clx2","name":"Drills"};{}\n';
+
+    const values = await readValues(content);
+
+    assert.deepEqual(values, [{ name: 'Drill', category: 'Drills' }]);
+  });
+
   test('reads a Shelf export', async () => {
     const content = "\ufeffid,title,description,category,location\nclx1,'+Plus bit,Old,Bits,Yard\n";
 
@@ -122,9 +146,9 @@ describe('columns', () => {
     ]);
   });
 
-  test('reads an Inventory export, whose Serial column is a counter', async () => {
+  test('reads an Inventory export, ignoring its Serial and Item Type columns', async () => {
     const content =
-      "ID,Name,Reference No.,Serial,Purchase Date\nab12,Drill,'0001,2,1674403200000\n";
+      "ID,Name,Reference No.,Serial,Purchase Date,Item Type\nab12,Drill,'0001,2,1674403200000,container\n";
 
     const values = await readValues(content);
 
@@ -167,6 +191,8 @@ describe('dates', () => {
     '23 Sept 2025',
     'Tuesday, September 23rd, 2025',
     '45923',
+    '45923.75',
+    '1758600000',
   ]) {
     test(`reads ${text} as a calendar date`, async () => {
       const [values] = await readValues(`Name;Install date\nDrill;${text}\n`);
@@ -227,7 +253,15 @@ describe('row errors', () => {
     });
   }
 
-  test('treats a placeholder as an empty cell', async () => {
-    assert.deepEqual(await readValues('Name,Serial,Installed\nDrill,N/A,-\n'), [{ name: 'Drill' }]);
-  });
+  for (const [header, text] of [
+    ['Serial', 'N/A'],
+    ['Installed', '-'],
+    ['Installed', '0001-01-01'],
+    ['Installed', '1/0/1900'],
+    ['Category', 'Uncategorized'],
+  ]) {
+    test(`treats ${text} under ${header} as an empty cell`, async () => {
+      assert.deepEqual(await readValues(`Name,${header}\nDrill,${text}\n`), [{ name: 'Drill' }]);
+    });
+  }
 });

@@ -18,10 +18,11 @@ import { visitInBatches } from '../batches.ts';
 import { decodeFile } from './decodeFile.ts';
 import { type CsvHeader, findHeader } from './findHeader.ts';
 import { inferDateOrder } from './inferDateOrder.ts';
-import { type MappedRecord, mapRecord, readCell } from './mapRecord.ts';
+import { type MappedRecord, mapRecord } from './mapRecord.ts';
 import { matchColumns } from './matchColumns.ts';
 import { createDateParser } from './parseDate.ts';
 import { parseRecords } from './parseRecords.ts';
+import { readCell } from './readCell.ts';
 import { type ImportRow, validateRecord } from './validateRecord.ts';
 
 interface ImportFileOptions extends ImportOptions {

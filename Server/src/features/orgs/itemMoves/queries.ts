@@ -22,15 +22,6 @@ export async function updateItemSites(
   await executeStatement(database, sql, [itemIds, siteId]);
 }
 
-export async function hasPendingTransfer(
-  database: Database,
-  itemId: string,
-  now: Date,
-): Promise<boolean> {
-  const sql = `SELECT FROM transfers WHERE item_id = $1 AND status = 'pending' AND expires_at > $2`;
-  return (await executeStatement(database, sql, [itemId, now])) > 0;
-}
-
 export async function updateItemOrg(
   database: Database,
   itemId: string,

@@ -8,9 +8,10 @@ import { recordActivity } from '../../activity/recordActivity.ts';
 import { requireOrgPlan } from '../../billing/entitlements.ts';
 import { lockItem, requireItemReturned } from '../../items/access.ts';
 import { getItem } from '../../items/getItem.ts';
+import { findPendingTransfer } from '../../transfers/queries.ts';
 import { lockOrg, requireSite } from '../access.ts';
 import type { OrgCaller } from '../authenticateOrgRequest.ts';
-import { hasPendingTransfer, lockOrgItems, updateItemOrg, updateItemSites } from './queries.ts';
+import { lockOrgItems, updateItemOrg, updateItemSites } from './queries.ts';
 
 /** Moves all of the items or none. Those that are already at the site are not counted. */
 export function moveItemsToSite(
@@ -59,7 +60,7 @@ export function moveItemIntoOrg(
     requireItemReturned(item);
     // The move closes the item's threads, which would cut off a finder.
     if (item.status === 'lost') throw new RequestError('ITEM_LOST');
-    if (await hasPendingTransfer(transaction, itemId, now)) {
+    if (await findPendingTransfer(transaction, itemId, now)) {
       throw new RequestError('ITEM_HAS_PENDING_TRANSFER');
     }
     if (siteId) await requireSite(transaction, orgId, siteId);

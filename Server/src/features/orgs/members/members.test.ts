@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
 import { memberDetailSchema, memberPageSchema } from '@tapsake/data/orgs/schemas';
+import { countBlockedStatements } from '@tapsake/dev/testing/countBlockedStatements';
 import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
 import { createMemberFixture, createOrgFixture } from '@tapsake/dev/testing/orgFixtures';
 import { createHeldItemFixture, listActivitySentences } from '@tapsake/dev/testing/orgHelpers';
 import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
 import { waitUntil } from '@tapsake/dev/testing/waitUntil';
 
-import { executeStatement } from '../../../database/query.ts';
 import { runTransaction } from '../../../database/runTransaction.ts';
 import { requireMember } from '../access.ts';
 import { openCheckouts } from './heldItems.ts';
@@ -35,12 +35,6 @@ async function findRole(org, member) {
 
 async function fetchItem(org, item) {
   return (await org.owner.client.get(`/api/items/${item.id}`)).data;
-}
-
-async function isStatementBlocked() {
-  const sql = `SELECT FROM pg_stat_activity
-               WHERE datname = current_database() AND wait_event_type = 'Lock'`;
-  return (await executeStatement(server.pool, sql)) > 0;
 }
 
 describe('member details', () => {
@@ -177,7 +171,7 @@ describe('removing a member', () => {
     const { pendingRemoval } = await runTransaction(server.pool, async (transaction) => {
       await requireMember(transaction, org.id, member.id);
       const request = removeMember(admin, org, member, { action: 'return' });
-      await waitUntil(isStatementBlocked);
+      await waitUntil(async () => (await countBlockedStatements(server)) > 0);
       await openCheckouts(transaction, [item.id], member.id, new Date());
       return { pendingRemoval: request };
     });

@@ -39,7 +39,7 @@ export function findSiteByName(
   return queryOptionalRow<Site>(database, sql, [orgId, name]);
 }
 
-/** Returns false when the id is already used. */
+/** Returns false when the id or the name is already used. */
 export async function insertSite(
   database: Database,
   { id, orgId, name, kind }: Site,
@@ -47,7 +47,7 @@ export async function insertSite(
   const rowCount = await executeStatement(
     database,
     `INSERT INTO sites (id, org_id, name, kind) VALUES ($1, $2, $3, $4)
-     ON CONFLICT (id) DO NOTHING`,
+     ON CONFLICT DO NOTHING`,
     [id, orgId, name, kind],
   );
   return rowCount > 0;

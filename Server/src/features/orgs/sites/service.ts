@@ -17,14 +17,15 @@ export function createSite(
   const site = { ...request, orgId };
   return runTransaction(pool, async (transaction) => {
     await lockOrg(transaction, userId, orgId, 'manageSites');
+    if (await insertSite(transaction, site)) {
+      const details = { siteName: site.name };
+      await recordActivity(transaction, { orgId, userId, action: 'site.created', details });
+      return site;
+    }
+
     const siteWithName = await findSiteByName(transaction, orgId, site.name);
     if (siteWithName?.id === site.id) return siteWithName;
-    if (siteWithName) throw new RequestError('SITE_NAME_ALREADY_USED');
-    if (!(await insertSite(transaction, site))) throw new RequestError('ID_ALREADY_USED');
-
-    const details = { siteName: site.name };
-    await recordActivity(transaction, { orgId, userId, action: 'site.created', details });
-    return site;
+    throw new RequestError(siteWithName ? 'SITE_NAME_ALREADY_USED' : 'ID_ALREADY_USED');
   });
 }
 
