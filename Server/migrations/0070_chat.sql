@@ -6,7 +6,7 @@ CREATE TABLE threads (
   item_id uuid REFERENCES items,
   -- The support topic, or the name that the item had when it was deleted or transferred.
   subject text,
-  -- The scan that receives the finder's pins.
+  -- The scan that receives the finder's first pin.
   scan_id uuid,
   owner_id uuid REFERENCES users,
   org_id uuid REFERENCES orgs,

@@ -5,6 +5,7 @@ import type { AxiosInstance } from 'axios';
 import type { DevServer } from '../startDevServer.ts';
 import { createHttpClient } from './createHttpClient.ts';
 import { createItemFixture } from './itemFixtures.ts';
+import type { TestServer } from './startTestServer.ts';
 import { createUserFixture } from './userFixtures.ts';
 
 /** Inserts a lost item and its owner. */
@@ -47,4 +48,14 @@ export async function createWebFinderFixture(
   if (response.status !== 303) throw new Error(`Expected status 303, received ${response.status}`);
   const threadPath = String(response.headers.location);
   return { browser, threadPath, threadId: threadPath.replace('/threads/', '') };
+}
+
+/** The link to the thread in the first email that the finder at `email` received. */
+export async function readEmailedThreadUrl(server: TestServer, email: string): Promise<string> {
+  await server.waitForJobs();
+  const threadUrl = server.smtp
+    .listEmailsTo(email)[0]
+    ?.text?.match(/http\S+\/replies\/[\w-]+/)?.[0];
+  if (!threadUrl) throw new Error(`No email with a thread link was sent to ${email}`);
+  return threadUrl;
 }

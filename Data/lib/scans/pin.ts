@@ -9,6 +9,6 @@ function roundCoordinate(degrees: number): number {
 export const pinSchema = z.object({
   lat: z.number().min(-90).max(90).overwrite(roundCoordinate),
   lng: z.number().min(-180).max(180).overwrite(roundCoordinate),
-  accuracyM: z.number().nonnegative().nullable(),
+  accuracyM: z.number().nonnegative().nullable().default(null),
 });
 export type Pin = z.infer<typeof pinSchema>;

@@ -18,7 +18,7 @@ export const tagCodeSchema = z
   .overwrite(normalizeTagCode)
   .regex(
     new RegExp(`^[${TAG_CODE_ALPHABET}]{${TAG_CODE_LENGTH}}$`),
-    `A tag code has ${TAG_CODE_LENGTH} letters and digits`,
+    `A tag code has ${TAG_CODE_LENGTH} letters and digits.`,
   );
 
 /** Groups `code` for reading: `7K3M-9QXA-2B4D`. */

@@ -14,7 +14,7 @@ function renderIcon(name: WebIconName): SafeHtml {
   return { markup: renderWebIcon(name) };
 }
 
-function renderTileRow(icon: WebIconName, title: string, detail: string): SafeHtml {
+function renderTileRow(icon: WebIconName, title: string, detail: string | null): SafeHtml {
   return html`<span class="tile">${renderIcon(icon)}</span
     ><span><strong>${title}</strong><small>${detail}</small></span>`;
 }

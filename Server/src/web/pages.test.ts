@@ -19,6 +19,8 @@ import {
 } from '@tapsake/dev/testing/finderFixtures';
 import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
 
+import { UNKNOWN_CODES_BY_CLIENT } from '../features/finder/rateLimits.ts';
+
 const server = await setUpTestServer();
 
 function fetchPage(path) {
@@ -36,10 +38,19 @@ async function createBlockedWebThread() {
   return fixture;
 }
 
-async function measureGzippedBytes(html) {
+async function createBrowserAtUnknownCodeLimit() {
+  const browser = createBrowserClient(server);
+  const { maxCount } = UNKNOWN_CODES_BY_CLIENT;
+  await Promise.all(Array.from({ length: maxCount }, () => browser.get('/t/ZZZZZZZZZZZZ')));
+  return browser;
+}
+
+async function assertWithinSizeLimits(html) {
   const script = await fetchPage(/<script type="module" src="(.+?)"/.exec(html)[1]);
   const pageByteCount = gzipSync(html).length;
-  return { pageByteCount, totalByteCount: pageByteCount + gzipSync(script.data).length };
+  const totalByteCount = pageByteCount + gzipSync(script.data).length;
+  assert.ok(pageByteCount <= 14_000, `pageByteCount is ${pageByteCount}`);
+  assert.ok(totalByteCount <= 30_000, `totalByteCount is ${totalByteCount}`);
 }
 
 describe('home page', () => {
@@ -107,12 +118,9 @@ describe('tag page', () => {
   test('takes at most 14 kB gzipped, and 30 kB with its script', async () => {
     const { item } = await createLostItemFixture(server);
 
-    const { pageByteCount, totalByteCount } = await measureGzippedBytes(
-      (await fetchPage(item.tagUrl)).data,
-    );
+    const response = await fetchPage(item.tagUrl);
 
-    assert.ok(pageByteCount <= 14_000, `pageByteCount is ${pageByteCount}`);
-    assert.ok(totalByteCount <= 30_000, `totalByteCount is ${totalByteCount}`);
+    await assertWithinSizeLimits(response.data);
   });
 
   test('shows the same page for a revoked code and an unknown code', async () => {
@@ -127,12 +135,20 @@ describe('tag page', () => {
   });
 
   test('limits the unknown codes that one client can try', async () => {
-    const browser = createBrowserClient(server);
-    await Promise.all(Array.from({ length: 20 }, () => browser.get('/t/ZZZZZZZZZZZZ')));
+    const browser = await createBrowserAtUnknownCodeLimit();
 
     const response = await browser.get('/t/ZZZZZZZZZZZZ');
 
     assert.equal(response.status, 429);
+  });
+
+  test('still shows a known code to a client at that limit', async () => {
+    const { item } = await createLostItemFixture(server);
+    const browser = await createBrowserAtUnknownCodeLimit();
+
+    const response = await browser.get(item.tagUrl);
+
+    assert.equal(response.status, 200);
   });
 
   test('starts one thread when the form is submitted twice', async () => {
@@ -215,17 +231,38 @@ describe('thread page', () => {
     assert.equal(response.status, 404);
   });
 
-  test('links to the messages before a full page, within the size limits', async () => {
-    const { browser, owner, threadId, threadPath } = await createWebThread();
+  async function createThreadWithTwoPages() {
+    const fixture = await createWebThread();
+    const { owner, threadId } = fixture;
     await Promise.all(Array.from({ length: PAGE_SIZE }, () => postMessage(owner, threadId)));
+    return fixture;
+  }
 
+  test('links to the messages before a full page', async () => {
+    const { browser, threadPath } = await createThreadWithTwoPages();
     const { data: html } = await browser.get(threadPath);
+
     const earlierPage = await browser.get(/id="earlier".*href="(.+?)"/.exec(html)[1]);
 
-    const { pageByteCount, totalByteCount } = await measureGzippedBytes(html);
     assert.match(earlierPage.data, /Found at café<\/p>/);
-    assert.ok(pageByteCount <= 14_000, `pageByteCount is ${pageByteCount}`);
-    assert.ok(totalByteCount <= 30_000, `totalByteCount is ${totalByteCount}`);
+  });
+
+  test('keeps a full page within the size limits', async () => {
+    const { browser, threadPath } = await createThreadWithTwoPages();
+
+    const response = await browser.get(threadPath);
+
+    await assertWithinSizeLimits(response.data);
+  });
+
+  test('stores new text from a form that Back restored with its used id', async () => {
+    const { browser, owner, threadId, threadPath } = await createWebThread();
+    const id = randomUUID();
+    await submitHtmlForm(browser, `${threadPath}/messages`, { id, body: 'Behind the counter' });
+
+    await submitHtmlForm(browser, `${threadPath}/messages`, { id, body: 'We close at six' });
+
+    assert.equal((await fetchMessages(owner, threadId)).at(-1).body, 'We close at six');
   });
 
   test('stores a resubmitted message once', async () => {

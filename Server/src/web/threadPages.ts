@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { type Request, type Response, Router } from 'express';
+import { v5 as deriveUuid } from 'uuid';
 import { z } from 'zod';
 
 import {
@@ -61,7 +62,8 @@ export function registerThreadPages(
       const draft = messageDraftSchema.parse({ ...values, threadId: thread.id });
       const { seenSequence } = seenSequenceSchema.parse(request.body);
       await markThreadRead(context, caller, thread.id, seenSequence);
-      await sendMessage(context, caller, draft);
+      // Back restores a form with a used `id`, so only the same `id` and `body` count as a resend.
+      await sendMessage(context, caller, { ...draft, id: deriveUuid(draft.body, draft.id) });
       response.redirect(303, threadPath);
     } catch (error) {
       await sendRejection(request, response, error, values.body);

@@ -77,7 +77,7 @@ describe('account deletion', () => {
     assert.equal(await countStoredFiles(), 0);
   });
 
-  test('is refused without the password', async () => {
+  test('is rejected without the password', async () => {
     const user = await createUserFixture(server);
 
     const response = await deleteAccount(user, 'wrong-password');
@@ -94,7 +94,7 @@ describe('account deletion', () => {
     assert.deepEqual(listPayPalStatuses(server, user), ['CANCELLED']);
   });
 
-  test('is refused when PayPal cannot cancel the subscription', async (testContext) => {
+  test('is rejected when PayPal cannot cancel the subscription', async (testContext) => {
     const user = await createSubscriberFixture(server, 'pro');
     server.payPal.setFault({ status: 500 });
     testContext.after(() => server.payPal.setFault(null));
@@ -105,7 +105,7 @@ describe('account deletion', () => {
     assert.equal(await hasAccount(user), true);
   });
 
-  test('is refused for the Owner of an organization, whose subscription continues', async () => {
+  test('is rejected for the Owner of an organization, whose subscription continues', async () => {
     const owner = await createSubscriberFixture(server, 'business');
     await createOrgFixture(server, { owner });
 

@@ -13,7 +13,7 @@ export async function deleteAccount(
   user: SessionUser,
   password: string,
 ): Promise<void> {
-  // The cancellation cannot be rolled back, so the other refusals come before it.
+  // The cancellation cannot be rolled back, so the other checks come before it.
   await requireCurrentPassword(context, user, password);
   if (await isOrgOwner(context.pool, user.id)) throw new RequestError('OWNER_MUST_HAND_OVER');
   await cancelSubscriptionForAccountDeletion(context, user.id);

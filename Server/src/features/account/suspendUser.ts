@@ -3,7 +3,7 @@ import type { PoolClient } from 'pg';
 import { revokeAllSessions } from '../auth/revokeSessions.ts';
 import { markSuspended } from './queries.ts';
 
-/** Signs the user out everywhere and refuses further sign-ins. Their data is kept. */
+/** Signs the user out everywhere and rejects further sign-ins. Their data is kept. */
 export async function suspendUser(
   transaction: PoolClient,
   userId: string,

@@ -2,11 +2,12 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
 import { createHttpClient } from '@tapsake/dev/testing/createHttpClient';
+import { exhaustRateLimit } from '@tapsake/dev/testing/exhaustRateLimit';
 import { readEmailedCode } from '@tapsake/dev/testing/readEmailedCode';
 import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
 import { createUserFixture, type UserFixture } from '@tapsake/dev/testing/userFixtures';
 
-import { CODES_BY_EMAIL } from './rateLimits.ts';
+import { CODES_BY_EMAIL, DAILY_CODES_BY_EMAIL } from './rateLimits.ts';
 
 const server = await setUpTestServer();
 const anonymousClient = createHttpClient(server);
@@ -159,6 +160,17 @@ describe('a password reset', () => {
     await server.waitForJobs();
     assert.deepEqual([knownResponse.status, unknownResponse.status], [204, 204]);
     assert.deepEqual(server.smtp.listEmailsTo('unknown@example.com'), []);
+  });
+
+  test('sends no code past the daily limit, and names the wait', async () => {
+    const { email } = await createUserFixture(server);
+    await exhaustRateLimit(server, DAILY_CODES_BY_EMAIL, `reset_password:${email}`);
+
+    const response = await requestResetCode(email);
+    await server.waitForJobs();
+
+    assert.match(response.data.error.message, /Try again in 24 hours/);
+    assert.deepEqual(server.smtp.listEmailsTo(email), []);
   });
 
   test('is rate-limited by email, also for an unknown address', async () => {

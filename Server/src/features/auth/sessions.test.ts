@@ -4,6 +4,7 @@ import { describe, test } from 'node:test';
 
 import { UNAUTHORIZED_CLOSE_CODE } from '@tapsake/data/chat/socketProtocol';
 import { createHttpClient } from '@tapsake/dev/testing/createHttpClient';
+import { exhaustRateLimit } from '@tapsake/dev/testing/exhaustRateLimit';
 import { openTestSocket } from '@tapsake/dev/testing/openTestSocket';
 import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
 import { createUserFixture, FIXTURE_PASSWORD } from '@tapsake/dev/testing/userFixtures';
@@ -11,7 +12,12 @@ import { createUserFixture, FIXTURE_PASSWORD } from '@tapsake/dev/testing/userFi
 import { queryOneRow } from '../../database/query.ts';
 import { runTransaction } from '../../database/runTransaction.ts';
 import { suspendUser } from '../account/suspendUser.ts';
-import { SIGN_IN_FAILURES_BY_EMAIL } from './rateLimits.ts';
+import {
+  RESET_REQUESTS_BY_CLIENT,
+  SIGN_IN_FAILURES_BY_CLIENT,
+  SIGN_IN_FAILURES_BY_EMAIL,
+  SIGN_UPS_BY_CLIENT,
+} from './rateLimits.ts';
 
 const server = await setUpTestServer();
 
@@ -124,6 +130,45 @@ describe('sign-in', () => {
     );
 
     assert.deepEqual(new Set(responses.map(({ status }) => status)), new Set([201]));
+  });
+});
+
+describe('a client address past its rate limit', () => {
+  async function createLimitedClient(limit) {
+    const client = createHttpClient(server);
+    await exhaustRateLimit(server, limit, client.defaults.headers['X-Forwarded-For']);
+    return client;
+  }
+
+  test('cannot sign up, while another address can', async () => {
+    const client = await createLimitedClient(SIGN_UPS_BY_CLIENT);
+    const email = 'limited@example.com';
+
+    const response = await signUp({ email }, client);
+
+    assert.equal(response.status, 429);
+    assert.equal((await signUp({ email })).status, 201);
+  });
+
+  test('cannot sign in, while another address can', async () => {
+    const client = await createLimitedClient(SIGN_IN_FAILURES_BY_CLIENT);
+    const user = await createUserFixture(server);
+
+    const response = await signIn(user.email, FIXTURE_PASSWORD, client);
+
+    assert.equal(response.status, 429);
+    assert.equal((await signIn(user.email)).status, 201);
+  });
+
+  test('gets no reset code', async () => {
+    const client = await createLimitedClient(RESET_REQUESTS_BY_CLIENT);
+    const { email } = await createUserFixture(server);
+
+    const response = await client.post('/api/password-reset-codes', { email });
+    await server.waitForJobs();
+
+    assert.equal(response.status, 429);
+    assert.deepEqual(server.smtp.listEmailsTo(email), []);
   });
 });
 

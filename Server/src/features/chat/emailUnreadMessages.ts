@@ -7,7 +7,7 @@ import { runTransaction } from '../../database/runTransaction.ts';
 import { enqueueFinderReplyEmail } from '../finder/emails.ts';
 import { enqueueNotificationEmail } from '../notifications/enqueueNotification.ts';
 import { buildNotifications, getMessageEnvelope } from './messageNotifications.ts';
-import { MESSAGE_COLUMNS } from './messageQueries.ts';
+import { MESSAGE_COLUMNS, READ_SEQUENCE_COLUMNS } from './messageQueries.ts';
 
 /** A burst ends when the recipient reads its emailed message, or this long after that message. */
 const BURST_DURATION = '1 hour';
@@ -24,7 +24,7 @@ async function claimMessageToEmail(
 ): Promise<Message | null> {
   const thread = await queryOptionalRow<{ readSequence: number }>(
     transaction,
-    `SELECT ${getOppositeSide(senderSide)}_read_sequence AS "readSequence"
+    `SELECT ${READ_SEQUENCE_COLUMNS[getOppositeSide(senderSide)]} AS "readSequence"
      FROM threads WHERE id = $1 AND blocked_by = '{}' FOR NO KEY UPDATE`,
     [threadId],
   );
@@ -53,10 +53,12 @@ export function emailUnreadMessages(
     if (!message) return;
 
     const envelope = await getMessageEnvelope(transaction, message);
+    const isFoundThread = envelope.kind === 'found';
     for (const notification of buildNotifications(envelope, message)) {
-      await enqueueNotificationEmail(transaction, notification);
+      const title = isFoundThread ? `A finder wrote about ${envelope.subject}` : notification.title;
+      await enqueueNotificationEmail(transaction, { ...notification, title });
     }
-    if (envelope.kind === 'found' && message.side === 'owner') {
+    if (isFoundThread && message.side === 'owner') {
       await enqueueFinderReplyEmail(transaction, config, {
         threadId: message.threadId,
         subject: envelope.subject,

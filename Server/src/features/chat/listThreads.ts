@@ -16,17 +16,18 @@ const PAGE_SQL = `
   (threads.last_message_at, threads.id) < ($4, $5)
   ORDER BY threads.last_message_at DESC, threads.id DESC LIMIT ${PAGE_QUERY_LIMIT}`;
 
-const selectInboxPage = (condition: string) =>
-  `(SELECT * FROM threads WHERE ${condition} AND last_sequence > 0 AND ${PAGE_SQL})`;
+function buildInboxPageSql(condition: string): string {
+  return `(SELECT * FROM threads WHERE ${condition} AND last_sequence > 0 AND ${PAGE_SQL})`;
+}
 
 /** Each branch reads one page from its own index, so the cost does not grow with the thread count. */
 const INBOX_SQL = `
   WITH threads AS (
-    ${selectInboxPage('owner_id = $1')}
-    UNION ${selectInboxPage('other_user_id = $1')}
-    UNION ${selectInboxPage(`id = ANY (ARRAY(${TOKEN_THREAD_IDS_SQL}))`)}
+    ${buildInboxPageSql('owner_id = $1')}
+    UNION ${buildInboxPageSql('other_user_id = $1')}
+    UNION ${buildInboxPageSql(`id = ANY (ARRAY(${TOKEN_THREAD_IDS_SQL}))`)}
     UNION SELECT org_threads.* FROM (${MANAGED_ORG_IDS_SQL}) AS managed,
-                 LATERAL ${selectInboxPage('org_id = managed.org_id')} AS org_threads)
+                 LATERAL ${buildInboxPageSql('org_id = managed.org_id')} AS org_threads)
   ${SELECT_THREADS_SQL} WHERE ${PAGE_SQL}`;
 
 const ITEM_THREADS_SQL = `

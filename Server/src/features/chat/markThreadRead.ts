@@ -4,6 +4,7 @@ import { runTransaction } from '../../database/runTransaction.ts';
 import { publishEvent } from '../../realtime/publishEvent.ts';
 import { lockThread } from './access.ts';
 import type { ChatCaller } from './caller.ts';
+import { READ_SEQUENCE_COLUMNS } from './messageQueries.ts';
 
 /** Records that the caller's side has read up to `sequence`. The position never moves back. */
 export function markThreadRead(
@@ -14,7 +15,7 @@ export function markThreadRead(
 ): Promise<void> {
   return runTransaction(pool, async (transaction) => {
     const { side } = await lockThread(transaction, caller, threadId);
-    const readColumn = `${side}_read_sequence`;
+    const readColumn = READ_SEQUENCE_COLUMNS[side];
     const change = await queryOptionalRow<{ sequence: number }>(
       transaction,
       `UPDATE threads SET ${readColumn} = least($2, last_sequence)
@@ -22,7 +23,7 @@ export function markThreadRead(
        RETURNING ${readColumn} AS sequence`,
       [threadId, sequence],
     );
-    if (change)
-      await publishEvent(transaction, { type: 'message.read', threadId, side, ...change });
+    if (!change) return;
+    await publishEvent(transaction, { type: 'message.read', threadId, side, ...change });
   });
 }

@@ -3,7 +3,7 @@ import type { Message, Thread } from '@tapsake/data/chat/schemas';
 
 import { type Database, queryOneRow } from '../../database/query.ts';
 import { enqueueJob } from '../../jobs/enqueueJob.ts';
-import { enqueueNotification } from '../notifications/enqueueNotification.ts';
+import { enqueuePush } from '../notifications/enqueueNotification.ts';
 import type { UserNotification } from '../notifications/UserNotification.ts';
 import { OTHER_NAME_SQL, OWNER_NAME_SQL } from './threadColumns.ts';
 
@@ -51,7 +51,7 @@ export function buildNotifications(
 export async function notifyRecipients(database: Database, message: Message): Promise<void> {
   const envelope = await getMessageEnvelope(database, message);
   for (const notification of buildNotifications(envelope, message)) {
-    await enqueueNotification(database, { ...notification, skipEmail: true });
+    await enqueuePush(database, notification);
   }
 
   const { threadId, side: senderSide } = message;

@@ -5,6 +5,11 @@ import { type Database, queryOptionalRow, queryRows } from '../../database/query
 
 const RESUME_BATCH_SIZE = 20;
 
+export const READ_SEQUENCE_COLUMNS: Record<ThreadSide, string> = {
+  owner: 'owner_read_sequence',
+  other: 'other_read_sequence',
+};
+
 const ATTACHMENT_URL_SQL = `'/api/threads/' || messages.thread_id || '/attachments/' || files.id`;
 
 const ATTACHMENT_SQL = `
@@ -36,7 +41,7 @@ export function insertMessage(
   sender: { side: ThreadSide; userId: string | null },
   now: Date,
 ): Promise<Message | null> {
-  const readColumn = `${sender.side}_read_sequence`;
+  const readColumn = READ_SEQUENCE_COLUMNS[sender.side];
   return queryOptionalRow(
     database,
     `WITH thread AS (

@@ -11,12 +11,12 @@ import {
   postAttachment,
   postMessage,
 } from '@tapsake/dev/testing/chatFixtures';
+import { exhaustRateLimit } from '@tapsake/dev/testing/exhaustRateLimit';
 import { createImageFixture, PDF_FIXTURE } from '@tapsake/dev/testing/fileFixtures';
 import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
 import { createMemberFixture, createOrgFixture } from '@tapsake/dev/testing/orgFixtures';
 import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
 
-import { consumeRateLimit } from '../../http/rateLimit.ts';
 import { MESSAGE_RATE_LIMIT } from './sendMessage.ts';
 
 const server = await setUpTestServer();
@@ -68,6 +68,14 @@ describe('sending', () => {
     assert.deepEqual(response.data.pin, { lat: 52.20123, lng: 0.11568, accuracyM: 12 });
   });
 
+  test('accepts a pin without an accuracy', async () => {
+    const { finder, threadId } = await createFoundThreadFixture(server);
+
+    const response = await postMessage(finder, threadId, '', { pin: { lat: 0, lng: 0 } });
+
+    assert.deepEqual(response.data.pin, { lat: 0, lng: 0, accuracyM: null });
+  });
+
   for (const [description, body, expectedMessage] of [
     ['a blank message', ' \n ', /Write a message/],
     ['a message over the limit', 'x'.repeat(MAX_MESSAGE_LENGTH + 1), /at most 4000 characters/],
@@ -84,9 +92,7 @@ describe('sending', () => {
 
   test('rejects a sender who is past the rate limit', async () => {
     const { owner, threadId } = await createFoundThreadFixture(server);
-    await runConcurrently(MESSAGE_RATE_LIMIT.maxCount, () =>
-      consumeRateLimit(server.context, MESSAGE_RATE_LIMIT, owner.id),
-    );
+    await exhaustRateLimit(server, MESSAGE_RATE_LIMIT, owner.id);
 
     const response = await postMessage(owner, threadId);
 
@@ -219,7 +225,7 @@ describe('notifications', () => {
 
     const [email] = server.smtp.listEmailsTo(owner.email);
 
-    assert.match(email.subject, /Green backpack/);
+    assert.equal(email.subject, 'A finder wrote about Green backpack');
     assert.match(email.text, /Found at café/);
   });
 

@@ -71,14 +71,10 @@ export function registerChatRoutes(router: Router, context: ServerContext): void
   router.get('/threads/:threadId/attachments/:fileId/:variant', async (request, response) => {
     const { caller, threadId } = await parseThreadRequest(request);
     const fileId = parsePathId(request.params.fileId);
+    const variant = fileVariantSchema.parse(request.params.variant);
     await requireThreadReader(pool, caller, threadId);
     await requireAttachment(pool, threadId, fileId);
-    await sendStoredFile(
-      context,
-      response,
-      fileId,
-      fileVariantSchema.parse(request.params.variant),
-    );
+    await sendStoredFile(context, response, fileId, variant);
   });
 
   router.get('/threads/:threadId/item-photos/:fileId', async (request, response) => {

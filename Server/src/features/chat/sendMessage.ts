@@ -16,7 +16,7 @@ import { RequestError } from '../../http/RequestError.ts';
 import { publishEvent } from '../../realtime/publishEvent.ts';
 import { receiveUpload } from '../files/receiveUpload.ts';
 import { storeUpload } from '../files/storeUpload.ts';
-import { updatePinIfLost } from '../scans/queries.ts';
+import { storePinIfLost } from '../scans/queries.ts';
 import {
   lockThread,
   requireThreadParticipant,
@@ -53,11 +53,7 @@ async function storeMessage(
   if (!message) throw new RequestError('ID_ALREADY_USED');
 
   if (message.pin && side === 'other' && scanId && itemId) {
-    await updatePinIfLost(
-      transaction,
-      { id: scanId, itemId, byUserId: null, scannedAt: now },
-      message.pin,
-    );
+    await storePinIfLost(transaction, { scanId, itemId, pin: message.pin }, now);
   }
   await publishEvent(transaction, {
     type: 'message.new',

@@ -6,11 +6,17 @@ import { finderThreadAccessSchema, publicTagSchema } from '@tapsake/data/finder/
 import { fetchInbox, fetchMessages, postMessage } from '@tapsake/dev/testing/chatFixtures';
 import { createHttpClient } from '@tapsake/dev/testing/createHttpClient';
 import { buildUploadForm, createImageFixture } from '@tapsake/dev/testing/fileFixtures';
-import { createBrowserClient, createLostItemFixture } from '@tapsake/dev/testing/finderFixtures';
+import {
+  createBrowserClient,
+  createLostItemFixture,
+  readEmailedThreadUrl,
+} from '@tapsake/dev/testing/finderFixtures';
 import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
 import { createOrgFixture } from '@tapsake/dev/testing/orgFixtures';
 import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
+
+import { THREADS_BY_CLIENT, THREADS_BY_ITEM } from './rateLimits.ts';
 
 const server = await setUpTestServer();
 const PIN = { lat: 51.5072178, lng: -0.1275862, accuracyM: 12 };
@@ -126,6 +132,17 @@ describe('scans', () => {
     );
   });
 
+  test('keeps the first pin in the history when the finder sends another', async () => {
+    const { owner, item } = await createLostItemFixture(server);
+    const { threadId, finderToken } = (await messageOwner(item, { pin: PIN })).data;
+    const finder = { client: createHttpClient(server, finderToken) };
+
+    await postMessage(finder, threadId, '', { pin: { ...PIN, lat: 52 } });
+
+    const latitudes = (await fetchScans(owner, item)).map(({ lat }) => lat);
+    assert.deepEqual(latitudes, [52, 51.50722]);
+  });
+
   test('records a scan for a message without a reported visit', async () => {
     const { owner, item } = await createLostItemFixture(server);
 
@@ -148,22 +165,24 @@ describe('new threads', () => {
   test('are limited by client address', async () => {
     const { owner, item } = await createLostItemFixture(server);
     const client = createHttpClient(server);
-    await Promise.all(Array.from({ length: 10 }, () => messageOwner(item, {}, client)));
+    await Promise.all(
+      Array.from({ length: THREADS_BY_CLIENT.maxCount }, () => messageOwner(item, {}, client)),
+    );
 
     const response = await messageOwner(item, {}, client);
 
     assert.equal(response.status, 429);
-    assert.equal((await fetchInbox(owner)).threads.length, 10);
+    assert.equal((await fetchInbox(owner)).threads.length, THREADS_BY_CLIENT.maxCount);
   });
 
   test('are limited by item', async () => {
     const { owner, item } = await createLostItemFixture(server);
-    await Promise.all(Array.from({ length: 25 }, () => messageOwner(item)));
+    await Promise.all(Array.from({ length: THREADS_BY_ITEM.maxCount }, () => messageOwner(item)));
 
     const response = await messageOwner(item);
 
     assert.equal(response.status, 429);
-    assert.equal((await fetchInbox(owner)).threads.length, 25);
+    assert.equal((await fetchInbox(owner)).threads.length, THREADS_BY_ITEM.maxCount);
   });
 });
 
@@ -172,8 +191,7 @@ describe('reply emails', () => {
     const { owner, item } = await createLostItemFixture(server);
     const email = `${randomUUID()}@example.com`;
     const { threadId } = (await messageOwner(item, { email: ` ${email.toUpperCase()}` })).data;
-    await server.waitForJobs();
-    const [threadUrl] = /http\S+\/replies\/[\w-]+/.exec(server.smtp.listEmailsTo(email)[0].text);
+    const threadUrl = await readEmailedThreadUrl(server, email);
     return { owner, threadId, email, threadUrl, browser: createBrowserClient(server) };
   }
 

@@ -13,6 +13,7 @@ import {
   createBrowserClient,
   createLostItemFixture,
   createWebFinderFixture,
+  readEmailedThreadUrl,
   submitHtmlForm,
 } from '@tapsake/dev/testing/finderFixtures';
 import { openTestSocket } from '@tapsake/dev/testing/openTestSocket';
@@ -33,11 +34,6 @@ function recordResponses(...clients) {
     });
   }
   return responses;
-}
-
-async function openEmailedLink(browser, email) {
-  await server.waitForJobs();
-  await browser.get(/http\S+\/replies\/[\w-]+/.exec(server.smtp.listEmailsTo(email)[0].text)[0]);
 }
 
 async function fetchThreadResources(client, threadId) {
@@ -68,7 +64,7 @@ async function recordConversation() {
   const { threadId, finderToken } = (await finder.client.post(`${tagPath}/messages`, firstMessage))
     .data;
   const finderSocket = await openTestSocket(server, { token: finderToken });
-  await openEmailedLink(browser, finder.email);
+  await browser.get(await readEmailedThreadUrl(server, finder.email));
 
   await owner.client.put(`/api/threads/${threadId}/read`, { sequence: 1 });
   await postMessage(owner, threadId, 'On my way');
@@ -137,7 +133,7 @@ test('markup in a name, note, message or file name stays text on pages and in em
     body: markup,
     email,
   });
-  await openEmailedLink(browser, email);
+  await browser.get(await readEmailedThreadUrl(server, email));
   await postMessage(owner, threadId, markup);
   await postAttachment(owner, threadId, { content: PDF_FIXTURE, fileName: markup });
   await postAttachment(owner, threadId, { content: await createImageFixture(), fileName: markup });

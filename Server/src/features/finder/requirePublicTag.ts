@@ -3,15 +3,10 @@ import type { Request } from 'express';
 import { tagCodeSchema } from '@tapsake/data/tags/tagCode';
 
 import type { ServerContext } from '../../context.ts';
-import { consumeRateLimit, getClientAddress, type RateLimit } from '../../http/rateLimit.ts';
+import { consumeRateLimit, getClientAddress } from '../../http/rateLimit.ts';
 import { RequestError } from '../../http/RequestError.ts';
 import { findPublicTag, type ResolvedTag } from './queries.ts';
-
-const UNKNOWN_CODE_RATE_LIMIT: RateLimit = {
-  name: 'unknownTagCode',
-  maxCount: 20,
-  windowSeconds: 600,
-};
+import { UNKNOWN_CODES_BY_CLIENT } from './rateLimits.ts';
 
 /** Resolves `:tagCode`. A malformed, unknown or revoked code throws the same NOT_FOUND. */
 export async function requirePublicTag(
@@ -23,6 +18,6 @@ export async function requirePublicTag(
   const tag = tagCode && (await findPublicTag(context.pool, tagCode, finderToken));
   if (tag) return tag;
 
-  await consumeRateLimit(context, UNKNOWN_CODE_RATE_LIMIT, getClientAddress(request));
+  await consumeRateLimit(context, UNKNOWN_CODES_BY_CLIENT, getClientAddress(request));
   throw new RequestError('NOT_FOUND', 'This tag isn’t in use.');
 }

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import type { FinderMessageRequest } from '@tapsake/data/finder/schemas';
+import type { PoolClient } from 'pg';
+
+import type { FinderMessageRequest, FinderThreadAccess } from '@tapsake/data/finder/schemas';
 
 import type { ServerContext } from '../../context.ts';
 import { runTransaction } from '../../database/runTransaction.ts';
-import { consumeRateLimit, type RateLimit } from '../../http/rateLimit.ts';
+import { consumeRateLimit } from '../../http/rateLimit.ts';
 import { RequestError } from '../../http/RequestError.ts';
 import { generateToken, hashToken } from '../auth/tokens.ts';
 import { insertFinderToken } from '../chat/finderTokens.ts';
@@ -18,20 +20,7 @@ import {
   lockPublicItem,
   type ResolvedTag,
 } from './queries.ts';
-
-const SCAN_RATE_LIMIT: RateLimit = { name: 'finderScan', maxCount: 120, windowSeconds: 600 };
-
-// The item's limit is the higher one, so that one client cannot lock out other finders.
-const THREADS_BY_ADDRESS_RATE_LIMIT: RateLimit = {
-  name: 'finderThreadsByAddress',
-  maxCount: 10,
-  windowSeconds: 3_600,
-};
-const THREADS_BY_ITEM_RATE_LIMIT: RateLimit = {
-  name: 'finderThreadsByItem',
-  maxCount: 25,
-  windowSeconds: 3_600,
-};
+import { SCANS_BY_CLIENT, THREADS_BY_CLIENT, THREADS_BY_ITEM } from './rateLimits.ts';
 
 export async function recordVisit(
   context: ServerContext,
@@ -39,57 +28,65 @@ export async function recordVisit(
   scanId: string,
   clientAddress: string,
 ): Promise<void> {
-  await consumeRateLimit(context, SCAN_RATE_LIMIT, clientAddress);
+  await consumeRateLimit(context, SCANS_BY_CLIENT, clientAddress);
   await runTransaction(context.pool, (transaction) =>
     recordAnonymousScan(transaction, { id: scanId, itemId }, context.clock.getCurrentTime()),
   );
+}
+
+async function issueThreadAccess(
+  transaction: PoolClient,
+  threadId: string,
+): Promise<FinderThreadAccess> {
+  const finderToken = generateToken();
+  await insertFinderToken(transaction, threadId, finderToken);
+  return { threadId, finderToken };
+}
+
+async function storeFinderMessage(
+  { clock, config }: ServerContext,
+  transaction: PoolClient,
+  tag: ResolvedTag,
+  { body, pin, email, scanId = randomUUID() }: FinderMessageRequest,
+): Promise<FinderThreadAccess> {
+  const { itemId, item } = tag;
+  const threadId = tag.threadId ?? randomUUID();
+  const now = clock.getCurrentTime();
+
+  await recordAnonymousScan(transaction, { id: scanId, itemId }, now);
+  if (!tag.threadId) {
+    await createThread(transaction, { id: threadId, kind: 'found', itemId, scanId }, now);
+  }
+  const { finderToken } = await issueThreadAccess(transaction, threadId);
+  await appendMessage(transaction, { finderToken }, { id: randomUUID(), threadId, body, pin }, now);
+  if (email) {
+    await subscribeFinderEmail(transaction, config, { threadId, email, subject: item.name });
+  }
+  return { threadId, finderToken };
 }
 
 /** Stores the message in `tag.threadId`, or else in a new thread, and issues a token for it. */
 export async function messageOwner(
   context: ServerContext,
   tag: ResolvedTag,
-  { id, body, pin, email, scanId = randomUUID() }: FinderMessageRequest,
+  request: FinderMessageRequest,
   clientAddress: string,
-) {
-  const { itemId } = tag;
-  await consumeRateLimit(context, SCAN_RATE_LIMIT, clientAddress);
+): Promise<FinderThreadAccess> {
+  await consumeRateLimit(context, SCANS_BY_CLIENT, clientAddress);
   if (!tag.threadId) {
-    await consumeRateLimit(context, THREADS_BY_ADDRESS_RATE_LIMIT, clientAddress);
-    await consumeRateLimit(context, THREADS_BY_ITEM_RATE_LIMIT, itemId);
+    await consumeRateLimit(context, THREADS_BY_CLIENT, clientAddress);
+    await consumeRateLimit(context, THREADS_BY_ITEM, tag.itemId);
   }
   // `body` is part of the hash, so that an edited form with a reused `id` is not dropped.
-  const requestHash = hashToken(`${itemId}:${id}:${body}`);
-  const finderToken = generateToken();
-  const now = context.clock.getCurrentTime();
+  const requestHash = hashToken(`${tag.itemId}:${request.id}:${request.body}`);
 
   return runTransaction(context.pool, async (transaction) => {
-    if (!(await lockPublicItem(transaction, itemId))) throw new RequestError('NOT_FOUND');
+    if (!(await lockPublicItem(transaction, tag.itemId))) throw new RequestError('NOT_FOUND');
     const earlierRequest = await findFinderRequest(transaction, requestHash);
-    if (earlierRequest) {
-      await insertFinderToken(transaction, earlierRequest.threadId, finderToken);
-      return { threadId: earlierRequest.threadId, finderToken };
-    }
+    if (earlierRequest) return issueThreadAccess(transaction, earlierRequest.threadId);
 
-    const threadId = tag.threadId ?? randomUUID();
-    await recordAnonymousScan(transaction, { id: scanId, itemId }, now);
-    if (!tag.threadId) {
-      await createThread(transaction, { id: threadId, kind: 'found', itemId, scanId }, now);
-    }
-    await insertFinderToken(transaction, threadId, finderToken);
-    await insertFinderRequest(transaction, requestHash, threadId);
-    await appendMessage(
-      transaction,
-      { finderToken },
-      { id: randomUUID(), threadId, body, pin },
-      now,
-    );
-    if (email)
-      await subscribeFinderEmail(transaction, context.config, {
-        threadId,
-        email,
-        subject: tag.item.name,
-      });
-    return { threadId, finderToken };
+    const access = await storeFinderMessage(context, transaction, tag, request);
+    await insertFinderRequest(transaction, requestHash, access.threadId);
+    return access;
   });
 }

@@ -2,12 +2,10 @@ import type { Database } from '../../database/query.ts';
 import { enqueueJob } from '../../jobs/enqueueJob.ts';
 import type { UserNotification } from './UserNotification.ts';
 
-interface NewNotification extends UserNotification {
-  /** Sends only the push, as for each message of an unread burst. */
-  skipEmail?: boolean;
+export function enqueuePush(database: Database, notification: UserNotification): Promise<void> {
+  return enqueueJob(database, 'sendPush', notification);
 }
 
-/** Sends only the email of a notification, as the user's preferences allow. */
 export function enqueueNotificationEmail(
   database: Database,
   notification: UserNotification,
@@ -21,8 +19,8 @@ export function enqueueNotificationEmail(
  */
 export async function enqueueNotification(
   database: Database,
-  { skipEmail = false, ...notification }: NewNotification,
+  notification: UserNotification,
 ): Promise<void> {
-  await enqueueJob(database, 'sendPush', notification);
-  if (!skipEmail) await enqueueNotificationEmail(database, notification);
+  await enqueuePush(database, notification);
+  await enqueueNotificationEmail(database, notification);
 }

@@ -50,13 +50,26 @@ export async function insertScan(database: Database, scan: NewScan): Promise<boo
   return rowCount === 1;
 }
 
-export async function updatePinIfLost(database: Database, scan: NewScan, pin: Pin): Promise<void> {
+/**
+ * Stores a finder's `pin` while the item is lost: in their scan, or in a new one if that has a pin.
+ * The caller holds a thread lock, so SKIP LOCKED avoids a deadlock with the deletion of the item.
+ */
+export async function storePinIfLost(
+  database: Database,
+  { scanId, itemId, pin }: { scanId: string; itemId: string; pin: Pin },
+  now: Date,
+): Promise<void> {
   await executeStatement(
     database,
-    `UPDATE scans SET lat = $3, lng = $4, accuracy_m = $5 FROM items
-     WHERE scans.id = $1 AND scans.item_id = $2 AND scans.anonymous
-       AND items.id = $2 AND items.status = 'lost'`,
-    [scan.id, scan.itemId, pin.lat, pin.lng, pin.accuracyM],
+    `WITH lost_item AS (
+       SELECT id FROM items WHERE id = $2 AND status = 'lost' FOR KEY SHARE SKIP LOCKED
+     ), pinned_scan AS (
+       UPDATE scans SET lat = $3, lng = $4, accuracy_m = $5 FROM lost_item
+       WHERE scans.id = $1 AND item_id = lost_item.id AND anonymous AND lat IS NULL
+       RETURNING scans.id)
+     INSERT INTO scans (item_id, anonymous, lat, lng, accuracy_m, scanned_at)
+     SELECT id, true, $3, $4, $5, $6 FROM lost_item WHERE NOT EXISTS (SELECT FROM pinned_scan)`,
+    [scanId, itemId, pin.lat, pin.lng, pin.accuracyM, now],
   );
 }
 

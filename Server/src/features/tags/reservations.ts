@@ -36,8 +36,10 @@ async function authorizeReservation(
   userId: string,
   { itemId, orgId }: ReserveTagRequest,
 ): Promise<string | null> {
-  if (itemId)
-    return (await requireItemPermission(transaction, userId, itemId, 'manageItems')).orgId;
+  if (itemId) {
+    const item = await requireItemPermission(transaction, userId, itemId, 'manageItems');
+    return item.orgId;
+  }
   if (orgId) await requireOrgPermission(transaction, userId, orgId, 'manageItems');
   return orgId ?? null;
 }

@@ -150,8 +150,9 @@ describe('linking a new item', () => {
     const org = await createOrgFixture(server);
     const site = await createSiteFixture(server, org);
     const admin = await createMemberFixture(server, org, { role: 'admin' });
-    for (let index = 0; index < FREE_TAG_LIMIT; index += 1)
+    for (let index = 0; index < FREE_TAG_LIMIT; index += 1) {
       await createItemFixture(server, { owner: admin });
+    }
     const scope = { orgId: org.id, siteId: site.id };
 
     const { data } = await postItem(admin, await reserveCode(admin, scope), scope);

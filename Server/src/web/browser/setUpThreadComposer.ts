@@ -1,10 +1,11 @@
+import { v4 as generateUuid } from 'uuid';
+
 import type { SocketClient } from '@tapsake/chat-client';
 import { getReadOnlyReason } from '@tapsake/data/chat/messageRules';
 import type { Thread } from '@tapsake/data/chat/schemas';
 import { MAX_MESSAGE_LENGTH } from '@tapsake/data/limits';
 
 import { getElement, setFormError } from './dom.ts';
-import { generateMessageId } from './generateMessageId.ts';
 import { sendWithRetry } from './sendWithRetry.ts';
 import { setUpPinOption } from './setUpPinOption.ts';
 import { uploadAttachment } from './uploadAttachment.ts';
@@ -38,7 +39,7 @@ export function setUpThreadComposer(client: SocketClient, getThread: () => Threa
       setFormError(`Use at most ${MAX_MESSAGE_LENGTH} characters.`);
       return;
     }
-    const draft = { id: generateMessageId(), threadId, body, pin: pinOption.getPin() };
+    const draft = { id: generateUuid(), threadId, body, pin: pinOption.getPin() };
     sendWithRetry(body || 'Shared location', async () => {
       await client.sendMessage(draft);
     });
@@ -51,7 +52,7 @@ export function setUpThreadComposer(client: SocketClient, getThread: () => Threa
   function sendFile(): void {
     const file = fileInput.files?.[0];
     if (!file) return;
-    const id = generateMessageId();
+    const id = generateUuid();
     sendWithRetry(file.name, (onProgress) => uploadAttachment({ id, threadId, file, onProgress }));
     fileInput.value = '';
     attachMenu.open = false;

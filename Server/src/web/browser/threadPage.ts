@@ -5,11 +5,11 @@ import {
   type ThreadState,
 } from '@tapsake/chat-client';
 
-import { getElement } from './dom.ts';
-import { closeMenusOnOutsideClick, setUpPhotoViewer } from './overlays.ts';
+import { closeMenusOnOutsideClick, getElement } from './dom.ts';
 import { renderMessageList } from './renderMessageList.ts';
 import { reportVisit } from './reportVisit.ts';
 import { setUpEarlierMessages } from './setUpEarlierMessages.ts';
+import { setUpPhotoViewer } from './setUpPhotoViewer.ts';
 import { setUpThreadComposer } from './setUpThreadComposer.ts';
 
 let state = JSON.parse(getElement('initial-state', HTMLDataElement).value) as ThreadState;

@@ -14,6 +14,18 @@
   scroll-margin-top: 100vh;
 }
 
+/* Keeps Send on the first screen of a small phone. */
+@media (max-width: 22.5rem) {
+  #composer {
+    gap: 12px;
+    padding-top: 0;
+  }
+
+  #message {
+    height: 4.5em;
+  }
+}
+
 .item-photo {
   display: block;
   width: 100%;
