@@ -2,10 +2,12 @@ import jsQR from 'jsqr';
 import sharp from 'sharp';
 import { extractText } from 'unpdf';
 
+import { FREE_TAG_LIMIT } from '@tapsake/data/billing/planRules';
 import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
 import { createOrgFixture } from '@tapsake/dev/testing/orgFixtures';
 import { createUserFixture, FIXTURE_PASSWORD } from '@tapsake/dev/testing/userFixtures';
 
+import { getPayPalButton } from './support/billing.ts';
 import { buildToolLines, openCsvScreen, pickCsvFile } from './support/csvFixtures.ts';
 import { expect, test } from './support/fixtures.ts';
 
@@ -35,6 +37,25 @@ test('links a new sticker, whose URL then opens the public page', async ({
   await expect(phone.getButton('Mark lost')).toBeVisible();
   const publicPage = await openBrowser((await phone.readTag({ uid })).getUrl());
   await expect(publicPage.getByRole('heading', { name: 'House keys' })).toBeVisible();
+});
+
+test('continues with the scanned tag after an upgrade at the Free limit', async ({
+  server,
+  openPhone,
+}) => {
+  const owner = await createUserFixture(server);
+  await Promise.all(
+    Array.from({ length: FREE_TAG_LIMIT }, () => createItemFixture(server, { owner })),
+  );
+  const phone = await openPhone({ user: owner });
+  await phone.getButton('Scan').click();
+  await phone.tapTag({ chip: 'ntag216' });
+
+  await phone.getButton('Get Pro with PayPal').click();
+  await getPayPalButton(phone, 'Agree and subscribe').click();
+
+  await expect(phone.getText('Link Tag')).toBeVisible();
+  await expect(phone.getText('NTAG216')).toBeVisible();
 });
 
 test('replaces a tag with a sticker that carries the same URL', async ({ server, openPhone }) => {

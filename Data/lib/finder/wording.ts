@@ -15,11 +15,17 @@ interface PinNotice {
   message: string;
 }
 
-export function describePinAccuracy({ accuracyM }: Pin): string {
-  if (accuracyM === null) return 'Accuracy unknown';
-  const distance =
-    accuracyM < 1_000 ? `${Math.ceil(accuracyM)} m` : `${Math.round(accuracyM / 1_000)} km`;
-  return `Accurate to about ${distance}`;
+function formatDistance(meters: number): string {
+  return meters < 1_000 ? `${Math.ceil(meters)} m` : `${Math.ceil(meters / 1_000)} km`;
+}
+
+/** "Within 12 m", or null when the device reported no accuracy. */
+export function describePinAccuracy({ accuracyM }: Pin): string | null {
+  return accuracyM ? `Within ${formatDistance(accuracyM)}` : null;
+}
+
+function describeAddedPin({ accuracyM }: Pin): string {
+  return accuracyM ? `Accurate to about ${formatDistance(accuracyM)}` : 'Accuracy unknown';
 }
 
 export function describePinState(state: PinState): PinNotice {
@@ -28,7 +34,7 @@ export function describePinState(state: PinState): PinNotice {
     case 'locating':
       return { tone: 'neutral', title: 'Finding your location…', message: 'This takes a moment.' };
     case 'granted':
-      return { tone: 'success', title: 'Location added', message: describePinAccuracy(state.pin) };
+      return { tone: 'success', title: 'Location added', message: describeAddedPin(state.pin) };
     case 'denied':
       return { tone: 'warning', title: 'Location access is off', message };
     case 'unavailable':

@@ -12,7 +12,12 @@ import { useScanTaskRunner } from './sheet/useScanTaskRunner';
 export function ScanSheetProvider({ children }: { children: ReactNode }) {
   const { isOpen, state, closeSheet, runScanTask } = useScanTaskRunner();
   const { dispatchTappedTag, dispatchTagCode } = useTagDispatch();
-  useTagUrlListener((tagCode) => void runScanTask((task) => dispatchTagCode(task, tagCode)));
+
+  useTagUrlListener({
+    // Android opens the URL of a tag that stays under the phone, which must not cancel its task.
+    isPaused: isOpen && (state?.status === 'pending' || state?.status === 'success'),
+    onTagCode: (tagCode) => void runScanTask((task) => dispatchTagCode(task, tagCode)),
+  });
 
   function startScan(linkDefaults?: LinkDefaults) {
     void runScanTask((task) => dispatchTappedTag(task, linkDefaults));

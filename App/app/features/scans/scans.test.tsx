@@ -4,6 +4,7 @@ import { scanPageSchema, scanResultSchema } from '@tapsake/data/scans/schemas';
 import { SimulatedTag } from '@tapsake/dev/fakes/nfc/SimulatedTag';
 
 import { buildItem, TEST_USER_ID } from '../../../testing/builders';
+import { buildErrorResponse } from '../../../testing/forms';
 import { pressButton } from '../../../testing/interactions';
 import { setUpApp } from '../../../testing/setUpApp';
 import { stubReservation, tapTag } from '../../../testing/tagInteractions';
@@ -24,7 +25,7 @@ async function startScan(result = { outcome: 'unlinked' }) {
 }
 
 describe('the scan sheet', () => {
-  test("opens Item Detail for the user's own tag and releases the reader", async () => {
+  test("opens Item Detail for the user's own tag", async () => {
     await startScan({ outcome: 'item', item });
 
     await tapTag(app, new SimulatedTag({ uid: item.tagUid, url: getItemUrl() }));
@@ -34,7 +35,15 @@ describe('the scan sheet', () => {
       tagUid: item.tagUid,
       tagCode: item.tagCode,
     });
-    expect(app.services.nfc.hasOpenSession).toBe(false);
+  });
+
+  test('releases the reader after a tap', async () => {
+    stubReservation(app);
+    await startScan();
+
+    await tapTag(app);
+
+    await waitFor(() => expect(app.services.nfc.hasOpenSession).toBe(false));
   });
 
   test('opens Link Tag for an unlinked tag', async () => {
@@ -61,13 +70,32 @@ describe('the scan sheet', () => {
   });
 
   test('shows "Tag already in use" when the server rejects the UID', async () => {
-    const error = { code: 'TAG_ALREADY_IN_USE', message: 'Tag already in use' };
-    app.api.setResponse('POST', '/api/tags', { status: 409, error });
+    app.api.setResponse('POST', '/api/tags', buildErrorResponse('TAG_ALREADY_IN_USE'));
     await startScan();
 
     await tapTag(app);
 
     expect(await screen.findByText('Tag already in use')).toBeVisible();
+  });
+
+  test('offers no retry for an error that another attempt cannot resolve', async () => {
+    const response = buildErrorResponse('ORG_PLAN_LAPSED');
+    app.api.setResponse('POST', '/api/tags', response);
+    await startScan();
+
+    await tapTag(app);
+
+    expect(await screen.findByText(response.error.message)).toBeVisible();
+    expect(screen.getByRole('button', { name: 'OK' })).toBeVisible();
+  });
+
+  test('tells a finder without an account that a blank tag is not linked', async () => {
+    await app.render({ user: null });
+    await pressButton(/Found something\? Scan its tag/);
+
+    await tapTag(app);
+
+    expect(await screen.findByText(/sign in or create an account/)).toBeVisible();
   });
 
   test("repairs the user's tag when it holds the wrong URL", async () => {

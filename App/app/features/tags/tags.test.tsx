@@ -1,13 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { ERROR_DEFINITIONS } from '@tapsake/data/errors';
-import { itemSchema } from '@tapsake/data/items/schemas';
+import { itemPageSchema, itemSchema } from '@tapsake/data/items/schemas';
+import { PAGE_SIZE } from '@tapsake/data/limits';
 import { SimulatedTag } from '@tapsake/dev/fakes/nfc/SimulatedTag';
 
 import { buildItem, buildOrg } from '../../../testing/builders';
+import { buildErrorResponse } from '../../../testing/forms';
 import { chooseMenuOption, pressButton, pressDialogButton } from '../../../testing/interactions';
 import { setUpApp } from '../../../testing/setUpApp';
 import { stubReservation, tapTag } from '../../../testing/tagInteractions';
+import { MAX_SELECT_ALL_COUNT } from './labels/useLabelSelection';
 
 const app = setUpApp();
 const item = buildItem({ name: 'House keys' });
@@ -21,11 +23,6 @@ beforeEach(() => {
   app.api.setResponse('POST', '/api/items', ITEM_RESPONSE);
   app.api.setResponse('PUT', '/api/items/:id/tag', ITEM_RESPONSE);
 });
-
-function buildErrorResponse(code) {
-  const { status, message } = ERROR_DEFINITIONS[code];
-  return { status, error: { code, message } };
-}
 
 describe('Link Tag', () => {
   async function fillForm(tag = new SimulatedTag()) {
@@ -73,6 +70,19 @@ describe('Link Tag', () => {
 
     expect(await screen.findByDisplayValue('House keys')).toBeVisible();
     expect(app.services.nfc.openedSessionCount).toBe(0);
+  });
+
+  test('ignores the URL that Android opens for the tag while the item is being saved', async () => {
+    const itemResponse = Promise.withResolvers();
+    app.api.setResponse('POST', '/api/items', () => itemResponse.promise);
+    await saveWithTap(await fillForm());
+    await screen.findByText('Saving');
+
+    await act(() => app.services.links.emitUrl(tagUrl));
+    itemResponse.resolve(ITEM_RESPONSE);
+
+    expect(await screen.findByText('Tag linked')).toBeVisible();
+    expect(app.api.getRequests('POST', '/api/scans')).toEqual([]);
   });
 
   test('does not write to a different tag on the second tap', async () => {
@@ -206,7 +216,7 @@ describe('batch linking', () => {
     expect(await screen.findByText('Saw is tagged')).toBeVisible();
   });
 
-  test('stays on the item after a rejected sticker', async () => {
+  test('stays on the item after a rejected tag', async () => {
     await startTagging();
     await tapTag(app, new SimulatedTag({ chip: 'ultralight' }));
     await screen.findByText('Unsupported tag');
@@ -248,6 +258,19 @@ describe('QR labels', () => {
     const [{ html }] = app.services.files.renderedPdfs;
     expect(html).toContain('ABCD-EFGH-2345');
     expect(html).toContain('&lt;b&gt;Saw&lt;/b&gt; &amp; blade');
+  });
+
+  test('limits "Select all" in a large organization, and says so', async () => {
+    app.api.setResponse('GET', '/api/items', async () => ({
+      schema: itemPageSchema,
+      body: { items: Array.from({ length: PAGE_SIZE }, () => buildItem()), nextCursor: 'next' },
+    }));
+    await app.render({ route: { name: 'LabelSheet', params: { orgId: org.id } } });
+
+    await pressButton('Select all');
+
+    expect(await screen.findByText(`Create ${MAX_SELECT_ALL_COUNT} labels`)).toBeVisible();
+    expect(screen.getByText(/^Selected the first/)).toBeOnTheScreen();
   });
 
   test('cannot create a PDF without a selection', async () => {

@@ -1,11 +1,11 @@
 import { DELETED_USER_NAME } from '@tapsake/data/fields';
+import { describePinAccuracy } from '@tapsake/data/finder/wording';
 import type { Scan } from '@tapsake/data/scans/schemas';
 
 import { useSession } from '@app/api/useSession';
 import { IconTile } from '@app/components/IconTile';
 import { ListRow } from '@app/components/ListRow';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
-import { formatInteger } from '@app/utils/formatCounts';
 import { formatDayAndTime } from '@app/utils/formatDates';
 import { capitalizeFirstLetter, joinDetails } from '@app/utils/formatText';
 
@@ -15,17 +15,15 @@ export function ScanRow({ scan }: { scan: Scan }) {
   const navigation = useAppNavigation();
   const { session } = useSession();
   const time = capitalizeFirstLetter(formatDayAndTime(scan.scannedAt));
-  const pins = listScanPins([scan]);
+  const [pin] = listScanPins([scan]);
 
-  if (pins.length > 0) {
-    const accuracy =
-      scan.accuracyM !== null && `Within ${formatInteger(Math.ceil(scan.accuracyM))} m`;
+  if (pin) {
     return (
       <ListRow
         title="Finder shared a location"
-        detail={joinDetails(time, accuracy)}
+        detail={joinDetails(time, describePinAccuracy(pin))}
         leading={<IconTile icon="map-marker" color="red" />}
-        onPress={() => navigation.navigate('PinMap', { title: time, pins })}
+        onPress={() => navigation.navigate('PinMap', { title: time, pins: [pin] })}
       />
     );
   }

@@ -7,8 +7,14 @@ import { useToast } from '@app/hooks/useToast';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { useServices } from '@app/services/ServicesContext';
 
+interface TagUrlOptions {
+  /** While true, URLs are ignored. */
+  isPaused: boolean;
+  onTagCode: (tagCode: string) => void;
+}
+
 /** Handles a tag's URL that launches or reopens the app. `/setup` opens Link Tag after sign-in. */
-export function useTagUrlListener(onTagCode: (tagCode: string) => void): void {
+export function useTagUrlListener({ isPaused, onTagCode }: TagUrlOptions): void {
   const { links, serverUrl } = useServices();
   const navigation = useAppNavigation();
   const showToast = useToast();
@@ -17,7 +23,7 @@ export function useTagUrlListener(onTagCode: (tagCode: string) => void): void {
 
   const handleUrl = useEffectEvent((url: string | null) => {
     const target = url && parseTagUrl(serverUrl, url);
-    if (!target) return;
+    if (!target || isPaused) return;
     if (target.kind === 'tag') {
       onTagCode(target.code);
     } else if (isSignedIn) {

@@ -2,6 +2,8 @@ import { Platform } from 'react-native';
 
 import type { TagConnection } from '@tapsake/ntag';
 
+import { hasErrorCode } from '@app/api/ApiError';
+import type { UpgradeReason } from '@app/features/billing/components/UpgradeHeader';
 import type { AppServices } from '@app/services/AppServices';
 import { NfcSessionError } from '@app/services/NfcReader';
 import { runNfcSession } from '@app/services/runNfcSession';
@@ -13,6 +15,16 @@ export const READY_PROMPT: ScanMessage = {
   title: 'Ready to scan',
   message: `Hold the ${Platform.OS === 'ios' ? 'top' : 'back'} of your phone against the tag.`,
 };
+
+interface ScanTaskHandlers {
+  onStateChange: (state: ScanSheetState) => void;
+  /** Resolves when the upgrade screen closes, whether or not the plan has changed. */
+  onPlanLimit: (reason: UpgradeReason) => Promise<void>;
+}
+
+function isPlanLimit(error: unknown): boolean {
+  return hasErrorCode(error, 'TAG_LIMIT_REACHED', 'PLAN_LAPSED');
+}
 
 export function isScanCancellation(error: unknown): boolean {
   return error instanceof NfcSessionError && error.code === 'cancelled';
@@ -26,11 +38,11 @@ export class ScanTask {
   hasSucceeded = false;
   private readonly abortController = new AbortController();
   private readonly services: AppServices;
-  private readonly onStateChange: (state: ScanSheetState) => void;
+  private readonly handlers: ScanTaskHandlers;
 
-  constructor(services: AppServices, onStateChange: (state: ScanSheetState) => void) {
+  constructor(services: AppServices, handlers: ScanTaskHandlers) {
     this.services = services;
-    this.onStateChange = onStateChange;
+    this.handlers = handlers;
   }
 
   cancel(): void {
@@ -83,8 +95,8 @@ export class ScanTask {
 
   /** Shows each error for which `isRetryable` is true, and runs `step` again on request. */
   async retryOnError<Result>(
-    isRetryable: (error: unknown) => boolean,
     step: () => Promise<Result>,
+    isRetryable: (error: unknown) => boolean = () => true,
   ): Promise<Result> {
     for (;;) {
       try {
@@ -94,6 +106,24 @@ export class ScanTask {
         await this.showError(error);
       }
     }
+  }
+
+  /** At a plan limit, offers an upgrade and runs `step` again. If the limit remains, the task ends. */
+  async retryAfterUpgrade<Result>(step: () => Promise<Result>): Promise<Result> {
+    try {
+      return await step();
+    } catch (error) {
+      if (!isPlanLimit(error)) throw error;
+      this.throwIfCancelled();
+      await this.handlers.onPlanLimit(
+        hasErrorCode(error, 'PLAN_LAPSED') ? 'planLapsed' : 'tagLimit',
+      );
+    }
+
+    this.throwIfCancelled();
+    return step().catch((error: unknown) => {
+      throw isPlanLimit(error) ? new NfcSessionError('cancelled') : error;
+    });
   }
 
   private async showError(error: unknown): Promise<void> {
@@ -107,6 +137,6 @@ export class ScanTask {
   }
 
   private setState(state: ScanSheetState): void {
-    if (!this.abortController.signal.aborted) this.onStateChange(state);
+    if (!this.abortController.signal.aborted) this.handlers.onStateChange(state);
   }
 }

@@ -71,6 +71,9 @@ export function describeScanError(error: unknown): ScanDialog {
       action: SCAN_ANOTHER_ACTION,
     };
   }
+  if (hasErrorCode(error, 'FORBIDDEN', 'ITEM_ALREADY_TAGGED', 'NOT_FOUND', 'ORG_PLAN_LAPSED')) {
+    return { status: 'failure', title: 'Couldn’t finish', message: getErrorMessage(error) };
+  }
   return {
     status: 'warning',
     title: hasErrorCode(error, 'NETWORK_ERROR') ? 'No connection' : 'Couldn’t finish',

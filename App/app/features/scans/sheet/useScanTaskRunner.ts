@@ -1,9 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { hasErrorCode } from '@app/api/ApiError';
-import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { useServices } from '@app/services/ServicesContext';
 
+import { useUpgradeScreen } from '../hooks/useUpgradeScreen';
 import type { ScanSheetState } from './ScanSheetState';
 import { isScanCancellation, ScanTask } from './ScanTask';
 
@@ -13,17 +12,15 @@ const CLOSE_DELAY_MS = 150;
 
 /**
  * Runs `steps` in the scan sheet. An error is shown there, and its button runs `steps` again.
- * Resolves to null if the user closes the sheet, or if a plan limit opens the upgrade screen.
+ * Resolves to null if the user closes the sheet or declines an upgrade.
  */
 export type RunScanTask = <Result>(
   steps: (task: ScanTask) => Promise<Result>,
 ) => Promise<Result | null>;
 
-const isRetryable = (error: unknown) => !hasErrorCode(error, 'TAG_LIMIT_REACHED', 'PLAN_LAPSED');
-
 export function useScanTaskRunner() {
   const services = useServices();
-  const navigation = useAppNavigation();
+  const showUpgradeScreen = useUpgradeScreen();
   const [isOpen, setIsOpen] = useState(false);
   // The last state stays rendered while the sheet slides away.
   const [state, setState] = useState<ScanSheetState | null>(null);
@@ -47,20 +44,23 @@ export function useScanTaskRunner() {
   const runScanTask: RunScanTask = async (steps) => {
     taskRef.current?.cancel();
     clearTimeout(closeTimerRef.current);
-    const task = new ScanTask(services, (nextState) => {
-      setState(nextState);
-      setIsOpen(true);
+    const task = new ScanTask(services, {
+      onStateChange(nextState) {
+        setState(nextState);
+        setIsOpen(true);
+      },
+      onPlanLimit(reason) {
+        setIsOpen(false);
+        return showUpgradeScreen(reason);
+      },
     });
     taskRef.current = task;
 
     try {
-      return await task.retryOnError(isRetryable, () => steps(task));
+      return await task.retryOnError(() => steps(task));
     } catch (error) {
-      if (!isScanCancellation(error)) {
-        const reason = hasErrorCode(error, 'PLAN_LAPSED') ? 'planLapsed' : 'tagLimit';
-        navigation.navigate('Upgrade', { reason });
-      }
-      return null;
+      if (isScanCancellation(error)) return null;
+      throw error;
     } finally {
       if (taskRef.current === task) {
         const delayMs = task.hasSucceeded ? SUCCESS_DURATION_MS : CLOSE_DELAY_MS;

@@ -59,10 +59,7 @@ export function useBatchLinking(items: ItemSummary[], onTagged: (itemId: string)
     setIsScanning(true);
   }
 
-  async function linkSticker(
-    connection: TagConnection,
-    item: ItemSummary,
-  ): Promise<TapResult | null> {
+  async function linkTag(connection: TagConnection, item: ItemSummary): Promise<TapResult | null> {
     const reading = await readTag(connection);
     const tag = requireWritableTag(reading);
     const { code, url } = await reserveTag(api, { ...tag, itemId: item.id, isFirstTag: true });
@@ -87,7 +84,7 @@ export function useBatchLinking(items: ItemSummary[], onTagged: (itemId: string)
 
   const handleTag = useEffectEvent(async (connection: TagConnection) => {
     const item = findNextItem();
-    const result = item ? await linkSticker(connection, item).catch(handleError) : null;
+    const result = item ? await linkTag(connection, item).catch(handleError) : null;
     setLastResult(result);
     if (!findNextItem()) setIsScanning(false);
     void queryClient.invalidateQueries();

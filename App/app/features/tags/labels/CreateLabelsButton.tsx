@@ -8,13 +8,12 @@ import { formatQuantity } from '@app/utils/formatCounts';
 
 import { buildLabelSheetHtml, type PaperSize } from './buildLabelSheetHtml';
 
-export function CreateLabelsButton({
-  items,
-  paperSize,
-}: {
+interface Props {
   items: ItemSummary[];
   paperSize: PaperSize;
-}) {
+}
+
+export function CreateLabelsButton({ items, paperSize }: Props) {
   const { files, serverUrl } = useServices();
   const navigation = useAppNavigation();
   const pdfMutation = useApiMutation({

@@ -26,15 +26,20 @@ const SECOND_TAP_PROMPT = {
   message: 'Hold your phone against the same tag to finish linking it.',
 };
 
-/** Runs every check that can refuse a tag, and asks before foreign content is overwritten. */
+function reserveCode({ task, api }: StepContext, tag: TagIdentity, scope: TagScope) {
+  task.showProgress('Checking this tag');
+  return task.retryAfterUpgrade(() => reserveTag(api, { ...tag, ...scope }));
+}
+
+/** Runs every check that can reject a tag, and asks before foreign content is overwritten. */
 export async function approveTag(
-  { task, api, serverUrl }: StepContext,
+  context: StepContext,
   reading: TagReading,
   scope: TagScope,
 ): Promise<TagIdentity> {
+  const { task, serverUrl } = context;
   const tag = requireWritableTag(reading);
-  task.showProgress('Checking this tag');
-  await reserveTag(api, { ...tag, ...scope });
+  await reserveCode(context, tag, scope);
   if (isForeignContent(serverUrl, reading.content)) {
     const { confirmLabel, ...question } = OVERWRITE_CONFIRMATION;
     await task.showDialog({ status: 'warning', ...question, action: { label: confirmLabel } });
@@ -71,19 +76,19 @@ export function writeToTag(
 
 /** The second tap. It reserves again, because the plan or `scope` may have changed since the first. */
 export async function writeAndSaveTag(
-  { task, api }: StepContext,
+  context: StepContext,
   tag: TagIdentity,
   scope: TagScope,
   saveTag: (tag: Tag) => Promise<Item>,
 ): Promise<Item> {
-  task.showProgress('Checking this tag');
-  const { code, url } = await reserveTag(api, { ...tag, ...scope });
+  const { task } = context;
+  const { code, url } = await reserveCode(context, tag, scope);
   await writeToTag(task, SECOND_TAP_PROMPT, tag.uid, url);
 
   // saveTag is idempotent, so a request that may not have arrived is repeated without a tap.
   const isTransient = (error: unknown) => hasErrorCode(error, 'NETWORK_ERROR', 'INTERNAL_ERROR');
-  return task.retryOnError(isTransient, () => {
+  return task.retryOnError(() => {
     task.showProgress('Saving');
-    return saveTag({ ...tag, code });
-  });
+    return task.retryAfterUpgrade(() => saveTag({ ...tag, code }));
+  }, isTransient);
 }

@@ -24,9 +24,5 @@ export async function offerRepair(context: StepContext, item: Item): Promise<voi
     action: { label: 'Repair tag', startsScan: true },
     skipLabel: 'Not now',
   });
-  if (!isAccepted) return;
-  await context.task.retryOnError(
-    () => true,
-    () => repairTag(context, item),
-  );
+  if (isAccepted) await context.task.retryOnError(() => repairTag(context, item));
 }
