@@ -74,6 +74,29 @@ test('opens the target of an email link after sign-in', async ({ server, openPho
   await expect(phone.getButton('Back')).toBeVisible();
 });
 
+test('opens a screen from each row of More', async ({ server, openPhone }) => {
+  const phone = await openPhone({ user: await createUserFixture(server, { isStaff: true }) });
+  const titles = [
+    'Support queue',
+    'Reports',
+    'Plans',
+    'Notifications',
+    'Privacy',
+    'Lending tools',
+    'Support',
+  ];
+  await phone.openTab('More');
+
+  for (const title of titles) {
+    await phone.getText(title).click();
+
+    await expect(
+      phone.page.getByRole('heading', { name: new RegExp(`^${title}$`, 'i') }),
+    ).toBeVisible();
+    await phone.getButton('Back').click();
+  }
+});
+
 test('deletes an account, whose tags then lead nowhere', async ({
   server,
   openPhone,
@@ -92,5 +115,5 @@ test('deletes an account, whose tags then lead nowhere', async ({
   await expect(phone.getText('Account deleted')).toBeVisible();
   await expect(phone.getText('You’ve been signed out')).toBeHidden();
   const finderPage = await openBrowser(item.tagUrl);
-  await expect(finderPage.getByText(item.name)).toBeHidden();
+  await expect(finderPage.getByRole('heading')).toHaveText('This tag isn’t in use');
 });

@@ -48,6 +48,18 @@ test('sends a photo from the library and opens it in the viewer', async ({ serve
   await expect(phone.page.getByRole('img', { name: 'Receipt.jpg' })).toBeVisible();
 });
 
+test('sends a photo from the camera', async ({ server, openPhone }) => {
+  const { phone, finder, threadId } = await openFoundThread({ server, openPhone });
+  await phone.getButton('Attach').click();
+  await phone.getButton('Take photo').click();
+  await expect(phone.getButton('Choose PDF')).toBeHidden();
+
+  await phone.getButton('Take photo').click();
+
+  await expect(phone.getText(/· Sent$/)).toBeVisible();
+  expect((await fetchMessages(finder, threadId)).at(-1).attachment.mimeType).toBe('image/jpeg');
+});
+
 test('loads older messages on scroll', async ({ server, openPhone }) => {
   const { phone } = await openFoundThread({ server, openPhone }, PAGE_SIZE + 10);
   await expect(phone.getText(`Message ${PAGE_SIZE + 10}`)).toBeInViewport();

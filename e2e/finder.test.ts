@@ -3,13 +3,19 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { PAGE_SIZE } from '@tapsake/data/limits';
 import { fetchInbox, fetchThread, postMessage } from '@tapsake/dev/testing/chatFixtures';
 import { createImageFixture, PDF_FIXTURE } from '@tapsake/dev/testing/fileFixtures';
-import { createLostItemFixture } from '@tapsake/dev/testing/finderFixtures';
+import {
+  createLostItemFixture,
+  createWebFinderFixture,
+  readEmailedThreadUrl,
+} from '@tapsake/dev/testing/finderFixtures';
+import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 
 import {
   getWebButton,
   LOCATED_BROWSER,
   sendWebMessage,
   startWebThread,
+  STATIC_PAGE_PATHS,
 } from './support/finderPages.ts';
 import { expect, test } from './support/fixtures.ts';
 
@@ -163,16 +169,40 @@ test.describe('web', () => {
   test('has no axe violation on the static pages', async ({ server, openBrowser }) => {
     const page = await openBrowser('about:blank');
 
-    for (const path of ['/?code=1', '/setup', '/privacy', '/delete-account', '/t/1', '/missing']) {
+    for (const path of Object.values(STATIC_PAGE_PATHS)) {
       await page.goto(server.url + path);
       await expectNoAxeViolations(page);
     }
   });
 
-  test('has no axe violation on the tag, thread and report pages', async ({
-    server,
-    openBrowser,
-  }) => {
+  test('has no axe violation on the unsubscribe pages', async ({ server, openBrowser }) => {
+    const { item } = await createLostItemFixture(server);
+    await createWebFinderFixture(server, item, { email: 'unsubscriber@example.com' });
+    const threadUrl = await readEmailedThreadUrl(server, 'unsubscriber@example.com');
+    const page = await openBrowser(`${threadUrl}/unsubscribe`);
+    await expectNoAxeViolations(page);
+
+    await getWebButton(page, 'Unsubscribe').click();
+
+    await expect(page.getByRole('heading')).toHaveText('You’re unsubscribed');
+    await expectNoAxeViolations(page);
+  });
+
+  test('has no axe violation on the report pages', async ({ server, openBrowser }) => {
+    const { page, threadId } = await openWebThread(server, openBrowser);
+    await page.goto(`${server.url}/threads/${threadId}/report`);
+    await page.getByRole('textbox').fill(' ');
+    await getWebButton(page, 'Send report').click();
+    await expect(page.getByText('Say what is wrong.')).toBeVisible();
+    await expectNoAxeViolations(page);
+
+    await page.getByRole('textbox').fill('They asked for my bank details');
+    await getWebButton(page, 'Send report').click();
+    await expect(page.getByRole('heading')).toHaveText('Report sent');
+    await expectNoAxeViolations(page);
+  });
+
+  test('has no axe violation on the tag and thread pages', async ({ server, openBrowser }) => {
     const { owner, item } = await createLostItemFixture(server, { publicNote: 'Thank you!' });
     const page = await openBrowser(`${item.tagUrl}#message`, LOCATED_BROWSER);
     await expectNoAxeViolations(page);
@@ -184,24 +214,54 @@ test.describe('web', () => {
     await postMessage(owner, threadId);
     await page.getByLabel('Attach').click();
     await expectNoAxeViolations(page);
-
-    await page.goto(`${server.url}/threads/${threadId}/report`);
-    await expectNoAxeViolations(page);
   });
 });
 
-test.describe('app without an account', () => {
-  async function createAnsweredThread(server, openPhone) {
+test.describe('app', () => {
+  async function createAnsweredThread(server, openPhone, user) {
     const { owner, item } = await createLostItemFixture(server);
-    const phone = await openPhone({ initialUrl: item.tagUrl });
+    const phone = await openPhone({ user, initialUrl: item.tagUrl });
     await phone.getButton('Message owner').click();
     await phone.page.getByRole('textbox', { name: 'Message' }).fill('Found at café');
     await phone.page.getByRole('switch', { name: 'Share my location' }).click();
     await phone.getButton('Send').click();
     await expect(phone.page.getByTestId('map-pin')).toBeVisible();
+    await phone.getButton('Back').click();
+    await expect(phone.page.getByTestId('map-pin')).toHaveCount(0);
     await postMessage(owner, (await fetchInbox(owner)).threads[0].id, 'On my way');
     return { phone, owner, item };
   }
+
+  test('opens the Finder view from Sign in and alerts the owner', async ({ server, openPhone }) => {
+    const { owner, item } = await createLostItemFixture(server);
+    const phone = await openPhone();
+
+    await phone.getButton(/Found something/).click();
+    await phone.tapTag(item);
+
+    await expect(phone.getButton('Message owner')).toBeVisible();
+    await expect.poll(() => server.pushSender.listPushesTo(owner.id)).toHaveLength(1);
+  });
+
+  test('shows a reply in the Inbox of a signed-in finder until they read it', async ({
+    server,
+    openPhone,
+  }) => {
+    const { phone } = await createAnsweredThread(
+      server,
+      openPhone,
+      await createUserFixture(server),
+    );
+    await phone.openTab('Inbox');
+    await phone.getButton(/Things you found.*An owner replied/).click();
+
+    await phone.getButton(/1 unread/).click();
+    await expect(phone.getText('On my way')).toBeVisible();
+    await expect(phone.page.getByTestId('map-pin')).toBeVisible();
+    await phone.getButton('Back').click();
+
+    await expect(phone.getButton(/^Green backpack · Owner · [\d:]+ · On my way/)).toBeVisible();
+  });
 
   test('resumes the thread when the tag is opened again', async ({ server, openPhone }) => {
     const { phone, item } = await createAnsweredThread(server, openPhone);

@@ -70,6 +70,10 @@ describe('both projects', () => {
     });
   }
 
+  test('have the version that the app shows', () => {
+    assert.ok(gradleScript.includes(`versionName "${appConfig.version}"`));
+  });
+
   test('contain only well-formed XML', () => {
     const filePaths = listAppFiles([
       `${ANDROID_SOURCE_DIRECTORY}/**/*.xml`,

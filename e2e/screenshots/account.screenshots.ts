@@ -12,7 +12,7 @@ test('sign in, sign up and password reset', async ({ openPhone }) => {
   await fillFields(phone, { Email: 'maya@example.com', Password: 'wrong-password' });
   await phone.getButton('Sign in').click();
   await expect(phone.getText(/don’t match/)).toBeVisible();
-  await captureScreen(phone.page, 'auth/sign-in-refused');
+  await captureScreen(phone.page, 'auth/sign-in-rejected');
 
   await phone.getButton('Create account').click();
   await captureScreen(phone.page, 'auth/sign-up');

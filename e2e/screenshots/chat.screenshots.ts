@@ -20,7 +20,7 @@ const LONG_NAME =
 test('inbox and found thread', async ({ seed, openPhone }) => {
   const phone = await openPhone({ user: seed.users.pro });
   await phone.openTab('Inbox');
-  await expect(phone.getText('Your contact details are hidden from finders.')).toBeVisible();
+  await expect(phone.getText('Finders can’t see your contact details.')).toBeVisible();
   await captureScreen(phone.page, 'chat/inbox');
 
   await openThread(phone, seed.items.backpack.name);
@@ -29,6 +29,18 @@ test('inbox and found thread', async ({ seed, openPhone }) => {
 
   await phone.getButton('Open photo').click();
   await captureScreen(phone.page, 'chat/photo');
+});
+
+test('the threads of an item', async ({ seed, openPhone }) => {
+  const phone = await openPhone({ user: seed.users.pro, initialUrl: seed.items.backpack.tagUrl });
+  await phone.getButton(/^Chat/).click();
+  await expect(phone.getText('Finder')).toBeVisible();
+  await captureScreen(phone.page, 'chat/item-threads');
+
+  await phone.page.route('**/messages', (route) => route.abort());
+  await phone.getText('Finder').click();
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureScreen(phone.page, 'chat/thread-error');
 });
 
 test('blocking and reporting', async ({ seed, openPhone }) => {

@@ -1,26 +1,20 @@
-import { postAttachment, postMessage } from '@tapsake/dev/testing/chatFixtures';
+import { fetchInbox, postAttachment, postMessage } from '@tapsake/dev/testing/chatFixtures';
 import { PDF_FIXTURE } from '@tapsake/dev/testing/fileFixtures';
-import { createLostItemFixture } from '@tapsake/dev/testing/finderFixtures';
+import {
+  createLostItemFixture,
+  createWebFinderFixture,
+  readEmailedThreadUrl,
+} from '@tapsake/dev/testing/finderFixtures';
 
 import {
   getWebButton,
   LOCATED_BROWSER,
   sendWebMessage,
   startWebThread,
+  STATIC_PAGE_PATHS,
 } from '../support/finderPages.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { captureScreen } from './captureScreen.ts';
-
-const STATIC_PAGE_PATHS = {
-  home: '/',
-  'home-error': '/?code=7K3M',
-  setup: '/setup',
-  privacy: '/privacy',
-  'delete-account': '/delete-account',
-  'unknown-tag': '/t/ZZZZZZZZZZZZ',
-  'open-app': '/open/thread',
-  'not-found': '/missing',
-};
 
 test('web: static pages', async ({ server, openBrowser }) => {
   for (const [name, path] of Object.entries(STATIC_PAGE_PATHS)) {
@@ -49,6 +43,16 @@ test('web: long name, no photo and shared contact', async ({ server, openBrowser
   const { item } = await createLostItemFixture(server, { name, isLost: false }, owner);
 
   await captureScreen(await openBrowser(item.tagUrl), 'web/tag-contact');
+});
+
+test('web: unsubscribe', async ({ server, openBrowser }) => {
+  const { item } = await createLostItemFixture(server);
+  await createWebFinderFixture(server, item, { email: 'sam@example.com' });
+  const threadUrl = await readEmailedThreadUrl(server, 'sam@example.com');
+  const page = await openBrowser(`${threadUrl}/unsubscribe`);
+  await captureScreen(page, 'web/unsubscribe');
+  await getWebButton(page, 'Unsubscribe').click();
+  await captureScreen(page, 'web/unsubscribed');
 });
 
 test('web: thread', async ({ seed, server, openBrowser }) => {
@@ -107,7 +111,14 @@ test('app: finder view, composer and threads', async ({ seed, server, openPhone 
 
   await phone.getButton('Send').click();
   await expect(phone.page.getByTestId('map-pin')).toBeVisible();
+  const [thread] = (await fetchInbox(seed.users.pro)).threads;
+  await phone.getButton('Back').click();
+  await expect(phone.page.getByTestId('map-pin')).toHaveCount(0);
+  await postMessage(seed.users.pro, String(thread?.id), 'Thank you! I’m on my way.');
+
   await phone.restartApp();
+  await expect(phone.getText('An owner replied')).toBeVisible();
+  await captureScreen(phone.page, 'finder/sign-in-with-reply');
   await phone.getButton(/Things you found/i).click();
   await expect(phone.getText('Green backpack')).toBeVisible();
   await captureScreen(phone.page, 'finder/threads');

@@ -9,6 +9,7 @@ import { enqueueNotification } from '@tapsake/server/features/notifications/enqu
 
 import { expect, test } from '../support/fixtures.ts';
 import { captureScreen } from './captureScreen.ts';
+import { disableAutoDismissal } from './disableAutoDismissal.ts';
 
 const LOST_ALERT = {
   category: 'lost',
@@ -19,7 +20,7 @@ const LOST_ALERT = {
 
 const FINDER_MESSAGE = {
   category: 'chat',
-  title: 'New message about Green backpack',
+  title: 'A finder wrote about Green backpack',
   body: 'Found at café.\nI left it with the barista.',
   pin: { lat: 51.50722, lng: -0.1275, accuracyM: 12 },
   target: { type: 'thread', threadId: randomUUID() },
@@ -49,6 +50,7 @@ for (const permission of ['granted', 'denied', 'undetermined'] as const) {
 test('banner', async ({ server, seed, openPhone }) => {
   const phone = await openPhone({ user: seed.users.pro });
   await expect(phone.getText('Green backpack')).toBeVisible();
+  await disableAutoDismissal(phone.page);
   await enqueueNotification(server.pool, { ...LOST_ALERT, userId: seed.users.pro.id });
   await expect(phone.getText(LOST_ALERT.title)).toBeVisible();
 

@@ -3,6 +3,7 @@ import { createUntaggedItemFixture } from '@tapsake/dev/testing/itemFixtures';
 import { expect, test } from '../support/fixtures.ts';
 import type { Phone } from '../support/Phone.ts';
 import { captureScreen } from './captureScreen.ts';
+import { disableAutoDismissal } from './disableAutoDismissal.ts';
 
 async function captureWithText(phone: Phone, text: string | RegExp, name: string) {
   await expect(phone.getText(text).first()).toBeInViewport();
@@ -44,6 +45,17 @@ test('Link Tag', async ({ seed, openPhone }) => {
   await phone.getButton('Save').click();
   await phone.tapTag({ uid });
   await captureWithText(phone, 'Moved too soon', 'sheet-interrupted');
+});
+
+test('repair', async ({ seed, openPhone }) => {
+  const phone = await openPhone({ user: seed.users.pro });
+  await phone.getButton('Scan').click();
+  const uid = await phone.tapTag({ uid: seed.items.keys.tagUid, text: 'Pantry' });
+  await captureWithText(phone, 'This tag needs a repair', 'sheet-repair');
+  await disableAutoDismissal(phone.page);
+  await phone.getButton('Repair tag').click();
+  await phone.tapTag({ uid });
+  await captureWithText(phone, 'Tag repaired', 'sheet-done');
 });
 
 test('scan history and tag section', async ({ seed, openPhone }) => {

@@ -6,6 +6,17 @@ export const LOCATED_BROWSER = {
   geolocation: { latitude: 51.5072178, longitude: -0.1275862, accuracy: 12 },
 };
 
+export const STATIC_PAGE_PATHS = {
+  home: '/',
+  'home-error': '/?code=7K3M',
+  setup: '/setup',
+  privacy: '/privacy',
+  'delete-account': '/delete-account',
+  'unknown-tag': '/t/ZZZZZZZZZZZZ',
+  'open-app': '/open/itemList',
+  'not-found': '/missing',
+};
+
 export function getWebButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });
 }

@@ -18,7 +18,7 @@ export function describeMessage({ body, attachment }: Message): string {
 
 /** Why the caller cannot write in the thread, or null when they can. */
 export function getReadOnlyReason({ side, isClosed, blockedBy }: Thread): string | null {
-  if (isClosed) return 'This conversation is closed. You can still read it.';
+  if (isClosed) return 'This conversation is closed.';
   if (!side) return 'You can read this conversation because it was reported.';
   if (blockedBy.includes(side)) return 'You blocked this conversation.';
   return blockedBy.length > 0 ? 'This conversation is blocked. You can’t send messages.' : null;

@@ -4,7 +4,8 @@ import { userSchema } from '@tapsake/data/account/schemas';
 
 import { getLocalTimeZone } from '@app/utils/formatDates';
 
-import { buildOrg, buildUser } from '../../../testing/builders';
+import appConfig from '../../../app.json';
+import { buildOrg, buildUser, TEST_USER_ID } from '../../../testing/builders';
 import { buildErrorResponse, fillFields } from '../../../testing/forms';
 import { pressButton, pressDialogButton } from '../../../testing/interactions';
 import { setUpApp } from '../../../testing/setUpApp';
@@ -37,6 +38,12 @@ describe('More', () => {
     await openMoreTab(userFields);
 
     expect(screen.getByText(expectedText)).toBeVisible();
+  });
+
+  test('shows the version of the app', async () => {
+    await openMoreTab();
+
+    expect(screen.getByText(`Tapsake ${appConfig.version}`)).toBeVisible();
   });
 
   test('hides the staff rows from other users', async () => {
@@ -107,7 +114,19 @@ describe('Delete Account', () => {
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();
   });
 
-  test('shows why the server refused', async () => {
+  test('removes the drafts of that account from the phone, and no others', async () => {
+    const { storage } = app.services;
+    const ownKey = `messageDraft.v1.${TEST_USER_ID}.thread`;
+    const otherKey = 'messageDraft.v1.other-user.thread';
+    await storage.setMany({ [ownKey]: 'My address is', [otherKey]: 'See you' });
+
+    await deleteAccount({ status: 204 });
+
+    await waitFor(async () => expect(await storage.getItem(ownKey)).toBeNull());
+    expect(await storage.getItem(otherKey)).toBe('See you');
+  });
+
+  test('shows why the server rejected the request', async () => {
     const response = buildErrorResponse('PAYPAL_UNAVAILABLE');
 
     await deleteAccount(response);

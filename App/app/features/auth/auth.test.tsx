@@ -38,7 +38,7 @@ describe('Sign in', () => {
     expect(await app.services.storage.getItem(SESSION_STORAGE_KEY)).toContain('new-token');
   });
 
-  test('shows a refusal and keeps what was typed', async () => {
+  test('shows a rejection and keeps what was typed', async () => {
     await signIn(buildErrorResponse('INVALID_CREDENTIALS'));
 
     expect(await screen.findByText('That email and password don’t match.')).toBeVisible();
@@ -84,6 +84,16 @@ describe('Sign up', () => {
 
     await findItemsScreen();
     expect(app.api.getRequests('POST', '/api/users')[0].body.timeZone).toBe(getLocalTimeZone());
+  });
+
+  test('sends UTC for a phone whose time zone has no IANA name', async () => {
+    const optionsSpy = jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions');
+    optionsSpy.mockReturnValue({ timeZone: 'GMT+05:30' });
+
+    await signUp(SESSION_RESPONSE).finally(() => optionsSpy.mockRestore());
+
+    await findItemsScreen();
+    expect(app.api.getRequests('POST', '/api/users')[0].body.timeZone).toBe('UTC');
   });
 
   test('says that the email already has an account', async () => {

@@ -11,6 +11,7 @@ import {
 import { MAX_MESSAGE_LENGTH, MAX_PDF_BYTES } from '@tapsake/data/limits';
 import { buildMessage, buildThread, THREAD_ID } from '@tapsake/dev/testing/chatBuilders';
 
+import { buildItem } from '../../../testing/builders';
 import { chooseMenuOption, pressButton, pressDialogButton } from '../../../testing/interactions';
 import { setUpApp } from '../../../testing/setUpApp';
 
@@ -123,6 +124,29 @@ describe('Inbox', () => {
   });
 });
 
+describe('the threads of an item', () => {
+  const itemId = buildItem().id;
+  const openItemThreads = () =>
+    app.render({ route: { name: 'ItemThreadList', params: { itemId } } });
+
+  test('are requested by the id of the item', async () => {
+    stubInbox(buildThread());
+
+    await openItemThreads();
+
+    expect(await screen.findByRole('button', { name: /^Green backpack · Finder/ })).toBeVisible();
+    expect(app.api.getRequests('GET', '/api/threads')[0].query).toEqual({ itemId });
+  });
+
+  test('explain an empty list', async () => {
+    stubInbox();
+
+    await openItemThreads();
+
+    expect(await screen.findByText('No conversations yet')).toBeVisible();
+  });
+});
+
 describe('reading a thread', () => {
   test('names the item in the banner and shows the finder’s pin', async () => {
     const pin = { lat: 52.2, lng: 0.12, accuracyM: 12 };
@@ -213,15 +237,23 @@ describe('sending', () => {
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
 
-  test('keeps the draft and an unacknowledged message after a restart', async () => {
+  test('keeps the draft after a restart', async () => {
     const view = await openThread();
-    await sendText('On my way');
     await enterMessage('Which café');
-
     await view.unmount();
+
     await openThread();
 
     expect(await screen.findByDisplayValue('Which café')).toBeVisible();
+  });
+
+  test('keeps an unacknowledged message after a restart', async () => {
+    const view = await openThread();
+    await sendText('On my way');
+    await view.unmount();
+
+    await openThread();
+
     expect(await screen.findByText('On my way')).toBeVisible();
   });
 

@@ -4,6 +4,7 @@ import { messagePageSchema, threadSchema } from '@tapsake/data/chat/schemas';
 import { finderThreadAccessSchema, publicTagSchema } from '@tapsake/data/finder/schemas';
 import { buildThread } from '@tapsake/dev/testing/chatBuilders';
 
+import { buildErrorResponse } from '../../../testing/forms';
 import { pressButton } from '../../../testing/interactions';
 import { setUpApp } from '../../../testing/setUpApp';
 import { readFinderThreads, saveFinderThread } from './finderThreadStorage';
@@ -12,7 +13,6 @@ const app = setUpApp();
 const tagCode = 'ABCDEFGH2345';
 const scanId = '22222222-2222-4222-8222-222222222222';
 const TAG_PATH = `/api/public/tags/${tagCode}`;
-const NOT_FOUND = { status: 404, error: { code: 'NOT_FOUND', message: 'Not found.' } };
 const THREAD = buildThread({ side: 'other', subject: 'Green backpack', counterpartName: 'Owner' });
 const ACCESS = { threadId: THREAD.id, finderToken: 'finder-token' };
 
@@ -99,7 +99,7 @@ describe('Finder view', () => {
   });
 
   test('explains an unknown code', async () => {
-    app.api.setResponse('GET', TAG_PATH, NOT_FOUND);
+    app.api.setResponse('GET', TAG_PATH, buildErrorResponse('NOT_FOUND'));
 
     await openFinderView();
 
@@ -179,11 +179,28 @@ describe('Thread list', () => {
     expect(request.headers.authorization).toBe('Bearer finder-token');
   });
 
+  test('is offered on Sign in, with a note of an unread reply', async () => {
+    const body = { ...THREAD, unreadCount: 1 };
+    app.api.setResponse('GET', '/api/threads/:id', { schema: threadSchema, body });
+
+    await app.render({ user: null });
+
+    expect(await screen.findByText('An owner replied')).toBeVisible();
+  });
+
   test('omits a deleted thread', async () => {
-    app.api.setResponse('GET', '/api/threads/:id', NOT_FOUND);
+    app.api.setResponse('GET', '/api/threads/:id', buildErrorResponse('NOT_FOUND'));
 
     await app.render({ user: null, route: { name: 'FinderThreadList' } });
 
     expect(await screen.findByText('No conversations')).toBeVisible();
   });
+});
+
+test('Sign in offers no thread list before the first message', async () => {
+  await app.render({ user: null });
+
+  await screen.findByText('Found something? Scan its tag');
+
+  expect(screen.queryByText('Things you found')).toBeNull();
 });

@@ -9,12 +9,15 @@ import { SubmitSection } from '@app/features/auth/components/SubmitSection';
 import { PASSWORD_FIELD_PROPS } from '@app/features/auth/fieldProps';
 import { useRequestForm } from '@app/features/auth/hooks/useRequestForm';
 import { useToast } from '@app/hooks/useToast';
+import { useServices } from '@app/services/ServicesContext';
 
+import { deleteStoredUserData } from '../deleteStoredUserData';
 import { MENU_TILE_SIZE, MenuRow } from './MenuRow';
 
 export function DeleteAccountForm() {
   const user = useCurrentUser();
   const { api, setSession } = useSession();
+  const { storage } = useServices();
   const showToast = useToast();
   const form = useRequestForm({
     schema: passwordConfirmationSchema,
@@ -22,6 +25,7 @@ export function DeleteAccountForm() {
     sendRequest: (values) => api.delete('/api/account', values),
     onSuccess() {
       setSession(null);
+      void deleteStoredUserData(storage, user.id);
       showToast({ tone: 'success', title: 'Account deleted' });
     },
     fieldError: { code: 'INCORRECT_PASSWORD', name: 'password' },

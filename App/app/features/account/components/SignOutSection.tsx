@@ -1,7 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@app/components/AppText';
-import { BrandMark } from '@app/components/BrandMark';
 import { PressableArea } from '@app/components/PressableArea';
 import { SurfaceCard } from '@app/components/SurfaceCard';
 import { useSignOut } from '@app/features/auth/hooks/useSignOut';
@@ -10,25 +9,16 @@ import { ROW_MIN_HEIGHT, spacing } from '@app/theme/metrics';
 export function SignOutSection() {
   const signOut = useSignOut();
   return (
-    <>
-      <SurfaceCard>
-        <PressableArea onPress={() => void signOut()} style={styles.button}>
-          <AppText color="error" isCentered>
-            Sign out
-          </AppText>
-        </PressableArea>
-      </SurfaceCard>
-      <View style={styles.brand}>
-        <BrandMark size={32} />
-        <AppText variant="detail" color="textSecondary">
-          Tapsake
+    <SurfaceCard>
+      <PressableArea onPress={() => void signOut()} style={styles.button}>
+        <AppText color="error" isCentered>
+          Sign out
         </AppText>
-      </View>
-    </>
+      </PressableArea>
+    </SurfaceCard>
   );
 }
 
 const styles = StyleSheet.create({
   button: { justifyContent: 'center', minHeight: ROW_MIN_HEIGHT, padding: spacing.md },
-  brand: { alignItems: 'center', gap: spacing.sm },
 });

@@ -6,6 +6,7 @@ import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScrollContent } from '@app/components/ScrollContent';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 
+import { AppVersion } from '../components/AppVersion';
 import { MENU_TILE_SIZE, MenuRow } from '../components/MenuRow';
 import { ProfileCard } from '../components/ProfileCard';
 import { SignOutSection } from '../components/SignOutSection';
@@ -65,6 +66,7 @@ export function AccountMenuScreen() {
           />
         </ListSection>
         <SignOutSection />
+        <AppVersion />
       </ScrollContent>
     </ScreenLayout>
   );

@@ -1,16 +1,14 @@
 import { BrandMark } from '@app/components/BrandMark';
 import { ListRow } from '@app/components/ListRow';
 import { ListSection } from '@app/components/ListSection';
-import { ToneIcon } from '@app/components/ToneIcon';
+import { FinderThreadsRow } from '@app/features/finder/components/FinderThreadsRow';
 import { useHasFinderThreads } from '@app/features/finder/hooks/useHasFinderThreads';
 import { useScanSheet } from '@app/features/scans/hooks/useScanSheet';
-import { useAppNavigation } from '@app/navigation/useAppNavigation';
 
 const ICON_SIZE = 44;
 
 /** What a finder can do without an account. */
 export function FinderEntrySection() {
-  const navigation = useAppNavigation();
   const { startScan } = useScanSheet();
   const hasFinderThreads = useHasFinderThreads();
   return (
@@ -21,14 +19,7 @@ export function FinderEntrySection() {
         detail="No account needed"
         onPress={startScan}
       />
-      {hasFinderThreads && (
-        <ListRow
-          leading={<ToneIcon icon="message-text" tone="primary" size={ICON_SIZE} />}
-          title="Things you found"
-          detail="Your messages with their owners"
-          onPress={() => navigation.navigate('FinderThreadList')}
-        />
-      )}
+      {hasFinderThreads && <FinderThreadsRow />}
     </ListSection>
   );
 }

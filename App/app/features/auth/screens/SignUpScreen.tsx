@@ -1,5 +1,6 @@
 import { type Session, signUpRequestSchema } from '@tapsake/data/auth/schemas';
 import { FREE_TAG_LIMIT } from '@tapsake/data/billing/planRules';
+import { timeZoneSchema } from '@tapsake/data/fields';
 
 import { useSession } from '@app/api/useSession';
 import { BrandMark } from '@app/components/BrandMark';
@@ -20,9 +21,11 @@ import { useRequestForm } from '../hooks/useRequestForm';
 export function SignUpScreen({ route }: ScreenProps<'SignUp'>) {
   const { api, setSession } = useSession();
   const { email } = route.params;
+  // A phone that is set to a fixed offset has no IANA zone, and the form has no field to correct it.
+  const timeZone = timeZoneSchema.catch('UTC').parse(getLocalTimeZone());
   const form = useRequestForm({
     schema: signUpRequestSchema,
-    defaultValues: { displayName: '', email, password: '', timeZone: getLocalTimeZone() },
+    defaultValues: { displayName: '', email, password: '', timeZone },
     sendRequest: (values) => api.post<Session>('/api/users', values),
     onSuccess: (session) => setSession(session),
     fieldError: { code: 'EMAIL_ALREADY_USED', name: 'email' },

@@ -23,8 +23,9 @@ function renderLoanDetail(loan: NonNullable<Thread['loan']>): ReactNode {
 }
 
 function renderDetail({ kind, side, item, loan }: Thread): ReactNode {
-  if (kind === 'support')
+  if (kind === 'support') {
     return side === 'owner' ? 'We reply within one business day' : 'Support request';
+  }
   if (!item) return 'Transferred or deleted';
   if (loan) return renderLoanDetail(loan);
   if (item.lostSince) return `Lost since ${formatTimeOrDay(item.lostSince)}`;

@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { describeMessage, isMessageRead } from '@tapsake/data/chat/messageRules';
 import type { Thread } from '@tapsake/data/chat/schemas';
@@ -16,6 +16,9 @@ import { ReadTick } from './ReadTick';
 import { ThreadStatusChip } from './ThreadStatusChip';
 import { ThreadThumbnail } from './ThreadThumbnail';
 
+/** Under this width, or with large text, the status chip would truncate most titles. */
+const MIN_WIDTH_FOR_TITLE_CHIP = 360;
+
 interface Props {
   thread: Thread;
   finderToken?: string;
@@ -24,6 +27,8 @@ interface Props {
 export function ThreadRow({ thread, finderToken }: Props) {
   const navigation = useAppNavigation();
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TITLE_CHIP;
   const { subject, counterpartName, lastMessage, unreadCount } = thread;
   const [title, subtitle] =
     thread.kind === 'support' ? [counterpartName, subject] : [subject, counterpartName];
@@ -45,10 +50,10 @@ export function ThreadRow({ thread, finderToken }: Props) {
       </FinderTokenProvider>
       <View style={styles.texts}>
         <View style={styles.line}>
-          <AppText variant="rowTitle" numberOfLines={1} style={styles.title}>
+          <AppText variant="rowTitle" numberOfLines={1} style={styles.shrinkable}>
             {title}
           </AppText>
-          <ThreadStatusChip thread={thread} />
+          {!isNarrow && <ThreadStatusChip thread={thread} />}
           <AppText
             variant="detail"
             color={isUnread ? 'primary' : 'textSecondary'}
@@ -57,9 +62,17 @@ export function ThreadRow({ thread, finderToken }: Props) {
             {time}
           </AppText>
         </View>
-        <AppText variant="detail" color="textSecondary" numberOfLines={1}>
-          {subtitle}
-        </AppText>
+        <View style={styles.line}>
+          <AppText
+            variant="detail"
+            color="textSecondary"
+            numberOfLines={1}
+            style={styles.shrinkable}
+          >
+            {subtitle}
+          </AppText>
+          {isNarrow && <ThreadStatusChip thread={thread} />}
+        </View>
         <View style={styles.line}>
           {lastMessage?.side === thread.side && (
             <ReadTick isRead={isMessageRead(thread, lastMessage)} />
@@ -88,7 +101,7 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, gap: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  title: { flexShrink: 1 },
+  shrinkable: { flexShrink: 1 },
   time: { flexShrink: 0, marginLeft: 'auto' },
   preview: { flex: 1 },
   unreadPreview: { fontWeight: '500' },

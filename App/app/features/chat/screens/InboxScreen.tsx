@@ -3,29 +3,21 @@ import { StyleSheet, View } from 'react-native';
 import { useCurrentUser } from '@app/api/useCurrentUser';
 import { EmptyState } from '@app/components/EmptyState';
 import { Footnote } from '@app/components/Footnote';
-import { IconTile } from '@app/components/IconTile';
-import { ListRow } from '@app/components/ListRow';
 import { ListSection } from '@app/components/ListSection';
 import { PagedList } from '@app/components/PagedList';
 import { ScreenLayout } from '@app/components/ScreenLayout';
+import { FinderThreadsRow } from '@app/features/finder/components/FinderThreadsRow';
 import { useHasFinderThreads } from '@app/features/finder/hooks/useHasFinderThreads';
-import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { spacing } from '@app/theme/metrics';
 
 import { ThreadRow } from '../components/ThreadRow';
 import { useThreadListQuery } from '../hooks/useThreadListQuery';
 
-function FinderThreadsLink() {
-  const navigation = useAppNavigation();
+function FinderThreadsSection() {
   return (
-    <View style={styles.finderThreadsLink}>
+    <View style={styles.finderThreads}>
       <ListSection>
-        <ListRow
-          title="Things you found"
-          detail="Your messages to their owners"
-          leading={<IconTile icon="hand-heart" color="teal" size={44} />}
-          onPress={() => navigation.navigate('FinderThreadList')}
-        />
+        <FinderThreadsRow />
       </ListSection>
     </View>
   );
@@ -35,14 +27,14 @@ export function InboxScreen() {
   const threadsQuery = useThreadListQuery();
   const hasFinderThreads = useHasFinderThreads();
   const privacyNote = useCurrentUser().shareContact
-    ? 'Finders can see your name and email address.'
-    : 'Your contact details are hidden from finders.';
+    ? 'Finders can see your name and email.'
+    : 'Finders can’t see your contact details.';
 
   return (
     <ScreenLayout title="Inbox" hasLargeTitle>
       <PagedList
         query={threadsQuery}
-        header={hasFinderThreads && <FinderThreadsLink />}
+        header={hasFinderThreads && <FinderThreadsSection />}
         renderRow={(thread) => <ThreadRow thread={thread} />}
         emptyState={
           <EmptyState
@@ -58,5 +50,5 @@ export function InboxScreen() {
 }
 
 const styles = StyleSheet.create({
-  finderThreadsLink: { paddingVertical: spacing.sm },
+  finderThreads: { paddingVertical: spacing.sm },
 });

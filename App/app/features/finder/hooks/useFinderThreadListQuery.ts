@@ -1,4 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 import type { Thread } from '@tapsake/data/chat/schemas';
 
@@ -20,17 +22,27 @@ async function fetchThread(services: AppServices, { threadId, finderToken }: Sto
   }
 }
 
-/** Each thread has its own token and request, so that the server cannot link them to one finder. */
+/** This phone's finder threads, latest message first. Each has its own token and request. */
 export function useFinderThreadListQuery() {
   const services = useServices();
-  return useQuery({
+  const query = useQuery({
     queryKey: ['finderThreads'],
     async queryFn() {
       const storedThreads = await readFinderThreads(services.storage);
       const threads = await Promise.all(
         storedThreads.map((thread) => fetchThread(services, thread)),
       );
-      return threads.filter((thread) => thread !== null);
+      return threads
+        .filter((thread) => thread !== null)
+        .sort(
+          (first, second) => Date.parse(second.lastMessageAt) - Date.parse(first.lastMessageAt),
+        );
     },
   });
+
+  // No socket updates this list, and reading or replying in a thread changes it.
+  const { refetch } = query;
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+
+  return query;
 }

@@ -7,19 +7,14 @@ import { useServices } from '@app/services/ServicesContext';
 /** The state of "Share my location". `state` is undefined while the option is off. */
 export function usePinOption() {
   const { location } = useServices();
-  const {
-    data: result,
-    isPending,
-    mutate,
-    reset,
-  } = useMutation({
-    mutationFn: () => location.requestPin(),
-  });
-  const state: PinState | undefined = isPending ? { status: 'locating' } : result;
+  const pinMutation = useMutation({ mutationFn: () => location.requestPin() });
+  const state: PinState | undefined = pinMutation.isPending
+    ? { status: 'locating' }
+    : pinMutation.data;
 
   return {
     state,
     pin: state?.status === 'granted' ? state.pin : null,
-    setIsOn: (isOn: boolean) => (isOn ? mutate() : reset()),
+    setIsOn: (isOn: boolean) => (isOn ? pinMutation.mutate() : pinMutation.reset()),
   };
 }

@@ -4,7 +4,6 @@ import { useForm } from 'react-hook-form';
 
 import { finderMessageFieldsSchema, type FinderThreadAccess } from '@tapsake/data/finder/schemas';
 
-import { AppButton } from '@app/components/AppButton';
 import { Footnote } from '@app/components/Footnote';
 import { FormField } from '@app/components/FormField';
 import { ListRow } from '@app/components/ListRow';
@@ -45,7 +44,16 @@ export function FinderComposerScreen({ route, navigation }: ScreenProps<'FinderC
   );
 
   return (
-    <ScreenLayout title="Message Owner">
+    <ScreenLayout
+      title="Message Owner"
+      rightAction={{
+        label: 'Send',
+        isEmphasized: true,
+        isPending: sendMutation.isPending,
+        isDisabled: pinOption.state?.status === 'locating',
+        onPress: () => void sendMessage(),
+      }}
+    >
       <ScrollContent>
         <ListSection>
           <ListRow
@@ -74,13 +82,6 @@ export function FinderComposerScreen({ route, navigation }: ScreenProps<'FinderC
             autoCorrect={false}
           />
         </ListSection>
-        <AppButton
-          label="Send"
-          icon="send"
-          isPending={sendMutation.isPending}
-          isDisabled={pinOption.state?.status === 'locating'}
-          onPress={() => void sendMessage()}
-        />
         <Footnote
           icon="shield-check-outline"
           text="The owner sees you only as “Finder”."

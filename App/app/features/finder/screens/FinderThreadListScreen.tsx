@@ -1,6 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
-
 import { EmptyState } from '@app/components/EmptyState';
 import { Footnote } from '@app/components/Footnote';
 import { PagedList } from '@app/components/PagedList';
@@ -11,9 +8,6 @@ import { useFinderThreadListQuery } from '../hooks/useFinderThreadListQuery';
 
 export function FinderThreadListScreen() {
   const query = useFinderThreadListQuery();
-  const { refetch } = query;
-  // No socket updates this list, and reading or replying in a thread changes its row.
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
   return (
     <ScreenLayout title="Things You Found">
@@ -24,13 +18,13 @@ export function FinderThreadListScreen() {
           <EmptyState
             illustration="emptyInbox"
             title="No conversations"
-            message="When you scan someone’s tag and message them, the conversation is kept here."
+            message="When you scan someone’s tag and message them, the conversation is kept on this phone."
           />
         }
         footer={
           <Footnote
             icon="shield-check-outline"
-            text="Kept on this phone. Owners see you as “Finder”."
+            text="Owners see you only as “Finder”."
             isCentered
           />
         }

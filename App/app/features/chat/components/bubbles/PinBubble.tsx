@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { describePinAccuracy } from '@tapsake/data/finder/wording';
 import type { Pin } from '@tapsake/data/scans/pin';
 
 import { AppText } from '@app/components/AppText';
@@ -10,7 +11,6 @@ import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { useServices } from '@app/services/ServicesContext';
 import { spacing } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
-import { formatInteger } from '@app/utils/formatCounts';
 import { joinDetails } from '@app/utils/formatText';
 
 import { bubbleStyles } from './bubbleStyles';
@@ -22,7 +22,7 @@ export function PinBubble({ pin }: { pin: Pin }) {
   const { colors } = useTheme();
   const { PinMapView } = useServices().views;
   const pins = useMemo(() => [pin], [pin]);
-  const accuracy = pin.accuracyM ? `Within ${formatInteger(Math.ceil(pin.accuracyM))} m` : null;
+  const accuracy = describePinAccuracy(pin);
 
   return (
     <PressableArea
