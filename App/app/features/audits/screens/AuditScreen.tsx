@@ -54,8 +54,8 @@ function AuditContent({ title, replica, canManage }: Props) {
       title={title}
       search={{ placeholder: 'Search this audit', onChangeText: setSearchText }}
     >
-      <OfflineBanner />
       <AuditLineList replica={replica} state={state} search={search} header={header} />
+      <OfflineBanner />
       {audit.finishedAt === null && (
         <AuditActionBar>
           <ScanControls replica={replica} canFinish={canManage} />
