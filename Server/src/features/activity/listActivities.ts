@@ -28,8 +28,9 @@ function buildListStatement(orgId: string, { userId, itemId, cursor }: ActivityL
   if (userId) conditions.push(`user_id = ${bindValue(userId)}`);
   if (itemId) {
     const parameter = bindValue(itemId);
-    conditions.push(`(item_id = ${parameter} OR id = ANY(ARRAY(
-      SELECT activity_id FROM activity_batch_items WHERE item_id = ${parameter})))`);
+    conditions.push(`id = ANY (ARRAY(
+      SELECT id FROM activities WHERE item_id = ${parameter}
+      UNION ALL SELECT activity_id FROM activity_batch_items WHERE item_id = ${parameter}))`);
   }
   const sortKey = decodeCursor(cursor, activityCursorSchema);
   if (sortKey) conditions.push(`(at, id) < (${sortKey.map(bindValue).join()})`);
