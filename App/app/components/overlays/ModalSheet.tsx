@@ -5,13 +5,14 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet } from 'react-native';
+import { BackHandler, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
 
 import { CardColorContext } from '../SurfaceCard';
+import { useSheetPresentation } from './useSheetPresentation';
 import { WindowOverlay } from './WindowOverlay';
 
 interface Props {
@@ -37,17 +38,7 @@ export function ModalSheet({ isOpen, onClose, children }: Props) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
-  const isPresentedRef = useRef(false);
-
-  useEffect(() => {
-    if (isOpen) {
-      Keyboard.dismiss();
-      sheetRef.current?.present();
-    } else if (isPresentedRef.current) {
-      sheetRef.current?.dismiss();
-    }
-    isPresentedRef.current = isOpen;
-  }, [isOpen]);
+  const { onChange, onDismiss } = useSheetPresentation(sheetRef, isOpen, onClose);
 
   const handleBackPress = useEffectEvent(() => {
     onClose();
@@ -60,31 +51,21 @@ export function ModalSheet({ isOpen, onClose, children }: Props) {
     return () => subscription.remove();
   }, [isOpen]);
 
-  // The library drops a dismiss() that precedes its first layout, and opens the sheet anyway.
-  function repeatDroppedDismissal(snapIndex: number) {
-    if (snapIndex >= 0 && !isPresentedRef.current) sheetRef.current?.dismiss();
-  }
-
-  function handleDismiss() {
-    if (!isPresentedRef.current) return;
-    isPresentedRef.current = false;
-    onClose();
-  }
-
   return (
     <BottomSheetModal
       ref={sheetRef}
       accessible={false}
       stackBehavior="push"
       topInset={insets.top + spacing.lg}
-      onChange={repeatDroppedDismissal}
-      onDismiss={handleDismiss}
+      onChange={onChange}
+      onDismiss={onDismiss}
       backdropComponent={SheetBackdrop}
       containerComponent={WindowOverlay}
       backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
       handleIndicatorStyle={{ backgroundColor: colors.separator }}
     >
       <BottomSheetScrollView
+        onAccessibilityEscape={onClose}
         contentContainerStyle={{ ...styles.content, paddingBottom: insets.bottom + spacing.lg }}
       >
         <CardColorContext value="sheetCard">{children}</CardColorContext>
