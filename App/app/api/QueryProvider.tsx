@@ -36,8 +36,9 @@ export function QueryProvider({ children }: { children: ReactNode }) {
   useEffect(() => network.subscribe((isOnline) => onlineManager.setOnline(isOnline)), [network]);
 
   useEffect(() => {
+    // iOS reports `inactive` under its NFC sheet, and a scan must not refetch every query.
     const subscription = AppState.addEventListener('change', (state) =>
-      focusManager.setFocused(state === 'active'),
+      focusManager.setFocused(state !== 'background'),
     );
     return () => subscription.remove();
   }, []);

@@ -8,7 +8,7 @@ import { IosHeader } from './header/IosHeader';
 const PlatformHeader = Platform.OS === 'ios' ? IosHeader : AndroidHeader;
 
 interface Props extends HeaderProps {
-  /** iOS collapses a large title only when the first child is the ScrollContent or PagedList. */
+  /** With `hasLargeTitle` or `search`, the first child must scroll: iOS draws the bar over it. */
   children: ReactNode;
 }
 

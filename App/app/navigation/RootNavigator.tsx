@@ -21,6 +21,7 @@ import { tagScreens } from '@app/features/tags/navigation';
 import { transferScreens } from '@app/features/transfers/navigation';
 
 import { MainTabs } from './MainTabs';
+import { provideModalRoutes } from './modalRoutes';
 import { RootStack } from './RootStack';
 import { useStackScreenOptions } from './useStackScreenOptions';
 
@@ -28,7 +29,7 @@ export function RootNavigator() {
   const { session } = useSession();
   const screenOptions = useStackScreenOptions();
   return (
-    <RootStack.Navigator screenOptions={screenOptions}>
+    <RootStack.Navigator screenOptions={screenOptions} layout={provideModalRoutes}>
       {session ? (
         <>
           <RootStack.Screen name="Tabs" component={MainTabs} options={{ headerShown: false }} />

@@ -12,6 +12,5 @@ export function useStackScreenOptions(): NativeStackNavigationOptions {
     headerBackButtonDisplayMode: 'minimal',
     headerShadowVisible: false,
     headerStyle: { backgroundColor: colors.background },
-    headerLargeStyle: { backgroundColor: 'transparent' },
   };
 }

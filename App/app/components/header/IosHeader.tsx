@@ -2,6 +2,8 @@ import { type ParamListBase, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useLayoutEffect } from 'react';
 
+import { useIsModalRoute } from '@app/navigation/modalRoutes';
+
 import { HeaderButton } from './HeaderButton';
 import type { HeaderProps } from './HeaderProps';
 
@@ -14,12 +16,19 @@ export function IosHeader({
   rightAction,
 }: HeaderProps) {
   const navigation = useNavigation<NativeStackNavigationProp<ParamListBase>>();
+  const isModal = useIsModalRoute();
 
   useLayoutEffect(() => {
+    // A modal has no back button.
+    const closeAction = { label: 'Close', onPress: () => navigation.goBack() };
+    const leadingAction = leftAction ?? (isModal ? closeAction : undefined);
+
     navigation.setOptions({
       title,
       headerLargeTitleEnabled: hasLargeTitle,
-      headerLeft: leftAction && (() => <HeaderButton {...leftAction} />),
+      // From iOS 26, a background hides the large title. The style also affects a small title.
+      headerLargeStyle: hasLargeTitle ? { backgroundColor: 'transparent' } : undefined,
+      headerLeft: leadingAction && (() => <HeaderButton {...leadingAction} />),
       headerRight: rightAction && (() => <HeaderButton {...rightAction} />),
       headerSearchBarOptions: search && {
         placeholder: search.placeholder,
@@ -31,7 +40,7 @@ export function IosHeader({
         onCancelButtonPress: () => search.onChangeText(''),
       },
     });
-  }, [navigation, title, hasLargeTitle, search, leftAction, rightAction]);
+  }, [navigation, isModal, title, hasLargeTitle, search, leftAction, rightAction]);
 
   return null;
 }
