@@ -35,6 +35,11 @@ export function DeviceSection() {
           label="Appearance"
           options={{ auto: 'Auto', light: 'Light', dark: 'Dark' }}
         />
+        <SettingRow
+          name="textSize"
+          label="Text size"
+          options={{ '100%': '100%', '150%': '150%', '200%': '200%' }}
+        />
       </div>
     </section>
   );

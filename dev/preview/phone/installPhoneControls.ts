@@ -4,10 +4,12 @@ import { DEVICE_PIN } from '../../fakes/devices/FakeLocationService.ts';
 import { loadDeviceSettings, saveDeviceSettings } from '../state/deviceSettings.ts';
 import { PersistentTag } from '../state/PersistentTag.ts';
 import type { PhoneControls } from '../state/PhoneControls.ts';
+import { installFontScaling } from './installFontScaling.ts';
 import { previewServices } from './previewServices.ts';
 import { blockTrafficWhileOffline } from './services/blockTrafficWhileOffline.ts';
 
 const { haptics, links, location, network, nfc, notifications, sharing } = previewServices;
+const initialTextSize = loadDeviceSettings().textSize;
 
 const phoneControls: PhoneControls = {
   updateSettings(changes) {
@@ -38,6 +40,7 @@ export function installPhoneControls(): void {
   window.phoneControls = phoneControls;
   links.initialUrl = new URLSearchParams(window.location.search).get('initialUrl');
   blockTrafficWhileOffline(network);
+  installFontScaling(Number.parseInt(initialTextSize) / 100);
   applyDeviceSettings();
   // The panel saves settings from the parent page.
   window.addEventListener('storage', applyDeviceSettings);
@@ -53,4 +56,6 @@ function applyDeviceSettings(): void {
       ? { status: 'granted', pin: DEVICE_PIN }
       : { status: settings.location };
   Appearance.setColorScheme(settings.appearance);
+  // Android also restarts an app when the font size changes.
+  if (settings.textSize !== initialTextSize) window.location.reload();
 }

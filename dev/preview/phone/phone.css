@@ -46,3 +46,9 @@ body > [style*='safe-area-inset-top'] {
 textarea {
   field-sizing: content;
 }
+
+/* installFontScaling.ts sets this attribute and both properties. */
+[data-font-scaled] {
+  font-size: var(--scaled-font-size) !important;
+  line-height: var(--scaled-line-height) !important;
+}

@@ -9,6 +9,7 @@ const deviceSettingsSchema = z.object({
   location: z.enum(['granted', 'denied', 'unavailable']).default('granted'),
   notifications: z.enum(['granted', 'denied', 'undetermined']).default('granted'),
   appearance: z.enum(['auto', 'light', 'dark']).default('auto'),
+  textSize: z.enum(['100%', '150%', '200%']).default('100%'),
 });
 export type DeviceSettings = z.infer<typeof deviceSettingsSchema>;
 

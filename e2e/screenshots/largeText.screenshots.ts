@@ -1,0 +1,54 @@
+import { expect, test } from '../support/fixtures.ts';
+import { scanItem } from '../support/offlineSteps.ts';
+import { captureScreen } from './captureScreen.ts';
+
+const settings = { textSize: '200%' } as const;
+
+test('personal screens at 200% font size', async ({ seed, openPhone }) => {
+  const phone = await openPhone({ user: seed.users.pro, settings });
+  await expect(phone.getText('Green backpack')).toBeVisible();
+  await captureScreen(phone.page, 'large-text/items');
+
+  await phone.getButton('Scan').click();
+  await expect(phone.getButton('Cancel')).toBeVisible();
+  await captureScreen(phone.page, 'large-text/scan-sheet');
+
+  await phone.tapTag(seed.items.backpack);
+  await phone.getButton('Mark lost').scrollIntoViewIfNeeded();
+  await expect(phone.page.getByTestId('scan-sheet')).toBeHidden();
+  await captureScreen(phone.page, 'large-text/item-detail');
+
+  await phone.getButton('Edit').click();
+  await captureScreen(phone.page, 'large-text/item-edit');
+
+  await phone.restartApp();
+  await phone.openTab('More');
+  await captureScreen(phone.page, 'large-text/more');
+
+  await phone.openTab('Inbox');
+  const threadRow = phone.getButton(/^Green backpack/).first();
+  await expect(threadRow).toBeVisible();
+  await captureScreen(phone.page, 'large-text/inbox');
+
+  await threadRow.click();
+  await expect(phone.getButton('Send')).toBeVisible();
+  await captureScreen(phone.page, 'large-text/thread');
+});
+
+test('organization screens at 200% font size', async ({ seed, openPhone }) => {
+  const phone = await openPhone({ user: seed.users.admin, settings });
+  await phone.openTab('Organization');
+  await expect(phone.getButton(/^Audits/)).toBeVisible();
+  await captureScreen(phone.page, 'large-text/organization');
+
+  await phone.openTab('Items');
+  await scanItem(phone, seed.items.drill);
+  await expect(phone.page.getByTestId('scan-sheet')).toBeHidden();
+  await captureScreen(phone.page, 'large-text/checkout-sheet');
+});
+
+test('sign in at 200% font size', async ({ openPhone }) => {
+  const phone = await openPhone({ settings });
+  await expect(phone.getButton('Sign in')).toBeVisible();
+  await captureScreen(phone.page, 'large-text/sign-in');
+});
