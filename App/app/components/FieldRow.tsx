@@ -7,6 +7,7 @@ import {
   View,
 } from 'react-native';
 
+import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import { spacing, typography } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
 
@@ -32,6 +33,7 @@ export function FieldRow({
   const { colors } = useTheme();
   const [isRevealed, setIsRevealed] = useState(false);
   const characterCount = inputProps.value?.length ?? 0;
+  useAnnouncement(errorMessage);
 
   return (
     <View style={styles.row}>
@@ -51,6 +53,7 @@ export function FieldRow({
         </View>
         <TextInput
           aria-label={label}
+          accessibilityHint={errorMessage}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '@app/hooks/useHasLargeText';
 import { ROW_MIN_HEIGHT, spacing } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
 
@@ -42,34 +43,42 @@ export function ListRow({
   hasChevron = Boolean(onPress) && titleColor === 'text' && !selection,
 }: Props) {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
+  const maxLineCount = hasLargeText ? undefined : 2;
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
-        <AppText variant={detail ? 'rowTitle' : 'body'} color={titleColor} numberOfLines={2}>
-          {title}
-        </AppText>
-        {Boolean(detail) && (
+      <View style={hasLargeText ? styles.stackedBody : styles.body}>
+        <View style={[styles.texts, !hasLargeText && styles.fill]}>
           <AppText
-            variant="detail"
-            color="textSecondary"
-            numberOfLines={isDetailExpanded ? undefined : 3}
+            variant={detail ? 'rowTitle' : 'body'}
+            color={titleColor}
+            numberOfLines={maxLineCount}
           >
-            {detail}
+            {title}
+          </AppText>
+          {Boolean(detail) && (
+            <AppText
+              variant="detail"
+              color="textSecondary"
+              numberOfLines={isDetailExpanded || hasLargeText ? undefined : 3}
+            >
+              {detail}
+            </AppText>
+          )}
+        </View>
+        {value !== undefined && (
+          <AppText
+            variant={isValueMonospaced ? 'code' : 'body'}
+            color="textSecondary"
+            numberOfLines={maxLineCount}
+            style={!hasLargeText && styles.value}
+          >
+            {value}
           </AppText>
         )}
+        {trailing}
       </View>
-      {value !== undefined && (
-        <AppText
-          variant={isValueMonospaced ? 'code' : 'body'}
-          color="textSecondary"
-          numberOfLines={2}
-          style={styles.value}
-        >
-          {value}
-        </AppText>
-      )}
-      {trailing}
       {selection?.isSelected === true && (
         <Glyph name="check-circle" size={24} color={colors.primary} />
       )}
@@ -107,7 +116,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
-  texts: { flex: 1, gap: 1, paddingVertical: 2 },
-  value: { maxWidth: '55%', textAlign: 'right' },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stackedBody: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+  fill: { flex: 1 },
+  texts: { maxWidth: '100%', gap: 1, paddingVertical: 2 },
+  value: { maxWidth: '60%', textAlign: 'right' },
   chevron: { marginHorizontal: -6 },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import type { Tone } from '@app/theme/colors';
 import { radii, spacing } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
@@ -26,11 +27,14 @@ interface Props {
 /** A tinted card for a confirmation, a warning or an error that belongs to no single field. */
 export function NoticeCard({ tone, title, message, icon = ICONS_BY_TONE[tone] }: Props) {
   const { text, fill } = useTheme().colors.tones[tone];
+  const isError = tone === 'danger';
+  useAnnouncement(isError ? title : undefined);
+
   return (
     <View
       accessible
-      role={tone === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
+      role={isError ? 'alert' : undefined}
+      aria-live={isError ? undefined : 'polite'}
       style={[styles.card, { backgroundColor: fill }]}
     >
       <Glyph name={icon} size={24} color={text} />

@@ -68,6 +68,8 @@ export function MainTabs() {
       tabBar={renderTabBar}
       screenOptions={{
         headerShown: false,
+        // The bar has a fixed height, as the system's tab bars do.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarBadgeStyle: { color: colors.onError },
       }}

@@ -51,7 +51,7 @@ export function ActionTile({
 
 const styles = StyleSheet.create({
   tile: {
-    flexGrow: 1,
+    flex: 1,
     alignItems: 'center',
     gap: 2,
     paddingVertical: 10,

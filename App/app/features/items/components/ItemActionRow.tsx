@@ -1,9 +1,11 @@
+import { StyleSheet, View } from 'react-native';
+
 import type { Item } from '@tapsake/data/items/schemas';
 import { hasPermission } from '@tapsake/data/orgs/permissions';
 
-import { ButtonRow } from '@app/components/ButtonRow';
 import { useUnreadCount } from '@app/features/chat/hooks/useUnreadCount';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
+import { spacing } from '@app/theme/metrics';
 
 import { useItemLostMutation } from '../hooks/useItemLostMutation';
 import { ActionTile } from './ActionTile';
@@ -16,7 +18,7 @@ export function ItemActionRow({ item }: { item: Item }) {
   const canManage = hasPermission(item.role, 'manageItems');
 
   return (
-    <ButtonRow>
+    <View style={styles.row}>
       <ActionTile
         icon="alert-circle-outline"
         label="Mark lost"
@@ -48,6 +50,10 @@ export function ItemActionRow({ item }: { item: Item }) {
           onPress={() => navigation.navigate('ItemThreadList', { itemId })}
         />
       )}
-    </ButtonRow>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+});
