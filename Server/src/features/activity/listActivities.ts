@@ -19,19 +19,22 @@ type ActivityRow = ActivityRecord & Pick<Activity, 'id' | 'orgId' | 'userId' | '
 
 const activityCursorSchema = z.tuple([timestampSchema, z.int()]);
 
+/** OFFSET 0 keeps PostgreSQL from starting at the far longer log of the organization or a member. */
+function selectItemActivities(itemIdParameter: string): string {
+  return `(
+    SELECT * FROM activities WHERE item_id = ${itemIdParameter} OR id = ANY (ARRAY(
+      SELECT activity_id FROM activity_batch_items WHERE item_id = ${itemIdParameter}))
+    OFFSET 0) AS activities`;
+}
+
 /** Only the filters in use appear in the SQL, so that each combination gets its own query plan. */
 function buildListStatement(orgId: string, { userId, itemId, cursor }: ActivityListQuery) {
   const values: unknown[] = [orgId];
   const bindValue = (value: unknown) => `$${values.push(value)}`;
+  const source = itemId ? selectItemActivities(bindValue(itemId)) : 'activities';
   const conditions = ['org_id = $1'];
 
   if (userId) conditions.push(`user_id = ${bindValue(userId)}`);
-  if (itemId) {
-    const parameter = bindValue(itemId);
-    conditions.push(`id = ANY (ARRAY(
-      SELECT id FROM activities WHERE item_id = ${parameter}
-      UNION ALL SELECT activity_id FROM activity_batch_items WHERE item_id = ${parameter}))`);
-  }
   const sortKey = decodeCursor(cursor, activityCursorSchema);
   if (sortKey) conditions.push(`(at, id) < (${sortKey.map(bindValue).join()})`);
 
@@ -40,7 +43,7 @@ function buildListStatement(orgId: string, { userId, itemId, cursor }: ActivityL
            (SELECT id FROM items WHERE id = activities.item_id AND org_id = $1) AS "itemId",
            (SELECT display_name FROM users WHERE id = activities.user_id) AS "userName",
            (SELECT display_name FROM users WHERE id = activities.target_user_id) AS "targetUserName"
-    FROM activities WHERE ${conditions.join(' AND ')}
+    FROM ${source} WHERE ${conditions.join(' AND ')}
     ORDER BY at DESC, id DESC LIMIT ${PAGE_QUERY_LIMIT}`;
   return { sql, values };
 }

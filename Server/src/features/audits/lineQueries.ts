@@ -83,7 +83,9 @@ export async function insertUnexpectedLines(
 ): Promise<void> {
   await executeStatement(
     database,
-    `${COPY_ITEMS_SQL} WHERE items.id = ANY ($4) ON CONFLICT DO NOTHING`,
+    `${COPY_ITEMS_SQL} WHERE items.id = ANY (ARRAY(
+       SELECT unnest($4::text[])
+       EXCEPT SELECT id FROM audit_lines WHERE audit_id = $1 AND id = ANY ($4))::uuid[])`,
     [audit.id, audit.revision + 1, false, itemIds],
   );
 }
@@ -94,6 +96,14 @@ export async function upsertLines(
   audit: Audit,
   lines: AuditLine[],
 ): Promise<void> {
+  const records = lines.map(({ id, name, category, tagUid, marks, note }) => ({
+    id,
+    name,
+    category,
+    tagUid,
+    marks,
+    note,
+  }));
   await executeStatement(
     database,
     `INSERT INTO audit_lines (audit_id, revision, is_expected, id, name, category, tag_uid, marks, note)
@@ -101,7 +111,7 @@ export async function upsertLines(
        AS line (id text, name text, category text, "tagUid" text, marks jsonb, note text)
      ON CONFLICT (id, audit_id)
      DO UPDATE SET marks = excluded.marks, note = excluded.note, revision = excluded.revision`,
-    [audit.id, audit.revision + 1, JSON.stringify(lines)],
+    [audit.id, audit.revision + 1, JSON.stringify(records)],
   );
 }
 
