@@ -26,6 +26,14 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
+/** Intl accepts these names, but PostgreSQL rejects them or reads them as fixed offsets. */
+const LEGACY_TIME_ZONE_PATTERN = /^([a-z]{3}|US\/Pacific-New|Canada\/East-Saskatchewan)$/i;
+
+function resolveLegacyTimeZone(timeZone: string): string {
+  if (!LEGACY_TIME_ZONE_PATTERN.test(timeZone) || !isTimeZone(timeZone)) return timeZone;
+  return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+}
+
 const INVALID_EMAIL_MESSAGE = 'Enter an email address, such as name@example.com.';
 
 export const idSchema = z.uuid().toLowerCase();
@@ -38,7 +46,11 @@ export const emailSchema = z
   .toLowerCase()
   .max(254, INVALID_EMAIL_MESSAGE)
   .pipe(z.email(INVALID_EMAIL_MESSAGE));
-export const timeZoneSchema = z.string().max(64).refine(isTimeZone, 'Choose a time zone.');
+export const timeZoneSchema = z
+  .string()
+  .max(64)
+  .overwrite(resolveLegacyTimeZone)
+  .refine(isTimeZone, 'Choose a time zone.');
 
 const hasSupportedYear = (date: string) => date >= '1900' && date < '3000';
 const UNSUPPORTED_YEAR_MESSAGE = 'Choose a year from 1900 to 2999.';

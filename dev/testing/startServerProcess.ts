@@ -1,10 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import os from 'node:os';
 import path from 'node:path';
 
 import { waitUntil } from './waitUntil.ts';
 
 const MAIN_PATH = path.join(import.meta.dirname, '../../Server/src/main.ts');
+const COMPILE_CACHE_DIRECTORY = path.join(os.tmpdir(), 'node-compile-cache');
 const STARTUP_TIMEOUT_MS = 90_000;
 
 export interface ProcessOptions {
@@ -13,14 +15,14 @@ export interface ProcessOptions {
   fileSizeLimit?: number;
 }
 
-/** Runs `main.ts` with exactly the variables of `environment`. Rejects if it exits at start. */
+/** Runs `main.ts` with `environment` and no inherited variable. Rejects if it exits at start. */
 export async function startServerProcess(
   environment: NodeJS.ProcessEnv,
   { nodeOptions = [], fileSizeLimit }: ProcessOptions = {},
 ) {
-  const script = `ulimit -f ${fileSizeLimit ?? 'unlimited'}; exec "$0" "$@"`;
+  const script = `${fileSizeLimit ? `ulimit -f ${fileSizeLimit};` : ''} exec "$0" "$@"`;
   const child = spawn('/bin/sh', ['-c', script, process.execPath, ...nodeOptions, MAIN_PATH], {
-    env: { ...environment, PORT: '0' },
+    env: { ...environment, PORT: '0', NODE_COMPILE_CACHE: COMPILE_CACHE_DIRECTORY },
   });
   let output = '';
   let hasExited = false;
