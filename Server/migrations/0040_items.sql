@@ -49,8 +49,8 @@ CREATE INDEX ON items (site_id, has_tag, sort_name, id) WHERE site_id IS NOT NUL
 CREATE INDEX ON items (holder_user_id, org_id, sort_name, id) WHERE holder_user_id IS NOT NULL;
 
 CREATE INDEX ON items (photo_file_id) WHERE photo_file_id IS NOT NULL;
--- Every search reads the whole pending list, so it is limited to 256 kB instead of 4 MB.
-CREATE INDEX ON items USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 256);
+-- Every search reads the whole pending list, so it is limited to 1 MB instead of 4 MB.
+CREATE INDEX ON items USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 1024);
 
 CREATE TRIGGER delete_photo AFTER DELETE OR UPDATE OF photo_file_id ON items
   FOR EACH ROW WHEN (OLD.photo_file_id IS NOT NULL)

@@ -59,10 +59,14 @@ END $$;
 CREATE TRIGGER record_delete AFTER DELETE ON items
   FOR EACH ROW EXECUTE FUNCTION record_deleted_item();
 
--- EXECUTE plans the join for the number of rows at hand.
+-- EXECUTE plans the join for the number of rows at hand. Items that this transaction has already
+-- recorded, such as those of an import, are skipped.
 CREATE FUNCTION record_parent_items() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  EXECUTE 'SELECT record_item_change(items) FROM inserted_rows JOIN items ON items.id = item_id';
+  EXECUTE '
+    SELECT record_item_change(items) FROM inserted_rows JOIN items ON items.id = item_id
+    WHERE (SELECT max(transaction_id) FROM item_changes WHERE item_id = inserted_rows.item_id)
+          IS DISTINCT FROM pg_current_xact_id()::text::bigint';
   RETURN NULL;
 END $$;
 

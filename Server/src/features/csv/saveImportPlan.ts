@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
 import type { PoolClient } from 'pg';
+import { v7 as generateTimeOrderedId } from 'uuid';
 
 import { iterateBatches } from './batches.ts';
 import { publishImportProgress } from './importProgress.ts';
@@ -25,7 +24,8 @@ function resolveValues(row: ImportRow, sitePlan: SitePlan): ItemValues {
 
 function buildInsert(orgId: string, { row }: ItemCreation, sitePlan: SitePlan): ItemWrite {
   const importHash = hashValues(row.values);
-  return { id: randomUUID(), orgId, importHash, ...resolveValues(row, sitePlan) };
+  // Consecutive ids share index pages, whereas each random id would touch a page of its own.
+  return { id: generateTimeOrderedId(), orgId, importHash, ...resolveValues(row, sitePlan) };
 }
 
 function buildUpdate(orgId: string, update: ItemUpdate, sitePlan: SitePlan): ItemWrite {
