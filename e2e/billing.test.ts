@@ -41,9 +41,7 @@ test('a user at the Free limit buys Pro, links a fourth tag and cancels', async 
     await expect(phone.getText('Pro plan confirmed')).toBeVisible();
   });
 
-  await test.step('link the fourth tag', async () => {
-    await phone.getButton('Scan').click();
-    await phone.tapTag({ uid });
+  await test.step('link the tag that was already scanned', async () => {
     await fillFields(phone, { Name: 'Umbrella' });
     await phone.getButton('Save').click();
     await phone.tapTag({ uid });
@@ -60,20 +58,22 @@ test('a user at the Free limit buys Pro, links a fourth tag and cancels', async 
   });
 });
 
-test('an upgrade keeps the Link Tag form', async ({ server, openPhone }) => {
+test('an upgrade from the Link Tag form continues with what was typed', async ({
+  server,
+  openPhone,
+}) => {
   const user = await createFreeUser(server, 2);
   const phone = await openPhone({ user });
   await phone.getButton('Scan').click();
-  await phone.tapTag();
+  const uid = await phone.tapTag();
   await fillFields(phone, { Name: 'Umbrella' });
   await createItemFixture(server, { owner: user });
+
   await phone.getButton('Save').click();
-
   await purchasePro(phone);
+  await phone.tapTag({ uid });
 
-  await expect(phone.page.getByRole('textbox', { name: 'Name', exact: true })).toHaveValue(
-    'Umbrella',
-  );
+  await expect(phone.page.getByRole('heading', { name: 'Umbrella' })).toBeVisible();
 });
 
 test('a purchase that PayPal rejects shows a retry message', async ({ server, openPhone }) => {

@@ -48,6 +48,7 @@ export const activityActionSchema = z.enum([
   'audit.started',
   'audit.updated',
   'audit.finished',
+  'audit.discarded',
   'audit.exported',
   'items.exported',
   'checkouts.exported',

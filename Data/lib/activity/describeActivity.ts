@@ -84,6 +84,7 @@ const TEMPLATES: Record<ActivityAction, (phrases: ReturnType<typeof buildPhrases
   'audit.started': ({ site = 'a site' }) => `started an audit of ${site}`,
   'audit.updated': ({ item, site = 'a site' }) => `audited ${item} at ${site}`,
   'audit.finished': ({ site = 'a site' }) => `finished the audit of ${site}`,
+  'audit.discarded': ({ site = 'a site' }) => `discarded the audit of ${site}`,
   'audit.exported': ({ site = 'a site' }) => `exported the audit of ${site}`,
   'items.exported': () => 'exported the items',
   'checkouts.exported': () => 'exported the checkouts',
