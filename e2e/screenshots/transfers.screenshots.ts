@@ -1,3 +1,5 @@
+import { createTransferFixture } from '@tapsake/dev/testing/transferFixtures';
+
 import { expect, test } from '../support/fixtures.ts';
 import { fillFields } from '../support/forms.ts';
 import { captureScreen } from './captureScreen.ts';
@@ -16,4 +18,12 @@ test('transfer', async ({ seed, openPhone }) => {
   await phone.getButton('Send transfer request').click();
   await expect(phone.getButton('Cancel transfer')).toBeVisible();
   await captureScreen(phone.page, 'transfers/pending');
+});
+
+test('request to an unverified address', async ({ server, openPhone }) => {
+  const recipientOptions = { email: 'sam.tester@example.com', isEmailVerified: false };
+  const { recipient } = await createTransferFixture(server, recipientOptions);
+  const phone = await openPhone({ user: recipient });
+  await expect(phone.getButton('Verify email')).toBeVisible();
+  await captureScreen(phone.page, 'transfers/unverified-recipient');
 });

@@ -23,6 +23,8 @@ export type Transfer = z.infer<typeof transferSchema>;
 export const transferPageSchema = z.object({
   transfers: z.array(transferSchema),
   nextCursor: nextCursorSchema,
+  /** True when transfers are withheld until the recipient's address is verified. */
+  hasHiddenTransfers: z.boolean(),
 });
 export type TransferPage = z.infer<typeof transferPageSchema>;
 

@@ -28,14 +28,15 @@ const UNKNOWN_LINK_NOTICE: Notice = {
 };
 
 /** A thread has no loan once its item is deleted or transferred. */
-function getBanner({ clock }: ServerContext, { id, loan }: Thread): ThreadBanner {
+function getBanner({ clock }: ServerContext, { id, loan, blockedBy }: Thread): ThreadBanner {
   if (!loan) return { detail: 'This loan has ended' };
   const chip = getLoanStatus(loan);
   if (loan.returnedAt) return { detail: 'Thanks for returning it', chip };
+  const returnAction = { label: 'Return', path: `${PATH_PREFIX}/${id}/return` };
   return {
     detail: `Due ${formatDueDate(loan.dueAt, clock.getCurrentTime())}`,
     chip,
-    action: { label: 'Return', path: `${PATH_PREFIX}/${id}/return` },
+    action: blockedBy.includes('owner') ? undefined : returnAction,
   };
 }
 

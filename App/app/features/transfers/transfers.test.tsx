@@ -106,13 +106,13 @@ test('Item Detail cancels the pending transfer', async () => {
 });
 
 describe('an incoming transfer', () => {
-  async function openItems(acceptResponse, user) {
+  async function openItems(acceptResponse) {
     app.api.setResponse('GET', '/api/transfers', {
       schema: transferPageSchema,
-      body: { transfers: [TRANSFER], nextCursor: null },
+      body: { transfers: [TRANSFER], nextCursor: null, hasHiddenTransfers: false },
     });
     app.api.setResponse('POST', `/api/transfers/${TRANSFER.id}/accept`, acceptResponse);
-    await app.render({ user });
+    await app.render();
   }
 
   test('is replaced by a confirmation after Accept', async () => {
@@ -133,12 +133,13 @@ describe('an incoming transfer', () => {
   });
 
   test('leads an unverified user to Verify Email', async () => {
-    await openItems(
-      buildErrorResponse('EMAIL_NOT_VERIFIED'),
-      buildUser({ isEmailVerified: false }),
-    );
+    app.api.setResponse('GET', '/api/transfers', {
+      schema: transferPageSchema,
+      body: { transfers: [], nextCursor: null, hasHiddenTransfers: true },
+    });
+    await app.render({ user: buildUser({ isEmailVerified: false }) });
 
-    await pressButton('Accept');
+    await pressButton('Verify email');
 
     expect(await screen.findByLabelText('Code')).toBeVisible();
   });

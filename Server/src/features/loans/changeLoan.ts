@@ -79,6 +79,9 @@ export function returnLoan(context: ServerContext, userId: string, loanId: strin
   return runLoanChange(context, userId, loanId, async (transaction, { loan, item, now }) => {
     if (!loan.side) throw new RequestError('FORBIDDEN');
     if (loan.returnedAt) return;
+    if (loan.side === 'borrower' && (await getBorrower(transaction, loanId)).isBlocked) {
+      throw new RequestError('FORBIDDEN', `Only ${loan.lenderName} can mark this returned.`);
+    }
 
     await updateReturnedAt(transaction, loanId, now);
     await recordActivity(transaction, { orgId: item.orgId, userId, action: 'loan.returned', item });
@@ -101,9 +104,9 @@ export function returnLoanAnonymously(
 ): Promise<void> {
   return runTransaction(pool, async (transaction) => {
     const item = await lockLoanItem(transaction, loanId);
-    if (item.openLoanId !== loanId) return;
-
     const borrower = await getBorrower(transaction, loanId);
+    if (item.openLoanId !== loanId || borrower.isBlocked) return;
+
     await updateReturnedAt(transaction, loanId, clock.getCurrentTime());
     await recordActivity(transaction, {
       orgId: item.orgId,

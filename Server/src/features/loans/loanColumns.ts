@@ -13,10 +13,11 @@ export const LENDER_NAME_SQL = `
        ELSE coalesce((SELECT display_name FROM users WHERE id = items.owner_user_id),
                      (SELECT name FROM orgs WHERE id = items.org_id)) END`;
 
-/** NULL when the borrower has no account or has blocked the loan's thread. */
+/** NULL when the borrower has no account, is suspended or has blocked the loan's thread. */
 export const NOTIFIABLE_BORROWER_ID_SQL = `
-  CASE WHEN NOT EXISTS (SELECT FROM threads WHERE id = loans.thread_id AND 'other' = ANY (blocked_by))
-       THEN loans.borrower_user_id END`;
+  (SELECT id FROM users
+   WHERE id = loans.borrower_user_id AND suspended_at IS NULL
+     AND NOT EXISTS (SELECT FROM threads WHERE id = loans.thread_id AND 'other' = ANY (blocked_by)))`;
 
 /**
  * Selects each `Loan` that user $1 may see; $2 is the current time. Append conditions with AND.

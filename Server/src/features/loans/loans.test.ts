@@ -186,7 +186,17 @@ describe('returning', () => {
     });
   }
 
-  test('answers 404 to a user on neither side', async () => {
+  test('is forbidden to a borrower whom the lender has blocked', async () => {
+    const { lender, borrower, item, loan } = await createLoanFixture(server);
+    await lender.client.put(`/api/threads/${loan.threadId}/block`);
+
+    const response = await putReturn(borrower, loan);
+
+    assert.equal(response.status, 403);
+    assert.equal(await fetchStatus(lender, item), 'lent');
+  });
+
+  test('returns 404 to a user on neither side', async () => {
     const { lender, item, loan } = await createLoanFixture(server);
 
     const response = await putReturn(await createUserFixture(server), loan);
@@ -349,6 +359,16 @@ describe('a borrower without an account', () => {
 
     assert.equal(await fetchStatus(lender, item), 'active');
     assert.deepEqual(await listPushTitles(server, lender), ['Aunt Rosa returned Film camera']);
+  });
+
+  test('cannot return after the lender has blocked them', async () => {
+    const { lender, item, loan, browser, threadPath } = await createWebLoan();
+    await lender.client.put(`/api/threads/${loan.threadId}/block`);
+
+    await submitHtmlForm(browser, `${threadPath}/return`);
+
+    assert.equal(await fetchStatus(lender, item), 'lent');
+    assert.ok(!(await browser.get(threadPath)).data.includes(`${threadPath}/return`));
   });
 
   test('cannot return a later loan with an earlier link', async () => {

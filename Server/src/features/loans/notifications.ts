@@ -21,7 +21,7 @@ export function notifyAboutLoan(
   });
 }
 
-/** Sends nothing to a borrower who has no account or has blocked the loan's thread. */
+/** Sends nothing to a borrower who has no account, is suspended or has blocked the loan's thread. */
 export async function notifyBorrower(
   database: Database,
   loanId: string,

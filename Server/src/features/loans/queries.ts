@@ -38,9 +38,11 @@ export async function getLoan(
 }
 
 export function getBorrower(database: Database, loanId: string) {
-  return queryOneRow<{ name: string; notifiableUserId: string | null }>(
+  return queryOneRow<{ name: string; notifiableUserId: string | null; isBlocked: boolean }>(
     database,
-    `SELECT ${BORROWER_NAME_SQL} AS name, ${NOTIFIABLE_BORROWER_ID_SQL} AS "notifiableUserId"
+    `SELECT ${BORROWER_NAME_SQL} AS name, ${NOTIFIABLE_BORROWER_ID_SQL} AS "notifiableUserId",
+            EXISTS (SELECT FROM threads WHERE id = loans.thread_id AND 'owner' = ANY (blocked_by))
+              AS "isBlocked"
      FROM loans WHERE id = $1`,
     [loanId],
   );

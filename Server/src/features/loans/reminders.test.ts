@@ -26,7 +26,7 @@ const OVERDUE_TITLE = 'Film camera is overdue';
 // A run covers every loan in the database.
 beforeEach(() => server.pool.query('DELETE FROM items'));
 
-async function runAt(task, ...times) {
+async function runTaskAt(task, ...times) {
   for (const time of times) {
     server.clock.setTime(time);
     await task.run(server.context);
@@ -70,7 +70,7 @@ for (const { name, overdueAt, ...loanOptions } of DUE_DATE_CASES) {
     test('is not overdue in the last millisecond of its due date', async () => {
       const { lender, borrower, loan } = await createLoanFixture(server, loanOptions);
 
-      await runAt(reminderCommand, new Date(Date.parse(overdueAt) - 1));
+      await runTaskAt(reminderCommand, new Date(Date.parse(overdueAt) - 1));
 
       assert.partialDeepStrictEqual(await fetchLoan(borrower, loan), {
         dueAt: loanOptions.dueAt,
@@ -83,7 +83,7 @@ for (const { name, overdueAt, ...loanOptions } of DUE_DATE_CASES) {
     test('is overdue from the lender’s next midnight', async () => {
       const { lender, borrower } = await createLoanFixture(server, loanOptions);
 
-      await runAt(reminderCommand, overdueAt);
+      await runTaskAt(reminderCommand, overdueAt);
 
       assert.equal((await fetchLoans(lender, '/api/overdue-loans'))[0].daysUntilDue, -1);
       assert.deepEqual(await listReminders(borrower), [OVERDUE_TITLE]);
@@ -119,7 +119,7 @@ describe('reminders', () => {
   test('go out the day before the due date and daily after it', async () => {
     const { borrower } = await createLoanFixture(server, { dueAt });
 
-    await runAt(reminderJob, ...[16, 17, 18, 19, 20].map((day) => `2027-05-${day}T12:00:00Z`));
+    await runTaskAt(reminderJob, ...[16, 17, 18, 19, 20].map((day) => `2027-05-${day}T12:00:00Z`));
 
     assert.deepEqual((await listReminders(borrower)).sort(), [
       'Film camera is due tomorrow',
@@ -131,7 +131,7 @@ describe('reminders', () => {
   test('go out once in a day of 25 hours', async () => {
     const { borrower } = await createLoanFixture(server, { dueAt, timeZone: 'America/New_York' });
 
-    await runAt(reminderCommand, '2027-11-07T00:00:00-04:00', '2027-11-07T23:59:00-05:00');
+    await runTaskAt(reminderCommand, '2027-11-07T00:00:00-04:00', '2027-11-07T23:59:00-05:00');
 
     assert.deepEqual(await listReminders(borrower), [OVERDUE_TITLE]);
   });
@@ -142,7 +142,7 @@ describe('reminders', () => {
       timeZone: 'America/New_York',
     });
 
-    await runAt(reminderJob, '2027-03-13T09:00:00-05:00', '2027-03-14T09:00:00-04:00');
+    await runTaskAt(reminderJob, '2027-03-13T09:00:00-05:00', '2027-03-14T09:00:00-04:00');
 
     assert.deepEqual(await listReminders(borrower), [OVERDUE_TITLE, OVERDUE_TITLE]);
   });
@@ -166,7 +166,7 @@ describe('reminders', () => {
   test('are not scheduled in the lender’s night', async () => {
     const { borrower } = await createLoanFixture(server, { dueAt, timeZone: 'Pacific/Honolulu' });
 
-    await runAt(reminderJob, '2027-05-19T08:59:00-10:00', '2027-05-19T20:00:00-10:00');
+    await runTaskAt(reminderJob, '2027-05-19T08:59:00-10:00', '2027-05-19T20:00:00-10:00');
 
     assert.deepEqual(await listReminders(borrower), []);
   });
@@ -175,7 +175,7 @@ describe('reminders', () => {
     const { lender, borrower, loan } = await createLoanFixture(server, { dueAt });
     await putReturn(lender, loan);
 
-    await runAt(reminderCommand, overdueTime);
+    await runTaskAt(reminderCommand, overdueTime);
 
     assert.deepEqual(await listReminders(borrower), []);
     assert.deepEqual(await listReminders(lender), []);
@@ -184,7 +184,7 @@ describe('reminders', () => {
   test('skip the lender when the borrower has an account', async () => {
     const { lender } = await createLoanFixture(server, { dueAt });
 
-    await runAt(reminderCommand, overdueTime);
+    await runTaskAt(reminderCommand, overdueTime);
 
     assert.deepEqual(await listReminders(lender), []);
   });
@@ -193,7 +193,7 @@ describe('reminders', () => {
     const { lender, item } = await createLenderFixture(server);
     await lendItem(lender, item, { dueAt });
 
-    await runAt(reminderCommand, overdueTime);
+    await runTaskAt(reminderCommand, overdueTime);
 
     assert.deepEqual(await listReminders(lender), [OVERDUE_TITLE]);
   });
@@ -202,10 +202,19 @@ describe('reminders', () => {
     const { lender, borrower, loan } = await createLoanFixture(server, { dueAt });
     await borrower.client.put(`/api/threads/${loan.threadId}/block`);
 
-    await runAt(reminderCommand, overdueTime);
+    await runTaskAt(reminderCommand, overdueTime);
 
     assert.deepEqual(await listReminders(lender), [OVERDUE_TITLE]);
     assert.deepEqual(await listReminders(borrower), []);
+  });
+
+  test('go to the lender when the borrower is suspended', async () => {
+    const { lender, borrower } = await createLoanFixture(server, { dueAt });
+    await server.pool.query('UPDATE users SET suspended_at = now() WHERE id = $1', [borrower.id]);
+
+    await runTaskAt(reminderCommand, overdueTime);
+
+    assert.deepEqual(await listReminders(lender), [OVERDUE_TITLE]);
   });
 
   test('go to the Owner when the Admin who lent the item has left', async () => {
@@ -214,7 +223,7 @@ describe('reminders', () => {
     await lendItem(admin, await createItemFixture(server, { org, name: 'Film camera' }), { dueAt });
     await admin.client.delete(`/api/orgs/${org.id}/members/${admin.id}`);
 
-    await runAt(reminderCommand, overdueTime);
+    await runTaskAt(reminderCommand, overdueTime);
 
     assert.deepEqual(await listReminders(org.owner), [OVERDUE_TITLE]);
     assert.deepEqual(await listReminders(admin), []);

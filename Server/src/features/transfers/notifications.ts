@@ -28,7 +28,7 @@ export async function notifyManagers(
   }
 }
 
-/** An address without an account gets an invitation. */
+/** An unverified account is told no name, and an address without an account gets an invitation. */
 export async function notifyRecipientOfRequest(
   database: Database,
   { toEmail, fromUserName, itemName }: Transfer,
@@ -36,6 +36,11 @@ export async function notifyRecipientOfRequest(
   const title = `Transfer request from ${fromUserName}`;
   const offer = `${fromUserName} wants to make you the owner of ${itemName}.`;
   const recipient = await findRecipient(database, toEmail);
+  if (recipient?.isEmailVerified === false) {
+    const body = 'Verify your email address in Tapsake to see it.';
+    await notifyUser(database, recipient.id, 'You have a transfer request', body);
+    return;
+  }
   if (recipient) {
     const body = `${offer} Accept or decline within ${TRANSFER_LIFETIME_DAYS} days.`;
     await notifyUser(database, recipient.id, title, body);
@@ -57,7 +62,7 @@ export async function notifyRecipientOfCancellation(
   { toEmail, itemName }: Transfer,
 ): Promise<void> {
   const recipient = await findRecipient(database, toEmail);
-  if (!recipient) return;
+  if (!recipient?.isEmailVerified) return;
   await notifyUser(
     database,
     recipient.id,

@@ -10,6 +10,7 @@ import {
   queryOptionalRow,
   queryRows,
 } from '../../database/query.ts';
+import type { SessionUser } from '../auth/queries.ts';
 import type { ItemAccess } from '../items/access.ts';
 
 /** A transfer, with the state of its item that rules depend on. */
@@ -48,9 +49,10 @@ export function findPendingTransfer(database: Database, itemId: string, now: Dat
   return queryOptionalRow<Transfer>(database, sql, [now, itemId]);
 }
 
+/** An unverified user only learns that a transfer exists, since anyone can sign up with any address. */
 export async function listIncomingTransfers(
   database: Database,
-  email: string,
+  { email, isEmailVerified }: SessionUser,
   cursor: string | undefined,
   now: Date,
 ): Promise<TransferPage> {
@@ -62,8 +64,11 @@ export async function listIncomingTransfers(
      ORDER BY transfers.created_at DESC, transfers.id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
     [now, email, ...decodeNewestFirstCursor(cursor)],
   );
+  if (!isEmailVerified) {
+    return { transfers: [], nextCursor: null, hasHiddenTransfers: transfers.length > 0 };
+  }
   const { rows, nextCursor } = buildPage(transfers, ({ createdAt, id }) => [createdAt, id]);
-  return { transfers: rows, nextCursor };
+  return { transfers: rows, nextCursor, hasHiddenTransfers: false };
 }
 
 export function getTransferPreview(database: Database, itemId: string): Promise<TransferPreview> {
@@ -79,9 +84,11 @@ export function getTransferPreview(database: Database, itemId: string): Promise<
 }
 
 export function findRecipient(database: Database, email: string) {
-  return queryOptionalRow<{ id: string }>(database, 'SELECT id FROM users WHERE email = $1', [
-    email,
-  ]);
+  return queryOptionalRow<{ id: string; isEmailVerified: boolean }>(
+    database,
+    'SELECT id, email_verified_at IS NOT NULL AS "isEmailVerified" FROM users WHERE email = $1',
+    [email],
+  );
 }
 
 /** Locks the item row, as every state change does, and then the transfer row. */

@@ -39,7 +39,7 @@ export function registerTransferRoutes(router: Router, context: ServerContext): 
   router.get('/transfers', async (request, response) => {
     const user = await authenticateUser(context, request);
     const { cursor } = pageQuerySchema.parse(request.query);
-    response.json(await listIncomingTransfers(pool, user.email, cursor, clock.getCurrentTime()));
+    response.json(await listIncomingTransfers(pool, user, cursor, clock.getCurrentTime()));
   });
 
   router.post('/transfers/:transferId/accept', async (request, response) => {

@@ -9,6 +9,7 @@ import {
   fetchMessages,
   postMessage,
 } from '@tapsake/dev/testing/chatFixtures';
+import { countBlockedStatements } from '@tapsake/dev/testing/countBlockedStatements';
 import { submitHtmlForm } from '@tapsake/dev/testing/finderFixtures';
 import { createItemFixture, createUntaggedItemFixture } from '@tapsake/dev/testing/itemFixtures';
 import {
@@ -106,6 +107,26 @@ describe('requesting', () => {
 
     await server.waitForJobs();
     assert.match(server.smtp.listEmailsTo('invited@example.com')[0].text, /create a free account/);
+  });
+
+  test('shows an unverified account only that a transfer exists', async () => {
+    const { recipient } = await createTransferFixture(server, { isEmailVerified: false });
+
+    const response = await recipient.client.get('/api/transfers');
+
+    assert.deepEqual(response.data, { transfers: [], nextCursor: null, hasHiddenTransfers: true });
+  });
+
+  test('names neither the sender nor the item in the push to an unverified account', async () => {
+    const { recipient } = await createTransferFixture(server, { isEmailVerified: false });
+
+    const titles = await listPushTitles(server, recipient);
+
+    assert.deepEqual(titles, ['You have a transfer request']);
+    assert.doesNotMatch(
+      JSON.stringify(server.pushSender.listPushesTo(recipient.id)),
+      /Maya|City bike/,
+    );
   });
 
   test('waits for an account that is created later', async () => {
@@ -219,7 +240,7 @@ describe('accepting', () => {
     });
   }
 
-  test('answers 404 to anyone but the recipient', async () => {
+  test('returns 404 to anyone but the recipient', async () => {
     const { sender, transfer } = await createTransferFixture(server);
 
     const response = await postAction(await createUserFixture(server), transfer, 'accept');
@@ -467,8 +488,6 @@ describe('a race of lend, accept and delete', () => {
     accept: ({ recipient, transfer }) => postAction(recipient, transfer, 'accept'),
     delete: ({ sender, item }) => sender.client.delete(`/api/items/${item.id}`),
   };
-  const BLOCKED_CONNECTIONS_SQL = `
-    SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
 
   /** Queues the requests in order behind a lock on the item, releases it and returns the statuses. */
   async function raceRequests(fixture, actions) {
@@ -479,10 +498,7 @@ describe('a race of lend, accept and delete', () => {
     try {
       for (const action of actions) {
         requests.push(REQUESTS_BY_ACTION[action](fixture));
-        await waitUntil(
-          async () =>
-            (await server.pool.query(BLOCKED_CONNECTIONS_SQL)).rowCount >= requests.length,
-        );
+        await waitUntil(async () => (await countBlockedStatements(server)) >= requests.length);
       }
     } finally {
       await lockHolder.query('COMMIT');

@@ -1,9 +1,11 @@
+import { buildExportFileName } from '@tapsake/data/csv/buildExportFileName';
 import type { ExportKind } from '@tapsake/data/csv/schemas';
 
 import type { GlyphName } from '@app/components/Glyph';
 import { IconTile } from '@app/components/IconTile';
 import { ListRow } from '@app/components/ListRow';
 import type { TileColor } from '@app/theme/colors';
+import { getLocalCalendarDate } from '@app/utils/formatDates';
 
 import { useExportMutation } from '../hooks/useExportMutation';
 
@@ -32,7 +34,10 @@ const EXPORTS: Record<
 };
 
 export function ExportRow({ orgId, kind }: { orgId: string; kind: ExportKind }) {
-  const exportMutation = useExportMutation(orgId, kind);
+  const exportMutation = useExportMutation(
+    `/api/orgs/${orgId}/exports/${kind}`,
+    buildExportFileName(kind, getLocalCalendarDate()),
+  );
   const { title, detail, icon, color } = EXPORTS[kind];
   return (
     <ListRow

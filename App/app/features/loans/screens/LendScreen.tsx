@@ -5,20 +5,12 @@ import { v4 as generateUuid } from 'uuid';
 
 import type { Item } from '@tapsake/data/items/schemas';
 import type { LoanTemplate } from '@tapsake/data/loans/lendingTools';
-import {
-  type CreateLoanRequest,
-  type Loan,
-  updateLoanRequestSchema,
-} from '@tapsake/data/loans/schemas';
+import { updateLoanRequestSchema } from '@tapsake/data/loans/schemas';
 
-import { useApi } from '@app/api/useApi';
-import { useApiMutation } from '@app/api/useApiMutation';
 import { FormLayout } from '@app/components/FormLayout';
 import { ListSection } from '@app/components/ListSection';
 import { ItemLoader } from '@app/features/items/components/ItemLoader';
 import { ItemRow } from '@app/features/items/components/ItemRow';
-import { useNotificationPrompt } from '@app/features/notifications/hooks/useNotificationPrompt';
-import { useToast } from '@app/hooks/useToast';
 import type { ScreenProps } from '@app/navigation/RootStack';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { getLocalCalendarDate } from '@app/utils/formatDates';
@@ -27,30 +19,10 @@ import { borrowerChoiceSchema, EMPTY_BORROWER_CHOICE } from '../form/borrowerCho
 import { BorrowerField } from '../form/BorrowerField';
 import { DEFAULT_DURATION_DAYS, DueDateField } from '../form/DueDateField';
 import { TemplatePicker } from '../form/TemplatePicker';
-import { useShareLinkMutation } from '../hooks/useShareLinkMutation';
+import { useLendMutation } from '../hooks/useLendMutation';
 
 const TITLE = 'Lend';
 const lendFormSchema = updateLoanRequestSchema.extend({ borrower: borrowerChoiceSchema });
-
-function useLendMutation(itemId: string) {
-  const api = useApi();
-  const showToast = useToast();
-  const shareMutation = useShareLinkMutation();
-  const promptForNotifications = useNotificationPrompt();
-  return useApiMutation({
-    mutationFn: (request: CreateLoanRequest) =>
-      api.post<Loan>(`/api/items/${itemId}/loans`, request),
-    onSuccess({ id, borrowerName, canShareLink }) {
-      const shareAction = { actionLabel: 'Share link', onPress: () => shareMutation.mutate(id) };
-      showToast({
-        tone: 'success',
-        title: `Lent to ${borrowerName}`,
-        ...(canShareLink && shareAction),
-      });
-      promptForNotifications();
-    },
-  });
-}
 
 function LendForm({ item }: { item: Item }) {
   const navigation = useAppNavigation();

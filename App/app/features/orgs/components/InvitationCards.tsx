@@ -5,15 +5,14 @@ import type { Org } from '@tapsake/data/orgs/schemas';
 import { useApi } from '@app/api/useApi';
 import { useApiMutation } from '@app/api/useApiMutation';
 import { AnswerButtons } from '@app/components/AnswerButtons';
-import { AppButton } from '@app/components/AppButton';
 import { IconTile } from '@app/components/IconTile';
 import { StatusCard } from '@app/components/StatusCard';
 import { useToast } from '@app/hooks/useToast';
-import { useAppNavigation } from '@app/navigation/useAppNavigation';
 
 import { useAllRowsQuery } from '../hooks/useAllRowsQuery';
 import { useOrgSelection } from '../hooks/useOrgSelection';
 import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
+import { VerificationCard } from './VerificationCard';
 
 const INVITATIONS_PATH = '/api/invitations';
 const ORG_TILE = <IconTile icon="office-building" color="blue" size={44} />;
@@ -50,24 +49,6 @@ function InvitationCard({ invitation, sender }: CardProps) {
   );
 }
 
-function VerificationCard({ email }: { email: string }) {
-  const navigation = useAppNavigation();
-  return (
-    <StatusCard
-      leading={ORG_TILE}
-      title="You’re invited to an organization"
-      detail={`Verify ${email} to see the invitation.`}
-    >
-      <AppButton
-        label="Verify email"
-        variant="tonal"
-        isCompact
-        onPress={() => navigation.navigate('VerifyEmail')}
-      />
-    </StatusCard>
-  );
-}
-
 /** The open invitations to the user's address. */
 export function InvitationCards() {
   const { data: invitations = [] } = useAllRowsQuery(
@@ -76,8 +57,9 @@ export function InvitationCards() {
   );
   useRefetchOnFocus(INVITATIONS_PATH);
 
-  const hiddenInvitation = invitations.find(({ sender }) => sender === null);
-  if (hiddenInvitation) return <VerificationCard email={hiddenInvitation.email} />;
+  if (invitations.some(({ sender }) => sender === null)) {
+    return <VerificationCard leading={ORG_TILE} title="You have an invitation" />;
+  }
   return invitations.map(
     (invitation) =>
       invitation.sender && (

@@ -1,9 +1,13 @@
+import { useQuery } from '@tanstack/react-query';
+
 import type { Transfer, TransferPage } from '@tapsake/data/transfers/schemas';
 
-import { usePagedQuery } from '@app/api/usePagedQuery';
+import { useApi } from '@app/api/useApi';
 import { AnswerButtons } from '@app/components/AnswerButtons';
+import { IconTile } from '@app/components/IconTile';
 import { StatusCard } from '@app/components/StatusCard';
 import { ItemThumbnail } from '@app/features/items/components/ItemThumbnail';
+import { VerificationCard } from '@app/features/orgs/components/VerificationCard';
 import { useRefetchOnFocus } from '@app/features/orgs/hooks/useRefetchOnFocus';
 import { joinDetails } from '@app/utils/formatText';
 
@@ -11,8 +15,6 @@ import { describeExpiry } from '../describeExpiry';
 import { useAnswerMutation } from '../hooks/useAnswerMutation';
 
 const TRANSFERS_PATH = '/api/transfers';
-
-const getTransfers = (page: TransferPage) => page.transfers;
 
 function IncomingTransferCard({ transfer }: { transfer: Transfer }) {
   const acceptMutation = useAnswerMutation(transfer, 'accept');
@@ -32,9 +34,22 @@ function IncomingTransferCard({ transfer }: { transfer: Transfer }) {
 
 /** The first page of pending requests to the user. Older ones appear as these are answered. */
 export function IncomingTransferCards() {
-  const { data: transfers = [] } = usePagedQuery({ path: TRANSFERS_PATH, getRows: getTransfers });
+  const api = useApi();
+  const { data: page } = useQuery({
+    queryKey: [TRANSFERS_PATH],
+    queryFn: () => api.get<TransferPage>(TRANSFERS_PATH),
+  });
   useRefetchOnFocus(TRANSFERS_PATH);
-  return transfers.map((transfer) => (
+
+  if (page?.hasHiddenTransfers) {
+    return (
+      <VerificationCard
+        leading={<IconTile icon="swap-horizontal" color="indigo" size={44} />}
+        title="You have a transfer request"
+      />
+    );
+  }
+  return page?.transfers.map((transfer) => (
     <IncomingTransferCard key={transfer.id} transfer={transfer} />
   ));
 }

@@ -21,8 +21,6 @@ export function useAnswerMutation({ id, itemName }: Transfer, answer: 'accept' |
         navigation.navigate('Upgrade', { reason: 'tagLimit' });
       } else if (hasErrorCode(error, 'PLAN_LAPSED')) {
         navigation.navigate('Upgrade', { reason: 'planLapsed' });
-      } else if (hasErrorCode(error, 'EMAIL_NOT_VERIFIED')) {
-        navigation.navigate('VerifyEmail');
       } else {
         showToast({ tone: 'danger', title: getErrorMessage(error) });
       }
