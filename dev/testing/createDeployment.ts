@@ -3,15 +3,15 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 
+import { parseConfig } from '@tapsake/server/config';
+import { createServerContext } from '@tapsake/server/context';
+import { createLogger } from '@tapsake/server/createLogger';
+
 import { buildDevEnvironment } from '../buildDevEnvironment.ts';
 import { buildDatabaseUrl, createDatabaseIfAbsent, dropDatabase } from '../databases.ts';
 import { startFakePayPal } from '../fakes/paypal/startFakePayPal.ts';
 import { startFakeSmtpServer } from '../fakes/startFakeSmtpServer.ts';
 import { waitForJobs } from './jobHelpers.ts';
-
-import { parseConfig } from '@tapsake/server/config';
-import { createServerContext } from '@tapsake/server/context';
-import { createLogger } from '@tapsake/server/createLogger';
 import {
   type ProcessOptions,
   type ServerProcess,

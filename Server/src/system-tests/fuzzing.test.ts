@@ -18,22 +18,23 @@ import { setUpDeployment } from './support/setUpDeployment.ts';
 const RUN_COUNT = Number(process.env.FUZZ_RUN_COUNT ?? 8);
 
 const instance = await (await setUpDeployment()).startInstance();
+const readOnlyScenario = await createScenario(instance);
 
 for (const [route, routeCase] of Object.entries(ALL_ROUTES)) {
+  const isRead = route.startsWith('GET');
+
   async function prepareValidRequest() {
     const [callerName = 'nobody'] = Object.keys(routeCase.access).filter(
       (name) => routeCase.access[name] === 'ok',
     );
-    return prepareRequest(
-      await createScenario(instance, routeCase.setUp),
-      callerName,
-      route,
-      routeCase,
-    );
+    const scenario =
+      isRead && !routeCase.setUp
+        ? readOnlyScenario
+        : await createScenario(instance, routeCase.setUp);
+    return prepareRequest(scenario, callerName, route, routeCase);
   }
 
   test(`${route} has no server error for a mutated request`, async () => {
-    const isRead = route.startsWith('GET');
     let request;
     for (const mutation of await fc.sample(mutationArbitrary, {
       seed: crc32(route),

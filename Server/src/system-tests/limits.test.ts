@@ -7,9 +7,9 @@ import sharp from 'sharp';
 import * as limits from '@tapsake/data/limits';
 import {
   createFoundThreadFixture,
+  fetchMessages,
   postAttachment,
   postMessage,
-  fetchMessages,
 } from '@tapsake/dev/testing/chatFixtures';
 import { buildUploadForm, PDF_FIXTURE } from '@tapsake/dev/testing/fileFixtures';
 import { openTestSocket } from '@tapsake/dev/testing/openTestSocket';

@@ -12,9 +12,9 @@ import { createHttpClient } from '@tapsake/dev/testing/createHttpClient';
 import { buildUploadForm, createImageFixture } from '@tapsake/dev/testing/fileFixtures';
 import { createWebFinderFixture } from '@tapsake/dev/testing/finderFixtures';
 import { runDelayedJobs } from '@tapsake/dev/testing/jobHelpers';
+import { startServerProcess } from '@tapsake/dev/testing/startServerProcess';
 
 import { setUpDeployment } from './support/setUpDeployment.ts';
-import { startServerProcess } from './support/startServerProcess.ts';
 
 const PASSWORD = 'correct horse battery';
 const PIN = { lat: 52.52437, lng: 13.41053, accuracyM: 12 };

@@ -1,4 +1,5 @@
-import { mkdir, readdir, rm, stat } from 'node:fs/promises';
+import { statSync } from 'node:fs';
+import { mkdir, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { ServerContext } from '../../context.ts';
@@ -19,7 +20,7 @@ export async function deleteAbandonedUploads(context: ServerContext): Promise<vo
   for (const fileName of await readdir(directory)) {
     const filePath = path.join(directory, fileName);
     // A request may have deleted its upload since the directory was read.
-    const stats = await stat(filePath, { throwIfNoEntry: false });
+    const stats = statSync(filePath, { throwIfNoEntry: false });
     if (stats && Date.now() - stats.mtimeMs > MAX_UPLOAD_AGE_MS)
       await rm(filePath, { force: true });
   }
