@@ -265,6 +265,18 @@ describe('thread page', () => {
     assert.equal((await fetchMessages(owner, threadId)).at(-1).body, 'We close at six');
   });
 
+  test('stores a report once for each reason that one form submits', async () => {
+    const { browser, threadId, threadPath } = await createWebThread();
+    const id = randomUUID();
+
+    for (const reason of ['Spam', 'Spam', 'Threats']) {
+      await submitHtmlForm(browser, `${threadPath}/report`, { id, reason });
+    }
+
+    const reports = await server.pool.query('SELECT FROM reports WHERE thread_id = $1', [threadId]);
+    assert.equal(reports.rowCount, 2);
+  });
+
   test('stores a resubmitted message once', async () => {
     const { browser, owner, threadId, threadPath } = await createWebThread();
     const fields = { id: randomUUID(), body: 'Behind the counter' };

@@ -36,6 +36,11 @@ const handleUnknownThread = createNotFoundHandler({
     'Use the link that you were sent, or the browser that you wrote from. Cookies must be on.',
 });
 
+/** Back restores a form with a used `formId`, so only a submission of the same `text` is a repeat. */
+function deriveSubmissionId(formId: string, text: string): string {
+  return deriveUuid(text, formId);
+}
+
 /** The thread page and its forms, all of which work without JavaScript. */
 export function registerThreadPages(
   parentRouter: Router,
@@ -62,8 +67,10 @@ export function registerThreadPages(
       const draft = messageDraftSchema.parse({ ...values, threadId: thread.id });
       const { seenSequence } = seenSequenceSchema.parse(request.body);
       await markThreadRead(context, caller, thread.id, seenSequence);
-      // Back restores a form with a used `id`, so only the same `id` and `body` count as a resend.
-      await sendMessage(context, caller, { ...draft, id: deriveUuid(draft.body, draft.id) });
+      await sendMessage(context, caller, {
+        ...draft,
+        id: deriveSubmissionId(draft.id, draft.body),
+      });
       response.redirect(303, threadPath);
     } catch (error) {
       await sendRejection(request, response, error, values.body);
@@ -101,7 +108,11 @@ export function registerThreadPages(
     const { caller, thread, threadPath } = await requireBrowserThread(context, request, variant);
     const values = reportFormSchema.parse(request.body);
     try {
-      await reportThread(context, caller, thread.id, reportRequestSchema.parse(values));
+      const { id, reason } = reportRequestSchema.parse(values);
+      await reportThread(context, caller, thread.id, {
+        id: deriveSubmissionId(id, reason),
+        reason,
+      });
       sendNoticePage(response, {
         icon: 'check',
         tone: 'success',

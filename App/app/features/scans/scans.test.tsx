@@ -37,6 +37,15 @@ describe('the scan sheet', () => {
     });
   });
 
+  test('asks the server when the item cache is slow to load', async () => {
+    app.services.storage.getAllKeys = () => new Promise(() => undefined);
+    await startScan({ outcome: 'item', item });
+
+    await tapTag(app, new SimulatedTag({ uid: item.tagUid, url: getItemUrl() }));
+
+    expect(await screen.findByRole('button', { name: 'Mark lost' })).toBeVisible();
+  });
+
   test('releases the reader after a tap', async () => {
     stubReservation(app);
     await startScan();

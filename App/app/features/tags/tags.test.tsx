@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { itemPageSchema, itemSchema } from '@tapsake/data/items/schemas';
 import { PAGE_SIZE } from '@tapsake/data/limits';
@@ -128,6 +128,19 @@ describe('Link Tag', () => {
     await screen.findByRole('button', { name: 'Mark lost' });
     const [firstBody, secondBody] = listCreateBodies();
     expect(secondBody).toEqual(firstBody);
+  });
+
+  test('finishes on the next Save when the response was lost and the sheet was closed', async () => {
+    app.api.setResponse('POST', '/api/items', 'networkError');
+    await saveWithTap(await fillForm());
+    await screen.findByText('No connection');
+    await fireEvent.press(within(screen.getByTestId('scan-sheet')).getByText('Cancel'));
+    app.api.setResponse('POST', '/api/tags', buildErrorResponse('TAG_ALREADY_IN_USE'));
+    app.api.setResponse('POST', '/api/items', ITEM_RESPONSE);
+
+    await fireEvent.press(await screen.findByRole('button', { name: 'Save', busy: false }));
+
+    expect(await screen.findByRole('button', { name: 'Mark lost' })).toBeVisible();
   });
 
   test('links the item and says so when only its photo fails to upload', async () => {

@@ -25,7 +25,7 @@ function ThreadLoader({ client, params }: { client: SocketClient; params: RouteP
     return <Conversation client={client} state={query.data} storeMessages={storeMessages} />;
   }
   return (
-    <ScreenLayout title="">
+    <ScreenLayout title="Conversation">
       <ScrollContent>
         {isUnavailable ? (
           <EmptyState

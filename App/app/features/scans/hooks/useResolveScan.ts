@@ -4,6 +4,7 @@ import type { ScanRequest, ScanResult } from '@tapsake/data/scans/schemas';
 
 import { useOfflineStore } from '@app/features/offline/hooks/useOfflineStore';
 import { isPermanentError } from '@app/features/offline/isPermanentError';
+import { limitResponseTime } from '@app/features/offline/limitResponseTime';
 import { scanKind } from '@app/features/offline/scanKind';
 
 export interface ResolvedItemScan extends Extract<ScanResult, { outcome: 'item' }> {
@@ -29,7 +30,9 @@ export function useResolveScan() {
 
   return async function resolveScan(scan: ScanRequest): Promise<ScanResult | ResolvedItemScan> {
     const request = { ...scan, scannedAt: new Date().toISOString() };
-    await itemCache.loadItems();
+    // A large cache takes seconds to load after a launch, and the server can answer without it.
+    const cacheLoad = itemCache.loadItems();
+    await (onlineManager.isOnline() ? limitResponseTime(cacheLoad) : cacheLoad);
     const item = itemCache.findItemByTag(request);
     if (!item) return resolveOnServer(request);
 

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { v4 as generateUuid } from 'uuid';
 
 import type { Item } from '@tapsake/data/items/schemas';
@@ -22,6 +22,7 @@ export function useCreateItemMutation(tag: TagIdentity | undefined, orgId: strin
   const showToast = useToast();
   const { runLinkTask } = useTagTasks();
   const [id] = useState(() => generateUuid());
+  const writtenTagRef = useRef<Tag | null>(null);
 
   /** The item exists by now, so a failed upload is offered again without failing the link. */
   async function uploadPhoto(file: LocalFile) {
@@ -39,16 +40,26 @@ export function useCreateItemMutation(tag: TagIdentity | undefined, orgId: strin
     }
   }
 
-  async function createItem({ photo, ...fields }: ItemFormValues, { code }: Tag) {
-    const request: CreateItemRequest = { ...fields, id, orgId, tagCode: code };
+  async function createItem({ photo, ...fields }: ItemFormValues, writtenTag: Tag) {
+    writtenTagRef.current = writtenTag;
+    const request: CreateItemRequest = { ...fields, id, orgId, tagCode: writtenTag.code };
     const item = await api.post<Item>('/api/items', request);
     queryClient.setQueryData(getItemQueryKey(item.id), item);
     if (photo && typeof photo !== 'string') await uploadPhoto(photo);
     return item;
   }
 
+  /** If only its response was lost, the earlier request linked the tag, which is now "in use". */
+  async function repeatEarlierRequest(values: ItemFormValues): Promise<Item | null> {
+    const writtenTag = writtenTagRef.current;
+    if (!writtenTag || (tag && tag.uid !== writtenTag.uid)) return null;
+    // After a failure, linking starts over and reports any error in the scan sheet.
+    return createItem(values, writtenTag).catch(() => null);
+  }
+
   return useApiMutation({
-    mutationFn: (values: ItemFormValues) =>
+    mutationFn: async (values: ItemFormValues) =>
+      (await repeatEarlierRequest(values)) ??
       runLinkTask({
         tag,
         scope: { orgId },
