@@ -17,6 +17,9 @@ import {
   upsertEquipmentDates,
 } from './queries.ts';
 
+/** Above this size, a search needs planner statistics, which autovacuum may refresh much later. */
+const MAX_UNANALYZED_ROW_COUNT = 10_000;
+
 function resolveValues(row: ImportRow, sitePlan: SitePlan): ItemValues {
   const category = resolveCategory(row.values.category);
   return { ...row.values, category, site: sitePlan.resolveSiteName(row) };
@@ -57,6 +60,9 @@ export async function saveImportPlan(
     const writes = batch.map((creation) => buildInsert(orgId, creation, sitePlan));
     await insertItems(transaction, writes);
     await finishBatch(writes);
+  }
+  if (creations.length > MAX_UNANALYZED_ROW_COUNT) {
+    await transaction.query('ANALYZE (SKIP_LOCKED) items');
   }
   // Updates come last because they lock rows that other requests may need.
   for await (const batch of iterateBatches(updates)) {

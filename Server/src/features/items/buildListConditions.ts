@@ -1,3 +1,5 @@
+import pg from 'pg';
+
 import type { ItemListQuery } from '@tapsake/data/items/schemas';
 
 import { decodeCursor, textCursorSchema } from '../../database/pagination.ts';
@@ -30,9 +32,10 @@ export function buildListConditions(
   } else if (orgId) {
     ordered.push('org_id = $1');
   }
-  if (status) ordered.push(`status = ${bindValue(status)}`);
   if (holderUserId) ordered.push(`holder_user_id = ${bindValue(holderUserId)}`);
-  if (hasTag !== undefined) ordered.push(`has_tag = ${bindValue(hasTag)}`);
+  // These two are literals, so that a rare value does not share the generic plan of a frequent one.
+  if (status) ordered.push(`status = ${pg.escapeLiteral(status)}`);
+  if (hasTag !== undefined) ordered.push(hasTag ? 'has_tag' : 'NOT has_tag');
   const cursor = decodeCursor(query.cursor, textCursorSchema);
   if (cursor) {
     const [name, id] = cursor;

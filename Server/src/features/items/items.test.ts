@@ -12,7 +12,8 @@ import {
 import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 
-import { MAX_CANDIDATE_COUNT } from './listItems.ts';
+import { runTransaction } from '../../database/runTransaction.ts';
+import { listItems, MAX_CANDIDATE_COUNT } from './listItems.ts';
 
 const server = await setUpTestServer();
 
@@ -45,6 +46,22 @@ async function createOrgWithDrills(itemCount) {
   return org;
 }
 
+/** The number of `items` rows that PostgreSQL reads for one page. */
+function countRowsRead(org, filter, planCacheMode) {
+  const sql = `SELECT seq_tup_read + idx_tup_fetch AS count
+               FROM pg_stat_xact_user_tables WHERE relname = 'items'`;
+  return runTransaction(server.pool, async (transaction) => {
+    await transaction.query(`SET LOCAL plan_cache_mode = ${planCacheMode}`);
+    const before = await transaction.query(sql);
+    await listItems({ ...server.context, pool: transaction }, org.owner.id, {
+      orgId: org.id,
+      ...filter,
+    });
+    const after = await transaction.query(sql);
+    return after.rows[0].count - before.rows[0].count;
+  });
+}
+
 describe('listing items', () => {
   test('sorts by name, ignoring case and accents', async () => {
     const { owner } = await createOwnerWithItems(
@@ -69,6 +86,18 @@ describe('listing items', () => {
     assert.equal(new Set(itemIds).size, PAGE_SIZE + 5);
     assert.equal(lastPage.nextCursor, null);
   });
+
+  for (const planCacheMode of ['force_custom_plan', 'force_generic_plan']) {
+    test(`reads about one page of a large organization with ${planCacheMode}`, async () => {
+      const org = await createOrgWithDrills(1_000);
+
+      for (const filter of [{}, { status: 'lost' }, { hasTag: true }, { search: 'drill' }]) {
+        const rowCount = await countRowsRead(org, filter, planCacheMode);
+
+        assert.ok(rowCount < 2 * PAGE_SIZE, `${JSON.stringify(filter)} read ${rowCount} rows`);
+      }
+    });
+  }
 
   test('returns 400 for a malformed cursor', async () => {
     const owner = await createUserFixture(server);

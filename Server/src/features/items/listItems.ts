@@ -18,9 +18,10 @@ function selectFirstRows(sourceSql: string, rowCount: number): string {
   return `(SELECT * FROM ${sourceSql} ORDER BY sort_name, id LIMIT (SELECT ${rowCount})) AS items`;
 }
 
+/** Without the outer LIMIT, the planner would expect to compute the columns for a tenth of the items. */
 function buildPageSql(sourceSql: string): string {
   return `SELECT ${ITEM_SUMMARY_COLUMNS} FROM ${selectFirstRows(sourceSql, PAGE_QUERY_LIMIT)}
-          ORDER BY sort_name, id`;
+          ORDER BY sort_name, id LIMIT ${PAGE_QUERY_LIMIT}`;
 }
 
 async function queryPageRows(
