@@ -97,3 +97,11 @@ test('offline and PayPal unavailable', async ({ server, openPhone }) => {
   await phone.getButton('Get Pro with PayPal').click();
   await captureWithText(phone, /Please try again/, 'plans-purchase-error');
 });
+
+test('large text', async ({ server, openPhone }) => {
+  const user = await createSubscriberFixture(server, 'pro');
+  const phone = await openPhone({ user, settings: { textSize: '200%' } });
+  await openPlans(phone);
+  await selectPlan(phone, 'Business');
+  await captureWithText(phone, /from today/, 'plans-large-text');
+});

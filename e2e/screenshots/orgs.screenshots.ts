@@ -79,6 +79,17 @@ test('activity', async ({ seed, openPhone }) => {
   await captureAfterText(phone, /checked out Cordless drill/, 'activity');
 });
 
+test('empty activity, offline', async ({ server, openPhone }) => {
+  const { owner } = await createOrgFixture(server);
+  const phone = await openPhone({ user: owner });
+  await phone.openTab('Organization');
+  await phone.getButton('Activity').click();
+  await expect(phone.getText('No activity yet')).toBeVisible();
+  await phone.updateSettings({ network: 'offline' });
+
+  await captureAfterText(phone, 'Offline', 'activity-empty-offline');
+});
+
 test('without an organization', async ({ server, openPhone }) => {
   const user = await createUserFixture(server, { email: 'noor@example.com' });
   const phone = await openPhone({ user });

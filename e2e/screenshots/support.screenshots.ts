@@ -1,4 +1,5 @@
 import { createReportedLoanFixture } from '@tapsake/dev/testing/supportFixtures';
+import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 
 import { expect, test } from '../support/fixtures.ts';
 import { captureScreen } from './captureScreen.ts';
@@ -41,4 +42,18 @@ test('queue and reports', async ({ server, seed, openPhone }) => {
   await phone.getButton('Suspend').click();
   await expect(phone.getText('Account suspended')).toBeVisible();
   await captureScreen(phone.page, 'support/report-resolved');
+});
+
+test('empty lists', async ({ server, openPhone }) => {
+  await server.pool.query('DELETE FROM threads');
+  const phone = await openPhone({ user: await createUserFixture(server, { isStaff: true }) });
+  await phone.openTab('More');
+  await phone.getButton('Support queue').click();
+  await expect(phone.getText('All caught up')).toBeVisible();
+  await captureScreen(phone.page, 'support/queue-empty');
+
+  await phone.getButton('Back').click();
+  await phone.getButton('Reports').click();
+  await expect(phone.getText('No open reports')).toBeVisible();
+  await captureScreen(phone.page, 'support/reports-empty');
 });

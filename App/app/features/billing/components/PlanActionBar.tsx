@@ -5,6 +5,9 @@ import { getErrorMessage } from '@app/api/ApiError';
 import { AppText } from '@app/components/AppText';
 import { BottomBar } from '@app/components/BottomBar';
 
+/** The bar does not scroll, so larger text would cover the plans. */
+const MAX_FONT_SCALE = 1.3;
+
 interface Props {
   /** Replaces `terms`. */
   error: Error | null;
@@ -18,11 +21,24 @@ export function PlanActionBar({ error, terms, children }: Props) {
     <BottomBar>
       {children}
       {error ? (
-        <AppText role="alert" aria-live="polite" variant="label" color="error" isCentered>
+        <AppText
+          role="alert"
+          aria-live="polite"
+          variant="label"
+          color="error"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          isCentered
+        >
           {getErrorMessage(error)}
         </AppText>
       ) : (
-        <AppText variant="label" color="textSecondary" isCentered style={styles.terms}>
+        <AppText
+          variant="label"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          isCentered
+          style={styles.terms}
+        >
           {terms}
         </AppText>
       )}

@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  wrapped: { flexWrap: 'wrap' },
+  wrapped: { flexWrap: 'wrap', alignItems: 'center' },
   feature: { flexDirection: 'row', gap: 11, paddingLeft: 3 },
   featureText: { flex: 1 },
 });
