@@ -58,7 +58,7 @@ export const activityActionSchema = z.enum([
 export type ActivityAction = z.infer<typeof activityActionSchema>;
 
 /** Names and counts at the time of the action. */
-export const activityDetailsSchema = z
+const activityDetailsSchema = z
   .object({
     itemName: z.string(),
     itemCount: z.int(),

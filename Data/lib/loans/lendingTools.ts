@@ -16,7 +16,7 @@ export const durationDaysSchema = z
 /** Without `orgId`, a lending tool works on the caller's personal items. */
 export const lendingScopeSchema = z.object({ orgId: idSchema.nullish() });
 
-export const loanTemplateSchema = z.object({
+const loanTemplateSchema = z.object({
   id: idSchema,
   borrowerUserId: idSchema.nullable(),
   borrowerName: z.string(),

@@ -11,7 +11,7 @@ export const createInvitationRequestSchema = invitationFieldsSchema.extend({ id:
 export type CreateInvitationRequest = z.infer<typeof createInvitationRequestSchema>;
 
 /** An open invitation, as the organization's managers see it. */
-export const invitationSchema = createInvitationRequestSchema.extend({
+const invitationSchema = createInvitationRequestSchema.extend({
   createdAt: timestampSchema,
   expiresAt: timestampSchema,
 });

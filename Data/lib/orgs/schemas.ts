@@ -55,7 +55,7 @@ export const orgSummarySchema = z.object({
 });
 export type OrgSummary = z.infer<typeof orgSummarySchema>;
 
-export const siteSchema = z.object({
+const siteSchema = z.object({
   id: idSchema,
   orgId: idSchema,
   name: z.string(),

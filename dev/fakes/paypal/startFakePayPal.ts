@@ -13,7 +13,7 @@ import { FakeSubscriptions } from './FakeSubscriptions.ts';
 import { FakeWebhookSender } from './FakeWebhookSender.ts';
 import { FAKE_MERCHANT } from './merchantAccount.ts';
 
-export type FakePayPal = Awaited<ReturnType<typeof startFakePayPal>>;
+type FakePayPal = Awaited<ReturnType<typeof startFakePayPal>>;
 
 const sendErrorResponse: ErrorRequestHandler = (cause: unknown, _request, response, next) => {
   const error =

@@ -9,7 +9,7 @@ dayjs.extend(customParseFormat);
 dayjs.extend(utc);
 
 /** The calendar date that a cell denotes in each order, or null where that order gives none. */
-export type DateCandidates = Record<DateOrder, string | null>;
+type DateCandidates = Record<DateOrder, string | null>;
 
 const ISO_FORMAT = 'YYYY-MM-DD';
 const UNAMBIGUOUS_FORMATS = [
