@@ -34,7 +34,6 @@ export const finderMessageFieldsSchema = z.object({
     .transform((email) => email?.trim() || null)
     .pipe(emailSchema.nullable()),
 });
-export type FinderMessageFields = z.infer<typeof finderMessageFieldsSchema>;
 
 export const finderMessageRequestSchema = finderMessageFieldsSchema.extend({
   /** Repeating it gives access to the same thread, so it never reaches the owner. */

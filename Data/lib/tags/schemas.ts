@@ -37,5 +37,8 @@ export const createItemRequestSchema = itemFieldsSchema
 export type CreateItemRequest = z.infer<typeof createItemRequestSchema>;
 
 export const tagProgressQuerySchema = z.object({ siteId: idSchema.optional() });
-export const tagProgressSchema = z.object({ itemCount: z.int(), taggedCount: z.int() });
-export type TagProgress = z.infer<typeof tagProgressSchema>;
+
+export interface TagProgress {
+  itemCount: number;
+  taggedCount: number;
+}

@@ -1,4 +1,3 @@
-export type { NtagChip } from './chips.ts';
 export type { TagConnection } from './commands.ts';
 export type { TagContent } from './ndef.ts';
 export { NtagError, type NtagErrorCode } from './NtagError.ts';

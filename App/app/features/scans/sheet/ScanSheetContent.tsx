@@ -1,9 +1,9 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '@app/components/AppButton';
 import { AppText } from '@app/components/AppText';
 import { ScanButton } from '@app/components/ScanButton';
+import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import { spacing } from '@app/theme/metrics';
 
 import { ScanGraphic } from './ScanGraphic';
@@ -38,9 +38,7 @@ function SheetButtons({ state: { status, action, skipLabel, onAnswer }, onClose 
 
 export function ScanSheetContent({ state, onClose }: Props) {
   const { status, title, message } = state;
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-  }, [title, message]);
+  useAnnouncement(`${title}. ${message}`);
 
   return (
     <View testID="scan-sheet" style={styles.content}>

@@ -7,8 +7,6 @@ import type { ScanSheetState } from './ScanSheetState';
 import { isScanCancellation, ScanTask } from './ScanTask';
 
 const SUCCESS_DURATION_MS = 1_200;
-/** The bottom sheet ignores a dismissal that arrives before it has mounted. */
-const CLOSE_DELAY_MS = 150;
 
 /**
  * Runs `steps` in the scan sheet. An error is shown there, and its button runs `steps` again.
@@ -63,8 +61,8 @@ export function useScanTaskRunner() {
       throw error;
     } finally {
       if (taskRef.current === task) {
-        const delayMs = task.hasSucceeded ? SUCCESS_DURATION_MS : CLOSE_DELAY_MS;
-        closeTimerRef.current = setTimeout(closeSheet, delayMs);
+        if (task.hasSucceeded) closeTimerRef.current = setTimeout(closeSheet, SUCCESS_DURATION_MS);
+        else closeSheet();
       }
     }
   };
