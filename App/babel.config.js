@@ -12,4 +12,10 @@ module.exports = {
     // The worklets plugin must be last.
     'react-native-worklets/plugin',
   ],
+  env: {
+    // Loads a module at its first use, as Metro's inline requires do on a phone.
+    test: {
+      presets: [['module:@react-native/babel-preset', { lazyImportExportTransform: () => true }]],
+    },
+  },
 };

@@ -1,3 +1,6 @@
+// Animations end at once, so that their callbacks run inside the step that started them.
+require('react-native').Platform.constants.isDisableAnimations = true;
+
 require('@shopify/flash-list/jestSetup');
 
 jest.mock('react-native-keyboard-controller', () =>

@@ -6,10 +6,8 @@ import { SimulatedTag } from '@tapsake/dev/fakes/nfc/SimulatedTag';
 
 import { buildItem, TEST_USER_ID } from './builders';
 import { pressButton } from './interactions';
-import type { setUpApp } from './setUpApp';
+import type { AppHarness } from './setUpApp';
 import { tapTag } from './tagInteractions';
-
-type AppHarness = ReturnType<typeof setUpApp>;
 
 export const EMPTY_EQUIPMENT_RECORD = {
   installDate: null,

@@ -23,7 +23,7 @@ interface RenderOptions {
   route?: { name: keyof RouteParams; params?: object };
 }
 
-class AppHarness {
+export class AppHarness {
   api!: StubApiServer;
   services!: FakeServices;
 

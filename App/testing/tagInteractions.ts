@@ -4,9 +4,7 @@ import { tagReservationSchema } from '@tapsake/data/tags/schemas';
 import { buildTagUrl } from '@tapsake/data/tags/tagUrl';
 import { SimulatedTag } from '@tapsake/dev/fakes/nfc/SimulatedTag';
 
-import type { setUpApp } from './setUpApp';
-
-type AppHarness = ReturnType<typeof setUpApp>;
+import type { AppHarness } from './setUpApp';
 
 /** Waits until the app asks for a tag, then presents `tag`. */
 export async function tapTag({ services: { nfc } }: AppHarness, tag = new SimulatedTag()) {
