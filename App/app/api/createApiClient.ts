@@ -94,7 +94,7 @@ export function createApiClient({
       return file;
     },
 
-    /** The `source` of an image or PDF view for an authorized file. */
+    /** The `source` of an image view for an authorized file. */
     buildSource: (path: string): RemoteSource => ({ uri: serverUrl + path, headers }),
   };
 }

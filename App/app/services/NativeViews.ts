@@ -31,7 +31,7 @@ export interface DatePickerViewProps {
 }
 
 export interface PdfViewProps {
-  source: RemoteSource;
+  source: Pick<LocalFile, 'uri'>;
   onError: () => void;
   style?: StyleProp<ViewStyle>;
 }

@@ -1,8 +1,8 @@
 import {
   CachesDirectoryPath,
+  exists,
   mkdir,
   moveFile,
-  readDir,
   stat,
   unlink,
 } from '@dr.pogodin/react-native-fs';
@@ -11,7 +11,7 @@ import { v4 as generateUuid } from 'uuid';
 import type { LocalFile } from '../../FileService';
 import { convertPathToUri } from './fileUri';
 
-const CACHE_DIRECTORY_NAME = 'tapsake-files';
+const CACHE_DIRECTORY_PATH = `${CachesDirectoryPath}/tapsake-files`;
 // A file name is limited to 255 bytes, and a code point takes up to 4.
 const MAX_FILE_NAME_LENGTH = 63;
 const RETAINED_SUFFIX_LENGTH = 16;
@@ -26,7 +26,7 @@ function sanitizeFileName(fileName: string): string {
 
 /** Returns an unused path that ends in `fileName`, which is the name that the share sheet shows. */
 export async function createCachePath(fileName: string): Promise<string> {
-  const directoryPath = `${CachesDirectoryPath}/${CACHE_DIRECTORY_NAME}/${generateUuid()}`;
+  const directoryPath = `${CACHE_DIRECTORY_PATH}/${generateUuid()}`;
   await mkdir(directoryPath);
   return `${directoryPath}/${sanitizeFileName(fileName)}`;
 }
@@ -43,11 +43,5 @@ export async function moveFileToCache(
 }
 
 export async function deleteCachedFiles(): Promise<void> {
-  const entries = await readDir(CachesDirectoryPath);
-  await Promise.all(
-    entries
-      // react-native-pdf leaves the documents that it downloads directly in CachesDirectoryPath.
-      .filter(({ name }) => name === CACHE_DIRECTORY_NAME || name.endsWith('.pdf'))
-      .map(({ path }) => unlink(path)),
-  );
+  if (await exists(CACHE_DIRECTORY_PATH)) await unlink(CACHE_DIRECTORY_PATH);
 }

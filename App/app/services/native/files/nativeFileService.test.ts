@@ -10,7 +10,7 @@ const mockFiles = new Map();
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
   mkdir: jest.fn(),
-  readDir: jest.fn(),
+  exists: async () => true,
   downloadFile: jest.fn(),
   uploadFiles: jest.fn(),
   unlink: jest.fn(async (path) => mockFiles.delete(path)),
@@ -244,11 +244,8 @@ test('renderPdf prints on the requested paper without a margin', async () => {
   expect(generatePDF.mock.lastCall[0]).toMatchObject({ width: 595, height: 842, padding: 0 });
 });
 
-test('deleteCachedFiles deletes only the files of the app and of the PDF viewer', async () => {
-  const names = ['tapsake-files', '3f2a.pdf', 'http-cache'];
-  fileSystem.readDir.mockResolvedValue(names.map((name) => ({ name, path: `/cache/${name}` })));
-
+test('deleteCachedFiles deletes only the directory of the app', async () => {
   await nativeFileService.deleteCachedFiles();
 
-  expect(fileSystem.unlink.mock.calls).toEqual([['/cache/tapsake-files'], ['/cache/3f2a.pdf']]);
+  expect(fileSystem.unlink.mock.calls).toEqual([['/cache/tapsake-files']]);
 });
