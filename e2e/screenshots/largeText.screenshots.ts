@@ -19,7 +19,12 @@ test('personal screens at 200% font size', async ({ seed, openPhone }) => {
   await captureScreen(phone.page, 'large-text/item-detail');
 
   await phone.getButton('Edit').click();
+  await phone.page.getByLabel('Name', { exact: true }).fill('Daypack');
+  await phone.getButton(/^Category/).click();
   await captureScreen(phone.page, 'large-text/item-edit');
+
+  await phone.getButton('Cancel').click();
+  await captureScreen(phone.page, 'large-text/confirmation');
 
   await phone.restartApp();
   await phone.openTab('More');

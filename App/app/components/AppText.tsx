@@ -1,8 +1,11 @@
 import { Text, type TextProps } from 'react-native';
 
 import type { ThemeColors, Tone } from '@app/theme/colors';
-import { typography } from '@app/theme/metrics';
+import { MAX_FONT_SCALE, typography } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
+
+/** Headings stop growing here, so that a word still fits on a line. */
+const MAX_FONT_SIZE = 40;
 
 export type TextColor = Exclude<keyof ThemeColors, 'tones'>;
 
@@ -25,7 +28,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / typography[variant].fontSize)}
       {...textProps}
       style={[
         typography[variant],

@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 
 import { useAnnouncement } from '@app/hooks/useAnnouncement';
-import { spacing, typography } from '@app/theme/metrics';
+import { MAX_FONT_SCALE, spacing, typography } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
 
 import { AppText } from './AppText';
@@ -54,7 +54,7 @@ export function FieldRow({
         <TextInput
           aria-label={label}
           accessibilityHint={errorMessage}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
           secureTextEntry={secureTextEntry && !isRevealed}

@@ -4,6 +4,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radii = { card: 12, button: 14, sheet: 24, pill: 999 };
 export const MIN_TARGET_SIZE = 44;
 export const ROW_MIN_HEIGHT = 50;
+export const MAX_FONT_SCALE = 2;
 
 export const typography = {
   largeTitle: { fontSize: 32, lineHeight: 38, fontWeight: '700', letterSpacing: -0.5 },

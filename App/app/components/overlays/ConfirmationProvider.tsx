@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, useCallback, useState } from 'react';
-import { Alert, Keyboard, Platform } from 'react-native';
+import { Alert, Keyboard, Platform, ScrollView, StyleSheet } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { typography } from '@app/theme/metrics';
@@ -51,12 +51,19 @@ function AndroidDialog({
 }: OpenConfirmation) {
   return (
     <Portal>
-      <Dialog visible onDismiss={() => resolve(false)} testID="confirmation-dialog">
-        <Dialog.Title style={typography.sectionTitle}>{title}</Dialog.Title>
-        <Dialog.Content>
-          <AppText color="textSecondary">{message}</AppText>
-        </Dialog.Content>
-        <Dialog.Actions style={{ flexWrap: 'wrap' }}>
+      <Dialog
+        visible
+        onDismiss={() => resolve(false)}
+        testID="confirmation-dialog"
+        style={styles.dialog}
+      >
+        <ScrollView style={styles.texts}>
+          <Dialog.Title style={styles.title}>{title}</Dialog.Title>
+          <Dialog.Content>
+            <AppText color="textSecondary">{message}</AppText>
+          </Dialog.Content>
+        </ScrollView>
+        <Dialog.Actions style={styles.actions}>
           <AppButton label={cancelLabel} variant="text" isCompact onPress={() => resolve(false)} />
           <AppButton
             label={confirmLabel}
@@ -90,3 +97,10 @@ export function ConfirmationProvider({ children }: { children: ReactNode }) {
     </ConfirmationContext>
   );
 }
+
+const styles = StyleSheet.create({
+  dialog: { maxHeight: '90%' },
+  texts: { flexGrow: 0 },
+  title: { ...typography.sectionTitle, marginTop: 0 },
+  actions: { flexWrap: 'wrap' },
+});

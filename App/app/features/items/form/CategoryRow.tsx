@@ -7,6 +7,7 @@ import { AppText } from '@app/components/AppText';
 import { IconTile } from '@app/components/IconTile';
 import { ListRow } from '@app/components/ListRow';
 import { PressableArea } from '@app/components/PressableArea';
+import { useHasLargeText } from '@app/hooks/useHasLargeText';
 import { radii, spacing } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
 
@@ -20,6 +21,7 @@ interface Props {
 /** A row that expands to a grid of the categories. */
 export function CategoryRow({ category, onChange }: Props) {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const [isExpanded, setIsExpanded] = useState(false);
 
   function toggleGrid() {
@@ -37,7 +39,7 @@ export function CategoryRow({ category, onChange }: Props) {
       <ListRow
         title="Category"
         value={category}
-        trailing={<IconTile {...getCategoryStyle(category)} />}
+        trailing={!hasLargeText && <IconTile {...getCategoryStyle(category)} />}
         onPress={toggleGrid}
       />
       {isExpanded && (
@@ -50,6 +52,7 @@ export function CategoryRow({ category, onChange }: Props) {
               onPress={() => selectCategory(option)}
               style={[
                 styles.option,
+                { width: hasLargeText ? '50%' : '25%' },
                 option === category && { backgroundColor: colors.primaryContainer },
               ]}
             >
@@ -68,7 +71,6 @@ export function CategoryRow({ category, onChange }: Props) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.xs },
   option: {
-    width: '25%',
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.sm,
