@@ -2,12 +2,13 @@ import { z } from 'zod';
 
 import { idSchema, nextCursorSchema, timestampSchema } from '../fields.ts';
 import { itemSummarySchema } from '../items/schemas.ts';
+import { clientClockSchema } from '../offline/clientClock.ts';
 import { scanRequestSchema } from '../scans/schemas.ts';
 
 const checkoutMethodSchema = z.enum(['tag', 'manual']);
 export type CheckoutMethod = z.infer<typeof checkoutMethodSchema>;
 
-export const checkoutRequestSchema = z.object({
+export const checkoutRequestSchema = clientClockSchema.extend({
   /** Becomes the id of the checkout. */
   id: idSchema,
   method: checkoutMethodSchema.default('manual'),

@@ -22,7 +22,7 @@ export type ItemChangesRequest = z.infer<typeof itemChangesRequestSchema>;
 
 const scopeChangesSchema = z.object({
   scopeId: idSchema,
-  /** True when the scope starts over: the client first deletes the items that it has of it. */
+  /** True when the scope starts over: this page and those after it replace all of its items. */
   isReset: z.boolean(),
   items: z.array(itemSnapshotSchema),
   removedItemIds: z.array(idSchema),

@@ -1,12 +1,13 @@
 import type { PoolClient } from 'pg';
 
+import type { CheckoutRequest } from '@tapsake/data/checkouts/schemas';
 import type { ItemSnapshot } from '@tapsake/data/offline/schemas';
-import type { ScanRequest } from '@tapsake/data/scans/schemas';
 
 import type { ServerContext } from '../../context.ts';
 import { runTransaction } from '../../database/runTransaction.ts';
 import { RequestError } from '../../http/RequestError.ts';
 import { type ItemAccess, lockItem } from '../items/access.ts';
+import { correctClientTime } from '../offline/correctClientTime.ts';
 import { getItemSnapshot } from '../offline/itemSnapshots.ts';
 import { insertScan } from '../scans/queries.ts';
 import { resolveScan } from '../scans/service.ts';
@@ -16,19 +17,12 @@ export interface HolderChangeContext {
   transaction: PoolClient;
   userId: string;
   item: ItemAccess & { orgId: string };
-  occurredAt: Date;
+  occurredAt: string;
 }
 
-interface HolderChangeRequest {
+interface HolderChangeRequest extends Pick<CheckoutRequest, 'occurredAt' | 'sentAt' | 'scan'> {
   userId: string;
   itemId: string;
-  occurredAt?: string;
-  scan?: ScanRequest;
-}
-
-/** A phone whose clock is ahead must not put an event in the future. */
-function limitToPresent(timestamp: string | undefined, now: Date): Date {
-  return timestamp && new Date(timestamp) < now ? new Date(timestamp) : now;
 }
 
 /** Runs `applyChange` in a transaction, logs the request's scan, and returns the item. */
@@ -37,9 +31,13 @@ export async function changeHolder(
   request: HolderChangeRequest,
   applyChange: (change: HolderChangeContext) => Promise<void>,
 ): Promise<ItemSnapshot> {
-  const { userId, itemId, scan } = request;
+  const { userId, itemId, sentAt } = request;
   const now = context.clock.getCurrentTime();
-  const occurredAt = limitToPresent(request.occurredAt, now);
+  const occurredAt = correctClientTime(request.occurredAt, sentAt, now);
+  const scan = request.scan && {
+    ...request.scan,
+    scannedAt: correctClientTime(request.scan.scannedAt, sentAt, now),
+  };
 
   try {
     await runTransaction(context.pool, async (transaction) => {
@@ -47,7 +45,7 @@ export async function changeHolder(
       if (!orgId) throw new RequestError('ITEM_NOT_IN_ORG');
       await applyChange({ transaction, userId, item: { ...item, orgId }, occurredAt });
       if (!scan) return;
-      const scannedAt = limitToPresent(scan.scannedAt, now);
+      const scannedAt = new Date(scan.scannedAt);
       await insertScan(transaction, { id: scan.id, itemId, byUserId: userId, scannedAt });
     });
   } catch (error) {

@@ -11,11 +11,12 @@ import {
 } from '@tapsake/dev/testing/checkoutFixtures';
 import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
 import { createMemberFixture, createSiteFixture } from '@tapsake/dev/testing/orgFixtures';
+import { lapseOrgPlan, listActivitySentences } from '@tapsake/dev/testing/orgHelpers';
 import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 
 const server = await setUpTestServer();
-const MORNING = '2026-05-04T07:42:00.000Z';
+const PAST_TIME = '2026-05-04T07:42:00.000Z';
 
 function postChange(user, item, collection, body) {
   return user.client.post(`/api/items/${item.id}/${collection}`, { id: randomUUID(), ...body });
@@ -28,11 +29,6 @@ const postReassignment = (user, item, body) => postChange(user, item, 'reassignm
 async function fetchHolderName(org, item) {
   const { data } = await org.owner.client.get(`/api/items/${item.id}`);
   return data.checkout?.holderName ?? null;
-}
-
-async function fetchActivitySentences(org) {
-  const { data } = await org.owner.client.get(`/api/orgs/${org.id}/activity`);
-  return data.activities.map(({ userName, description }) => `${userName} ${description}`);
 }
 
 async function fetchScanIds(org, item) {
@@ -63,7 +59,7 @@ describe('checkout', () => {
 
     assert.deepEqual(response.data.error, { code: 'ITEM_ALREADY_HELD', message: 'Held by Ben' });
     assert.equal(await fetchHolderName(org, drill), 'Ben');
-    assert.deepEqual(await fetchActivitySentences(org), ['Ben checked out Cordless drill']);
+    assert.deepEqual(await listActivitySentences(org), ['Ben checked out Cordless drill']);
   });
 
   test('leaves one holder and one Activity entry after twenty concurrent requests', async () => {
@@ -80,7 +76,7 @@ describe('checkout', () => {
 
     assert.deepEqual(responses.map(({ status }) => status).sort(), [201, ...Array(19).fill(409)]);
     assert.equal((await fetchCheckouts(org.owner, drill)).length, 1);
-    assert.equal((await fetchActivitySentences(org)).length, 1);
+    assert.equal((await listActivitySentences(org)).length, 1);
   });
 
   test('does not return the item when it is retried', async () => {
@@ -90,9 +86,7 @@ describe('checkout', () => {
     const response = await postCheckout(ben, drill, { id });
 
     assert.equal(response.data.checkout.id, id);
-    assert.deepEqual(await fetchActivitySentences(org), [
-      'Ben checked out Cordless drill manually',
-    ]);
+    assert.deepEqual(await listActivitySentences(org), ['Ben checked out Cordless drill manually']);
   });
 
   test('is not applied again by a duplicate that arrives after the return', async () => {
@@ -126,6 +120,16 @@ describe('checkout', () => {
     assert.equal(await fetchHolderName(org, drill), null);
   });
 
+  test('rejects a lent item', async () => {
+    const { org, ben, drill } = await createCrewFixture(server);
+    await postChange(org.owner, drill, 'loans', { borrowerName: 'Sam', dueAt: '2030-01-01' });
+
+    const response = await postCheckout(ben, drill);
+
+    assert.equal(response.data.error.code, 'ITEM_LENT');
+    assert.equal(await fetchHolderName(org, drill), null);
+  });
+
   test('rejects a personal item', async () => {
     const owner = await createUserFixture(server);
     const item = await createItemFixture(server, { owner });
@@ -138,7 +142,7 @@ describe('checkout', () => {
 
   test('continues in an organization whose plan has lapsed', async () => {
     const { org, ben, drill } = await createCrewFixture(server);
-    await server.pool.query(`UPDATE users SET plan = 'free' WHERE id = $1`, [org.owner.id]);
+    await lapseOrgPlan(server, org);
 
     const response = await postCheckout(ben, drill);
 
@@ -170,9 +174,9 @@ describe('the scan and the time of a request', () => {
   test('keeps the time at which an offline checkout happened', async () => {
     const { ben, drill } = await createCrewFixture(server);
 
-    await postCheckout(ben, drill, { occurredAt: MORNING });
+    await postCheckout(ben, drill, { occurredAt: PAST_TIME });
 
-    assert.equal((await fetchCheckouts(ben, drill))[0].checkedOutAt, MORNING);
+    assert.equal((await fetchCheckouts(ben, drill))[0].checkedOutAt, PAST_TIME);
   });
 
   test('stores no time in the future', async () => {
@@ -183,11 +187,20 @@ describe('the scan and the time of a request', () => {
     assert.ok(new Date(data.checkout.checkedOutAt) <= new Date());
   });
 
+  test('corrects the time from a phone whose clock is behind', async () => {
+    const { ben, drill } = await createCrewFixture(server);
+    const startTime = new Date();
+
+    const { data } = await postCheckout(ben, drill, { occurredAt: PAST_TIME, sentAt: PAST_TIME });
+
+    assert.ok(new Date(data.checkout.checkedOutAt) >= startTime);
+  });
+
   test('starts a late checkout after the previous return', async () => {
     const { ben, cara, drill } = await createCrewFixture(server);
     await postReturn(ben, drill, { checkoutId: await createCheckoutFixture(ben, drill) });
 
-    await postCheckout(cara, drill, { occurredAt: MORNING });
+    await postCheckout(cara, drill, { occurredAt: PAST_TIME });
 
     const [latest, previous] = await fetchCheckouts(cara, drill);
     assert.equal(latest.holderName, 'Cara');
@@ -216,7 +229,7 @@ describe('return', () => {
     const response = await postReturn(ben, drill, { checkoutId });
 
     assert.equal(response.data.error.code, 'CHECKOUT_ENDED');
-    assert.equal((await fetchActivitySentences(org)).length, 2);
+    assert.equal((await listActivitySentences(org)).length, 2);
   });
 
   test('is rejected for the checkout of another item', async () => {
@@ -246,7 +259,7 @@ describe('return', () => {
 
     await postReturn(org.owner, drill, { checkoutId });
 
-    const [sentence] = await fetchActivitySentences(org);
+    const [sentence] = await listActivitySentences(org);
     assert.equal(sentence, 'Olivia Owner returned Cordless drill for Ben manually');
   });
 
@@ -258,6 +271,16 @@ describe('return', () => {
     const response = await postReturn(ben, drill, { checkoutId });
 
     assert.equal(response.data.status, 'active');
+  });
+
+  test('keeps a loss that was reported between an offline return and its upload', async () => {
+    const { ben, cara, drill } = await createCrewFixture(server);
+    const checkoutId = await createCheckoutFixture(ben, drill, { occurredAt: PAST_TIME });
+    await cara.client.put(`/api/items/${drill.id}/lost`);
+
+    const response = await postReturn(ben, drill, { checkoutId, occurredAt: PAST_TIME });
+
+    assert.partialDeepStrictEqual(response.data, { status: 'lost', checkout: null });
   });
 });
 
@@ -271,7 +294,7 @@ describe('reassignment', () => {
     const response = await postReassignment(org.owner, drill, request);
 
     assert.equal(response.data.checkout.holderName, 'Cara');
-    assert.deepEqual(await fetchActivitySentences(org), [
+    assert.deepEqual(await listActivitySentences(org), [
       'Olivia Owner reassigned Cordless drill to Cara',
       'Ben checked out Cordless drill',
     ]);

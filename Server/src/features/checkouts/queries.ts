@@ -2,9 +2,16 @@ import type { Checkout, CheckoutMethod, CheckoutPage } from '@tapsake/data/check
 import { DELETED_USER_NAME } from '@tapsake/data/fields';
 
 import { buildPage, decodeNewestFirstCursor, PAGE_QUERY_LIMIT } from '../../database/pagination.ts';
-import { type Database, queryOneRow, queryOptionalRow, queryRows } from '../../database/query.ts';
+import {
+  type Database,
+  executeStatement,
+  queryOneRow,
+  queryOptionalRow,
+  queryRows,
+} from '../../database/query.ts';
 import { RequestError } from '../../http/RequestError.ts';
 import type { ItemAccess } from '../items/access.ts';
+import { CLOCK_TOLERANCE_MS } from '../offline/correctClientTime.ts';
 
 export interface CheckoutState {
   id: string;
@@ -17,7 +24,7 @@ export interface CheckoutState {
 interface CheckoutEvent {
   id: string;
   method: CheckoutMethod;
-  occurredAt: Date;
+  occurredAt: string;
 }
 
 export function findCheckout(
@@ -75,6 +82,19 @@ export async function endCheckout(
     [checkoutId, id, method, occurredAt],
   );
   return returnedAt;
+}
+
+/** A return that is uploaded late does not clear a loss that was reported after it. */
+export async function clearEarlierLoss(
+  database: Database,
+  itemId: string,
+  returnedAt: string,
+): Promise<void> {
+  await executeStatement(
+    database,
+    'UPDATE items SET lost_since = NULL WHERE id = $1 AND lost_since <= $2',
+    [itemId, new Date(Date.parse(returnedAt) + CLOCK_TOLERANCE_MS)],
+  );
 }
 
 /** Checkouts stay with an organization, so a later owner of the item does not see them. */

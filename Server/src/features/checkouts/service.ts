@@ -7,11 +7,11 @@ import { hasPermission } from '@tapsake/data/orgs/permissions';
 
 import { RequestError } from '../../http/RequestError.ts';
 import { recordActivity } from '../activity/recordActivity.ts';
-import { updateLostSince } from '../items/queries.ts';
 import { requireMember } from '../orgs/access.ts';
 import type { HolderChangeContext } from './changeHolder.ts';
 import {
   type CheckoutState,
+  clearEarlierLoss,
   endCheckout,
   findCheckout,
   getUserName,
@@ -64,7 +64,7 @@ export async function returnItem(
     throw new RequestError('FORBIDDEN');
 
   const at = await endCheckout(transaction, checkoutId, { id, method, occurredAt });
-  if (item.status === 'lost') await updateLostSince(transaction, item.id, null);
+  if (item.status === 'lost') await clearEarlierLoss(transaction, item.id, at);
   await recordActivity(transaction, {
     action: 'checkout.returned',
     orgId: item.orgId,

@@ -8,6 +8,7 @@ import { createSiteFixture } from '@tapsake/dev/testing/orgFixtures';
 import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
 
 import { runTransaction } from '../../database/runTransaction.ts';
+import { decodeChangeCursor, encodeChangeCursor } from './changeCursor.ts';
 import { CHANGE_PAGE_SIZE } from './queries.ts';
 
 const server = await setUpTestServer();
@@ -233,6 +234,56 @@ test('keeps no changes of a deleted organization', async () => {
     org.id,
   ]);
   assert.equal(rowCount, 0);
+});
+
+describe('after a restore of the database', () => {
+  const TRANSACTION_ID_OFFSET = 1_000_000_000;
+
+  /** As a restore into a new cluster does: a new table, whose transaction ids are yet to come. */
+  function simulateDumpRestore() {
+    return server.pool.query(`
+      CREATE TABLE restored_changes (LIKE item_changes INCLUDING ALL);
+      INSERT INTO restored_changes
+      SELECT scope_id, transaction_id + ${TRANSACTION_ID_OFFSET}, item_id FROM item_changes;
+      DROP TABLE item_changes;
+      ALTER TABLE restored_changes RENAME TO item_changes`);
+  }
+
+  test('starts over with the items of the dump', async () => {
+    const { drill, fetchChanges } = await createDownloadedOrg();
+
+    await simulateDumpRestore();
+
+    assert.partialDeepStrictEqual(await fetchChanges(), {
+      isReset: true,
+      items: [{ id: drill.id }],
+    });
+  });
+
+  test('sends a change whose transaction id is below those of the dump', async () => {
+    const { drill, fetchChanges } = await createDownloadedOrg();
+    await simulateDumpRestore();
+    await fetchChanges();
+
+    await renameItem(server.pool, drill, 'Hammer drill');
+
+    assert.partialDeepStrictEqual(await fetchChanges(), {
+      isReset: false,
+      items: [{ name: 'Hammer drill' }],
+    });
+  });
+
+  test('starts over from a cursor that is ahead of the database', async () => {
+    const { ben } = await createCrewFixture(server);
+    const cursor = decodeChangeCursor((await followScope(ben, ben)()).cursor);
+    cursor.horizon.nextId += TRANSACTION_ID_OFFSET;
+
+    const response = await ben.client.post('/api/item-changes', {
+      cursorsByScopeId: { [ben.id]: encodeChangeCursor(cursor) },
+    });
+
+    assert.equal(response.data.scopes[0].isReset, true);
+  });
 });
 
 test('returns 400 for a malformed cursor', async () => {

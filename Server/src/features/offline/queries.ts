@@ -4,6 +4,11 @@ import type { ChangeCursor, TransactionHorizon } from './changeCursor.ts';
 export const CHANGE_PAGE_SIZE = 500;
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
+/** Changes with a restore: a dump gets a new table or cluster, and a recovery a new timeline. */
+const DATABASE_IDENTITY_SQL = `
+  SELECT concat_ws(' ', 'item_changes'::regclass::oid, system_identifier, timeline_id)
+  FROM pg_control_system(), pg_control_checkpoint()`;
+
 export interface Scope {
   id: string;
   /** Covers what all items of the scope have in common. When it changes, the scope starts over. */
@@ -24,11 +29,10 @@ export function getTransactionHorizon(database: Database): Promise<TransactionHo
   );
 }
 
-/** Restoring a dump gives the table a new OID, which retires the cursors of the old database. */
 export function listScopes(database: Database, userId: string): Promise<Scope[]> {
   return queryRows(
     database,
-    `SELECT id, md5(concat_ws(' ', 'item_changes'::regclass::oid, role, name)) AS version
+    `SELECT id, md5(concat_ws(' ', (${DATABASE_IDENTITY_SQL}), role, name)) AS version
      FROM (
        SELECT $1::uuid AS id, NULL AS role, NULL AS name
        UNION ALL
