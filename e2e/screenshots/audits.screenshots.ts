@@ -6,39 +6,41 @@ import { openAuditList, openLatestAudit, startSiteAudit } from '../support/audit
 import { expect, test } from '../support/fixtures.ts';
 import { fillFields } from '../support/forms.ts';
 import { waitForCachedItem } from '../support/offlineSteps.ts';
-import type { Phone } from '../support/Phone.ts';
-import { captureScreen } from './captureScreen.ts';
-
-async function captureState(phone: Phone, name: string, expectedText: string | RegExp) {
-  await expect(phone.getText(expectedText).first()).toBeVisible();
-  await captureScreen(phone.page, `audits/${name}`);
-}
+import { captureScreen, captureWithText } from './captureScreen.ts';
 
 test('audit in progress', async ({ seed: { users, items }, openPhone }) => {
   const phone = await openPhone({ user: users.admin });
   await openAuditList(phone);
-  await captureState(phone, 'list', 'In progress');
+  await captureWithText(phone, 'In progress', 'audits/list');
 
   await phone.getButton('New audit').click();
   await phone.page.getByRole('radio', { name: 'Warehouse' }).click();
-  await captureState(phone, 'choose-site', 'Continue audit');
+  await captureWithText(phone, 'Continue audit', 'audits/choose-site');
 
   await phone.getButton('Continue audit').click();
-  await captureState(phone, 'in-progress', 'Still to scan');
+  await captureWithText(phone, 'Still to scan', 'audits/in-progress');
 
   await phone.getButton('Scan tags').click();
   await phone.tapTag(items.generator);
-  await captureState(phone, 'scan-present', '2 of 5');
+  await captureWithText(phone, '2 of 5', 'audits/scan-present');
 
   await phone.getButton('Edit the flag of Angle grinder').click();
   await fillFields(phone, { Note: 'Out for repair until Friday' });
-  await captureState(phone, 'flag', 'Remove flag');
+  await captureWithText(phone, 'Remove flag', 'audits/flag');
+});
+
+test('audit with large text', async ({ seed: { users, items }, openPhone }) => {
+  const phone = await openPhone({ user: users.admin, settings: { textSize: '200%' } });
+  await openLatestAudit(phone, 'Warehouse');
+  await phone.getButton('Scan tags').click();
+  await phone.tapTag(items.generator);
+  await captureWithText(phone, '2 of 5', 'audits/large-text');
 });
 
 test('audit result', async ({ seed: { users }, openPhone }) => {
   const phone = await openPhone({ user: users.admin });
   await openLatestAudit(phone, 'Van 2');
-  await captureState(phone, 'result', 'Open PDF');
+  await captureWithText(phone, 'Open PDF', 'audits/result');
 
   await phone.getButton('Open PDF').click();
   await expect(phone.page.getByTestId('pdf-view').getByRole('img')).toBeVisible();
@@ -51,18 +53,21 @@ test('audit without a network', async ({ server, openPhone }) => {
   const laser = await createItemFixture(server, { org, site, name, assetNumber: 'EQ-20417' });
   const phone = await openPhone({ user: owner });
   await openAuditList(phone);
-  await captureState(phone, 'list-empty', 'No audits yet');
+  await captureWithText(phone, 'No audits yet', 'audits/list-empty');
 
   await waitForCachedItem(phone, laser);
   await phone.updateSettings({ network: 'offline' });
   await startSiteAudit(phone, site.name);
   await phone.getButton('Scan tags').click();
   await phone.tapTag();
-  await captureState(phone, 'offline-unexpected', 'Undo');
+  await captureWithText(phone, 'Undo', 'audits/offline-unexpected');
 
   await phone.getButton('Pause scanning').click();
   await lapseOrgPlan(server, org);
   await phone.updateSettings({ network: 'online', nfc: 'disabled' });
   await phone.getButton('Scan tags').click();
-  await captureState(phone, 'rejected-and-nfc-off', 'Only on this phone');
+  await captureWithText(phone, 'Only on this phone', 'audits/rejected-and-nfc-off');
+
+  await phone.getButton('Discard audit').click();
+  await captureWithText(phone, 'Discard this audit?', 'audits/discard');
 });

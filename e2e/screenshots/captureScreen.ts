@@ -3,6 +3,8 @@ import path from 'node:path';
 
 import { expect, type Page } from '@playwright/test';
 
+import type { Phone } from '../support/Phone.ts';
+
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
 const MAX_FRAME_COUNT = 6;
 
@@ -30,6 +32,12 @@ export async function captureScreen(
     await mkdir(path.dirname(outputPath), { recursive: true });
     await writeFile(outputPath, await captureStableFrame(page));
   }
+}
+
+/** Like `captureScreen`, once the phone shows `expectedText`. */
+export async function captureWithText(phone: Phone, expectedText: string | RegExp, name: string) {
+  await expect(phone.getText(expectedText).first()).toBeVisible();
+  await captureScreen(phone.page, name);
 }
 
 /** Returns the first frame that equals its predecessor, or the last one if a spinner is running. */

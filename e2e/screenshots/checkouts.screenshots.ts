@@ -4,27 +4,21 @@ import { createMemberFixture } from '@tapsake/dev/testing/orgFixtures';
 
 import { expect, test } from '../support/fixtures.ts';
 import { scanItem, waitForCachedItem } from '../support/offlineSteps.ts';
-import type { Phone } from '../support/Phone.ts';
-import { captureScreen } from './captureScreen.ts';
-
-async function captureWithText(phone: Phone, text: string | RegExp, name: string) {
-  await expect(phone.getText(text).first()).toBeVisible();
-  await captureScreen(phone.page, `checkouts/${name}`);
-}
+import { captureScreen, captureWithText } from './captureScreen.ts';
 
 test('checkout sheet', async ({ seed: { users, items }, openPhone }) => {
   const adminPhone = await openPhone({ user: users.admin });
   await scanItem(adminPhone, items.drill);
-  await captureWithText(adminPhone, 'Nothing changed', 'sheet-held');
+  await captureWithText(adminPhone, 'Nothing changed', 'checkouts/sheet-held');
 
   const memberPhone = await openPhone({ user: users.member });
   await scanItem(memberPhone, items.drill);
-  await captureWithText(memberPhone, 'Returned', 'sheet-returned');
+  await captureWithText(memberPhone, 'Returned', 'checkouts/sheet-returned');
 
   await adminPhone.openLink(items.drill.tagUrl);
-  await captureWithText(adminPhone, 'Available', 'sheet-url');
+  await captureWithText(adminPhone, 'Available', 'checkouts/sheet-url');
   await adminPhone.getButton('Check out').click();
-  await captureWithText(adminPhone, 'Checked out to you', 'sheet-checked-out');
+  await captureWithText(adminPhone, 'Checked out to you', 'checkouts/sheet-checked-out');
 });
 
 test('checkout sheet with long names and a lost item', async ({ server, openPhone }) => {
@@ -34,17 +28,32 @@ test('checkout sheet with long names and a lost item', async ({ server, openPhon
   const displayName = 'Maximiliana Featherstonehaugh-Okonkwo';
   await createCheckoutFixture(await createMemberFixture(server, org, { displayName }), laser);
   const phone = await openPhone({ user: ben, initialUrl: laser.tagUrl });
-  await captureWithText(phone, 'Nothing changed', 'sheet-long-names');
+  await captureWithText(phone, 'Nothing changed', 'checkouts/sheet-long-names');
 
   await ben.client.put(`/api/items/${laser.id}/lost`);
   await phone.openLink(laser.tagUrl);
-  await captureWithText(phone, 'Marked lost', 'sheet-lost');
+  await captureWithText(phone, 'Marked lost', 'checkouts/sheet-lost');
+});
+
+test('checkout sheet with large text, and of a deleted item', async ({
+  seed: { users, items },
+  openPhone,
+}) => {
+  const phone = await openPhone({ user: users.member, settings: { textSize: '200%' } });
+  await scanItem(phone, items.drill);
+  await captureWithText(phone, 'Returned', 'checkouts/sheet-large-text');
+
+  const adminPhone = await openPhone({ user: users.admin });
+  await waitForCachedItem(adminPhone, items.generator);
+  await users.admin.client.delete(`/api/items/${items.generator.id}`);
+  await scanItem(adminPhone, items.generator);
+  await captureWithText(adminPhone, 'No longer available', 'checkouts/sheet-deleted');
 });
 
 test('item detail, reassignment and history', async ({ seed: { users, items }, openPhone }) => {
   const phone = await openPhone({ user: users.admin, initialUrl: items.drill.tagUrl });
   await phone.getButton('Details').click();
-  await captureWithText(phone, 'Reassign', 'detail-held');
+  await captureWithText(phone, 'Reassign', 'checkouts/detail-held');
 
   await phone.getButton('Reassign').click();
   await phone.page.getByRole('radio').first().click();
@@ -53,36 +62,20 @@ test('item detail, reassignment and history', async ({ seed: { users, items }, o
   await phone.getButton('Save').click();
   await phone.getButton('See all, Checkout history').click();
   await expect(phone.getText('Reassigned')).toBeHidden();
-  await captureWithText(phone, 'Checkout History', 'history');
+  await captureWithText(phone, 'Checkout History', 'checkouts/history');
 });
 
 test('who has what', async ({ seed, openPhone }) => {
   const phone = await openPhone({ user: seed.users.admin });
   await phone.openTab('Organization');
   await phone.getButton(/^Who has what/).click();
-  await captureWithText(phone, 'Cordless drill', 'holders');
+  await captureWithText(phone, 'Cordless drill', 'checkouts/holders');
 });
 
-test('offline queue', async ({ seed: { users, items }, openPhone }) => {
-  const phone = await openPhone({ user: users.member });
-  await waitForCachedItem(phone, items.compressor);
-  await phone.updateSettings({ network: 'offline' });
-  await scanItem(phone, items.compressor);
-  await captureWithText(phone, 'Checked out to you', 'sheet-offline');
-  await phone.getButton('Done').click();
-  await scanItem(phone, items.generator);
-  await phone.getButton('Undo').click();
-  await phone.getButton('Done').click();
-  await captureWithText(phone, 'Offline', 'banner');
-
-  await phone.getButton(/changes waiting/).click();
-  await captureWithText(phone, 'Offline Changes', 'queue-waiting');
-
-  await createCheckoutFixture(users.admin, items.compressor);
-  await phone.updateSettings({ network: 'online' });
-  await phone.getText(/^Checkout of .* not accepted/).click();
-  await captureWithText(phone, '1 change not accepted', 'queue-rejected');
-
-  await phone.getButton(/^Dismiss/).click();
-  await captureWithText(phone, 'Nothing is waiting', 'queue-empty');
+test('who has what, empty', async ({ server, openPhone }) => {
+  const { ben } = await createCrewFixture(server);
+  const phone = await openPhone({ user: ben });
+  await phone.openTab('Organization');
+  await phone.getButton(/^Who has what/).click();
+  await captureWithText(phone, 'Nothing is checked out', 'checkouts/holders-empty');
 });

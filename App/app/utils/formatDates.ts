@@ -5,6 +5,11 @@ export function getLocalCalendarDate(dayOffset = 0): string {
   return dayjs().add(dayOffset, 'day').format('YYYY-MM-DD');
 }
 
+/** Counted in the phone's time zone; negative for a past date. */
+export function countDaysUntil(date: string): number {
+  return dayjs(date).diff(getLocalCalendarDate(), 'day');
+}
+
 export function getLocalTimeZone(): string {
   return Intl.DateTimeFormat().resolvedOptions().timeZone;
 }

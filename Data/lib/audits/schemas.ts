@@ -7,6 +7,7 @@ import {
   pageQuerySchema,
   timestampSchema,
 } from '../fields.ts';
+import { clientClockSchema } from '../offline/clientClock.ts';
 
 export const MAX_AUDIT_NOTE_LENGTH = 200;
 export const MAX_AUDIT_EVENT_COUNT = 500;
@@ -119,9 +120,6 @@ const auditEventSchema = z.discriminatedUnion('type', [
 ]);
 export type AuditEvent = z.infer<typeof auditEventSchema>;
 
-/** `sentAt` is the client's time of the request. The server corrects a wrong clock with it. */
-const clientClockSchema = z.object({ sentAt: timestampSchema.optional() });
-
 export const startAuditRequestSchema = clientClockSchema.extend({
   id: idSchema,
   siteId: idSchema,
@@ -138,8 +136,8 @@ export const auditEventsRequestSchema = clientClockSchema.extend({
 });
 export type AuditEventsRequest = z.infer<typeof auditEventsRequestSchema>;
 
-/** `ignoredCount` events of the request were made after the finish. */
-export const auditEventsResultSchema = z.object({ ignoredCount: z.int() });
+/** An event is ignored if it was made after the finish. */
+export const auditEventsResultSchema = z.object({ ignoredEventIds: z.array(idSchema) });
 export type AuditEventsResult = z.infer<typeof auditEventsResultSchema>;
 
 export const finishAuditRequestSchema = clientClockSchema

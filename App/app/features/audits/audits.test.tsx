@@ -14,6 +14,7 @@ import { buildInitialTally } from '@tapsake/data/audits/tally';
 import { SimulatedTag } from '@tapsake/dev/fakes/nfc/SimulatedTag';
 
 import { buildOrg, TEST_USER_ID } from '../../../testing/builders';
+import { buildErrorResponse } from '../../../testing/forms';
 import {
   chooseMenuOption,
   enterHeaderSearch,
@@ -74,10 +75,14 @@ function stubAudit({ lines = [drill, ladder, saw], ...fields } = {}) {
   });
 }
 
-function stubEventUpload(ignoredCount) {
-  app.api.setResponse('POST', '/api/audits/:auditId/events', {
-    schema: auditEventsResultSchema,
-    body: { ignoredCount },
+/** The server ignores the events of `ignoredLine`, as if they were made after the finish. */
+function stubEventUpload(ignoredLine) {
+  app.api.setResponse('POST', '/api/audits/:auditId/events', ({ body }) => {
+    const ignoredEvents = body.events.filter(({ lineId }) => lineId === ignoredLine?.id);
+    return {
+      schema: auditEventsResultSchema,
+      body: { ignoredEventIds: ignoredEvents.map(({ id }) => id) },
+    };
   });
 }
 
@@ -114,6 +119,19 @@ async function startAuditOffline() {
   return view;
 }
 
+async function openRejectedAudit() {
+  app.api.setResponse('POST', AUDIT_LIST_PATH, buildErrorResponse('ORG_PLAN_LAPSED'));
+  await startAuditOffline();
+  await scanTags(drill);
+  await setOnline(app, true);
+  await screen.findByText('Only on this phone');
+}
+
+async function discardAudit() {
+  await pressButton('Discard audit');
+  await pressDialogButton('Discard');
+}
+
 async function reconnectNetwork() {
   await setOnline(app, false);
   await setOnline(app, true);
@@ -124,7 +142,7 @@ const listUploadedEvents = () =>
 
 beforeEach(() => {
   app.stubOrgs(org);
-  stubEventUpload(0);
+  stubEventUpload();
 });
 
 describe('scanning', () => {
@@ -171,7 +189,7 @@ describe('scanning', () => {
 
   test('does not confirm a scan that could not be stored', async () => {
     await openAudit();
-    jest.spyOn(app.services.storage, 'setItem').mockRejectedValueOnce(new Error('disk full'));
+    jest.spyOn(app.services.storage, 'setMany').mockRejectedValueOnce(new Error('disk full'));
 
     await scanTags(drill);
 
@@ -325,11 +343,7 @@ describe('offline', () => {
   });
 
   test('sends the scans again after the start was rejected', async () => {
-    const error = { code: 'NOT_FOUND', message: 'Rejected.' };
-    app.api.setResponse('POST', AUDIT_LIST_PATH, { status: 404, error });
-    await startAuditOffline();
-    await scanTags(drill);
-    await setOnline(app, true);
+    await openRejectedAudit();
 
     await pressButton('Send again');
 
@@ -337,14 +351,26 @@ describe('offline', () => {
     expect(listUploadedEvents()[1]).toEqual(listUploadedEvents()[0]);
   });
 
-  test('says so when a scan was made after the finish', async () => {
-    stubEventUpload(1);
+  test('keeps no rejection of an audit that is then accepted', async () => {
+    await openRejectedAudit();
+    app.api.setResponse('POST', AUDIT_LIST_PATH, { schema: auditSchema, body: audit });
+
+    await pressButton('Send again');
+
+    await waitFor(() => expect(listUploadedEvents()).toHaveLength(2));
+    await waitFor(() => expect(listStoredKeys(app, /^queue\./)).toEqual([]));
+  });
+
+  test('reports only the scan of a batch that was made after the finish', async () => {
+    stubEventUpload(saw);
     await openAudit();
+    await setOnline(app, false);
+    await scanTags(drill, saw);
 
-    await pressButton('Scan tags');
-    await tapTag(app);
+    await setOnline(app, true);
 
-    expect(await screen.findByText(/made after the audit was finished/)).toBeVisible();
+    expect(await screen.findByText('The audit had already been finished.')).toBeVisible();
+    expect(screen.getByRole('button', { name: '1 change not accepted' })).toBeVisible();
   });
 
   test('deletes the cached audit but not the queue at a sign-out', async () => {
@@ -370,6 +396,35 @@ describe('offline', () => {
     await reconnectNetwork();
 
     await waitFor(() => expect(listStoredKeys(app, /\.audit\./)).toEqual([]));
+    expect(await screen.findByText('No longer available')).toBeVisible();
+  });
+});
+
+describe('discarding', () => {
+  test('deletes the audit on the server', async () => {
+    app.api.setResponse('DELETE', AUDIT_PATH, { status: 204 });
+    await openAudit();
+
+    await discardAudit();
+
+    expect(await screen.findByText('Audit discarded')).toBeVisible();
+    expect(app.api.getRequests('DELETE', AUDIT_PATH)).toHaveLength(1);
+  });
+
+  test('hides an audit that was started and discarded offline', async () => {
+    await startAuditOffline();
+
+    await discardAudit();
+
+    expect(await screen.findByText('No audits yet')).toBeVisible();
+  });
+
+  test('ends the scanning when another manager discards the audit', async () => {
+    await openAudit();
+
+    app.api.setResponse('GET', AUDIT_PATH, buildErrorResponse('NOT_FOUND'));
+    await reconnectNetwork();
+
     expect(await screen.findByText('No longer available')).toBeVisible();
   });
 });

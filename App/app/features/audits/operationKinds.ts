@@ -6,18 +6,24 @@ import type {
   FinishAuditRequest,
 } from '@tapsake/data/audits/schemas';
 
-import { ApiError } from '../../api/ApiError';
-import { formatQuantity } from '../../utils/formatCounts';
-import type { OperationKind } from '../offline/queue/OperationKind';
+import { hasErrorCode } from '@app/api/ApiError';
+import type { OperationKind } from '@app/features/offline/queue/OperationKind';
+import { formatQuantity } from '@app/utils/formatCounts';
 
-interface AuditReference {
+/** Part of the payload of every audit operation. */
+export interface AuditReference {
   auditId: string;
   siteName: string;
 }
 
-export const auditStartKind: OperationKind<Audit, Audit> = {
+export function buildAuditReference({ id, siteName }: Audit): AuditReference {
+  return { auditId: id, siteName };
+}
+
+export const auditStartKind: OperationKind<AuditReference & { audit: Audit }, Audit> = {
   name: 'auditStart',
-  upload([{ id, orgId, siteId, startedAt }], { api }) {
+  upload([{ audit }], { api }) {
+    const { id, orgId, siteId, startedAt } = audit;
     const request = { id, siteId, startedAt, sentAt: new Date().toISOString() };
     return api.post(`/api/orgs/${orgId}/audits`, request);
   },
@@ -27,22 +33,21 @@ export const auditStartKind: OperationKind<Audit, Audit> = {
   }),
 };
 
-export const auditEventKind: OperationKind<AuditReference & { event: AuditEvent }, void> = {
+export const auditEventKind: OperationKind<
+  AuditReference & { event: AuditEvent },
+  AuditEventsResult
+> = {
   name: 'auditEvent',
   getBatchKey: ({ auditId }) => auditId,
-  async upload(payloads, { api }) {
-    const path = `/api/audits/${payloads[0].auditId}/events`;
+  upload(payloads, { api }) {
     const request: AuditEventsRequest = {
       events: payloads.map(({ event }) => event),
       sentAt: new Date().toISOString(),
     };
-    const { ignoredCount } = await api.post<AuditEventsResult>(path, request);
-    if (ignoredCount === 0) return;
-
-    // The queue tells the user only about a rejection.
-    const message = `${formatQuantity(ignoredCount, 'change')} made after the audit was finished didn’t count. Anything earlier did.`;
-    throw new ApiError('AUDIT_EVENTS_IGNORED', 409, message);
+    return api.post(`/api/audits/${payloads[0].auditId}/events`, request);
   },
+  findErrorMessage: ({ event }, { ignoredEventIds }) =>
+    ignoredEventIds.includes(event.id) ? 'The audit had already been finished.' : undefined,
   describe: (payloads) => ({
     icon: 'clipboard-edit',
     title: `${formatQuantity(payloads.length, 'change')} to the audit of ${payloads[0].siteName}`,
@@ -61,8 +66,25 @@ export const auditFinishKind: OperationKind<AuditReference & { finishedAt: strin
   }),
 };
 
+export const auditDiscardKind: OperationKind<AuditReference, void> = {
+  name: 'auditDiscard',
+  async upload([{ auditId }], { api }) {
+    try {
+      await api.delete(`/api/audits/${auditId}`);
+    } catch (error) {
+      // NOT_FOUND answers a retry, and the discard of an audit whose start was rejected.
+      if (!hasErrorCode(error, 'NOT_FOUND')) throw error;
+    }
+  },
+  describe: ([{ siteName }]) => ({
+    icon: 'clipboard-remove',
+    title: `Removal of the audit of ${siteName}`,
+  }),
+};
+
 export const AUDIT_OPERATION_KINDS: OperationKind[] = [
   auditStartKind,
   auditEventKind,
   auditFinishKind,
+  auditDiscardKind,
 ];

@@ -173,7 +173,7 @@ describe('Checkout sheet', () => {
 
   test('confirms nothing when the phone cannot store the checkout', async () => {
     await renderWithCache(app, drill);
-    jest.spyOn(app.services.storage, 'setItem').mockRejectedValueOnce(new Error('Storage is full'));
+    jest.spyOn(app.services.storage, 'setMany').mockRejectedValueOnce(new Error('Storage is full'));
 
     await scanItem(app, drill);
 

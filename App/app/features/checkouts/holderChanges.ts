@@ -19,7 +19,8 @@ export const holderChangeKind: OperationKind<HolderChange> = {
   name: 'holderChange',
   async upload([{ itemId, action, request }], { api, saveItem }) {
     const path = `/api/items/${itemId}/${action === 'checkout' ? 'checkouts' : 'returns'}`;
-    await saveItem(await api.post<ItemSnapshot>(path, request));
+    const sentAt = new Date().toISOString();
+    await saveItem(await api.post<ItemSnapshot>(path, { ...request, sentAt }));
   },
   describe: ([{ action, itemName }]) =>
     action === 'checkout'

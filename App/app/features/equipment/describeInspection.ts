@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import { INSPECTION_DUE_SOON_DAYS } from '@tapsake/data/equipment/schemas';
 
 import { formatQuantity } from '@app/utils/formatCounts';
-import { getLocalCalendarDate } from '@app/utils/formatDates';
+import { countDaysUntil } from '@app/utils/formatDates';
 
 interface InspectionWarning {
   tone: 'danger' | 'warning';
@@ -15,11 +15,6 @@ interface InspectionWarning {
 function describeDaysAhead(dayCount: number): string {
   if (dayCount === 0) return 'today';
   return dayCount === 1 ? 'tomorrow' : `in ${dayCount} days`;
-}
-
-/** Counted in the phone's time zone; negative for a past date. */
-export function countDaysUntil(date: string): number {
-  return dayjs(date).diff(getLocalCalendarDate(), 'day');
 }
 
 /** Null unless the inspection on `date` is overdue or due within INSPECTION_DUE_SOON_DAYS. */

@@ -1,3 +1,4 @@
+import { QueryClient } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
 import { v4 as generateUuid } from 'uuid';
 
@@ -12,6 +13,7 @@ import {
   stubItemChanges,
 } from '../../../testing/offlineStubs';
 import { setUpApp } from '../../../testing/setUpApp';
+import { persistQueries } from './cache/persistQueries';
 
 const app = setUpApp();
 const org = buildOrg();
@@ -24,9 +26,12 @@ const drill = buildItemSnapshot({
   tagCode: 'DR1112345678',
 });
 
+const waitForStoredOrgs = () =>
+  waitFor(() => expect(listStoredKeys(app, /\/api\/orgs"/)).toHaveLength(1));
+
 async function restartOffline(items, route) {
   const view = await renderWithCache(app, ...items);
-  await waitFor(() => expect(listStoredKeys(app, /\/api\/orgs"/)).toHaveLength(1));
+  await waitForStoredOrgs();
   await setOnline(app, false);
   await view.unmount();
   await app.render({ route });
@@ -119,6 +124,30 @@ test('deletes cached data and files but keeps the queue when the session ends', 
   await waitFor(() => expect(app.services.files.cacheDeletionCount).toBe(1));
   expect(listStoredKeys(app, /^cache\./)).toEqual([]);
   expect(listStoredKeys(app, /^queue\./)).toHaveLength(1);
+});
+
+test('restores no query when the session ends during the launch', async () => {
+  await renderWithCache(app, backpack);
+  await waitForStoredOrgs();
+  const queryClient = new QueryClient();
+  const invalidateRestoredQueries = jest.spyOn(queryClient, 'invalidateQueries');
+
+  const stopPersisting = persistQueries(queryClient, app.services.storage, TEST_USER_ID);
+  stopPersisting();
+
+  await waitFor(() => expect(invalidateRestoredQueries).toHaveBeenCalled());
+  expect(queryClient.getQueryCache().getAll()).toEqual([]);
+});
+
+test('shows a server error instead of an empty list from the cache', async () => {
+  const error = { code: 'INTERNAL_ERROR', message: 'Something went wrong.' };
+  app.api.setResponse('GET', `/api/orgs/${org.id}/holders`, { status: 500, error });
+  await (await renderWithCache(app, drill)).unmount();
+
+  await app.render({ route: { name: 'HolderList', params: { orgId: org.id } } });
+
+  expect(await screen.findByRole('button', { name: 'Try again' })).toBeVisible();
+  expect(screen.queryByText('Nothing is checked out')).toBeNull();
 });
 
 test('deletes the cache of an organization when the membership ends', async () => {

@@ -1,11 +1,14 @@
 import type { KeyValueStorage } from '@app/services/KeyValueStorage';
 
-/** AsyncStorage binds one SQLite variable for each key, and older Android versions allow 999. */
+/**
+ * AsyncStorage binds one SQLite variable for each key of a read, write or removal, and older
+ * Android versions allow 999.
+ */
 const MAX_KEYS_PER_CALL = 500;
 
-function splitKeys(keys: string[]): string[][] {
-  return Array.from({ length: Math.ceil(keys.length / MAX_KEYS_PER_CALL) }, (_, index) =>
-    keys.slice(index * MAX_KEYS_PER_CALL, (index + 1) * MAX_KEYS_PER_CALL),
+function splitIntoBatches<Element>(elements: Element[]): Element[][] {
+  return Array.from({ length: Math.ceil(elements.length / MAX_KEYS_PER_CALL) }, (_, index) =>
+    elements.slice(index * MAX_KEYS_PER_CALL, (index + 1) * MAX_KEYS_PER_CALL),
   );
 }
 
@@ -16,7 +19,7 @@ export async function listStorageKeys(storage: KeyValueStorage, prefix: string):
 /** The `[key, value]` of every key that starts with `prefix`. */
 export async function readStorageEntries(storage: KeyValueStorage, prefix: string) {
   const entries: [string, string][] = [];
-  for (const keys of splitKeys(await listStorageKeys(storage, prefix))) {
+  for (const keys of splitIntoBatches(await listStorageKeys(storage, prefix))) {
     for (const [key, value] of Object.entries(await storage.getMany(keys))) {
       if (value !== null) entries.push([key, value]);
     }
@@ -32,6 +35,25 @@ export async function readStoredValues<Value>(
   return (await readStorageEntries(storage, prefix)).map(([, json]) => JSON.parse(json) as Value);
 }
 
+/** Stores each value as JSON, under `prefix` followed by its id. */
+export async function writeStoredValues(
+  storage: KeyValueStorage,
+  prefix: string,
+  values: { id: string }[],
+): Promise<void> {
+  const entries = values.map((value) => [prefix + value.id, JSON.stringify(value)] as const);
+  await Promise.all(
+    splitIntoBatches(entries).map((batch) => storage.setMany(Object.fromEntries(batch))),
+  );
+}
+
 export async function removeStorageKeys(storage: KeyValueStorage, keys: string[]): Promise<void> {
-  await Promise.all(splitKeys(keys).map((batch) => storage.removeMany(batch)));
+  await Promise.all(splitIntoBatches(keys).map((batch) => storage.removeMany(batch)));
+}
+
+export async function removeKeysWithPrefix(
+  storage: KeyValueStorage,
+  prefix: string,
+): Promise<void> {
+  await removeStorageKeys(storage, await listStorageKeys(storage, prefix));
 }

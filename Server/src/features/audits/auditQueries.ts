@@ -127,3 +127,7 @@ export function updatePdfFileId(
     [auditId, fileId],
   );
 }
+
+export async function deleteAudit(database: Database, auditId: string): Promise<void> {
+  await executeStatement(database, 'DELETE FROM audits WHERE id = $1', [auditId]);
+}

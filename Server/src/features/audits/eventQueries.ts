@@ -2,7 +2,7 @@ import type { PoolClient } from 'pg';
 
 import { type Audit, type AuditEvent, isTagUid } from '@tapsake/data/audits/schemas';
 
-import { type Database, executeStatement, queryOneRow, queryRows } from '../../database/query.ts';
+import { type Database, executeStatement, queryRows } from '../../database/query.ts';
 
 export interface AuditedItem {
   id: string;
@@ -25,22 +25,23 @@ export async function insertNewEvents(
     [auditId, JSON.stringify(events)],
   );
   const insertedIds = new Set(insertedRows.map(({ id }) => id));
-  return events.filter(({ id }) => insertedIds.has(id));
+  // `delete` succeeds once for each id, which also skips a repeat within `events`.
+  return events.filter(({ id }) => insertedIds.delete(id));
 }
 
-/** Reads the stored times, so that a retry gets the count of the first request. */
-export async function countEventsAfterFinish(
+/** Reads the stored times, so that a retry gets the result of the first request. */
+export async function listEventIdsAfterFinish(
   database: Database,
   audit: Audit,
   events: AuditEvent[],
-): Promise<number> {
-  const { eventCount } = await queryOneRow<{ eventCount: number }>(
+): Promise<string[]> {
+  if (!audit.finishedAt) return [];
+  const lateEvents = await queryRows<{ id: string }>(
     database,
-    `SELECT count(*) AS "eventCount" FROM audit_events
-     WHERE audit_id = $1 AND id = ANY ($2) AND occurred_at > $3`,
+    'SELECT id FROM audit_events WHERE audit_id = $1 AND id = ANY ($2) AND occurred_at > $3',
     [audit.id, events.map(({ id }) => id), audit.finishedAt],
   );
-  return eventCount;
+  return lateEvents.map(({ id }) => id);
 }
 
 /** Locks the organization's items that `lineIds` name, by id or by tag UID. */

@@ -12,19 +12,19 @@ import { hasPermission } from '@tapsake/data/orgs/permissions';
 
 import type { ServerContext } from '../../context.ts';
 import { runTransaction } from '../../database/runTransaction.ts';
-import { recordActivity } from '../activity/recordActivity.ts';
+import { correctClientTime } from '../offline/correctClientTime.ts';
 import { alertIfLost } from '../scans/lostAlerts.ts';
 import { type AuditAccess, type AuditCaller, lockAudit } from './access.ts';
 import { saveAuditRevision } from './auditQueries.ts';
-import { correctClientTime } from './correctClientTime.ts';
 import {
   type AuditedItem,
-  countEventsAfterFinish,
   insertItemScans,
   insertNewEvents,
+  listEventIdsAfterFinish,
   lockAuditedItems,
 } from './eventQueries.ts';
 import { insertUnexpectedLines, listLinesById, upsertLines } from './lineQueries.ts';
+import { recordEventActivity } from './recordEventActivity.ts';
 
 /**
  * A phone names a tag that it does not know by its UID. This replaces the UID with the id of the
@@ -93,14 +93,8 @@ async function saveEvents(
   await saveAuditRevision(transaction, audit.id, userId, tally);
 
   await logItemScans(transaction, access, items, resolvedEvents, now);
-  await recordActivity(transaction, {
-    orgId: audit.orgId,
-    userId,
-    action: 'audit.updated',
-    ...(lineIds.length === 1 ? { item: items[0] } : { batchItemIds: itemIds }),
-    details: { siteName: audit.siteName, itemCount: lineIds.length },
-    at: events.at(-1)?.occurredAt,
-  });
+  const at = events.at(-1)?.occurredAt ?? now.toISOString();
+  await recordEventActivity(transaction, access, { items, lineCount: lineIds.length, at });
 }
 
 /** Applies, in order, the events that are new and were not made after the finish. */
@@ -122,8 +116,6 @@ export function recordAuditEvents(
       ({ occurredAt }) => !audit.finishedAt || occurredAt <= audit.finishedAt,
     );
     if (countedEvents.length > 0) await saveEvents(transaction, access, countedEvents, now);
-    return {
-      ignoredCount: audit.finishedAt ? await countEventsAfterFinish(transaction, audit, events) : 0,
-    };
+    return { ignoredEventIds: await listEventIdsAfterFinish(transaction, audit, events) };
   });
 }

@@ -22,7 +22,13 @@ import { type AuditCaller, requireAuditPermission } from './access.ts';
 import { listAudits } from './auditQueries.ts';
 import { listChangedLines } from './lineQueries.ts';
 import { recordAuditEvents } from './recordAuditEvents.ts';
-import { finishAudit, getLastAuditResult, setAuditPdf, startAudit } from './service.ts';
+import {
+  discardAudit,
+  finishAudit,
+  getLastAuditResult,
+  setAuditPdf,
+  startAudit,
+} from './service.ts';
 
 export function registerAuditRoutes(router: Router, context: ServerContext): void {
   const { pool } = context;
@@ -48,6 +54,11 @@ export function registerAuditRoutes(router: Router, context: ServerContext): voi
     const caller = await authenticateAuditRequest(request);
     const { audit } = await requireAuditPermission(pool, caller, 'view');
     response.json(audit);
+  });
+
+  router.delete('/audits/:auditId', async (request, response) => {
+    await discardAudit(context, await authenticateAuditRequest(request));
+    response.sendStatus(204);
   });
 
   router.get('/audits/:auditId/lines', async (request, response) => {

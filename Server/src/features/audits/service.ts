@@ -16,10 +16,12 @@ import { requireOrgPlan } from '../billing/entitlements.ts';
 import type { Upload } from '../files/receiveUpload.ts';
 import { storeUpload } from '../files/storeUpload.ts';
 import { requireItemPermission } from '../items/access.ts';
+import { correctClientTime } from '../offline/correctClientTime.ts';
 import { lockOrg, requireSite } from '../orgs/access.ts';
 import type { OrgCaller } from '../orgs/authenticateOrgRequest.ts';
 import { type AuditCaller, lockAudit } from './access.ts';
 import {
+  deleteAudit,
   findAudit,
   findLastAudit,
   insertAudit,
@@ -27,7 +29,6 @@ import {
   updateFinishedAt,
   updatePdfFileId,
 } from './auditQueries.ts';
-import { correctClientTime } from './correctClientTime.ts';
 import { insertExpectedLines, listLinesById, updateLineHolders } from './lineQueries.ts';
 
 function recordAuditActivity(
@@ -84,6 +85,16 @@ export function finishAudit(
       at: finishedAt,
     });
     return saveAuditRevision(transaction, audit.id, userId, audit.tally);
+  });
+}
+
+export function discardAudit({ pool }: ServerContext, caller: AuditCaller): Promise<void> {
+  return runTransaction(pool, async (transaction) => {
+    const { audit, userId } = await lockAudit(transaction, caller, 'manageAudits');
+    if (audit.finishedAt) throw new RequestError('AUDIT_FINISHED');
+
+    await deleteAudit(transaction, audit.id);
+    await recordAuditActivity(transaction, audit, { userId, action: 'audit.discarded' });
   });
 }
 

@@ -104,6 +104,7 @@ export const TOOL_ROUTES: RouteTable = {
     body: { id: ':newId', siteId: ':siteId', startedAt: ':now', sentAt: ':now' },
   },
   'GET /api/audits/:auditId': { access: MEMBERS, setUp: startAudit },
+  'DELETE /api/audits/:auditId': { access: MANAGERS, setUp: startAudit },
   'GET /api/audits/:auditId/lines': {
     access: MEMBERS,
     setUp: startAudit,

@@ -4,6 +4,7 @@ import { StatusCard } from '@app/components/StatusCard';
 import { ToneIcon } from '@app/components/ToneIcon';
 
 import type { AuditReplica } from '../replica/AuditReplica';
+import { AUDIT_RETENTION_DAYS } from '../replica/AuditStorage';
 
 /** For an audit that was started offline and that the server then rejected. */
 export function RejectedAuditCard({ replica }: { replica: AuditReplica }) {
@@ -13,7 +14,7 @@ export function RejectedAuditCard({ replica }: { replica: AuditReplica }) {
       leading={<ToneIcon icon="cloud-alert" tone="warning" />}
       title="Only on this phone"
       titleTone="warning"
-      detail="This audit wasn’t accepted. Your scans are kept here while you stay signed in."
+      detail={`This audit wasn’t accepted. It’s kept here for ${AUDIT_RETENTION_DAYS} days, or until you sign out.`}
     >
       <AppButton
         label="Send again"

@@ -3,9 +3,13 @@ import { useQuery } from '@tanstack/react-query';
 import type { Audit, AuditPage } from '@tapsake/data/audits/schemas';
 
 import { usePagedQuery } from '@app/api/usePagedQuery';
+import { usePendingPayloads } from '@app/features/offline/hooks/usePendingPayloads';
+import { useIsOnline } from '@app/hooks/useIsOnline';
 import { useRefetchOnFocus } from '@app/features/orgs/hooks/useRefetchOnFocus';
 
+import { auditDiscardKind } from '../operationKinds';
 import { listLocalAudits } from '../replica/localAudits';
+import { mapById } from '../replica/mapById';
 import { useAuditContext } from './useAuditContext';
 
 const LOCAL_AUDITS_KEY = 'localAudits';
@@ -21,11 +25,13 @@ function compareAudits(first: Audit, second: Audit): number {
 }
 
 /** The phone's version of an audit wins unless the server's has a later revision. */
-function mergeAudits(serverAudits: Audit[], localAudits: Audit[]): Audit[] {
-  const auditsById = new Map(serverAudits.map((audit) => [audit.id, audit]));
+function mergeAudits(serverAudits: Audit[], localAudits: Audit[], isServerListCurrent: boolean) {
+  const auditsById = mapById(serverAudits);
   for (const audit of localAudits) {
-    const serverRevision = auditsById.get(audit.id)?.revision ?? 0;
-    if (audit.revision >= serverRevision) auditsById.set(audit.id, audit);
+    const serverAudit = auditsById.get(audit.id);
+    // An uploaded audit that a current list lacks was discarded, or is on a later page.
+    if (!serverAudit && isServerListCurrent && audit.revision > 0) continue;
+    if (audit.revision >= (serverAudit?.revision ?? 0)) auditsById.set(audit.id, audit);
   }
   return [...auditsById.values()].sort(compareAudits);
 }
@@ -33,6 +39,8 @@ function mergeAudits(serverAudits: Audit[], localAudits: Audit[]): Audit[] {
 /** The audits of an organization or one of its sites, with the work that is only on this phone. */
 export function useAuditListQuery(orgId: string, siteId?: string) {
   const context = useAuditContext(orgId);
+  const isOnline = useIsOnline();
+  const pendingDiscards = usePendingPayloads(auditDiscardKind);
   const path = `/api/orgs/${orgId}/audits`;
   const serverQuery = usePagedQuery({ path, params: { siteId }, getRows: getAudits });
   const { data: localAudits = [] } = useQuery({
@@ -45,9 +53,10 @@ export function useAuditListQuery(orgId: string, siteId?: string) {
   useRefetchOnFocus(path);
   useRefetchOnFocus(LOCAL_AUDITS_KEY);
 
-  const hasData = serverQuery.data !== undefined || localAudits.length > 0;
-  return {
-    ...serverQuery,
-    data: hasData ? mergeAudits(serverQuery.data ?? [], localAudits) : undefined,
-  };
+  const isServerListCurrent = isOnline && serverQuery.data !== undefined && !serverQuery.error;
+  const audits = mergeAudits(serverQuery.data ?? [], localAudits, isServerListCurrent).filter(
+    ({ id }) => !pendingDiscards.some(({ auditId }) => auditId === id),
+  );
+  const hasData = serverQuery.data !== undefined || audits.length > 0;
+  return { ...serverQuery, data: hasData ? audits : undefined };
 }

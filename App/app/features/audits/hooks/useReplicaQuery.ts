@@ -30,6 +30,7 @@ export function useReplicaQuery(audit: Audit) {
   return useQuery({
     queryKey: ['auditReplica', audit.id],
     async queryFn({ client }) {
+      await context.auditStorage.removeExpiredAudits({ exceptAuditId: audit.id });
       const replica = await loadAuditReplica(context, audit);
       if (replica.getState().lineRevision < audit.revision) await refreshReplica(client, replica);
       return replica;

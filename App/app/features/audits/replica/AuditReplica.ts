@@ -1,16 +1,26 @@
 import { v4 as generateUuid } from 'uuid';
 
-import { applyAuditEvent, buildUnknownLine } from '@tapsake/data/audits/lineRules';
 import type { Audit, AuditEvent, AuditLine } from '@tapsake/data/audits/schemas';
 
-import { ChangeNotifier } from '../../offline/ChangeNotifier';
-import { auditEventKind, auditFinishKind, auditStartKind } from '../operationKinds';
+import { ChangeNotifier } from '@app/features/offline/ChangeNotifier';
+
+import {
+  auditDiscardKind,
+  auditEventKind,
+  auditFinishKind,
+  buildAuditReference,
+} from '../operationKinds';
 import type { AuditContext } from './AuditContext';
-import { AuditLineIndex } from './AuditLineIndex';
+import type { AuditLineIndex } from './AuditLineIndex';
 import type { AuditRecord } from './AuditStorage';
-import { buildItemLine } from './buildItemLine';
 import { fetchAuditChanges } from './fetchAuditChanges';
-import { getPendingOperations } from './getPendingOperations';
+import { mapById } from './mapById';
+import {
+  dismissRejectedOperations,
+  enqueueWholeAudit,
+  getPendingOperations,
+} from './queuedOperations';
+import { ReplicaLines } from './ReplicaLines';
 
 type OmitFromEach<Union, Key extends string> = Union extends unknown ? Omit<Union, Key> : never;
 export type LineChange = OmitFromEach<AuditEvent, 'id' | 'occurredAt'>;
@@ -23,32 +33,22 @@ export interface AuditState {
   hasLocalChanges: boolean;
 }
 
-const mapById = <Value extends { id: string }>(values: Value[]) =>
-  new Map(values.map((value) => [value.id, value]));
-
 /**
- * An audit on this phone: the server's lines, with the local events applied on top. An event stays
- * local until a download that began after its upload, so the screen never loses it in between.
+ * An audit on this phone. An event stays local until a download that began after its upload, so
+ * the screen never loses it in between.
  */
 export class AuditReplica extends ChangeNotifier {
   readonly auditId: string;
-  private readonly baseLinesById: Map<string, AuditLine>;
-  private readonly localEventsById: Map<string, AuditEvent>;
-  private lineIndex: AuditLineIndex;
   private state: AuditState | undefined;
+  private isResending = false;
 
   constructor(
     private readonly context: AuditContext,
     private record: AuditRecord,
-    baseLines: AuditLine[],
-    localEvents: AuditEvent[],
+    private lines: ReplicaLines,
   ) {
     super();
     this.auditId = record.audit.id;
-    this.baseLinesById = mapById(baseLines);
-    this.localEventsById = mapById(localEvents);
-    this.lineIndex = new AuditLineIndex(baseLines);
-    for (const event of this.localEventsById.values()) this.applyEvent(event);
   }
 
   /** Returns the same object until the audit changes. */
@@ -57,15 +57,15 @@ export class AuditReplica extends ChangeNotifier {
   getLineOfTag(tagUid: string): AuditLine {
     const item = this.context.itemCache.findItemByTag({ tagUid });
     const itemId = item?.orgId === this.record.audit.orgId ? item.id : undefined;
-    return this.getLine(itemId ?? this.lineIndex.findLineIdByTagUid(tagUid) ?? tagUid);
+    return this.lines.getLine(itemId ?? this.lines.index.findLineIdByTagUid(tagUid) ?? tagUid);
   }
 
   /** Shows the change, and resolves, only once it is in the queue. */
   async recordChange(change: LineChange): Promise<AuditEvent> {
     const event = { ...change, id: generateUuid(), occurredAt: new Date().toISOString() };
-    await this.context.queue.enqueueOperation(auditEventKind, { ...this.getReference(), event });
-    this.localEventsById.set(event.id, event);
-    this.applyEvent(event);
+    const reference = buildAuditReference(this.record.audit);
+    await this.context.queue.enqueueOperation(auditEventKind, { ...reference, event });
+    this.lines.addLocalEvent(event);
     this.publishState();
     // The queue has the event, so full storage must not report it as failed.
     await this.context.auditStorage.saveEvent(this.auditId, event).catch(() => undefined);
@@ -73,35 +73,45 @@ export class AuditReplica extends ChangeNotifier {
   }
 
   async finishAudit(): Promise<void> {
-    const payload = { ...this.getReference(), finishedAt: new Date().toISOString() };
+    const finishedAt = new Date().toISOString();
+    const payload = { ...buildAuditReference(this.record.audit), finishedAt };
     const outcome = await this.context.queue.submitOperation(auditFinishKind, payload);
     const isOnServer = this.record.audit.revision > 0;
     if (outcome?.status === 'rejected' && isOnServer) throw outcome.error;
-    await this.replaceRecord({ ...this.record, localFinishedAt: payload.finishedAt });
+    await this.replaceRecord({ ...this.record, localFinishedAt: finishedAt });
   }
 
-  /** Queues the whole audit again, after the server rejected a start that was made offline. */
+  async discardAudit(): Promise<void> {
+    const { auditStorage, queue } = this.context;
+    const reference = buildAuditReference(this.record.audit);
+    const outcome = await queue.submitOperation(auditDiscardKind, reference);
+    if (outcome?.status === 'rejected') throw outcome.error;
+    await auditStorage.removeAudit(this.auditId);
+    await dismissRejectedOperations(queue, this.auditId);
+  }
+
+  /** For an audit whose start was made offline and then rejected. */
   async resendAudit(): Promise<void> {
     const { queue } = this.context;
-    const { audit, localFinishedAt: finishedAt } = this.record;
-    const reference = this.getReference();
-    const events = [...this.localEventsById.values()];
-    await Promise.all([
-      queue.enqueueOperation(auditStartKind, audit),
-      ...events.map((event) => queue.enqueueOperation(auditEventKind, { ...reference, event })),
-      finishedAt && queue.enqueueOperation(auditFinishKind, { ...reference, finishedAt }),
-    ]);
+    this.isResending = true;
+    try {
+      await dismissRejectedOperations(queue, this.auditId);
+      await enqueueWholeAudit(queue, this.record, this.lines.listLocalEvents());
+    } finally {
+      this.isResending = false;
+    }
   }
 
   /** A response that arrives after `signal` aborts is discarded. */
   async downloadChanges(signal: AbortSignal): Promise<void> {
     const { api, auditStorage, queue } = this.context;
     const pending = getPendingOperations(queue, this.auditId);
-    if (pending.hasStart) return;
+    // During a resend, an event that is not in the queue yet would count as uploaded.
+    if (pending.hasStart || this.isResending) return;
     const pendingEventsById = mapById(pending.events);
-    const uploadedEvents = [...this.localEventsById.values()].filter(
-      ({ id }) => !pendingEventsById.has(id),
-    );
+    const uploadedEvents = this.lines
+      .listLocalEvents()
+      .filter(({ id }) => !pendingEventsById.has(id));
     const isFinishUploaded = this.record.localFinishedAt !== null && !pending.finishedAt;
 
     const { lineRevision, audit: oldAudit } = this.record;
@@ -112,7 +122,16 @@ export class AuditReplica extends ChangeNotifier {
 
     // With the writes in this order, the next download completes an interrupted one.
     await auditStorage.saveLines(this.auditId, lines);
-    this.mergeLines(lines, uploadedEvents);
+    if (this.record.lineRevision === 0) {
+      // The first download replaces the lines that were built from cached items.
+      this.lines = new ReplicaLines(
+        this.context,
+        this.auditId,
+        lines,
+        this.lines.listLocalEvents(),
+      );
+    }
+    this.lines.mergeServerLines(lines, uploadedEvents);
     const localFinishedAt = isFinishUploaded ? null : this.record.localFinishedAt;
     await this.replaceRecord({ audit, lineRevision: audit.revision, localFinishedAt });
     await auditStorage.removeEvents(this.auditId, uploadedEvents);
@@ -124,58 +143,18 @@ export class AuditReplica extends ChangeNotifier {
     return this.context.auditStorage.saveRecord(record);
   }
 
-  /** Resets the affected lines to the server's, then reapplies the events that are still local. */
-  private mergeLines(lines: AuditLine[], uploadedEvents: AuditEvent[]): void {
-    const isFirstDownload = this.record.lineRevision === 0;
-    if (isFirstDownload) {
-      this.baseLinesById.clear();
-      this.lineIndex = new AuditLineIndex(lines);
-    }
-    for (const line of lines) {
-      this.baseLinesById.set(line.id, line);
-      this.lineIndex.setLine(line);
-    }
-    for (const { lineId } of this.localEventsById.values()) {
-      this.lineIndex.setLine(this.getBaseLine(lineId));
-    }
-    for (const { id } of uploadedEvents) this.localEventsById.delete(id);
-    for (const event of this.localEventsById.values()) this.applyEvent(event);
-  }
-
-  private applyEvent(event: AuditEvent): void {
-    const line = this.getLine(event.lineId);
-    this.lineIndex.setLine(applyAuditEvent(line, event, this.context.auditor.id));
-  }
-
-  private getLine(lineId: string): AuditLine {
-    return this.lineIndex.findLine(lineId) ?? this.getBaseLine(lineId);
-  }
-
-  private getBaseLine(lineId: string): AuditLine {
-    const line = this.baseLinesById.get(lineId);
-    if (line) return line;
-    const item = this.context.itemCache.findItem(lineId);
-    return item
-      ? buildItemLine(this.auditId, item, { isExpected: false })
-      : buildUnknownLine(this.auditId, lineId);
-  }
-
-  private getReference() {
-    return { auditId: this.auditId, siteName: this.record.audit.siteName };
-  }
-
   private buildState(): AuditState {
     const { audit, lineRevision, localFinishedAt } = this.record;
-    const hasLocalChanges = this.localEventsById.size > 0 || localFinishedAt !== null;
+    const hasLocalChanges = this.lines.hasLocalEvents() || localFinishedAt !== null;
     const localAuditors = hasLocalChanges ? [this.context.auditor] : [];
     return {
       audit: {
         ...audit,
         finishedAt: audit.finishedAt ?? localFinishedAt,
         auditors: [...mapById([...audit.auditors, ...localAuditors]).values()],
-        tally: this.lineIndex.tally,
+        tally: this.lines.index.tally,
       },
-      lineIndex: this.lineIndex,
+      lineIndex: this.lines.index,
       lineRevision,
       hasLocalChanges,
     };

@@ -4,10 +4,15 @@ import type { Audit, AuditEvent, AuditLine } from '@tapsake/data/audits/schemas'
 
 import type { KeyValueStorage } from '@app/services/KeyValueStorage';
 
-import { getScopeCachePrefix } from '../../offline/cache/cacheKeys';
-import { listStorageKeys, readStoredValues, removeStorageKeys } from '../../offline/storageBatches';
+import { getScopeCachePrefix } from '@app/features/offline/cache/cacheKeys';
+import {
+  readStoredValues,
+  removeKeysWithPrefix,
+  removeStorageKeys,
+  writeStoredValues,
+} from '@app/features/offline/storageBatches';
 
-const FINISHED_AUDIT_RETENTION_DAYS = 21;
+export const AUDIT_RETENTION_DAYS = 21;
 
 export interface AuditRecord {
   /** As the server last sent it, without this phone's changes. */
@@ -18,8 +23,12 @@ export interface AuditRecord {
   localFinishedAt: string | null;
 }
 
-function isExpired({ audit: { finishedAt } }: AuditRecord): boolean {
-  return finishedAt !== null && dayjs().diff(finishedAt, 'day') > FINISHED_AUDIT_RETENTION_DAYS;
+interface StoredRecord extends AuditRecord {
+  savedAt: string;
+}
+
+function isExpired({ savedAt }: StoredRecord): boolean {
+  return dayjs().diff(savedAt, 'day') > AUDIT_RETENTION_DAYS;
 }
 
 /** The cached audits of one organization. Each record, line and event has its own key. */
@@ -36,17 +45,18 @@ export class AuditStorage {
     this.recordPrefix = `${this.keyPrefix}record.`;
   }
 
-  listRecords(): Promise<AuditRecord[]> {
+  listRecords(): Promise<StoredRecord[]> {
     return readStoredValues(this.storage, this.recordPrefix);
   }
 
-  async findRecord(auditId: string): Promise<AuditRecord | undefined> {
-    const records = await this.listRecords();
-    return records.find((record) => record.audit.id === auditId && !isExpired(record));
+  async findRecord(auditId: string): Promise<AuditRecord | null> {
+    const json = await this.storage.getItem(this.recordPrefix + auditId);
+    return json === null ? null : (JSON.parse(json) as StoredRecord);
   }
 
   saveRecord(record: AuditRecord): Promise<void> {
-    return this.storage.setItem(this.recordPrefix + record.audit.id, JSON.stringify(record));
+    const storedRecord: StoredRecord = { ...record, savedAt: new Date().toISOString() };
+    return this.storage.setItem(this.recordPrefix + record.audit.id, JSON.stringify(storedRecord));
   }
 
   listLines(auditId: string): Promise<AuditLine[]> {
@@ -54,10 +64,7 @@ export class AuditStorage {
   }
 
   saveLines(auditId: string, lines: AuditLine[]): Promise<void> {
-    const prefix = this.getLinePrefix(auditId);
-    return this.storage.setMany(
-      Object.fromEntries(lines.map((line) => [prefix + line.id, JSON.stringify(line)])),
-    );
+    return writeStoredValues(this.storage, this.getLinePrefix(auditId), lines);
   }
 
   /** Oldest first. */
@@ -69,7 +76,7 @@ export class AuditStorage {
   }
 
   saveEvent(auditId: string, event: AuditEvent): Promise<void> {
-    return this.storage.setItem(this.getEventPrefix(auditId) + event.id, JSON.stringify(event));
+    return writeStoredValues(this.storage, this.getEventPrefix(auditId), [event]);
   }
 
   removeEvents(auditId: string, events: AuditEvent[]): Promise<void> {
@@ -77,11 +84,16 @@ export class AuditStorage {
     return removeStorageKeys(this.storage, keys);
   }
 
-  async removeExpiredAudits(): Promise<void> {
-    for (const { audit } of (await this.listRecords()).filter(isExpired)) {
-      const contentKeys = await listStorageKeys(this.storage, this.keyPrefix + audit.id);
-      await removeStorageKeys(this.storage, contentKeys);
-      await this.storage.removeItem(this.recordPrefix + audit.id);
+  /** The record goes first: without its lines, it would describe an audit of no items. */
+  async removeAudit(auditId: string): Promise<void> {
+    await this.storage.removeItem(this.recordPrefix + auditId);
+    await removeKeysWithPrefix(this.storage, this.keyPrefix + auditId);
+  }
+
+  async removeExpiredAudits({ exceptAuditId }: { exceptAuditId: string }): Promise<void> {
+    const expiredRecords = (await this.listRecords()).filter(isExpired);
+    for (const { audit } of expiredRecords) {
+      if (audit.id !== exceptAuditId) await this.removeAudit(audit.id);
     }
   }
 

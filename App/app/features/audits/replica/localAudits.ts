@@ -4,12 +4,14 @@ import type { Audit, AuditLine } from '@tapsake/data/audits/schemas';
 import { buildInitialTally } from '@tapsake/data/audits/tally';
 import type { Site } from '@tapsake/data/orgs/schemas';
 
-import { auditStartKind } from '../operationKinds';
+import { auditStartKind, buildAuditReference } from '../operationKinds';
 import type { AuditContext } from './AuditContext';
 import { AuditReplica } from './AuditReplica';
 import type { AuditRecord } from './AuditStorage';
 import { buildItemLine } from './buildItemLine';
-import { getPendingOperations } from './getPendingOperations';
+import { mapById } from './mapById';
+import { getPendingOperations } from './queuedOperations';
+import { ReplicaLines } from './ReplicaLines';
 
 /** Resolves to the server's audit, or to one at revision 0 while its start is in the queue. */
 export async function startAudit(
@@ -30,7 +32,8 @@ export async function startAudit(
     auditors: [auditor],
     tally: buildInitialTally(0),
   };
-  const outcome = await queue.submitOperation(auditStartKind, localAudit);
+  const payload = { ...buildAuditReference(localAudit), audit: localAudit };
+  const outcome = await queue.submitOperation(auditStartKind, payload);
   if (outcome?.status === 'rejected') throw outcome.error;
 
   const audit = outcome?.result ?? localAudit;
@@ -56,26 +59,25 @@ export async function loadAuditReplica(context: AuditContext, audit: Audit): Pro
   const { auditStorage, itemCache, queue } = context;
   await Promise.all([itemCache.loadItems(), queue.loadEntries()]);
   const pending = getPendingOperations(queue, audit.id);
-  const record = (await auditStorage.findRecord(audit.id)) ?? {
-    audit,
-    lineRevision: 0,
-    localFinishedAt: null,
-  };
+  const storedRecord = await auditStorage.findRecord(audit.id);
+  const record = storedRecord ?? { audit, lineRevision: 0, localFinishedAt: null };
   record.localFinishedAt ??= pending.finishedAt;
   const localEvents = [...(await auditStorage.listEvents(audit.id)), ...pending.events];
-  return new AuditReplica(context, record, await loadBaseLines(context, record), localEvents);
+  const baseLines = await loadBaseLines(context, record);
+  const lines = new ReplicaLines(context, audit.id, baseLines, localEvents);
+  return new AuditReplica(context, record, lines);
 }
 
-/** The audits of `orgId` that are on this phone, with its changes. Deletes the expired ones. */
+/** The audits of `orgId` that are on this phone, with its changes. */
 export async function listLocalAudits(context: AuditContext, orgId: string): Promise<Audit[]> {
   const { auditStorage, queue } = context;
-  await Promise.all([auditStorage.removeExpiredAudits(), queue.loadEntries()]);
-  const queuedAudits = queue
-    .listPendingPayloads(auditStartKind)
+  await queue.loadEntries();
+  const queuedStarts = queue.listPendingPayloads(auditStartKind);
+  const audits = [...queuedStarts, ...(await auditStorage.listRecords())]
+    .map(({ audit }) => audit)
     .filter((audit) => audit.orgId === orgId);
-  const storedAudits = (await auditStorage.listRecords()).map(({ audit }) => audit);
   return Promise.all(
-    [...queuedAudits, ...storedAudits].map(async (audit) =>
+    [...mapById(audits).values()].map(async (audit) =>
       audit.finishedAt ? audit : (await loadAuditReplica(context, audit)).getState().audit,
     ),
   );

@@ -6,7 +6,6 @@ import { hasPermission } from '@tapsake/data/orgs/permissions';
 
 import { hasErrorCode } from '@app/api/ApiError';
 import { ScreenLayout } from '@app/components/ScreenLayout';
-import { OfflineBanner } from '@app/features/offline/components/OfflineBanner';
 import { OrgLoader } from '@app/features/orgs/components/OrgLoader';
 import { useSearchText } from '@app/hooks/useSearchText';
 import type { ScreenProps } from '@app/navigation/RootStack';
@@ -17,12 +16,15 @@ import { AuditLineList } from '../components/AuditLineList';
 import { AuditSummary } from '../components/AuditSummary';
 import { RejectedAuditCard } from '../components/RejectedAuditCard';
 import { AuditPlaceholder, ReplicaLoader } from '../components/ReplicaLoader';
+import { useDiscardAction } from '../hooks/useDiscardAction';
 import { buildDownloadOptions } from '../hooks/useReplicaQuery';
 import type { AuditReplica } from '../replica/AuditReplica';
 import { OpenReportButton } from '../report/OpenReportButton';
 import { ScanControls } from '../scanning/ScanControls';
 
-const POLL_INTERVAL_MS = 3_000;
+const OPEN_POLL_INTERVAL_MS = 3_000;
+/** Only a late upload changes a finished audit. */
+const FINISHED_POLL_INTERVAL_MS = 30_000;
 
 interface Props {
   title: string;
@@ -32,17 +34,23 @@ interface Props {
 
 function AuditContent({ title, replica, canManage }: Props) {
   const state = useSyncExternalStore(replica.subscribe, replica.getState);
+  const { audit } = state;
+  const isOpen = audit.finishedAt === null;
   const downloadQuery = useQuery({
     ...buildDownloadOptions(replica),
-    refetchInterval: POLL_INTERVAL_MS,
+    refetchInterval: isOpen ? OPEN_POLL_INTERVAL_MS : FINISHED_POLL_INTERVAL_MS,
   });
+  const discardAction = useDiscardAction(replica);
   const [search, setSearchText] = useSearchText();
-  const { audit } = state;
 
-  const hasLines = state.lineRevision > 0 || audit.revision === 0 || audit.tally.expectedCount > 0;
-  if (!hasLines) return <AuditPlaceholder title={title} query={downloadQuery} />;
+  const wasUploaded = audit.revision > 0;
+  const isNotFound = hasErrorCode(downloadQuery.error, 'NOT_FOUND');
+  const hasLines = state.lineRevision > 0 || audit.tally.expectedCount > 0;
+  if (wasUploaded && (isNotFound || !hasLines)) {
+    return <AuditPlaceholder title={title} query={downloadQuery} />;
+  }
 
-  const isRejected = audit.revision === 0 && hasErrorCode(downloadQuery.error, 'NOT_FOUND');
+  const isRejected = isNotFound && !wasUploaded;
   const header = (
     <View style={styles.header}>
       {isRejected && <RejectedAuditCard replica={replica} />}
@@ -53,17 +61,16 @@ function AuditContent({ title, replica, canManage }: Props) {
     <ScreenLayout
       title={title}
       search={{ placeholder: 'Search this audit', onChangeText: setSearchText }}
+      rightAction={isRejected || (isOpen && canManage) ? discardAction : undefined}
     >
       <AuditLineList replica={replica} state={state} search={search} header={header} />
-      <OfflineBanner />
-      {audit.finishedAt === null && (
+      {(isOpen || canManage) && (
         <AuditActionBar>
-          <ScanControls replica={replica} canFinish={canManage} />
-        </AuditActionBar>
-      )}
-      {audit.finishedAt !== null && canManage && (
-        <AuditActionBar>
-          <OpenReportButton replica={replica} />
+          {isOpen ? (
+            <ScanControls replica={replica} canFinish={canManage} />
+          ) : (
+            <OpenReportButton replica={replica} />
+          )}
         </AuditActionBar>
       )}
     </ScreenLayout>

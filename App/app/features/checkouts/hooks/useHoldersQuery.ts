@@ -6,7 +6,7 @@ import {
 import type { ItemSummary } from '@tapsake/data/items/schemas';
 
 import { usePagedQuery } from '@app/api/usePagedQuery';
-import { useFallbackItems } from '@app/features/offline/hooks/useFallbackItems';
+import { useCacheFallback } from '@app/features/offline/hooks/useCacheFallback';
 
 const getHolderRows = (page: HolderPage) => page.holders;
 
@@ -25,11 +25,7 @@ function groupByHolder(items: ItemSummary[]): Holder[] {
   );
 }
 
-/** The server's holders, or those of the cached items while the server has not answered. */
 export function useHoldersQuery(orgId: string) {
   const query = usePagedQuery({ path: `/api/orgs/${orgId}/holders`, getRows: getHolderRows });
-  const fallbackItems = useFallbackItems({ orgId }, query);
-  return fallbackItems
-    ? { ...query, data: groupByHolder(fallbackItems), hasNextPage: false }
-    : query;
+  return useCacheFallback(query, { orgId }, groupByHolder);
 }

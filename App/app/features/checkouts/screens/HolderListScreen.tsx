@@ -39,7 +39,7 @@ export function HolderListScreen({ route }: ScreenProps<'HolderList'>) {
           <AppButton
             label="Show more people"
             variant="text"
-            onPress={() => void holdersQuery.fetchNextPage()}
+            onPress={() => void holdersQuery.fetchNextPage?.({ cancelRefetch: false })}
           />
         )}
       </ScrollContent>

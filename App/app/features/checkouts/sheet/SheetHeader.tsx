@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { Item } from '@tapsake/data/items/schemas';
 
 import { AppText } from '@app/components/AppText';
 import { Glyph } from '@app/components/Glyph';
 import { ItemThumbnail } from '@app/features/items/components/ItemThumbnail';
+import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import { useServices } from '@app/services/ServicesContext';
 import { ON_TILE_COLOR, tileColors } from '@app/theme/colors';
 import { radii, spacing } from '@app/theme/metrics';
@@ -19,16 +20,15 @@ export function SheetHeader({ item, description }: { item: Item; description: Sh
   const { title, detail, badge, haptic } = description;
   const { haptics } = useServices();
   const { colors } = useTheme();
-  const announcement = badge && `${title}. ${item.name}`;
   const badgeColors = {
     borderColor: colors.surface,
     backgroundColor: badge ? tileColors[badge.color] : colors.surface,
   };
 
+  useAnnouncement(badge && `${title}. ${item.name}`);
   useEffect(() => {
-    if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
     if (haptic) haptics.triggerFeedback(haptic);
-  }, [announcement, haptic, haptics]);
+  }, [title, haptic, haptics]);
 
   return (
     <View style={styles.header}>

@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import {
   INSPECTION_DUE_SOON_DAYS,
   type InspectionItem,
@@ -9,10 +7,8 @@ import type { ItemSnapshot } from '@tapsake/data/offline/schemas';
 
 import { usePagedQuery } from '@app/api/usePagedQuery';
 import type { RowQuery } from '@app/components/PagedList';
-import { useFallbackItems } from '@app/features/offline/hooks/useFallbackItems';
-import { getLocalCalendarDate } from '@app/utils/formatDates';
-
-import { countDaysUntil } from '../describeInspection';
+import { useCacheFallback } from '@app/features/offline/hooks/useCacheFallback';
+import { countDaysUntil, getLocalCalendarDate } from '@app/utils/formatDates';
 
 const getInspectionRows = (page: InspectionPage) => page.items;
 
@@ -27,17 +23,11 @@ function listDueItems(items: ItemSnapshot[]): InspectionItem[] {
     .sort((first, second) => first.daysUntilInspection - second.daysUntilInspection);
 }
 
-/** The server's list, or one derived from the cached items while the server has not answered. */
 export function useInspectionListQuery(orgId: string | undefined): RowQuery<InspectionItem> {
   const query = usePagedQuery({
     path: '/api/inspections',
     params: { orgId },
     getRows: getInspectionRows,
   });
-  const fallbackItems = useFallbackItems({ orgId }, query);
-  const dueItems = useMemo(() => fallbackItems && listDueItems(fallbackItems), [fallbackItems]);
-
-  return dueItems
-    ? { ...query, data: dueItems, hasNextPage: false, isFetchNextPageError: false }
-    : query;
+  return useCacheFallback(query, { orgId }, listDueItems);
 }

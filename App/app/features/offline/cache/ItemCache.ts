@@ -1,21 +1,29 @@
 import type { ItemChanges, ItemSnapshot, ScopeChanges } from '@tapsake/data/offline/schemas';
-import type { ScanRequest } from '@tapsake/data/scans/schemas';
 
 import type { KeyValueStorage } from '@app/services/KeyValueStorage';
 
 import { ChangeNotifier } from '../ChangeNotifier';
-import { listStorageKeys, readStoredValues, removeStorageKeys } from '../storageBatches';
+import { memoizeLoad } from '../memoizeLoad';
+import {
+  readStoredValues,
+  removeKeysWithPrefix,
+  removeStorageKeys,
+  writeStoredValues,
+} from '../storageBatches';
 import { getScopeCachePrefix, getUserCachePrefix } from './cacheKeys';
+import { ItemIndex, type TagReference } from './ItemIndex';
+
+interface ScopeState {
+  cursor: string;
+  /** While a scope that started over is downloading: the `readAt` of its first page. */
+  resetAt?: string;
+}
 
 /** The items of one user and their organizations, in memory and each under its own storage key. */
 export class ItemCache extends ChangeNotifier {
   isLoaded = false;
-  private readonly itemsById = new Map<string, ItemSnapshot>();
-  /** Keyed by tag UID and by tag code, which differ in length. */
-  private readonly itemsByTag = new Map<string, ItemSnapshot>();
-  private cursorsByScopeId = new Map<string, string>();
-  private itemList: ItemSnapshot[] | undefined;
-  private loadPromise: Promise<void> | undefined;
+  private readonly index = new ItemIndex();
+  private statesByScopeId = new Map<string, ScopeState>();
   private isWritable = true;
   private readonly itemKeyPrefix: string;
   private readonly cursorsKey: string;
@@ -30,9 +38,32 @@ export class ItemCache extends ChangeNotifier {
   }
 
   /** Resolves once the stored items are in memory. Until then the cache reads as empty. */
-  loadItems(): Promise<void> {
-    this.loadPromise ??= this.readItems();
-    return this.loadPromise;
+  loadItems = memoizeLoad(() => this.readItems());
+
+  findItem = (itemId: string) => this.index.itemsById.get(itemId);
+
+  findItemByTag = (tag: TagReference) => this.index.findItemByTag(tag);
+
+  getItemCount = () => this.index.itemsById.size;
+
+  listItems = () => [...this.index.itemsById.values()];
+
+  listSearchEntries = () => this.index.listSearchEntries();
+
+  getCursors(): Record<string, string> {
+    return Object.fromEntries([...this.statesByScopeId].map(([id, { cursor }]) => [id, cursor]));
+  }
+
+  /** Whether the items of `orgId`, or without it the personal items, were downloaded. */
+  hasScope(orgId: string | undefined): boolean {
+    return this.statesByScopeId.has(orgId ?? this.userId);
+  }
+
+  /** The cached scopes that the user no longer belongs to. */
+  listRevokedScopeIds({ scopes }: ItemChanges): string[] {
+    return [...this.statesByScopeId.keys()].filter(
+      (cachedScopeId) => !scopes.some(({ scopeId }) => scopeId === cachedScopeId),
+    );
   }
 
   /** A response that arrives after sign-out must not store the user's items again. */
@@ -40,111 +71,65 @@ export class ItemCache extends ChangeNotifier {
     this.isWritable = isWritable;
   }
 
-  findItem(itemId: string): ItemSnapshot | undefined {
-    return this.itemsById.get(itemId);
-  }
-
-  /** As on the server, the UID wins, because a URL can be rewritten. */
-  findItemByTag({ tagUid, tagCode }: Pick<ScanRequest, 'tagUid' | 'tagCode'>) {
-    return this.itemsByTag.get(tagUid ?? '') ?? this.itemsByTag.get(tagCode ?? '');
-  }
-
-  /** Returns the same array until an item changes. */
-  listItems = (): ItemSnapshot[] => (this.itemList ??= [...this.itemsById.values()]);
-
-  /** Whether the items of `orgId`, or without it the personal items, were downloaded. */
-  hasScope(orgId: string | undefined): boolean {
-    return this.cursorsByScopeId.has(orgId ?? this.userId);
-  }
-
-  getCursors(): Record<string, string> {
-    return Object.fromEntries(this.cursorsByScopeId);
-  }
-
   /** Skips an item whose cached snapshot is newer. */
   async saveItems(items: ItemSnapshot[]): Promise<void> {
     await this.loadItems();
     const newItems = items.filter((item) => item.readAt >= (this.findItem(item.id)?.readAt ?? ''));
-    if (newItems.length === 0) return;
-    for (const item of newItems) this.addToMemory(item);
+    for (const item of newItems) this.index.setItem(item);
     this.notifyListeners();
-    await this.writeValues(
-      Object.fromEntries(
-        newItems.map((item) => [this.itemKeyPrefix + item.id, JSON.stringify(item)]),
-      ),
-    );
+    if (this.isWritable) await writeStoredValues(this.storage, this.itemKeyPrefix, newItems);
   }
 
   async removeItems(itemIds: string[]): Promise<void> {
     await this.loadItems();
-    await removeStorageKeys(
-      this.storage,
-      itemIds.map((itemId) => this.itemKeyPrefix + itemId),
-    );
-    for (const itemId of itemIds) this.removeFromMemory(itemId);
+    const keys = itemIds.map((itemId) => this.itemKeyPrefix + itemId);
+    await removeStorageKeys(this.storage, keys);
+    for (const itemId of itemIds) this.index.deleteItem(itemId);
     this.notifyListeners();
-  }
-
-  /** The cached scopes that the user no longer belongs to. */
-  listLostScopeIds({ scopes }: ItemChanges): string[] {
-    return [...this.cursorsByScopeId.keys()].filter(
-      (cachedScopeId) => !scopes.some(({ scopeId }) => scopeId === cachedScopeId),
-    );
   }
 
   /** The cursors are stored last, so that the changes of an interrupted call are fetched again. */
   async applyChanges(changes: ItemChanges): Promise<void> {
-    for (const scopeId of this.listLostScopeIds(changes)) {
+    for (const scopeId of this.listRevokedScopeIds(changes)) {
       await this.removeScopeItems(scopeId);
-      const scopePrefix = getScopeCachePrefix(this.userId, scopeId);
-      await removeStorageKeys(this.storage, await listStorageKeys(this.storage, scopePrefix));
+      await removeKeysWithPrefix(this.storage, getScopeCachePrefix(this.userId, scopeId));
     }
-    for (const scope of changes.scopes) await this.applyScopeChanges(scope);
+    const states: [string, ScopeState][] = [];
+    for (const scope of changes.scopes) {
+      states.push([scope.scopeId, await this.applyScopeChanges(scope)]);
+    }
 
-    this.cursorsByScopeId = new Map(changes.scopes.map(({ scopeId, cursor }) => [scopeId, cursor]));
+    this.statesByScopeId = new Map(states);
     this.notifyListeners();
-    await this.writeValues({ [this.cursorsKey]: JSON.stringify([...this.cursorsByScopeId]) });
+    if (this.isWritable) await this.storage.setItem(this.cursorsKey, JSON.stringify(states));
   }
 
-  private async applyScopeChanges(scope: ScopeChanges): Promise<void> {
-    if (scope.isReset) await this.removeScopeItems(scope.scopeId);
+  /** A scope that starts over keeps its old items until the last page, as the signal can drop. */
+  private async applyScopeChanges(scope: ScopeChanges): Promise<ScopeState> {
+    const { scopeId, isReset, items, cursor } = scope;
+    const resetAt = isReset ? items[0]?.readAt : this.statesByScopeId.get(scopeId)?.resetAt;
+    if (isReset && items.length === 0) await this.removeScopeItems(scopeId);
     await this.removeItems(scope.removedItemIds);
-    await this.saveItems(scope.items);
+    await this.saveItems(items);
+    if (scope.hasMore) return { cursor, resetAt };
+
+    if (resetAt) await this.removeScopeItems(scopeId, { readBefore: resetAt });
+    return { cursor };
   }
 
-  private removeScopeItems(scopeId: string): Promise<void> {
-    const items = this.listItems().filter((item) => (item.orgId ?? this.userId) === scopeId);
+  private removeScopeItems(scopeId: string, { readBefore }: { readBefore?: string } = {}) {
+    const items = this.listItems()
+      .filter((item) => (item.orgId ?? this.userId) === scopeId)
+      .filter((item) => !readBefore || item.readAt < readBefore);
     return this.removeItems(items.map(({ id }) => id));
   }
 
   private async readItems(): Promise<void> {
     const cursorsJson = await this.storage.getItem(this.cursorsKey);
     const items = await readStoredValues<ItemSnapshot>(this.storage, this.itemKeyPrefix);
-    this.cursorsByScopeId = new Map(JSON.parse(cursorsJson ?? '[]') as [string, string][]);
-    for (const item of items) this.addToMemory(item);
+    this.statesByScopeId = new Map(JSON.parse(cursorsJson ?? '[]') as [string, ScopeState][]);
+    for (const item of items) this.index.setItem(item);
     this.isLoaded = true;
     this.notifyListeners();
-  }
-
-  private async writeValues(valuesByKey: Record<string, string>): Promise<void> {
-    if (this.isWritable) await this.storage.setMany(valuesByKey);
-  }
-
-  private addToMemory(item: ItemSnapshot): void {
-    this.removeFromMemory(item.id);
-    this.itemsById.set(item.id, item);
-    for (const tagKey of [item.tagUid, item.tagCode]) {
-      if (tagKey) this.itemsByTag.set(tagKey, item);
-    }
-  }
-
-  private removeFromMemory(itemId: string): void {
-    const item = this.itemsById.get(itemId);
-    for (const tagKey of [item?.tagUid, item?.tagCode]) {
-      // A reused sticker may already point at its next item.
-      if (tagKey && this.itemsByTag.get(tagKey) === item) this.itemsByTag.delete(tagKey);
-    }
-    this.itemsById.delete(itemId);
-    this.itemList = undefined;
   }
 }

@@ -1,6 +1,14 @@
 import type { ItemFilter } from '@tapsake/data/items/schemas';
 import type { ItemSnapshot } from '@tapsake/data/offline/schemas';
 
+// These functions search, filter and sort as `GET /api/items` does.
+
+export interface SearchEntry {
+  item: ItemSnapshot;
+  sortKey: string;
+  searchText: string;
+}
+
 /** Characters that the server's `unaccent` replaces and Unicode does not decompose. */
 const ASCII_REPLACEMENTS: Record<string, string> = {
   ß: 'ss',
@@ -38,7 +46,7 @@ function containsWordsInOrder(text: string, words: string[]): boolean {
   return true;
 }
 
-function matchesFields(item: ItemSnapshot, filter: ItemFilter): boolean {
+export function matchesFields(item: ItemSnapshot, filter: ItemFilter): boolean {
   const { orgId = null, status, siteId, siteKind, holderUserId, hasTag } = filter;
   return (
     item.orgId === orgId &&
@@ -50,18 +58,22 @@ function matchesFields(item: ItemSnapshot, filter: ItemFilter): boolean {
   );
 }
 
-function matchesSearch({ name, serialNumber, assetNumber }: ItemSnapshot, words: string[]) {
-  const text = normalizeSearchText([name, serialNumber, assetNumber].join(' '));
-  return containsWordsInOrder(text, words);
+function buildSearchEntry(item: ItemSnapshot): SearchEntry {
+  const name = normalizeSearchText(item.name);
+  const numbers = normalizeSearchText([item.serialNumber, item.assetNumber].join(' '));
+  return { item, sortKey: `${name}\0${item.id}`, searchText: `${name} ${numbers}` };
 }
 
-/** Filters and sorts as `GET /api/items` does. */
-export function filterItems(items: ItemSnapshot[], filter: ItemFilter): ItemSnapshot[] {
-  const searchWords = normalizeSearchText(filter.search ?? '').split(/\s+/);
-  return items
-    .filter((item) => matchesFields(item, filter))
-    .filter((item) => !filter.search || matchesSearch(item, searchWords))
-    .map((item) => ({ item, sortKey: `${normalizeSearchText(item.name)}\0${item.id}` }))
-    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
+/** Normalizes and sorts once, so that each search after it is a single pass. */
+export function buildSearchEntries(items: Iterable<ItemSnapshot>): SearchEntry[] {
+  return Array.from(items, buildSearchEntry).sort((first, second) =>
+    first.sortKey < second.sortKey ? -1 : 1,
+  );
+}
+
+export function searchItems(entries: SearchEntry[], search = ''): ItemSnapshot[] {
+  const words = normalizeSearchText(search).split(/\s+/);
+  return entries
+    .filter(({ searchText }) => containsWordsInOrder(searchText, words))
     .map(({ item }) => item);
 }

@@ -4,7 +4,7 @@ import type { Query, QueryClient } from '@tanstack/react-query';
 import { QUERY_RETENTION_MS } from '@app/api/QueryProvider';
 import type { KeyValueStorage } from '@app/services/KeyValueStorage';
 
-import { listStorageKeys, readStorageEntries, removeStorageKeys } from '../storageBatches';
+import { readStorageEntries, removeKeysWithPrefix } from '../storageBatches';
 import { getUserCachePrefix } from './cacheKeys';
 
 /** A query whose key starts with one of these paths is readable after a start without a network. */
@@ -26,22 +26,30 @@ function getQueryPrefix(userId: string): string {
   return `${getUserCachePrefix(userId)}query`;
 }
 
-function createPersister(storage: KeyValueStorage, prefix: string) {
+function createPersister(storage: KeyValueStorage, prefix: string, stopSignal: AbortSignal) {
+  // A read that ends after sign-out must not restore this user's queries for the next user. The
+  // removal of an expired query is not awaited, so that no sign-out can follow this check.
+  async function readEntries() {
+    const entries = await readStorageEntries(storage, prefix);
+    return stopSignal.aborted ? [] : entries;
+  }
+
   return experimental_createQueryPersister({
     prefix,
     maxAge: QUERY_RETENTION_MS,
     storage: {
       getItem: (key) => storage.getItem(key),
       setItem: (key, value) => value.length <= MAX_VALUE_LENGTH && storage.setItem(key, value),
-      removeItem: (key) => storage.removeItem(key),
-      entries: () => readStorageEntries(storage, prefix),
+      removeItem: (key) => void storage.removeItem(key),
+      entries: readEntries,
     },
   });
 }
 
 /** Restores the user's stored queries and stores each change. Returns the function that stops it. */
 export function persistQueries(queryClient: QueryClient, storage: KeyValueStorage, userId: string) {
-  const persister = createPersister(storage, getQueryPrefix(userId));
+  const stopController = new AbortController();
+  const persister = createPersister(storage, getQueryPrefix(userId), stopController.signal);
   const storedDataByQuery = new WeakMap<Query, unknown>();
   const startTime = Date.now();
   const isRestored = ({ state }: Query) => state.dataUpdatedAt < startTime;
@@ -50,7 +58,7 @@ export function persistQueries(queryClient: QueryClient, storage: KeyValueStorag
     .restoreQueries(queryClient)
     .then(() => queryClient.invalidateQueries({ predicate: isRestored, refetchType: 'none' }));
 
-  return queryClient.getQueryCache().subscribe((event) => {
+  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
     if (event.type !== 'updated' || event.action.type !== 'success') return;
     const query = event.query as Query;
     const isStored = isRestored(query) || storedDataByQuery.get(query) === query.state.data;
@@ -58,6 +66,11 @@ export function persistQueries(queryClient: QueryClient, storage: KeyValueStorag
     storedDataByQuery.set(query, query.state.data);
     void persister.persistQuery(query);
   });
+
+  return () => {
+    stopController.abort();
+    unsubscribe();
+  };
 }
 
 /** Deletes the stored queries and the unused ones in memory. Those in use are fetched again. */
@@ -66,7 +79,7 @@ export async function resetPersistedQueries(
   storage: KeyValueStorage,
   userId: string,
 ): Promise<void> {
-  await removeStorageKeys(storage, await listStorageKeys(storage, getQueryPrefix(userId)));
+  await removeKeysWithPrefix(storage, getQueryPrefix(userId));
   queryClient.removeQueries({ type: 'inactive' });
   void queryClient.resetQueries({ predicate: isPersistedQuery });
   void queryClient.invalidateQueries({}, { cancelRefetch: false });

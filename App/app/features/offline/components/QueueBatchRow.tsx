@@ -9,13 +9,13 @@ import { capitalizeFirstLetter } from '@app/utils/formatText';
 
 import { useOfflineStore } from '../hooks/useOfflineStore';
 import type { Batch } from '../queue/OperationKind';
-import { listPayloads, type QueueEntry } from '../queue/QueueEntry';
+import { describeBatch, type QueueEntry } from '../queue/QueueEntry';
 
 export function QueueBatchRow({ batch }: { batch: Batch<QueueEntry> }) {
   const { queue } = useOfflineStore();
   const { colors } = useTheme();
-  const [{ kind, createdAt, errorMessage }] = batch;
-  const { icon, title } = kind.describe(listPayloads(batch));
+  const [{ createdAt, errorMessage }] = batch;
+  const { icon, title } = describeBatch(batch);
   const time = capitalizeFirstLetter(formatDayAndTime(createdAt));
 
   if (errorMessage === undefined) {
@@ -39,7 +39,8 @@ export function QueueBatchRow({ batch }: { batch: Batch<QueueEntry> }) {
           {`\n${time}`}
         </>
       }
-      leading={<ToneIcon icon="alert-circle" tone="danger" />}
+      isDetailExpanded
+      leading={<ToneIcon icon={icon} tone="danger" />}
       trailing={
         <GlyphButton
           icon="close"

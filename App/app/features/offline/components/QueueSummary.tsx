@@ -1,5 +1,4 @@
 import { AppButton } from '@app/components/AppButton';
-import { NoticeCard } from '@app/components/NoticeCard';
 import { StatusCard } from '@app/components/StatusCard';
 import { ToneIcon } from '@app/components/ToneIcon';
 import { useIsOnline } from '@app/hooks/useIsOnline';
@@ -16,11 +15,21 @@ export function QueueSummary() {
   return (
     <>
       {rejectedCount > 0 && (
-        <NoticeCard
-          tone="danger"
+        <StatusCard
+          leading={<ToneIcon icon="alert-circle" tone="danger" />}
           title={`${formatQuantity(rejectedCount, 'change')} not accepted`}
-          message="The reason is below. Your other changes aren’t affected."
-        />
+          titleTone="danger"
+          detail="Your other changes aren’t affected."
+        >
+          {rejectedCount > 1 && (
+            <AppButton
+              label="Dismiss all"
+              variant="tonal"
+              isCompact
+              onPress={() => void queue.dismissRejectedEntries(queue.listEntries())}
+            />
+          )}
+        </StatusCard>
       )}
       {pendingCount > 0 && (
         <StatusCard

@@ -34,7 +34,7 @@ export function useItemSync(userId: string): void {
         const request: ItemChangesRequest = { cursorsByScopeId: itemCache.getCursors() };
         const changes = await api.post<ItemChanges>(PATH, request);
         if (signal.aborted) break;
-        if (itemCache.listLostScopeIds(changes).length > 0) {
+        if (itemCache.listRevokedScopeIds(changes).length > 0) {
           await resetPersistedQueries(client, storage, userId);
           await files.deleteCachedFiles();
         }

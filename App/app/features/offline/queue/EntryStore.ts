@@ -2,14 +2,15 @@ import { v4 as generateUuid } from 'uuid';
 
 import type { KeyValueStorage } from '@app/services/KeyValueStorage';
 
-import { readStoredValues, removeStorageKeys } from '../storageBatches';
+import { memoizeLoad } from '../memoizeLoad';
+import { readStoredValues, removeStorageKeys, writeStoredValues } from '../storageBatches';
 import type { OperationKind } from './OperationKind';
-import type { QueueEntry } from './QueueEntry';
+import { isRejected, type QueueEntry } from './QueueEntry';
 
 type StoredEntry = Omit<QueueEntry, 'kind'> & { kindName: string };
 
-function serializeEntry({ kind, ...fields }: QueueEntry): string {
-  return JSON.stringify({ ...fields, kindName: kind.name } satisfies StoredEntry);
+function buildStoredEntry({ kind, ...fields }: QueueEntry): StoredEntry {
+  return { ...fields, kindName: kind.name };
 }
 
 /** One user's entries, each under its own key. Memory changes only after storage has. */
@@ -21,7 +22,6 @@ export class EntryStore {
   private entryList: QueueEntry[] | undefined;
   private readonly keyPrefix: string;
   private nextSequence = 0;
-  private loadPromise: Promise<void> | undefined;
   private lastAppend: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -32,10 +32,7 @@ export class EntryStore {
     this.keyPrefix = `queue.v1.${userId}.`;
   }
 
-  loadEntries(): Promise<void> {
-    this.loadPromise ??= this.readEntries();
-    return this.loadPromise;
-  }
+  loadEntries = memoizeLoad(() => this.readEntries());
 
   /** Concurrent calls are stored one after the other, in the order of the calls. */
   appendEntry(kind: OperationKind, payload: unknown): Promise<QueueEntry> {
@@ -45,9 +42,7 @@ export class EntryStore {
       await this.loadEntries();
       const createdAt = new Date().toISOString();
       const entry = { id: generateUuid(), sequence: this.nextSequence++, kind, payload, createdAt };
-      await this.storage.setItem(this.getKey(entry), serializeEntry(entry));
-      this.pendingEntries.set(entry.id, entry);
-      this.invalidateLists(kind);
+      await this.saveEntries([entry]);
       return entry;
     });
     // The caller receives a failure; it must not fail the next append too.
@@ -55,25 +50,15 @@ export class EntryStore {
     return append;
   }
 
-  async removeEntries(entries: QueueEntry[]): Promise<void> {
-    await removeStorageKeys(
-      this.storage,
-      entries.map((entry) => this.getKey(entry)),
-    );
-    for (const entry of entries) this.removeFromMemory(entry);
+  async saveEntries(entries: QueueEntry[]): Promise<void> {
+    await writeStoredValues(this.storage, this.keyPrefix, entries.map(buildStoredEntry));
+    for (const entry of entries) this.addToMemory(entry);
   }
 
-  async rejectEntries(entries: QueueEntry[], errorMessage: string): Promise<void> {
-    const rejectedEntries = entries.map((entry) => ({ ...entry, errorMessage }));
-    await this.storage.setMany(
-      Object.fromEntries(
-        rejectedEntries.map((entry) => [this.getKey(entry), serializeEntry(entry)]),
-      ),
-    );
-    for (const entry of rejectedEntries) {
-      this.removeFromMemory(entry);
-      this.rejectedEntries.set(entry.id, entry);
-    }
+  async removeEntries(entries: QueueEntry[]): Promise<void> {
+    const keys = entries.map(({ id }) => this.keyPrefix + id);
+    await removeStorageKeys(this.storage, keys);
+    for (const entry of entries) this.removeFromMemory(entry);
   }
 
   /** The rejected entries, then the pending ones. Returns the same array until one changes. */
@@ -100,26 +85,20 @@ export class EntryStore {
       this.nextSequence = fields.sequence + 1;
       const kind = this.kinds.find(({ name }) => name === kindName);
       // An entry that a later release wrote stays in storage for that release.
-      if (!kind) continue;
-      const entries =
-        fields.errorMessage === undefined ? this.pendingEntries : this.rejectedEntries;
-      entries.set(fields.id, { ...fields, kind });
-      this.invalidateLists(kind);
+      if (kind) this.addToMemory({ ...fields, kind });
     }
+  }
+
+  private addToMemory(entry: QueueEntry): void {
+    this.removeFromMemory(entry);
+    const entries = isRejected(entry) ? this.rejectedEntries : this.pendingEntries;
+    entries.set(entry.id, entry);
   }
 
   private removeFromMemory({ id, kind }: QueueEntry): void {
     this.pendingEntries.delete(id);
     this.rejectedEntries.delete(id);
-    this.invalidateLists(kind);
-  }
-
-  private invalidateLists(kind: OperationKind): void {
-    this.entryList = undefined;
     this.pendingPayloadsByKind.delete(kind);
-  }
-
-  private getKey(entry: QueueEntry): string {
-    return this.keyPrefix + entry.id;
+    this.entryList = undefined;
   }
 }

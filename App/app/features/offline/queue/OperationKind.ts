@@ -19,6 +19,8 @@ export interface OperationKind<Payload = unknown, Result = unknown> {
   getBatchKey?(payload: Payload): string;
   /** Must be idempotent: it is repeated until a response arrives. */
   upload(payloads: Batch<Payload>, context: UploadContext): Promise<Result>;
+  /** The reason why an accepted request did not apply `payload`, if there is one. */
+  findErrorMessage?(payload: Payload, result: Result): string | undefined;
   /** The row of a batch on the queue's screen. */
   describe(payloads: Batch<Payload>): { icon: GlyphName; title: string };
 }

@@ -8,7 +8,12 @@ import { OperationQueue } from './OperationQueue';
 const CONFLICT_ERROR = new ApiError('ITEM_ALREADY_HELD', 409, 'Held by Ben');
 const uploadPayloads = jest.fn();
 const singleKind = { name: 'single', upload: uploadPayloads };
-const batchedKind = { name: 'batched', upload: uploadPayloads, getBatchKey: () => 'audit' };
+const batchedKind = {
+  name: 'batched',
+  upload: uploadPayloads,
+  getBatchKey: () => 'audit',
+  findErrorMessage: (payload, messagesByPayload) => messagesByPayload?.[payload],
+};
 let storage;
 
 /** A paused queue with an entry for each payload. */
@@ -105,6 +110,58 @@ test('uploads consecutive entries of a batched kind 500 at a time', async () => 
   const requests = await drainQueue(queue);
 
   expect(requests.map(({ length }) => length)).toEqual([500, 500, 200, 1]);
+});
+
+test('rejects only the invalid entry of a batch', async () => {
+  const acceptedPayloads = [];
+  uploadPayloads.mockImplementation(async (payloads) => {
+    if (payloads.includes(3)) throw new ApiError('INVALID_REQUEST', 400, 'Invalid note');
+    acceptedPayloads.push(...payloads);
+  });
+  const queue = await createQueue(listIndexes(6), { kind: batchedKind });
+
+  await drainQueue(queue);
+
+  expect(acceptedPayloads).toEqual([0, 1, 2, 4, 5]);
+  expect(queue.listEntries()).toMatchObject([{ payload: 3, errorMessage: 'Invalid note' }]);
+});
+
+test('rejects a batch with one request when the reason concerns every entry', async () => {
+  uploadPayloads.mockRejectedValue(new ApiError('NOT_FOUND', 404, 'Not found'));
+  const queue = await createQueue(listIndexes(6), { kind: batchedKind });
+
+  const requests = await drainQueue(queue);
+
+  expect(requests).toHaveLength(1);
+  expect(queue.getRejectedCount()).toBe(6);
+});
+
+test('rejects only the entry that an accepted request did not apply', async () => {
+  uploadPayloads.mockResolvedValue({ second: 'Too late' });
+  const queue = await createQueue(['first', 'second'], { kind: batchedKind });
+
+  await drainQueue(queue);
+
+  expect(queue.listEntries()).toMatchObject([{ payload: 'second', errorMessage: 'Too late' }]);
+});
+
+test('does not report the rejection of an earlier launch as new', async () => {
+  uploadPayloads.mockRejectedValueOnce(CONFLICT_ERROR);
+  await drainQueue(await createQueue(['first']));
+
+  const queue = await createQueue();
+  await drainQueue(queue);
+
+  expect(queue.getLatestRejection()).toBeUndefined();
+});
+
+test('uploads the stored entries after the first read of them fails', async () => {
+  await createQueue(['first']);
+  jest.spyOn(storage, 'getMany').mockRejectedValueOnce(new Error('database is locked'));
+
+  const requests = await drainQueue(await createQueue());
+
+  expect(requests).toEqual([['first']]);
 });
 
 test('writes one small value for a new entry of a long queue', async () => {

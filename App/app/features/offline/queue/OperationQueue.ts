@@ -1,26 +1,20 @@
-import type { ApiError } from '@app/api/ApiError';
-
 import { ChangeNotifier } from '../ChangeNotifier';
-import { isPermanentError } from '../isPermanentError';
 import { limitResponseTime } from '../limitResponseTime';
+import { memoizeLoad } from '../memoizeLoad';
 import type { EntryStore } from './EntryStore';
 import type { Batch, OperationKind, UploadContext } from './OperationKind';
-import { iterateBatches, listPayloads, type QueueEntry } from './QueueEntry';
+import { isRejected, iterateBatches, type QueueEntry } from './QueueEntry';
+import { uploadBatch, type UploadOutcome } from './uploadBatch';
 
 const MAX_BATCH_SIZE = 500;
 const FIRST_RETRY_DELAY_MS = 500;
 const MAX_RETRY_DELAY_MS = 30_000;
 
-type UploadOutcome<Result> =
-  { status: 'accepted'; result: Result } | { status: 'rejected'; error: ApiError };
-
 /** Stores changes on the phone and uploads them in order. It starts paused. */
 export class OperationQueue extends ChangeNotifier {
   /** The callers of `submitOperation` that still wait, by entry id. Null ends the wait early. */
-  private readonly resolversByEntryId = new Map<
-    string,
-    (outcome: UploadOutcome<unknown> | null) => void
-  >();
+  private readonly resolversByEntryId = new Map<string, (outcome: UploadOutcome | null) => void>();
+  private latestRejection: Batch<QueueEntry> | undefined;
   private isPaused = true;
   private isUploading = false;
   private isDelayed = false;
@@ -38,6 +32,9 @@ export class OperationQueue extends ChangeNotifier {
 
   getRejectedCount = () => this.store.rejectedEntries.size;
 
+  /** The entries that were last rejected in this launch, unless `submitOperation` returned them. */
+  getLatestRejection = () => this.latestRejection;
+
   /** True from when an entry cannot be uploaded at once until no entry is pending. */
   hasBacklog = () => this.isDelayed;
 
@@ -48,18 +45,17 @@ export class OperationQueue extends ChangeNotifier {
   }
 
   /** Resolves once the entries of earlier launches are in memory. */
-  async loadEntries(): Promise<void> {
-    const previousCount = this.getPendingCount();
+  loadEntries = memoizeLoad(async () => {
     await this.store.loadEntries();
-    this.isDelayed ||= this.getPendingCount() > previousCount;
+    this.isDelayed = this.getPendingCount() > 0;
     this.notifyListeners();
-  }
+  });
 
   /** Uploads now, without waiting for a scheduled retry. */
   resumeUploads(): void {
     this.cancelRetry();
     this.isPaused = false;
-    void this.loadEntries().then(() => this.uploadEntries());
+    void this.uploadEntries();
   }
 
   pauseUploads(): void {
@@ -83,7 +79,7 @@ export class OperationQueue extends ChangeNotifier {
     payload: Payload,
   ): Promise<UploadOutcome<Result> | null> {
     const entry = await this.store.appendEntry(kind, payload);
-    const response = new Promise<UploadOutcome<unknown> | null>((resolve) => {
+    const response = new Promise<UploadOutcome | null>((resolve) => {
       this.resolversByEntryId.set(entry.id, resolve);
     });
     this.handleNewEntry();
@@ -112,10 +108,13 @@ export class OperationQueue extends ChangeNotifier {
     if (this.isUploading) return;
     this.isUploading = true;
     try {
+      await this.loadEntries();
       while (!this.isPaused) {
         const [batch] = iterateBatches(this.store.pendingEntries.values(), MAX_BATCH_SIZE);
         if (!batch) break;
-        await this.recordOutcome(batch, await this.uploadBatch(batch));
+        await uploadBatch(batch, this.context, (entries, outcome) =>
+          this.recordOutcome(entries, outcome),
+        );
         this.failureCount = 0;
       }
     } catch {
@@ -125,26 +124,20 @@ export class OperationQueue extends ChangeNotifier {
     }
   }
 
-  /** Throws when a retry can succeed. */
-  private async uploadBatch(batch: Batch<QueueEntry>): Promise<UploadOutcome<unknown>> {
-    try {
-      const result = await batch[0].kind.upload(listPayloads(batch), this.context);
-      return { status: 'accepted', result };
-    } catch (error) {
-      if (isPermanentError(error)) return { status: 'rejected', error };
-      throw error;
-    }
-  }
-
-  private async recordOutcome(batch: QueueEntry[], outcome: UploadOutcome<unknown>): Promise<void> {
-    if (outcome.status === 'accepted') await this.store.removeEntries(batch);
-    else await this.store.rejectEntries(batch, outcome.error.message);
+  private async recordOutcome(entries: QueueEntry[], outcome: UploadOutcome): Promise<void> {
+    const rejectedEntries = entries.filter(isRejected);
+    await this.store.saveEntries(rejectedEntries);
+    await this.store.removeEntries(entries.filter((entry) => !isRejected(entry)));
     if (this.getPendingCount() === 0) this.isDelayed = false;
 
-    const isAwaited = batch.every(({ id }) => this.resolversByEntryId.has(id));
-    for (const { id } of batch) this.resolversByEntryId.get(id)?.(outcome);
+    const isAwaited = entries.every(({ id }) => this.resolversByEntryId.has(id));
+    for (const { id } of entries) this.resolversByEntryId.get(id)?.(outcome);
     // `submitOperation` dismisses an awaited rejection before it notifies.
-    if (outcome.status === 'accepted' || !isAwaited) this.notifyListeners();
+    if (isAwaited && outcome.status === 'rejected') return;
+
+    const [rejectedBatch] = iterateBatches(rejectedEntries);
+    if (rejectedBatch) this.latestRejection = rejectedBatch;
+    this.notifyListeners();
   }
 
   private reportDelay(): void {

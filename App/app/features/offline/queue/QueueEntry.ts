@@ -11,6 +11,10 @@ export interface QueueEntry {
   errorMessage?: string;
 }
 
+export function isRejected(entry: QueueEntry): boolean {
+  return entry.errorMessage !== undefined;
+}
+
 function canShareBatch(first: QueueEntry, second: QueueEntry): boolean {
   const batchKey = first.kind.getBatchKey?.(first.payload);
   return (
@@ -40,4 +44,8 @@ export function* iterateBatches(
 
 export function listPayloads([firstEntry, ...otherEntries]: Batch<QueueEntry>): Batch<unknown> {
   return [firstEntry.payload, ...otherEntries.map(({ payload }) => payload)];
+}
+
+export function describeBatch(batch: Batch<QueueEntry>) {
+  return batch[0].kind.describe(listPayloads(batch));
 }
