@@ -2,8 +2,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Item } from '@tapsake/data/items/schemas';
 
-import { AppButton } from '@app/components/AppButton';
 import { Footnote } from '@app/components/Footnote';
+import { HeaderButton } from '@app/components/header/HeaderButton';
 import { NoticeCard } from '@app/components/NoticeCard';
 import { EquipmentRecordCard } from '@app/features/equipment/components/EquipmentRecordCard';
 import { recountLoanDays } from '@app/features/offline/cache/recountLoanDays';
@@ -53,13 +53,9 @@ export function CheckoutSheetContent({ item: resolvedItem, result, userId, ...ca
     <>
       <View>
         <SheetHeader item={item} description={description} />
-        <AppButton
-          label="Details"
-          variant="text"
-          isCompact
-          onPress={openItemDetail}
-          style={styles.detailsButton}
-        />
+        <View style={styles.detailsButton}>
+          <HeaderButton label="Details" onPress={openItemDetail} />
+        </View>
       </View>
       {(isQueued || !isOnline) && (
         <Footnote
@@ -88,5 +84,5 @@ export function CheckoutSheetContent({ item: resolvedItem, result, userId, ...ca
 }
 
 const styles = StyleSheet.create({
-  detailsButton: { position: 'absolute', top: -spacing.sm, right: -spacing.md },
+  detailsButton: { position: 'absolute', top: -spacing.sm, right: -spacing.xs },
 });
