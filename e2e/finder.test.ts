@@ -88,6 +88,12 @@ test.describe('web', () => {
     expect((await fetchInbox(owner)).threads[0].lastMessage.pin).toBeNull();
   });
 
+  test('hides the empty state in a thread with a message', async ({ server, openBrowser }) => {
+    const { page } = await openWebThread(server, openBrowser);
+
+    await expect(page.getByText('No messages yet')).toBeHidden();
+  });
+
   test('exchanges read receipts', async ({ server, openBrowser }) => {
     const { owner, page, threadId } = await openWebThread(server, openBrowser);
 

@@ -17,6 +17,16 @@
   }
 }
 
+.empty-history {
+  padding: 48px 16px;
+  color: var(--text-secondary);
+  text-align: center;
+}
+
+ol:not(:empty) ~ .empty-history {
+  display: none;
+}
+
 .text-button {
   display: block;
   padding: 12px;

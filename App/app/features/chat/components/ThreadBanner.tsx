@@ -6,6 +6,7 @@ import type { Thread } from '@tapsake/data/chat/schemas';
 import { AppText } from '@app/components/AppText';
 import { ListRow } from '@app/components/ListRow';
 import { describeDueDate } from '@app/features/items/describeItem';
+import { useHasLargeText } from '@app/hooks/useHasLargeText';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { useTheme } from '@app/theme/useTheme';
 import { formatDay, formatTimeOrDay } from '@app/utils/formatDates';
@@ -36,6 +37,7 @@ function renderDetail({ kind, side, item, loan }: Thread): ReactNode {
 export function ThreadBanner({ thread }: { thread: Thread }) {
   const navigation = useAppNavigation();
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
 
   function getPressHandler() {
     const { itemId, loan, side } = thread;
@@ -51,7 +53,7 @@ export function ThreadBanner({ thread }: { thread: Thread }) {
     >
       <ListRow
         title={thread.subject}
-        detail={renderDetail(thread)}
+        detail={!hasLargeText && renderDetail(thread)}
         leading={<ThreadThumbnail thread={thread} />}
         trailing={<ThreadStatusChip thread={thread} />}
         onPress={getPressHandler()}

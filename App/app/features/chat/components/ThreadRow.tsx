@@ -5,6 +5,7 @@ import type { Thread } from '@tapsake/data/chat/schemas';
 
 import { AppText } from '@app/components/AppText';
 import { CountBadge } from '@app/components/CountBadge';
+import { useHasLargeText } from '@app/hooks/useHasLargeText';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { spacing } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
@@ -27,6 +28,7 @@ interface Props {
 export function ThreadRow({ thread, finderToken }: Props) {
   const navigation = useAppNavigation();
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_WIDTH_FOR_TITLE_CHIP;
   const { subject, counterpartName, lastMessage, unreadCount } = thread;
@@ -49,15 +51,19 @@ export function ThreadRow({ thread, finderToken }: Props) {
         <ThreadThumbnail thread={thread} />
       </FinderTokenProvider>
       <View style={styles.texts}>
-        <View style={styles.line}>
-          <AppText variant="rowTitle" numberOfLines={1} style={styles.shrinkable}>
+        <View style={!hasLargeText && styles.line}>
+          <AppText
+            variant="rowTitle"
+            numberOfLines={hasLargeText ? 2 : 1}
+            style={styles.shrinkable}
+          >
             {title}
           </AppText>
           {!isNarrow && <ThreadStatusChip thread={thread} />}
           <AppText
             variant="detail"
             color={isUnread ? 'primary' : 'textSecondary'}
-            style={styles.time}
+            style={!hasLargeText && styles.time}
           >
             {time}
           </AppText>
