@@ -7,7 +7,7 @@ const PROBLEM_LEVELS: string[] = ['error', 'warning'];
 export function createJobLogger(logger: Logger): JobLogger {
   return new JobLogger(() => (level, _message, meta) => {
     if (!PROBLEM_LEVELS.includes(level)) return;
-    const job = meta?.job as { task_identifier: string } | undefined;
-    logger.error({ err: meta?.error, taskName: job?.task_identifier }, 'Job runner error');
+    const job = meta.job as { task_identifier: string } | undefined;
+    logger.error({ err: meta.error, taskName: job?.task_identifier }, 'Job runner error');
   });
 }
