@@ -6,8 +6,6 @@ import { WebSocketServer } from 'ws';
 export class EchoSocketServer {
   /** Every event that a client sent, oldest first. */
   readonly receivedEvents: unknown[] = [];
-  /** Events that each new connection receives first. */
-  initialEvents: unknown[] = [];
   /** When false, each handshake is rejected with status 503. */
   isAcceptingConnections = true;
 
@@ -20,7 +18,6 @@ export class EchoSocketServer {
       verifyClient: (_info, finish) => finish(this.isAcceptingConnections, 503),
     });
     this.socketServer.on('connection', (socket) => {
-      this.initialEvents.forEach((event) => socket.send(JSON.stringify(event)));
       socket.on('message', (frame: Buffer) => {
         this.receivedEvents.push(JSON.parse(frame.toString()));
         socket.send(frame.toString());

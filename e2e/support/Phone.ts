@@ -50,7 +50,7 @@ export class Phone {
 
   /** Waits until the app asks for a tag, and resolves to its UID. One UID keeps one memory. */
   async tapTag(tag: TagSource = {}): Promise<string> {
-    await this.waitForNfcSession();
+    await this.page.waitForFunction(() => window.phoneControls.hasOpenNfcSession());
     return this.page.evaluate((value) => window.phoneControls.tapTag(value), getTagOptions(tag));
   }
 
@@ -59,11 +59,6 @@ export class Phone {
     return new SimulatedTag(
       await this.page.evaluate((value) => window.phoneControls.readTag(value), getTagOptions(tag)),
     );
-  }
-
-  async endNfcSession(code: 'timeout' | 'cancelled'): Promise<void> {
-    await this.waitForNfcSession();
-    await this.page.evaluate((value) => window.phoneControls.endNfcSession(value), code);
   }
 
   /** Delivers `url` to the running app, as a universal link does. */
@@ -105,9 +100,5 @@ export class Phone {
     if (!share) throw new Error('The share sheet opened, but DeviceLog.shares is empty');
     const bytes = await this.page.evaluate(async (uri) => (await fetch(uri)).bytes(), share.uri);
     return { name: share.name, mimeType: share.mimeType, content: Buffer.from(bytes) };
-  }
-
-  private async waitForNfcSession(): Promise<void> {
-    await this.page.waitForFunction(() => window.phoneControls.hasOpenNfcSession());
   }
 }

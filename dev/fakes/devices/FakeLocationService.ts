@@ -4,10 +4,6 @@ export const DEVICE_PIN = { lat: 51.52437, lng: -0.07671, accuracyM: 12 };
 
 export class FakeLocationService implements LocationService {
   result: LocationResult = { status: 'granted', pin: DEVICE_PIN };
-  requestCount = 0;
 
-  requestPin = () => {
-    this.requestCount += 1;
-    return Promise.resolve(this.result);
-  };
+  requestPin = () => Promise.resolve(this.result);
 }

@@ -17,7 +17,6 @@ const phoneControls: PhoneControls = {
     applyDeviceSettings();
   },
   hasOpenNfcSession: () => nfc.hasOpenSession,
-  endNfcSession: (code) => nfc.endSession(code),
   async tapTag(options) {
     const tag = new PersistentTag(options);
     await nfc.tapTag(tag);

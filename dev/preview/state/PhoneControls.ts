@@ -14,7 +14,6 @@ export interface DeviceLog {
 export interface PhoneControls {
   updateSettings: (changes: Partial<DeviceSettings>) => void;
   hasOpenNfcSession: () => boolean;
-  endNfcSession: (code: 'timeout' | 'cancelled') => void;
   /** Waits until the app asks for a tag, presents it, and resolves to its UID. */
   tapTag: (options: SimulatedTagOptions) => Promise<string>;
   readTag: (options: SimulatedTagOptions) => SimulatedTagOptions;
