@@ -1,3 +1,6 @@
+// The automatic cleanup yields before it unmounts, which lets a timer update the app outside act().
+process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
+
 // Animations end at once, so that their callbacks run inside the step that started them.
 require('react-native').Platform.constants.isDisableAnimations = true;
 

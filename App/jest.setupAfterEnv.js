@@ -1,4 +1,4 @@
-const { configure } = require('@testing-library/react-native');
+const { cleanup, configure } = require('@testing-library/react-native');
 const { act } = require('react');
 const { AppState } = require('react-native');
 
@@ -8,20 +8,27 @@ configure({ asyncUtilTimeout: 15_000 });
 // React captures a stack for each element, which is slow at Jest's limit of 100 frames.
 Error.stackTraceLimit = 10;
 
-/** Renders the updates of `callback` at once. `waitFor` clears the flag that `act` requires. */
-function runInAct(callback) {
-  const wasActEnvironment = globalThis.IS_REACT_ACT_ENVIRONMENT;
+/**
+ * React Query, FlashList and the tab bar set state from timers. During `waitFor`, which clears
+ * IS_REACT_ACT_ENVIRONMENT, React would defer that render into the test's next step.
+ */
+function runTimerCallback(callback) {
+  if (globalThis.IS_REACT_ACT_ENVIRONMENT) {
+    callback();
+    return;
+  }
   globalThis.IS_REACT_ACT_ENVIRONMENT = true;
   act(() => void callback());
-  globalThis.IS_REACT_ACT_ENVIRONMENT = wasActEnvironment;
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 }
 
-// React Query, FlashList and the tab bar set state from timers, which fire between a test's steps.
 const setRealTimeout = globalThis.setTimeout;
 globalThis.setTimeout = (callback, delayMs, ...args) =>
-  setRealTimeout(() => runInAct(() => callback(...args)), delayMs);
+  setRealTimeout(() => runTimerCallback(() => callback(...args)), delayMs);
 
 beforeEach(() => {
   // The preset mocks `currentState` as a function; on a device it is a string.
   AppState.currentState = 'active';
 });
+
+afterEach(() => cleanup());

@@ -7,7 +7,7 @@ import { useTheme } from '@app/theme/useTheme';
 /** Headings stop growing here, so that a word still fits on a line. */
 const MAX_FONT_SIZE = 40;
 
-export type TextColor = Exclude<keyof ThemeColors, 'tones'>;
+type TextColor = Exclude<keyof ThemeColors, 'tones'>;
 
 interface Props extends TextProps {
   variant?: keyof typeof typography;
