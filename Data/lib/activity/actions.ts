@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { roleSchema } from '../orgs/permissions.ts';
+import type { Role } from '../orgs/permissions.ts';
 
 export const activityActionSchema = z.enum([
   'org.created',
@@ -58,20 +58,17 @@ export const activityActionSchema = z.enum([
 export type ActivityAction = z.infer<typeof activityActionSchema>;
 
 /** Names and counts at the time of the action. */
-const activityDetailsSchema = z
-  .object({
-    itemName: z.string(),
-    itemCount: z.int(),
-    siteName: z.string(),
-    orgName: z.string(),
-    email: z.string(),
-    role: roleSchema,
-    timeZone: z.string(),
-    isManual: z.boolean(),
-    heldItemsAction: z.enum(['return', 'reassign']),
-    /** An actor or a borrower without an account. The name of an account is never copied here. */
-    actorName: z.string(),
-    borrowerName: z.string(),
-  })
-  .partial();
-export type ActivityDetails = z.infer<typeof activityDetailsSchema>;
+export interface ActivityDetails {
+  itemName?: string;
+  itemCount?: number;
+  siteName?: string;
+  orgName?: string;
+  email?: string;
+  role?: Role;
+  timeZone?: string;
+  isManual?: boolean;
+  heldItemsAction?: 'return' | 'reassign';
+  /** An actor or a borrower without an account. The name of an account is never copied here. */
+  actorName?: string;
+  borrowerName?: string;
+}

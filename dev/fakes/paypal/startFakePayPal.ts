@@ -13,8 +13,6 @@ import { FakeSubscriptions } from './FakeSubscriptions.ts';
 import { FakeWebhookSender } from './FakeWebhookSender.ts';
 import { FAKE_MERCHANT } from './merchantAccount.ts';
 
-type FakePayPal = Awaited<ReturnType<typeof startFakePayPal>>;
-
 const sendErrorResponse: ErrorRequestHandler = (cause: unknown, _request, response, next) => {
   const error =
     cause instanceof ZodError ? new FakePayPalError(400, 'INVALID_PARAMETER_VALUE') : cause;

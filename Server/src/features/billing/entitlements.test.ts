@@ -6,6 +6,8 @@ import {
   fetchBillingSummary,
   listPayPalStatuses,
 } from '@tapsake/dev/testing/billingFixtures';
+import { createFinderFixture, fetchMessages, postMessage } from '@tapsake/dev/testing/chatFixtures';
+import { createBrowserClient } from '@tapsake/dev/testing/finderFixtures';
 import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
 import { createOrgFixture } from '@tapsake/dev/testing/orgFixtures';
 import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
@@ -90,6 +92,25 @@ describe('lapse', () => {
     const check = requireOrgPlan(pool, org.id, clock.getCurrentTime());
 
     await assert.rejects(check, { code: 'ORG_PLAN_LAPSED' });
+  });
+
+  test('a lapsed organization keeps its finder pages', async () => {
+    const org = await createOrgFixture(server, { owner: await createLapsedUser('business') });
+    const item = await createItemFixture(server, { org, name: 'Cordless drill' });
+
+    const response = await createBrowserClient(server).get(`/t/${item.tagCode}`);
+
+    assert.match(response.data, /Cordless drill/);
+  });
+
+  test('a lapsed organization can answer a finder', async () => {
+    const org = await createOrgFixture(server, { owner: await createLapsedUser('business') });
+    const item = await createItemFixture(server, { org });
+    const { finder, threadId } = await createFinderFixture(server, item);
+
+    await postMessage(org.owner, threadId, 'Thank you!');
+
+    assert.equal((await fetchMessages(finder, threadId)).at(-1).body, 'Thank you!');
   });
 
   test('a successful retry of the payment restores the plan', async () => {
