@@ -7,8 +7,6 @@ import { findChromium } from '@tapsake/dev/findChromium';
 export default defineConfig({
   testDir: import.meta.dirname,
   testMatch: '*.test.ts',
-  // The fault-injection tests import modules of the app, which use its @app alias.
-  tsconfig: path.join(import.meta.dirname, '../App/tsconfig.json'),
   outputDir: path.join(import.meta.dirname, '../test-results'),
   globalSetup: path.join(import.meta.dirname, 'support/buildPreview.ts'),
   forbidOnly: true,

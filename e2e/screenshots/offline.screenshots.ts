@@ -22,7 +22,7 @@ test('offline queue', async ({ seed: { users, items }, openPhone }) => {
   await createCheckoutFixture(users.admin, items.compressor);
   await createCheckoutFixture(users.admin, items.generator);
   await phone.updateSettings({ network: 'online' });
-  await phone.getText(/^Return of .* not accepted/).click();
+  await phone.getText(/^Checkout of .* not accepted/).click();
   await captureWithText(phone, '3 changes not accepted', 'offline/queue-rejected');
 
   await phone.getButton('Dismiss all').click();

@@ -13,7 +13,7 @@ import { itemSummarySchema } from '../items/schemas.ts';
 /** An inspection counts as due soon from this many days before its date. */
 export const INSPECTION_DUE_SOON_DAYS = 30;
 export const MAX_MANUAL_COUNT = 20;
-export const MAX_SERVICE_NOTE_LENGTH = 1_000;
+const MAX_SERVICE_NOTE_LENGTH = 1_000;
 
 const manualSchema = z.object({
   id: idSchema,

@@ -6,9 +6,9 @@ import type {
   FinishAuditRequest,
 } from '@tapsake/data/audits/schemas';
 
-import { hasErrorCode } from '@app/api/ApiError';
-import type { OperationKind } from '@app/features/offline/queue/OperationKind';
-import { formatQuantity } from '@app/utils/formatCounts';
+import { hasErrorCode } from '../../api/ApiError';
+import type { OperationKind } from '../offline/queue/OperationKind';
+import { formatQuantity } from '../../utils/formatCounts';
 
 /** Part of the payload of every audit operation. */
 export interface AuditReference {

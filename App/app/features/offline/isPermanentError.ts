@@ -1,4 +1,4 @@
-import { ApiError, hasErrorCode } from '@app/api/ApiError';
+import { ApiError, hasErrorCode } from '../../api/ApiError';
 
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 

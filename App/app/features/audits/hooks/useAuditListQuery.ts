@@ -4,8 +4,8 @@ import type { Audit, AuditPage } from '@tapsake/data/audits/schemas';
 
 import { usePagedQuery } from '@app/api/usePagedQuery';
 import { usePendingPayloads } from '@app/features/offline/hooks/usePendingPayloads';
-import { useIsOnline } from '@app/hooks/useIsOnline';
 import { useRefetchOnFocus } from '@app/features/orgs/hooks/useRefetchOnFocus';
+import { useIsOnline } from '@app/hooks/useIsOnline';
 
 import { auditDiscardKind } from '../operationKinds';
 import { listLocalAudits } from '../replica/localAudits';

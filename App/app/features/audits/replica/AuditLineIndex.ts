@@ -7,7 +7,7 @@ import {
   updateTally,
 } from '@tapsake/data/audits/tally';
 
-import { normalizeSearchText } from '@app/features/offline/cache/filterItems';
+import { normalizeSearchText } from '../../offline/cache/filterItems';
 
 function sortLines(lines: AuditLine[], getSortKey: (line: AuditLine) => string): AuditLine[] {
   return lines

@@ -2,7 +2,7 @@ import { v4 as generateUuid } from 'uuid';
 
 import type { Audit, AuditEvent, AuditLine } from '@tapsake/data/audits/schemas';
 
-import { ChangeNotifier } from '@app/features/offline/ChangeNotifier';
+import { ChangeNotifier } from '../../offline/ChangeNotifier';
 
 import {
   auditDiscardKind,
@@ -15,11 +15,7 @@ import type { AuditLineIndex } from './AuditLineIndex';
 import type { AuditRecord } from './AuditStorage';
 import { fetchAuditChanges } from './fetchAuditChanges';
 import { mapById } from './mapById';
-import {
-  dismissRejectedOperations,
-  enqueueWholeAudit,
-  getPendingOperations,
-} from './queuedOperations';
+import { enqueueWholeAudit, getPendingOperations, listRejectedEntries } from './queuedOperations';
 import { ReplicaLines } from './ReplicaLines';
 
 type OmitFromEach<Union, Key extends string> = Union extends unknown ? Omit<Union, Key> : never;
@@ -87,7 +83,7 @@ export class AuditReplica extends ChangeNotifier {
     const outcome = await queue.submitOperation(auditDiscardKind, reference);
     if (outcome?.status === 'rejected') throw outcome.error;
     await auditStorage.removeAudit(this.auditId);
-    await dismissRejectedOperations(queue, this.auditId);
+    await queue.dismissRejectedEntries(listRejectedEntries(queue, this.auditId));
   }
 
   /** For an audit whose start was made offline and then rejected. */
@@ -95,7 +91,7 @@ export class AuditReplica extends ChangeNotifier {
     const { queue } = this.context;
     this.isResending = true;
     try {
-      await dismissRejectedOperations(queue, this.auditId);
+      await queue.dismissRejectedEntries(listRejectedEntries(queue, this.auditId));
       await enqueueWholeAudit(queue, this.record, this.lines.listLocalEvents());
     } finally {
       this.isResending = false;

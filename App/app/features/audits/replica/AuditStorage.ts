@@ -2,15 +2,14 @@ import dayjs from 'dayjs';
 
 import type { Audit, AuditEvent, AuditLine } from '@tapsake/data/audits/schemas';
 
-import type { KeyValueStorage } from '@app/services/KeyValueStorage';
-
-import { getScopeCachePrefix } from '@app/features/offline/cache/cacheKeys';
+import { getScopeCachePrefix } from '../../offline/cache/cacheKeys';
 import {
   readStoredValues,
   removeKeysWithPrefix,
   removeStorageKeys,
   writeStoredValues,
-} from '@app/features/offline/storageBatches';
+} from '../../offline/storageBatches';
+import type { KeyValueStorage } from '@app/services/KeyValueStorage';
 
 export const AUDIT_RETENTION_DAYS = 21;
 

@@ -1,6 +1,7 @@
 import type { AuditEvent } from '@tapsake/data/audits/schemas';
 
-import type { OperationQueue } from '@app/features/offline/queue/OperationQueue';
+import type { OperationQueue } from '../../offline/queue/OperationQueue';
+import { isRejected, type QueueEntry } from '../../offline/queue/QueueEntry';
 
 import {
   AUDIT_OPERATION_KINDS,
@@ -38,10 +39,9 @@ export async function enqueueWholeAudit(
   ]);
 }
 
-export function dismissRejectedOperations(queue: OperationQueue, auditId: string): Promise<void> {
-  const entries = queue
+export function listRejectedEntries(queue: OperationQueue, auditId: string): QueueEntry[] {
+  return queue
     .listEntries()
-    .filter(({ kind }) => AUDIT_OPERATION_KINDS.includes(kind))
+    .filter((entry) => isRejected(entry) && AUDIT_OPERATION_KINDS.includes(entry.kind))
     .filter(({ payload }) => (payload as AuditReference).auditId === auditId);
-  return queue.dismissRejectedEntries(entries);
 }

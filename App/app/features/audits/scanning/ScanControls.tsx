@@ -4,6 +4,7 @@ import { useApiMutation } from '@app/api/useApiMutation';
 import { AppButton } from '@app/components/AppButton';
 import { ScanButton } from '@app/components/ScanButton';
 import { useConfirmation } from '@app/hooks/useConfirmation';
+import { useHasLargeText } from '@app/hooks/useHasLargeText';
 import { useServices } from '@app/services/ServicesContext';
 import { radii, spacing } from '@app/theme/metrics';
 import { formatQuantity } from '@app/utils/formatCounts';
@@ -30,11 +31,14 @@ export function ScanControls({
   canFinish: boolean;
 }) {
   const { nfc } = useServices();
+  const hasLargeText = useHasLargeText();
   const requestConfirmation = useConfirmation();
   const { isScanning, feedback, startScanning, stopScanning, clearFeedback } =
     useAuditScanner(replica);
   const changeMutation = useLineChangeMutation(replica);
   const finishMutation = useApiMutation({ mutationFn: () => replica.finishAudit() });
+  const mainButtonStyle = !hasLargeText && styles.mainButton;
+  const hasRoomForFinish = !(hasLargeText && isScanning);
 
   function buildAction({ undoChange, isNfcDisabled }: ScanFeedback) {
     if (isNfcDisabled) return { label: 'Open Settings', onPress: () => void nfc.openSettings() };
@@ -65,19 +69,19 @@ export function ScanControls({
           message="Hold your phone near each tag."
         />
       )}
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, !hasLargeText && styles.row]}>
         {isScanning ? (
           <AppButton
-            label="Pause scanning"
+            label={hasLargeText ? 'Pause' : 'Pause scanning'}
             icon="pause"
             variant="tonal"
             onPress={stopScanning}
-            style={[styles.pill, styles.mainButton]}
+            style={[styles.pill, mainButtonStyle]}
           />
         ) : (
-          <ScanButton label="Scan tags" onPress={startScanning} style={styles.mainButton} />
+          <ScanButton label="Scan tags" onPress={startScanning} style={mainButtonStyle} />
         )}
-        {canFinish && (
+        {canFinish && hasRoomForFinish && (
           <AppButton
             label="Finish"
             variant="tonal"
@@ -92,7 +96,8 @@ export function ScanControls({
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.sm },
+  buttons: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
   mainButton: { flex: 1 },
   pill: { minWidth: 88, minHeight: 52, borderRadius: radii.pill },
 });

@@ -27,20 +27,22 @@ const STYLES_BY_OUTCOME: Record<Props['outcome'], { icon: GlyphName; tone: Tone 
 export function ScanFeedbackCard({ outcome, title, message, action }: Props) {
   const { icon, tone } = STYLES_BY_OUTCOME[outcome];
   const { text, fill } = useTheme().colors.tones[tone];
+  // The card does not scroll, so larger text would cover the list.
+  const textProps = { tone, maxFontSizeMultiplier: 1.3 };
   return (
     <View style={[styles.card, { backgroundColor: fill }]}>
       <Glyph name={icon} size={26} color={text} />
       <View accessible style={styles.texts}>
-        <AppText variant="button" tone={tone} numberOfLines={2}>
+        <AppText variant="button" {...textProps} numberOfLines={2}>
           {title}
         </AppText>
-        <AppText variant="detail" tone={tone}>
+        <AppText variant="detail" {...textProps}>
           {message}
         </AppText>
       </View>
       {action && (
         <PressableArea aria-label={action.label} onPress={action.onPress} style={styles.action}>
-          <AppText variant="button" tone={tone} isCentered>
+          <AppText variant="button" {...textProps} isCentered>
             {action.label}
           </AppText>
         </PressableArea>

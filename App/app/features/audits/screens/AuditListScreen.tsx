@@ -26,6 +26,7 @@ function AuditList({ org }: { org: Org }) {
   const [siteId, setSiteId] = useState<string>();
   const auditsQuery = useAuditListQuery(org.id, siteId);
   const canManage = hasPermission(org.role, 'manageAudits');
+  const hasFilter = siteId !== undefined || auditsQuery.data?.length !== 0;
 
   return (
     <ScreenLayout title={TITLE}>
@@ -36,9 +37,11 @@ function AuditList({ org }: { org: Org }) {
         header={
           <>
             <LapsedPlanCard org={org} />
-            <FilterChipRow>
-              <SiteFilterChip orgId={org.id} siteId={siteId} onChange={setSiteId} />
-            </FilterChipRow>
+            {hasFilter && (
+              <FilterChipRow>
+                <SiteFilterChip orgId={org.id} siteId={siteId} onChange={setSiteId} />
+              </FilterChipRow>
+            )}
           </>
         }
         emptyState={

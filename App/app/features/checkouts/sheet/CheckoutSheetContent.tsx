@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Item } from '@tapsake/data/items/schemas';
 
+import { hasErrorCode } from '@app/api/ApiError';
 import { Footnote } from '@app/components/Footnote';
 import { HeaderButton } from '@app/components/header/HeaderButton';
 import { NoticeCard } from '@app/components/NoticeCard';
@@ -53,9 +54,11 @@ export function CheckoutSheetContent({ item: resolvedItem, result, userId, ...ca
     <>
       <View>
         <SheetHeader item={item} description={description} />
-        <View style={styles.detailsButton}>
-          <HeaderButton label="Details" onPress={openItemDetail} />
-        </View>
+        {!hasErrorCode(result?.error, 'NOT_FOUND') && (
+          <View style={styles.detailsButton}>
+            <HeaderButton label="Details" onPress={openItemDetail} />
+          </View>
+        )}
       </View>
       {(isQueued || !isOnline) && (
         <Footnote

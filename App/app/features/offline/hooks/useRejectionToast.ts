@@ -11,7 +11,7 @@ export function useRejectionToast(): void {
   const { queue } = useOfflineStore();
   const { haptics } = useServices();
   const showToast = useToast();
-  const batch = useSyncExternalStore(queue.subscribe, queue.getLatestRejection);
+  const batch = useSyncExternalStore(queue.subscribe, queue.getFirstRejection);
 
   useEffect(() => {
     if (!batch) return;

@@ -145,6 +145,15 @@ test('rejects only the entry that an accepted request did not apply', async () =
   expect(queue.listEntries()).toMatchObject([{ payload: 'second', errorMessage: 'Too late' }]);
 });
 
+test('reports the first of consecutive rejections', async () => {
+  uploadPayloads.mockRejectedValue(CONFLICT_ERROR);
+  const queue = await createQueue(['checkout', 'return']);
+
+  await drainQueue(queue);
+
+  expect(queue.getFirstRejection()).toMatchObject([{ payload: 'checkout' }]);
+});
+
 test('does not report the rejection of an earlier launch as new', async () => {
   uploadPayloads.mockRejectedValueOnce(CONFLICT_ERROR);
   await drainQueue(await createQueue(['first']));
@@ -152,7 +161,7 @@ test('does not report the rejection of an earlier launch as new', async () => {
   const queue = await createQueue();
   await drainQueue(queue);
 
-  expect(queue.getLatestRejection()).toBeUndefined();
+  expect(queue.getFirstRejection()).toBeUndefined();
 });
 
 test('uploads the stored entries after the first read of them fails', async () => {

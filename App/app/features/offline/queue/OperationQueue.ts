@@ -14,7 +14,7 @@ const MAX_RETRY_DELAY_MS = 30_000;
 export class OperationQueue extends ChangeNotifier {
   /** The callers of `submitOperation` that still wait, by entry id. Null ends the wait early. */
   private readonly resolversByEntryId = new Map<string, (outcome: UploadOutcome | null) => void>();
-  private latestRejection: Batch<QueueEntry> | undefined;
+  private firstRejection: Batch<QueueEntry> | undefined;
   private isPaused = true;
   private isUploading = false;
   private isDelayed = false;
@@ -32,8 +32,11 @@ export class OperationQueue extends ChangeNotifier {
 
   getRejectedCount = () => this.store.rejectedEntries.size;
 
-  /** The entries that were last rejected in this launch, unless `submitOperation` returned them. */
-  getLatestRejection = () => this.latestRejection;
+  /**
+   * The first rejection of the latest run of uploads, which is often the cause of those after it.
+   * One that `submitOperation` returned does not count.
+   */
+  getFirstRejection = () => this.firstRejection;
 
   /** True from when an entry cannot be uploaded at once until no entry is pending. */
   hasBacklog = () => this.isDelayed;
@@ -107,6 +110,7 @@ export class OperationQueue extends ChangeNotifier {
   private async uploadEntries(): Promise<void> {
     if (this.isUploading) return;
     this.isUploading = true;
+    this.firstRejection = undefined;
     try {
       await this.loadEntries();
       while (!this.isPaused) {
@@ -136,7 +140,7 @@ export class OperationQueue extends ChangeNotifier {
     if (isAwaited && outcome.status === 'rejected') return;
 
     const [rejectedBatch] = iterateBatches(rejectedEntries);
-    if (rejectedBatch) this.latestRejection = rejectedBatch;
+    this.firstRejection ??= rejectedBatch;
     this.notifyListeners();
   }
 
