@@ -15,7 +15,7 @@ import { listSiteNames, listStoredItems, lockSites, tryLockImport } from './quer
 import { saveImportPlan } from './saveImportPlan.ts';
 
 async function planChanges(database: Database, orgId: string, file: ImportFile) {
-  const plan = await planImport(file.rows, await listStoredItems(database, orgId));
+  const plan = await planImport(file.rows, await listStoredItems(database, orgId), file);
   const changedRows = [...plan.creations, ...plan.updates].map(({ row }) => row);
   const sitePlan = await planSites(changedRows, await listSiteNames(database, orgId));
   return { plan, sitePlan };

@@ -65,6 +65,18 @@ async function startBlockedImport(org) {
   };
 }
 
+test('keeps the items of two Inventory collections that share a reference number', async () => {
+  const org = await createOrgFixture(server);
+  await postImport(org, "ID,Name,Reference No.\nab12,Drill,'0001\n");
+
+  await postImport(org, "ID,Name,Reference No.\ncd34,Tent,'0001\n");
+
+  assert.deepEqual(await selectOrgRows(org, 'name', 'items'), [
+    { name: 'Drill' },
+    { name: 'Tent' },
+  ]);
+});
+
 test('creates an item with its site and equipment dates', async () => {
   const org = await createOrgFixture(server);
 

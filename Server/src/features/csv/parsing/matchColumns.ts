@@ -68,7 +68,12 @@ const HEADER_ALIASES: Partial<Record<ImportField, string[]>> = {
 /** Columns that match an alias but hold something else in a file with the `identifyingHeaders`. */
 const EXPORT_LAYOUTS = [
   // Inventory: "Serial" is a counter, and "Item Type" says whether the item is a container.
-  { identifyingHeaders: ['ID', 'Reference No.'], ignoredHeaders: ['Serial', 'Item Type'] },
+  // Its reference numbers restart in each collection.
+  {
+    identifyingHeaders: ['ID', 'Reference No.'],
+    ignoredHeaders: ['Serial', 'Item Type'],
+    repeatsAssetNumbers: true,
+  },
   // Snipe-IT: "Title" and "Type" describe the holder.
   { identifyingHeaders: ['Asset Tag', 'Model', 'Checked Out'], ignoredHeaders: ['Title', 'Type'] },
 ];
@@ -78,13 +83,16 @@ function getHeaderKey(header: string): string {
   return normalizeHeader(header.replace(/#\s*$/, 'number'));
 }
 
-function listHeaderKeys(headers: string[]): string[] {
+export function findExportLayout(headers: string[]) {
   const headerKeys = headers.map(getHeaderKey);
-  const layout = EXPORT_LAYOUTS.find(({ identifyingHeaders }) =>
+  return EXPORT_LAYOUTS.find(({ identifyingHeaders }) =>
     identifyingHeaders.every((header) => headerKeys.includes(getHeaderKey(header))),
   );
-  const ignoredKeys = layout?.ignoredHeaders.map(getHeaderKey) ?? [];
-  return headerKeys.map((key) => (ignoredKeys.includes(key) ? '' : key));
+}
+
+function listHeaderKeys(headers: string[]): string[] {
+  const ignoredKeys = findExportLayout(headers)?.ignoredHeaders.map(getHeaderKey) ?? [];
+  return headers.map(getHeaderKey).map((key) => (ignoredKeys.includes(key) ? '' : key));
 }
 
 /** Maps each field to the first column whose header is the field's label or one of its aliases. */

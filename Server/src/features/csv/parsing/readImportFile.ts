@@ -19,7 +19,7 @@ import { decodeFile } from './decodeFile.ts';
 import { type CsvHeader, findHeader } from './findHeader.ts';
 import { inferDateOrder } from './inferDateOrder.ts';
 import { type MappedRecord, mapRecord } from './mapRecord.ts';
-import { matchColumns } from './matchColumns.ts';
+import { findExportLayout, matchColumns } from './matchColumns.ts';
 import { createDateParser } from './parseDate.ts';
 import { parseRecords } from './parseRecords.ts';
 import { readCell } from './readCell.ts';
@@ -36,6 +36,8 @@ export interface ImportFile {
   ambiguousDate: AmbiguousDate | null;
   /** While this is null and `ambiguousDate` is not, the dates in `rows` must not be saved. */
   dateOrder: DateOrder | null;
+  /** True when the exporting app gives one asset number to different items. */
+  repeatsAssetNumbers: boolean;
   rows: ImportRow[];
   rowErrors: RowError[];
 }
@@ -114,6 +116,14 @@ export async function readImportFile(
     else rows.push(result);
   });
 
-  const headerRowNumber = header.rowNumber;
-  return { headerRowNumber, columns, columnMapping, ambiguousDate, dateOrder, rows, rowErrors };
+  return {
+    headerRowNumber: header.rowNumber,
+    columns,
+    columnMapping,
+    ambiguousDate,
+    dateOrder,
+    repeatsAssetNumbers: findExportLayout(header.cells)?.repeatsAssetNumbers ?? false,
+    rows,
+    rowErrors,
+  };
 }

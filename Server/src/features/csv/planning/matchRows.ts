@@ -29,12 +29,22 @@ function createNumberRule(field: 'assetNumber' | 'serialNumber'): MatchRule {
   return { getRowKey: getKey, getItemKey: getKey, requiresUniqueKey: true };
 }
 
-function createMatchRules(rows: ImportRow[]): MatchRule[] {
+function getNamedAssetNumberKey({ values }: { values: ItemValues }): string | undefined {
+  return values.assetNumber && hashValues(values, ['assetNumber', 'name']);
+}
+
+const NAMED_ASSET_NUMBER_RULE: MatchRule = {
+  getRowKey: getNamedAssetNumberKey,
+  getItemKey: getNamedAssetNumberKey,
+  requiresUniqueKey: true,
+};
+
+function createMatchRules(rows: ImportRow[], repeatsAssetNumbers: boolean): MatchRule[] {
   const fileFields = VALUE_FIELDS.filter((field) => rows.some((row) => field in row.values));
   const getRowHash = (row: ImportRow) => hashValues(row.values);
   return [
     { getRowKey: (row) => row.id, getItemKey: (item) => item.id, requiresUniqueKey: false },
-    createNumberRule('assetNumber'),
+    repeatsAssetNumbers ? NAMED_ASSET_NUMBER_RULE : createNumberRule('assetNumber'),
     createNumberRule('serialNumber'),
     // The content at the time of import, which still matches after an edit in the app.
     {
@@ -73,11 +83,12 @@ async function groupByKey<Value>(
 export async function matchRows(
   rows: ImportRow[],
   items: StoredItem[],
+  repeatsAssetNumbers: boolean,
 ): Promise<Map<ImportRow, StoredItem>> {
   const matches = new Map<ImportRow, StoredItem>();
   const matchedItems = new Set<StoredItem>();
 
-  for (const rule of createMatchRules(rows)) {
+  for (const rule of createMatchRules(rows, repeatsAssetNumbers)) {
     if (matches.size === Math.min(rows.length, items.length)) break;
     const rowGroups = await groupByKey(rows, rule.getRowKey);
     const itemGroups = await groupByKey(items, rule.getItemKey);

@@ -34,8 +34,12 @@ function isFieldChanged(field: ValueField, row: ImportRow, item: StoredItem): bo
 }
 
 /** Decides for each row whether it creates an item, updates one, changes nothing or is skipped. */
-export async function planImport(rows: ImportRow[], items: StoredItem[]): Promise<ImportPlan> {
-  const matches = await matchRows(rows, items);
+export async function planImport(
+  rows: ImportRow[],
+  items: StoredItem[],
+  { repeatsAssetNumbers = false } = {},
+): Promise<ImportPlan> {
+  const matches = await matchRows(rows, items, repeatsAssetNumbers);
   const plan: ImportPlan = { creations: [], updates: [], unchangedCount: 0, rowErrors: [] };
 
   await visitInBatches(rows, (row) => {
