@@ -15,7 +15,7 @@ import { loanScreens } from '@app/features/loans/navigation';
 import { notificationScreens } from '@app/features/notifications/navigation';
 import { offlineScreens } from '@app/features/offline/navigation';
 import { orgScreens } from '@app/features/orgs/navigation';
-import { scanScreens, publicScanScreens } from '@app/features/scans/navigation';
+import { publicScanScreens, scanScreens } from '@app/features/scans/navigation';
 import { supportScreens } from '@app/features/support/navigation';
 import { tagScreens } from '@app/features/tags/navigation';
 import { transferScreens } from '@app/features/transfers/navigation';
