@@ -15,7 +15,7 @@ CREATE FUNCTION build_search_pattern(value text) RETURNS text
 
 CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  email text NOT NULL UNIQUE,
+  email text NOT NULL CONSTRAINT users_unique_email UNIQUE,
   email_verified_at timestamptz(3),
   password_hash text NOT NULL,
   display_name text NOT NULL,
@@ -42,7 +42,7 @@ CREATE INDEX ON sessions (user_id);
 -- The latest code that was emailed to a user for each purpose.
 CREATE TABLE email_codes (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  purpose text NOT NULL CHECK (purpose IN ('verify_email', 'reset_password')),
+  purpose text NOT NULL CHECK (purpose IN ('verify_email', 'change_email', 'reset_password')),
   code_hash bytea NOT NULL,
   attempt_count integer NOT NULL DEFAULT 0,
   expires_at timestamptz(3) NOT NULL,

@@ -1,8 +1,9 @@
-import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
+import { readEmailedCode } from '@tapsake/dev/testing/readEmailedCode';
+import { createUserFixture, FIXTURE_PASSWORD } from '@tapsake/dev/testing/userFixtures';
 
 import { expect, test } from '../support/fixtures.ts';
 import { fillFields } from '../support/forms.ts';
-import { captureScreen } from './captureScreen.ts';
+import { captureScreen, captureWithText } from './captureScreen.ts';
 
 test('sign in, sign up and password reset', async ({ openPhone }) => {
   const phone = await openPhone();
@@ -75,6 +76,24 @@ test('More for unverified staff with a long name and a lapsed plan', async ({
 
   await phone.getButton('Verify email').click();
   await captureScreen(phone.page, 'account/verify-email');
+});
+
+test('email change', async ({ server, openPhone }) => {
+  const newEmail = 'maya.lin@example.org';
+  const user = await createUserFixture(server, { email: 'maya.lin@example.com' });
+  const phone = await openPhone({ user });
+  await phone.openTab('More');
+  await phone.getButton(/^Account:/).click();
+  await phone.getButton('Change email').click();
+  await captureWithText(phone, 'Enter your new email', 'account/change-email');
+
+  await fillFields(phone, { 'New email': newEmail, Password: FIXTURE_PASSWORD });
+  await phone.getButton('Send code').click();
+  await captureWithText(phone, 'Check your email', 'account/change-email-code');
+
+  await fillFields(phone, { Code: await readEmailedCode(server, newEmail) });
+  await phone.getButton('Verify').click();
+  await captureWithText(phone, newEmail, 'account/change-email-done');
 });
 
 test('deletion by the Owner of an organization', async ({ seed, openPhone }) => {

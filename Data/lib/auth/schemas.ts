@@ -57,4 +57,13 @@ export const changePasswordRequestSchema = z.object({
 });
 export type ChangePasswordRequest = z.infer<typeof changePasswordRequestSchema>;
 
+export const emailChangeCodeRequestSchema = z.object({
+  email: emailSchema,
+  password: currentPasswordSchema,
+});
+export type EmailChangeCodeRequest = z.infer<typeof emailChangeCodeRequestSchema>;
+
+export const changeEmailRequestSchema = z.object({ email: emailSchema, code: emailCodeSchema });
+export type ChangeEmailRequest = z.infer<typeof changeEmailRequestSchema>;
+
 export const passwordConfirmationSchema = z.object({ password: currentPasswordSchema });

@@ -89,6 +89,84 @@ test('Change password names a wrong current password', async () => {
   expect(await screen.findByText('That isn’t your current password.')).toBeVisible();
 });
 
+describe('Change Email', () => {
+  const CODE_PATH = '/api/account/email-change-code';
+  const NEW_EMAIL = 'maya.lin@example.com';
+
+  async function requestCode(response = { status: 204 }) {
+    app.api.setResponse('POST', CODE_PATH, response);
+    await app.render({ route: { name: 'AccountDetail' } });
+    await pressButton('Change email');
+    await fillFields({ 'New email': NEW_EMAIL, Password: 'long-password' });
+    await pressButton('Send code');
+  }
+
+  async function submitCode(response) {
+    app.api.setResponse('PUT', '/api/account/email', response);
+    await fillFields({ Code: '123456' });
+    await pressButton('Verify');
+  }
+
+  test('submits the code with the new address', async () => {
+    await requestCode();
+
+    await submitCode({ schema: userSchema, body: buildUser({ email: NEW_EMAIL }) });
+
+    await screen.findByText('Email changed');
+    const [request] = app.api.getRequests('PUT', '/api/account/email');
+    expect(request.body).toEqual({ email: NEW_EMAIL, code: '123456' });
+  });
+
+  test.each(['INCORRECT_PASSWORD', 'EMAIL_ALREADY_USED'])(
+    'shows %s and keeps the typed address',
+    async (errorCode) => {
+      const response = buildErrorResponse(errorCode);
+
+      await requestCode(response);
+
+      expect(await screen.findByText(response.error.message)).toBeVisible();
+      expect(screen.getByLabelText('New email')).toHaveDisplayValue(NEW_EMAIL);
+    },
+  );
+
+  test('names a wrong code', async () => {
+    const response = buildErrorResponse('INVALID_CODE');
+    await requestCode();
+
+    await submitCode(response);
+
+    expect(await screen.findByText(response.error.message)).toBeVisible();
+  });
+
+  test('sends a new code without asking for the password again', async () => {
+    await requestCode();
+
+    await pressButton('Send a new code');
+
+    await screen.findByText('New code sent');
+    const [firstRequest, secondRequest] = app.api.getRequests('POST', CODE_PATH);
+    expect(secondRequest.body).toEqual(firstRequest.body);
+  });
+
+  test('returns from the code to the typed address', async () => {
+    await requestCode();
+
+    await pressButton('Use a different email');
+
+    expect(await screen.findByLabelText('New email')).toHaveDisplayValue(NEW_EMAIL);
+  });
+
+  test('opens from Verify Email', async () => {
+    app.api.setResponse('PUT', '/api/account/verification-code', { status: 204 });
+    const user = buildUser({ isEmailVerified: false });
+    await app.render({ user, route: { name: 'VerifyEmail' } });
+
+    await pressButton('Use a different email');
+
+    expect(await screen.findByLabelText('New email')).toBeVisible();
+  });
+});
+
 test('Sign out everywhere stays signed in when the server is unreachable', async () => {
   app.api.setResponse('DELETE', '/api/sessions', 'networkError');
   await app.render({ route: { name: 'AccountDetail' } });

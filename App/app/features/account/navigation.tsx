@@ -1,6 +1,7 @@
 import { MODAL_OPTIONS, RootStack } from '@app/navigation/RootStack';
 
 import { AccountDetailScreen } from './screens/AccountDetailScreen';
+import { ChangeEmailScreen } from './screens/ChangeEmailScreen';
 import { ChangePasswordScreen } from './screens/ChangePasswordScreen';
 import { DeleteAccountScreen } from './screens/DeleteAccountScreen';
 import { NameEditScreen } from './screens/NameEditScreen';
@@ -11,6 +12,7 @@ declare module '@app/navigation/RootStack' {
   interface RouteParams {
     AccountDetail: undefined;
     Privacy: undefined;
+    ChangeEmail: undefined;
     ChangePassword: undefined;
     DeleteAccount: undefined;
     NameEdit: undefined;
@@ -23,6 +25,7 @@ export const accountScreens = (
     <RootStack.Screen name="AccountDetail" component={AccountDetailScreen} />
     <RootStack.Screen name="Privacy" component={PrivacyScreen} />
     <RootStack.Group screenOptions={MODAL_OPTIONS}>
+      <RootStack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
       <RootStack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <RootStack.Screen name="NameEdit" component={NameEditScreen} />

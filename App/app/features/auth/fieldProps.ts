@@ -21,6 +21,13 @@ export const EMAIL_FIELD_PROPS: FieldRowProps = {
   autoCorrect: false,
 };
 
+export const NEW_EMAIL_FIELD_PROPS: FieldRowProps = {
+  ...EMAIL_FIELD_PROPS,
+  label: 'New email',
+  // iOS would fill a `username` field with the old address when it fills the password.
+  textContentType: 'emailAddress',
+};
+
 export const PASSWORD_FIELD_PROPS: FieldRowProps = {
   label: 'Password',
   placeholder: 'Your password',

@@ -1,6 +1,6 @@
 import { type Database, executeStatement } from '../../database/query.ts';
 
-export type CodePurpose = 'verify_email' | 'reset_password';
+export type CodePurpose = 'verify_email' | 'change_email' | 'reset_password';
 
 interface StoredCode {
   userId: string;

@@ -24,6 +24,12 @@ const EMAIL_TEXTS_BY_PURPOSE = {
     instruction: 'In Tapsake, open More, choose “Verify email” and enter this code.',
     footer: 'If you didn’t create a Tapsake account, you can ignore this email.',
   },
+  change_email: {
+    subject: 'Confirm your new email for Tapsake',
+    heading: 'Confirm your new email',
+    instruction: 'Enter this code in Tapsake to use this address for your account.',
+    footer: 'If you didn’t ask for this, you can ignore this email.',
+  },
   reset_password: {
     subject: 'Reset your Tapsake password',
     heading: 'Reset your password',
@@ -32,9 +38,18 @@ const EMAIL_TEXTS_BY_PURPOSE = {
   },
 };
 
-/** The hash is keyed, because six digits could be recovered from a plain hash by enumeration. */
-function hashCode({ config }: ServerContext, code: string): Buffer {
-  return createHmac('sha256', config.secretKey).update(code).digest();
+/** A user, and the address that the code is sent to. */
+interface CodeRecipient {
+  id: string;
+  email: string;
+}
+
+/**
+ * The hash is keyed, because six digits could be recovered from a plain hash by enumeration.
+ * It covers `email`, so a code is valid only for the address that received it.
+ */
+function hashCode({ config }: ServerContext, email: string, code: string): Buffer {
+  return createHmac('sha256', config.secretKey).update(`${email}:${code}`).digest();
 }
 
 export async function consumeCodeRateLimits(
@@ -50,11 +65,11 @@ export async function consumeCodeRateLimits(
 export async function issueCode(
   context: ServerContext,
   transaction: PoolClient,
-  user: { id: string; email: string },
+  { id: userId, email }: CodeRecipient,
   purpose: CodePurpose,
 ): Promise<void> {
   const code = String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
-  const storedCode = { userId: user.id, purpose, codeHash: hashCode(context, code) };
+  const storedCode = { userId, purpose, codeHash: hashCode(context, email, code) };
   const now = dayjs(context.clock.getCurrentTime());
   const expiresAt = now.add(EMAIL_CODE_LIFETIME_MINUTES, 'minute').toDate();
   await replaceCode(transaction, storedCode, expiresAt);
@@ -62,7 +77,7 @@ export async function issueCode(
   const { instruction, ...texts } = EMAIL_TEXTS_BY_PURPOSE[purpose];
   await enqueueEmail(transaction, {
     ...texts,
-    to: user.email,
+    to: email,
     paragraphs: [`${instruction} It works for ${EMAIL_CODE_LIFETIME_MINUTES} minutes.`],
     code,
   });
@@ -71,12 +86,12 @@ export async function issueCode(
 /** Accepts a code once, or throws INVALID_CODE. No transaction: a failed attempt must persist. */
 export async function redeemCode(
   context: ServerContext,
-  userId: string,
+  { id: userId, email }: CodeRecipient,
   purpose: CodePurpose,
   code: string,
 ): Promise<void> {
   const { pool, clock } = context;
-  const storedCode = { userId, purpose, codeHash: hashCode(context, code) };
+  const storedCode = { userId, purpose, codeHash: hashCode(context, email, code) };
   const isRedeemed =
     (await consumeAttempt(pool, storedCode, clock.getCurrentTime())) &&
     (await deleteMatchingCode(pool, storedCode));

@@ -35,7 +35,7 @@ export async function verifyEmail(
   code: string,
 ): Promise<User> {
   if (!user.isEmailVerified) {
-    await redeemCode(context, user.id, 'verify_email', code);
+    await redeemCode(context, user, 'verify_email', code);
     await markEmailVerified(context.pool, user.id, context.clock.getCurrentTime());
   }
   return getUser(context, user.id);

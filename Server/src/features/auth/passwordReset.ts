@@ -25,7 +25,7 @@ export async function resetPassword(
 ): Promise<Session> {
   const user = await findCredentials(context.pool, email);
   if (!user) throw new RequestError('INVALID_CODE');
-  await redeemCode(context, user.id, 'reset_password', code);
+  await redeemCode(context, { id: user.id, email }, 'reset_password', code);
   requireNotSuspended(context, user);
 
   const passwordHash = await hashPassword(newPassword);

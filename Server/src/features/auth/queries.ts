@@ -1,4 +1,7 @@
+import { DatabaseError } from 'pg';
+
 import { type Database, executeStatement, queryOptionalRow } from '../../database/query.ts';
+import { RequestError } from '../../http/RequestError.ts';
 
 export interface SessionUser {
   id: string;
@@ -94,4 +97,20 @@ export async function markEmailVerified(
     'UPDATE users SET email_verified_at = $2 WHERE id = $1 AND email_verified_at IS NULL',
     [userId, now],
   );
+}
+
+/** Throws EMAIL_ALREADY_USED when another account has `email`. */
+export async function updateVerifiedEmail(
+  database: Database,
+  userId: string,
+  email: string,
+  now: Date,
+): Promise<void> {
+  const sql = 'UPDATE users SET email = $2, email_verified_at = $3 WHERE id = $1';
+  try {
+    await executeStatement(database, sql, [userId, email, now]);
+  } catch (error) {
+    const isDuplicate = error instanceof DatabaseError && error.constraint === 'users_unique_email';
+    throw isDuplicate ? new RequestError('EMAIL_ALREADY_USED') : error;
+  }
 }

@@ -48,3 +48,10 @@ export const DAILY_CODES_BY_EMAIL: RateLimit = {
   maxCount: 10,
   windowSeconds: DAY_SECONDS,
 };
+
+/** Bounds the emails that one account can have sent to addresses of its choice. */
+export const EMAIL_CHANGE_CODES_BY_USER: RateLimit = {
+  name: 'emailChangeCodesByUser',
+  maxCount: 10,
+  windowSeconds: DAY_SECONDS,
+};

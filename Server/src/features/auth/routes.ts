@@ -1,7 +1,9 @@
 import type { Router } from 'express';
 
 import {
+  changeEmailRequestSchema,
   changePasswordRequestSchema,
+  emailChangeCodeRequestSchema,
   resetCodeRequestSchema,
   resetPasswordRequestSchema,
   signInRequestSchema,
@@ -13,6 +15,7 @@ import type { ServerContext } from '../../context.ts';
 import { runTransaction } from '../../database/runTransaction.ts';
 import { consumeRateLimit, getClientAddress } from '../../http/rateLimit.ts';
 import { authenticateUser } from './authenticateUser.ts';
+import { changeEmail, sendEmailChangeCode } from './emailChange.ts';
 import { ensureVerificationCode, sendVerificationCode, verifyEmail } from './emailVerification.ts';
 import { changePassword } from './passwordChange.ts';
 import { resetPassword, sendResetCode } from './passwordReset.ts';
@@ -58,6 +61,17 @@ export function registerAuthRoutes(router: Router, context: ServerContext): void
     const user = await authenticateUser(context, request);
     const { code } = verifyEmailRequestSchema.parse(request.body);
     response.json(await verifyEmail(context, user, code));
+  });
+
+  router.post('/account/email-change-code', async (request, response) => {
+    const user = await authenticateUser(context, request);
+    await sendEmailChangeCode(context, user, emailChangeCodeRequestSchema.parse(request.body));
+    response.sendStatus(204);
+  });
+
+  router.put('/account/email', async (request, response) => {
+    const user = await authenticateUser(context, request);
+    response.json(await changeEmail(context, user, changeEmailRequestSchema.parse(request.body)));
   });
 
   router.put('/account/password', async (request, response) => {

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { requestApproval } from '@tapsake/dev/testing/billingFixtures';
 import { lapseOrgPlan } from '@tapsake/dev/testing/orgHelpers';
 import { readEmailedCode } from '@tapsake/dev/testing/readEmailedCode';
@@ -12,6 +14,16 @@ const newPassword = 'correct horse battery';
 async function requestResetCode({ server, owner: { client, email } }: Scenario) {
   await client.post('/api/password-reset-codes', { email });
   return { code: await readEmailedCode(server, email) };
+}
+
+function generateNewEmail() {
+  return Promise.resolve({ newEmail: `${randomUUID()}@example.com` });
+}
+
+async function requestEmailChangeCode({ server }: Scenario, { client }: UserFixture) {
+  const { newEmail } = await generateNewEmail();
+  await client.post('/api/account/email-change-code', { email: newEmail, password });
+  return { newEmail, code: await readEmailedCode(server, newEmail) };
 }
 
 async function lapsePlan({ server, org }: Scenario, caller: UserFixture) {
@@ -43,6 +55,16 @@ export const ACCOUNT_ROUTES: RouteTable = {
   'DELETE /api/account': {
     access: { ...ANY_USER, owner: 409, otherOrgOwner: 409 },
     body: { password },
+  },
+  'POST /api/account/email-change-code': {
+    access: ANY_USER,
+    setUpCaller: generateNewEmail,
+    body: { email: ':newEmail', password },
+  },
+  'PUT /api/account/email': {
+    access: ANY_USER,
+    setUpCaller: requestEmailChangeCode,
+    body: { email: ':newEmail', code: ':code' },
   },
   'PUT /api/account/password': {
     access: ANY_USER,

@@ -28,7 +28,7 @@ export function DeleteAccountForm() {
       void deleteStoredUserData(storage, user.id);
       showToast({ tone: 'success', title: 'Account deleted' });
     },
-    fieldError: { code: 'INCORRECT_PASSWORD', name: 'password' },
+    fieldErrors: [{ code: 'INCORRECT_PASSWORD', name: 'password' }],
   });
 
   return (

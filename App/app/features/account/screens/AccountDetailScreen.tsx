@@ -34,6 +34,7 @@ export function AccountDetailScreen({ navigation }: ScreenProps<'AccountDetail'>
           <ListRow title="Time zone" detail={formatTimeZone(user.timeZone)} />
         </ListSection>
         <ListSection label="Security" footer="Lost a phone? Sign out everywhere to lock it out.">
+          <ListRow title="Change email" onPress={() => navigation.navigate('ChangeEmail')} />
           <ListRow title="Change password" onPress={() => navigation.navigate('ChangePassword')} />
           <SignOutEverywhereRow />
         </ListSection>

@@ -21,7 +21,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
       navigation.goBack();
       showToast({ tone: 'success', title: 'Password changed' });
     },
-    fieldError: { code: 'INCORRECT_PASSWORD', name: 'currentPassword' },
+    fieldErrors: [{ code: 'INCORRECT_PASSWORD', name: 'currentPassword' }],
   });
 
   return (

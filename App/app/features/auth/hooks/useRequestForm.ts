@@ -13,8 +13,8 @@ interface RequestFormOptions<Values extends FieldValues, Result> {
   defaultValues: DefaultValues<Values>;
   sendRequest: (values: Values) => Promise<Result>;
   onSuccess: (result: Result, values: Values) => void;
-  /** The server error that is shown under a field. Any other becomes `errorMessage`. */
-  fieldError?: { code: ErrorCode; name: FieldPath<Values> };
+  /** The server errors that are shown under a field. Any other becomes `errorMessage`. */
+  fieldErrors?: { code: ErrorCode; name: FieldPath<Values> }[];
 }
 
 /** A form whose values are the body of one request. */
@@ -23,7 +23,7 @@ export function useRequestForm<Values extends FieldValues, Result>({
   defaultValues,
   sendRequest,
   onSuccess,
-  fieldError,
+  fieldErrors = [],
 }: RequestFormOptions<Values, Result>) {
   const { control, formState, getValues, handleSubmit, setError, setFocus } = useForm({
     resolver: zodResolver(schema),
@@ -33,7 +33,7 @@ export function useRequestForm<Values extends FieldValues, Result>({
     mutationFn: sendRequest,
     onSuccess,
     onError(error) {
-      const name = fieldError && hasErrorCode(error, fieldError.code) ? fieldError.name : 'root';
+      const name = fieldErrors.find(({ code }) => hasErrorCode(error, code))?.name ?? 'root';
       setError(name, { message: getErrorMessage(error) }, { shouldFocus: true });
     },
   });

@@ -27,7 +27,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
       setSession(session);
       showToast({ tone: 'success', title: 'Password changed' });
     },
-    fieldError: { code: 'INVALID_CODE', name: 'code' },
+    fieldErrors: [{ code: 'INVALID_CODE', name: 'code' }],
   });
 
   return (

@@ -28,7 +28,7 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>) {
     defaultValues: { displayName: '', email, password: '', timeZone },
     sendRequest: (values) => api.post<Session>('/api/users', values),
     onSuccess: (session) => setSession(session),
-    fieldError: { code: 'EMAIL_ALREADY_USED', name: 'email' },
+    fieldErrors: [{ code: 'EMAIL_ALREADY_USED', name: 'email' }],
   });
   useDiscardGuard(form.isDirty && !form.isPending);
 
