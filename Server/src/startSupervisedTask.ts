@@ -17,13 +17,15 @@ export async function startSupervisedTask(
   const { signal } = stopController;
   const firstStart = Promise.withResolvers<undefined>();
 
+  async function delayRestart(err: unknown): Promise<void> {
+    if (signal.aborted) return;
+    logger.warn({ err, taskName }, 'Background task failed; restarting');
+    await setTimeout(RESTART_DELAY_MS);
+  }
+
   async function runUntilStopped(): Promise<void> {
     while (!signal.aborted) {
-      await runTask(signal, () => firstStart.resolve(undefined)).catch(async (err: unknown) => {
-        if (signal.aborted) return;
-        logger.warn({ err, taskName }, 'Background task failed; restarting');
-        await setTimeout(RESTART_DELAY_MS);
-      });
+      await runTask(signal, () => firstStart.resolve(undefined)).catch(delayRestart);
     }
   }
 

@@ -40,6 +40,8 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       return;
     }
     const { status, code, message } = requestError;
-    response.status(status).type('json').json({ error: { code, message } });
+    // A failed download has already set the type and the cache lifetime of its file.
+    response.type('json').set('Cache-Control', 'no-store');
+    response.status(status).json({ error: { code, message } });
   };
 }

@@ -7,6 +7,8 @@ import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { ServerContext } from '../context.ts';
 import { RequestError } from './RequestError.ts';
 
+const IPV6_NETWORK_BYTE_COUNT = 8;
+
 export interface RateLimit {
   name: string;
   maxCount: number;
@@ -17,7 +19,7 @@ export interface RateLimit {
 export function getClientAddress(request: Request): string {
   const { ip = '' } = request;
   if (!ipaddr.isValid(ip)) return ip;
-  return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
+  return ipaddr.process(ip).toByteArray().slice(0, IPV6_NETWORK_BYTE_COUNT).join('.');
 }
 
 function createLimiter({ pool }: ServerContext, limit: RateLimit): RateLimiterPostgres {

@@ -11,7 +11,7 @@ const MAX_QUEUED_FRAME_COUNT = 8;
 const MAX_FRAME_COUNT_PER_HEARTBEAT = 2_000;
 const POLICY_VIOLATION_CLOSE_CODE = 1008;
 
-export interface Credentials {
+export interface SocketCredentials {
   token: string;
   caller: ChatCaller;
 }
@@ -21,7 +21,7 @@ type FrameHandler = (frame: string) => Promise<ServerEvent | null>;
 
 /** An authenticated socket, with bounds on the memory and the work that its client can cause. */
 export class Connection {
-  readonly credentials: Credentials;
+  readonly credentials: SocketCredentials;
   readonly #socket: WebSocket;
   readonly #handleFrame: FrameHandler;
   #frameQueue = Promise.resolve();
@@ -30,7 +30,7 @@ export class Connection {
   #isClosedByServer = false;
   #frameCount = 0;
 
-  constructor(socket: WebSocket, credentials: Credentials, handleFrame: FrameHandler) {
+  constructor(socket: WebSocket, credentials: SocketCredentials, handleFrame: FrameHandler) {
     this.credentials = credentials;
     this.#socket = socket;
     this.#handleFrame = handleFrame;

@@ -6,7 +6,7 @@ import type { ServerContext } from '../context.ts';
 import { getBearerToken } from '../features/auth/authenticateUser.ts';
 import { findCaller } from '../features/chat/authenticateCaller.ts';
 import { readFinderCookie } from '../features/chat/finderCookie.ts';
-import type { Credentials } from './Connection.ts';
+import type { SocketCredentials } from './Connection.ts';
 
 function getSubprotocolToken(request: IncomingMessage): string | undefined {
   return request.headers['sec-websocket-protocol']
@@ -19,7 +19,7 @@ function getSubprotocolToken(request: IncomingMessage): string | undefined {
 export async function authenticateHandshake(
   { config, pool }: ServerContext,
   request: IncomingMessage,
-): Promise<Credentials | null> {
+): Promise<SocketCredentials | null> {
   // The same-origin policy does not cover sockets, so another site could use the browser's cookie.
   const isSameOrigin = request.headers.origin === config.publicUrl;
   const cookieToken = isSameOrigin ? readFinderCookie(request) : undefined;

@@ -50,7 +50,8 @@ export async function dispatchEvent(
     case 'message.new': {
       const { type, threadId, messageId } = event;
       const connections = await listThreadConnections(threadId);
-      const message = connections.length > 0 && (await findMessage(database, messageId));
+      if (connections.length === 0) break;
+      const message = await findMessage(database, messageId);
       if (message) broadcastEvent(connections, { type, threadId, message });
       break;
     }

@@ -8,7 +8,7 @@ import { MAX_SOCKET_FRAME_BYTES } from '@tapsake/data/limits';
 
 import type { ServerContext } from '../context.ts';
 import { authenticateHandshake } from './authenticateHandshake.ts';
-import { Connection, type Credentials } from './Connection.ts';
+import { Connection, type SocketCredentials } from './Connection.ts';
 import { ConnectionRegistry } from './ConnectionRegistry.ts';
 import { closeRevokedConnections, dispatchEvent } from './dispatchEvent.ts';
 import { handleFrame } from './handleFrame.ts';
@@ -28,7 +28,7 @@ export async function startSocketServer(context: ServerContext, httpServer: http
   });
   const logSocketError = (err: unknown) => logger.debug({ err }, 'Socket failed');
 
-  function serveConnection(socket: WebSocket, credentials: Credentials): void {
+  function serveConnection(socket: WebSocket, credentials: SocketCredentials): void {
     const connection = new Connection(socket, credentials, (frame) =>
       handleFrame(context, credentials.caller, frame),
     );

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { after, before, describe, test } from 'node:test';
 
 import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
 
@@ -7,12 +7,13 @@ import { createApiRouter } from '../http/createApiRouter.ts';
 import { createWebRouter } from '../web/createWebRouter.ts';
 import { ALL_ROUTES } from './routeTables/allRoutes.ts';
 import { PAGE_ROUTES } from './routeTables/pageRoutes.ts';
-import { prepareRequest } from './support/routeRequests.ts';
+import { isReadRoute, listAcceptedCallers, prepareRequest } from './support/routeRequests.ts';
 import { createScenario } from './support/scenario.ts';
 
 const NON_MEMBER_NAMES = ['removedMember', 'otherOrgOwner'];
 
 const server = await setUpTestServer();
+const readOnlyScenario = await createScenario(server);
 
 function listRoutes(router) {
   return router.stack.flatMap(({ route, handle }) => {
@@ -37,6 +38,11 @@ async function discardPendingJobs() {
     'SELECT graphile_worker.complete_jobs(array(SELECT id FROM graphile_worker.jobs))',
   );
   await server.waitForJobs();
+}
+
+/** A support message emails every staff user, so those of earlier routes would multiply the jobs. */
+function revokeStaffAccess() {
+  return server.pool.query('UPDATE users SET is_staff = false WHERE is_staff');
 }
 
 async function assertRejectedWithoutChanges(scenario, route, callerNames) {
@@ -93,20 +99,32 @@ test('the route tables list every page', () => {
   );
 });
 
-for (const [route, { access, setUp }] of Object.entries(ALL_ROUTES)) {
-  const acceptedNames = Object.keys(access).filter((callerName) => access[callerName] === 'ok');
+for (const [route, routeCase] of Object.entries(ALL_ROUTES)) {
+  const { access, setUp } = routeCase;
+  const acceptedNames = listAcceptedCallers(routeCase);
   const rejectedNames = Object.keys(access).filter((callerName) => access[callerName] !== 'ok');
   // A route that is open to non-members changes only the caller's own records.
-  const changesScenario = !route.startsWith('GET') && access.removedMember !== 'ok';
+  const changesScenario = !isReadRoute(route) && access.removedMember !== 'ok';
 
-  test(`${route} answers each caller as its table states`, async () => {
-    let scenario = await createScenario(server, setUp);
+  describe(route, () => {
+    let scenario;
+    before(async () => {
+      scenario =
+        isReadRoute(route) && !setUp ? readOnlyScenario : await createScenario(server, setUp);
+    });
+    after(revokeStaffAccess);
 
-    if (rejectedNames.length > 0)
-      await assertRejectedWithoutChanges(scenario, route, rejectedNames);
+    if (rejectedNames.length > 0) {
+      test(`rejects ${rejectedNames.join(', ')} without a change`, async () => {
+        await assertRejectedWithoutChanges(scenario, route, rejectedNames);
+      });
+    }
+
     for (const [index, callerName] of acceptedNames.entries()) {
-      if (changesScenario && index > 0) scenario = await createScenario(server, setUp);
-      await assertAccepted(scenario, route, callerName);
+      test(`accepts ${callerName}`, async () => {
+        if (changesScenario && index > 0) scenario = await createScenario(server, setUp);
+        await assertAccepted(scenario, route, callerName);
+      });
     }
   });
 }

@@ -11,7 +11,7 @@ import { openTestSocket } from '@tapsake/dev/testing/openTestSocket';
 
 import { ALL_ROUTES } from './routeTables/allRoutes.ts';
 import { applyMutation, mutationArbitrary } from './support/mutations.ts';
-import { prepareRequest } from './support/routeRequests.ts';
+import { isReadRoute, listAcceptedCallers, prepareRequest } from './support/routeRequests.ts';
 import { createScenario } from './support/scenario.ts';
 import { setUpDeployment } from './support/setUpDeployment.ts';
 
@@ -21,12 +21,14 @@ const instance = await (await setUpDeployment()).startInstance();
 const readOnlyScenario = await createScenario(instance);
 
 for (const [route, routeCase] of Object.entries(ALL_ROUTES)) {
-  const isRead = route.startsWith('GET');
+  const isRead = isReadRoute(route);
+  // Every read is also sent a `cursor`.
+  const hasInput =
+    isRead || route.includes('/:') || routeCase.body || routeCase.query || routeCase.file;
+  if (!hasInput) continue;
 
   async function prepareValidRequest() {
-    const [callerName = 'nobody'] = Object.keys(routeCase.access).filter(
-      (name) => routeCase.access[name] === 'ok',
-    );
+    const [callerName = 'anonymous'] = listAcceptedCallers(routeCase);
     const scenario =
       isRead && !routeCase.setUp
         ? readOnlyScenario
@@ -35,15 +37,16 @@ for (const [route, routeCase] of Object.entries(ALL_ROUTES)) {
   }
 
   test(`${route} has no server error for a mutated request`, async () => {
-    let request;
-    for (const mutation of await fc.sample(mutationArbitrary, {
+    const mutations = await fc.sample(mutationArbitrary, {
       seed: crc32(route),
       numRuns: RUN_COUNT,
-    })) {
+    });
+    let request;
+    for (const mutation of mutations) {
       request ??= await prepareValidRequest();
       const input = request.buildInput();
       if (isRead) input.query = { ...input.query, cursor: undefined };
-      if (!applyMutation(input, mutation)) return;
+      applyMutation(input, mutation);
 
       const { status } = await request.send(input);
 

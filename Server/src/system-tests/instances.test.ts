@@ -17,14 +17,16 @@ import { waitUntil } from '@tapsake/dev/testing/waitUntil';
 import { enqueueJob } from '../jobs/enqueueJob.ts';
 import { setUpDeployment } from './support/setUpDeployment.ts';
 
+const PROGRESS_TIMEOUT_MS = 90_000;
+
 const { pool, smtp, startInstance, waitForJobs } = await setUpDeployment();
 // Both migrate the empty database at the same time.
-const [first, second] = await Promise.all([startInstance(), startInstance()]);
+const [firstInstance, secondInstance] = await Promise.all([startInstance(), startInstance()]);
 
 describe('two instances', () => {
   test('delivers a message to a socket on the other instance', async () => {
-    const { owner, finder, threadId } = await createFoundThreadFixture(first);
-    const ownerSocket = await openTestSocket(second, owner);
+    const { owner, finder, threadId } = await createFoundThreadFixture(firstInstance);
+    const ownerSocket = await openTestSocket(secondInstance, owner);
 
     await postMessage(finder, threadId, 'Found at café');
 
@@ -32,9 +34,9 @@ describe('two instances', () => {
   });
 
   test('delivers a read receipt to a socket on the other instance', async () => {
-    const { owner, finder, threadId } = await createFoundThreadFixture(first);
+    const { owner, finder, threadId } = await createFoundThreadFixture(firstInstance);
     await postMessage(finder, threadId);
-    const finderSocket = await openTestSocket(second, finder);
+    const finderSocket = await openTestSocket(secondInstance, finder);
 
     await owner.client.put(`/api/threads/${threadId}/read`, { sequence: 1 });
 
@@ -45,8 +47,8 @@ describe('two instances', () => {
   });
 
   test('enforces a block on a socket on the other instance', async () => {
-    const { owner, finder, threadId } = await createFoundThreadFixture(first);
-    const finderSocket = await openTestSocket(second, finder);
+    const { owner, finder, threadId } = await createFoundThreadFixture(firstInstance);
+    const finderSocket = await openTestSocket(secondInstance, finder);
 
     await owner.client.put(`/api/threads/${threadId}/block`);
     await finderSocket.waitForEvent('thread.blocked');
@@ -56,8 +58,8 @@ describe('two instances', () => {
   });
 
   test('closes the socket of a session that the other instance revoked', async () => {
-    const user = await createUserFixture(first);
-    const socket = await openTestSocket(second, user);
+    const user = await createUserFixture(firstInstance);
+    const socket = await openTestSocket(secondInstance, user);
 
     await user.client.delete('/api/sessions/current');
 
@@ -69,7 +71,7 @@ describe('two instances', () => {
     const hoursBehindUtc = new Date().getUTCHours() - 12;
     const timeZone = `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
     const loans = await Array.fromAsync({ length: 5 }, () =>
-      createLoanFixture(first, { dueAt: '2020-01-01', timeZone }),
+      createLoanFixture(firstInstance, { dueAt: '2020-01-01', timeZone }),
     );
 
     await Promise.all(Array.from({ length: 8 }, () => enqueueJob(pool, 'sendLoanReminders', {})));
@@ -86,12 +88,13 @@ describe('two instances', () => {
 
 describe('faults during writes', () => {
   /** A thread, the ids of the messages that its finder will send, and its owner's view of it. */
-  async function createConversation(messageCount) {
-    const fixture = await createFoundThreadFixture(first);
+  async function createWorkload(messageCount) {
+    const fixture = await createFoundThreadFixture(firstInstance);
     let state = { thread: await fetchThread(fixture.owner, fixture.threadId), messages: [] };
     return {
       ...fixture,
       messageIds: Array.from({ length: messageCount }, () => randomUUID()),
+      acknowledgedIds: [],
       ownerStore: { getState: () => state, setState: (nextState) => (state = nextState) },
     };
   }
@@ -104,23 +107,25 @@ describe('faults during writes', () => {
   }
 
   /** Resends each message until it is acknowledged, and never after that. */
-  async function sendMessages({ finder, threadId, messageIds }, getInstance) {
+  async function sendMessages({ finder, threadId, messageIds, acknowledgedIds }, getInstance) {
     for (const id of messageIds) {
       await waitUntil(async () => {
         finder.client.defaults.baseURL = getInstance().url;
         const response = await postMessage(finder, threadId, 'Hello', { id }).catch(() => null);
         return response?.status === 201;
       });
+      acknowledgedIds.push(id);
     }
   }
 
-  function waitForDelivery({ ownerStore }, messageCount) {
-    return waitUntil(() => ownerStore.getState().messages.length >= messageCount, 60_000);
+  /** Socket delivery can lag until every write is done, so it cannot time a fault. */
+  function waitForAcknowledgements({ acknowledgedIds }, messageCount) {
+    return waitUntil(() => acknowledgedIds.length >= messageCount, PROGRESS_TIMEOUT_MS);
   }
 
-  async function assertStoredAndDeliveredOnce(conversation) {
-    const { threadId, messageIds, ownerStore } = conversation;
-    await waitForDelivery(conversation, messageIds.length);
+  async function assertStoredAndDeliveredOnce({ threadId, messageIds, ownerStore }) {
+    const listDeliveredIds = () => ownerStore.getState().messages.map(({ id }) => id);
+    await waitUntil(() => listDeliveredIds().length >= messageIds.length, PROGRESS_TIMEOUT_MS);
     const { rows } = await pool.query(
       'SELECT id FROM messages WHERE thread_id = $1 ORDER BY sequence',
       [threadId],
@@ -129,40 +134,37 @@ describe('faults during writes', () => {
       rows.map(({ id }) => id),
       messageIds,
     );
-    assert.deepEqual(
-      ownerStore.getState().messages.map(({ id }) => id),
-      messageIds,
-    );
+    assert.deepEqual(listDeliveredIds(), messageIds);
   }
 
   test('keeps each message once when every database connection is dropped', async (t) => {
-    const conversations = await Array.fromAsync({ length: 5 }, () => createConversation(30));
-    conversations.forEach((conversation) => connectOwner(t, second, conversation));
+    const workloads = await Array.fromAsync({ length: 5 }, () => createWorkload(30));
+    workloads.forEach((workload) => connectOwner(t, secondInstance, workload));
 
-    const writes = conversations.map((conversation) => sendMessages(conversation, () => first));
-    await waitForDelivery(conversations[0], 5);
+    const writes = workloads.map((workload) => sendMessages(workload, () => firstInstance));
+    await waitForAcknowledgements(workloads[0], 5);
     await pool.query(
       `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
        WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`,
     );
     await Promise.all(writes);
 
-    await Promise.all(conversations.map(assertStoredAndDeliveredOnce));
+    await Promise.all(workloads.map(assertStoredAndDeliveredOnce));
   });
 
-  // This test is last because it kills `first`.
+  // This test is last because it kills `firstInstance`.
   test('keeps each of 1,000 messages once when an instance is killed', async (t) => {
-    let instance = first;
-    const conversations = await Array.fromAsync({ length: 10 }, () => createConversation(100));
-    conversations.forEach((conversation) => connectOwner(t, instance, conversation));
+    let instance = firstInstance;
+    const workloads = await Array.fromAsync({ length: 10 }, () => createWorkload(100));
+    workloads.forEach((workload) => connectOwner(t, instance, workload));
 
-    const writes = conversations.map((conversation) => sendMessages(conversation, () => instance));
-    await waitForDelivery(conversations[0], 30);
-    instance = second;
-    await first.stop('SIGKILL');
+    const writes = workloads.map((workload) => sendMessages(workload, () => instance));
+    await waitForAcknowledgements(workloads[0], 30);
+    instance = secondInstance;
+    await firstInstance.stop('SIGKILL');
     await Promise.all(writes);
-    conversations.forEach((conversation) => connectOwner(t, second, conversation));
+    workloads.forEach((workload) => connectOwner(t, secondInstance, workload));
 
-    await Promise.all(conversations.map(assertStoredAndDeliveredOnce));
+    await Promise.all(workloads.map(assertStoredAndDeliveredOnce));
   });
 });

@@ -47,6 +47,13 @@ function reportFoundItem(item) {
   });
 }
 
+/** Returns the path of the stored photo. */
+async function uploadPhoto(owner, item) {
+  const form = buildUploadForm(await createImageFixture(), 'photo.jpg');
+  const { photoUrl } = (await owner.client.put(`/api/items/${item.id}/photo`, form)).data;
+  return new URL(photoUrl, instance.url).pathname;
+}
+
 describe('configuration', () => {
   test('documents exactly the variables that the server runs with', async () => {
     const expectedNames = new Set(['HOST', 'PORT', ...Object.keys(deployment.environment)]);
@@ -82,6 +89,16 @@ test('serves the recovery loop from sign-up to the owner’s reply', async () =>
   assert.match((await browser.get(threadPath)).data, /On my way/);
 });
 
+test('does not let a client cache the error of a failed download', async () => {
+  const { owner, item } = await signUpWithLostItem();
+  const photoPath = await uploadPhoto(owner, item);
+
+  const response = await owner.client.get(photoPath, { headers: { Range: 'bytes=9999999-' } });
+
+  assert.equal(response.status, 400);
+  assert.equal(response.headers['cache-control'], 'no-store');
+});
+
 test('logs no token, email address, message text or coordinate for a failure', async (t) => {
   const { pool, smtp } = deployment;
   smtp.setAvailable(false);
@@ -115,9 +132,11 @@ describe('backups', () => {
     });
   }
 
+  /** Skips the tables that heartbeats and the job schedule change at any time. */
   async function readAllRows({ pool }) {
     const tables = await pool.query(
-      `SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'job_runners'`,
+      `SELECT tablename FROM pg_tables
+       WHERE schemaname = 'public' AND tablename NOT IN ('rate_limits', 'job_runners')`,
     );
     const rowsByTable = {};
     for (const { tablename } of tables.rows) {
@@ -128,9 +147,7 @@ describe('backups', () => {
 
   test('restores every row and file into an empty database and directory', async () => {
     const { owner, item } = await signUpWithLostItem();
-    const form = buildUploadForm(await createImageFixture(), 'photo.jpg');
-    const { photoUrl } = (await owner.client.put(`/api/items/${item.id}/photo`, form)).data;
-    const photoPath = new URL(photoUrl, instance.url).pathname;
+    const photoPath = await uploadPhoto(owner, item);
     await reportFoundItem(item);
     await runDelayedJobs(deployment.pool);
     const restored = await setUpDeployment();

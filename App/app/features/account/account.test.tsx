@@ -96,7 +96,7 @@ describe('Change Email', () => {
   async function requestCode(response = { status: 204 }) {
     app.api.setResponse('POST', CODE_PATH, response);
     await app.render({ route: { name: 'AccountDetail' } });
-    await pressButton('Change email');
+    await pressButton(/^Change email/);
     await fillFields({ 'New email': NEW_EMAIL, Password: 'long-password' });
     await pressButton('Send code');
   }

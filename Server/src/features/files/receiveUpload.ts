@@ -12,6 +12,7 @@ import { consumeRateLimit, getClientAddress, type RateLimit } from '../../http/r
 import { RequestError } from '../../http/RequestError.ts';
 import { ensureUploadDirectory } from './temporaryUploads.ts';
 
+const MAX_FIELD_COUNT = 10;
 const UPLOAD_RATE_LIMIT: RateLimit = { name: 'upload', maxCount: 120, windowSeconds: 600 };
 
 export interface Upload {
@@ -42,7 +43,12 @@ async function parseMultipartBody(
     const middleware = multer({
       dest: await ensureUploadDirectory(context),
       defParamCharset: 'utf8',
-      limits: { fileSize: maxByteCount, files: 1, fields: 10, fieldSize: MAX_JSON_BODY_BYTES / 10 },
+      limits: {
+        fileSize: maxByteCount,
+        files: 1,
+        fields: MAX_FIELD_COUNT,
+        fieldSize: MAX_JSON_BODY_BYTES / MAX_FIELD_COUNT,
+      },
     }).single('file');
     await promisify(middleware)(request, response);
   } catch (cause) {

@@ -92,7 +92,7 @@ export const ACCOUNT_ROUTES: RouteTable = {
   'DELETE /api/billing/subscription': { access: ANY_USER },
   'PUT /api/billing/free-plan': { access: ANY_USER, setUpCaller: lapsePlan },
   'POST /api/billing/webhook': {
-    access: { nobody: 400, owner: 400 },
+    access: { anonymous: 400, owner: 400 },
     body: { event_type: 'PAYMENT.SALE.COMPLETED' },
   },
   'GET /api/billing/approved': { access: PUBLIC },

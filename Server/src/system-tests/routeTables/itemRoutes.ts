@@ -1,8 +1,9 @@
 import { randomBytes } from 'node:crypto';
 
+import type { ItemChanges } from '@tapsake/data/offline/schemas';
 import type { UserFixture } from '@tapsake/dev/testing/userFixtures';
 
-import { addPhoto, IMAGE_FILE } from '../support/scenario.ts';
+import { addPhoto, IMAGE_FILE, type Scenario } from '../support/scenario.ts';
 import { ANY_USER, MANAGERS, MEMBERS } from './access.ts';
 import type { RouteTable } from './RouteTable.ts';
 
@@ -23,6 +24,12 @@ async function reserveTag(caller: UserFixture, itemId?: string) {
     itemId,
   });
   return { uid, code: data.code };
+}
+
+async function fetchChangeCursors({ owner }: Scenario) {
+  const { data } = await owner.client.post<ItemChanges>('/api/item-changes', {});
+  const entries = data.scopes.map(({ scopeId, cursor }) => [scopeId, cursor] as const);
+  return { cursorsByScopeId: Object.fromEntries(entries) };
 }
 
 /** Items, tags, scans and the offline cache. */
@@ -77,6 +84,10 @@ export const ITEM_ROUTES: RouteTable = {
   },
   'GET /api/items/:itemId/scans': { access: MEMBERS, query: { hasPin: true } },
 
-  'POST /api/item-changes': { access: ANY_USER, body: { cursorsByScopeId: {} } },
+  'POST /api/item-changes': {
+    access: ANY_USER,
+    setUp: fetchChangeCursors,
+    body: { cursorsByScopeId: ':cursorsByScopeId' },
+  },
   'GET /api/items/:itemId/snapshot': { access: MEMBERS },
 };

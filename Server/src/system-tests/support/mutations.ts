@@ -1,3 +1,5 @@
+import assert from 'node:assert/strict';
+
 import * as fc from 'fast-check';
 
 const UNKNOWN_ID = '11111111-1111-4111-8111-111111111111';
@@ -64,17 +66,16 @@ function listLeafFields(parent: Fields): { parent: Fields; key: string }[] {
   });
 }
 
-/** Replaces one field of `input`, at any depth. Returns false if `input` has no field. */
+/** Replaces one field of `input`, at any depth. */
 export function applyMutation(
   input: Fields,
   { fieldIndex, value, byteOffset, bytes }: Mutation,
-): boolean {
+): void {
   const fields = listLeafFields(input);
   const field = fields[fieldIndex % fields.length];
-  if (!field) return false;
+  assert.ok(field, 'input has no field to mutate');
   const oldValue = field.parent[field.key];
   field.parent[field.key] = Buffer.isBuffer(oldValue)
     ? Buffer.concat([oldValue.subarray(0, byteOffset % oldValue.length), bytes])
     : value;
-  return true;
 }

@@ -12,6 +12,14 @@ interface RequestInput extends Pick<RouteCase, 'query' | 'body' | 'file'> {
   pathParameters: Record<string, unknown>;
 }
 
+export function isReadRoute(route: string): boolean {
+  return route.startsWith('GET ');
+}
+
+export function listAcceptedCallers({ access }: RouteCase): CallerName[] {
+  return (Object.keys(access) as CallerName[]).filter((callerName) => access[callerName] === 'ok');
+}
+
 function formatField(value: unknown): string {
   return typeof value === 'string' ? value.toWellFormed() : JSON.stringify(value ?? null);
 }

@@ -82,7 +82,7 @@ const CALLER_FACTORIES = {
   recipient: ({ recipient }: Scenario) => recipient,
   staff: ({ server }: Scenario) => createUserFixture(server, { isStaff: true }),
   finder: ({ finder }: Scenario) => finder,
-  nobody: ({ server }: Scenario) => ({ client: createHttpClient(server) }),
+  anonymous: ({ server }: Scenario) => ({ client: createHttpClient(server) }),
 };
 export type CallerName = keyof typeof CALLER_FACTORIES;
 
