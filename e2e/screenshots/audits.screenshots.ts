@@ -65,6 +65,7 @@ test('audit without a network', async ({ server, openPhone }) => {
   await phone.getButton('Pause scanning').click();
   await lapseOrgPlan(server, org);
   await phone.updateSettings({ network: 'online', nfc: 'disabled' });
+  await phone.getText(/^Start of .* not accepted/).click();
   await phone.getButton('Scan tags').click();
   await captureWithText(phone, 'Only on this phone', 'audits/rejected-and-nfc-off');
 

@@ -246,7 +246,7 @@ describe('lines', () => {
   test('searches by serial number', async () => {
     await openAudit({ lines: [drill, { ...saw, serialNumber: 'CS-7741' }] });
 
-    await enterHeaderSearch('Search this audit', 'cs-77');
+    await enterHeaderSearch('Search audit', 'cs-77');
 
     await waitFor(() => expect(screen.queryByText('Drill')).toBeNull());
     expect(screen.getByText('Saw')).toBeVisible();
@@ -415,6 +415,16 @@ describe('discarding', () => {
     await startAuditOffline();
 
     await discardAudit();
+
+    expect(await screen.findByText('No audits yet')).toBeVisible();
+  });
+
+  test('omits a cached audit that the server no longer lists', async () => {
+    const view = await openAudit();
+    await waitFor(() => expect(listStoredKeys(app, /\.audit\.record\./)).toHaveLength(1));
+    await view.unmount();
+
+    await openAuditList();
 
     expect(await screen.findByText('No audits yet')).toBeVisible();
   });

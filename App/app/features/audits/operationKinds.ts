@@ -7,8 +7,8 @@ import type {
 } from '@tapsake/data/audits/schemas';
 
 import { hasErrorCode } from '../../api/ApiError';
-import type { OperationKind } from '../offline/queue/OperationKind';
 import { formatQuantity } from '../../utils/formatCounts';
+import type { OperationKind } from '../offline/queue/OperationKind';
 
 /** Part of the payload of every audit operation. */
 export interface AuditReference {

@@ -3,7 +3,6 @@ import { v4 as generateUuid } from 'uuid';
 import type { Audit, AuditEvent, AuditLine } from '@tapsake/data/audits/schemas';
 
 import { ChangeNotifier } from '../../offline/ChangeNotifier';
-
 import {
   auditDiscardKind,
   auditEventKind,

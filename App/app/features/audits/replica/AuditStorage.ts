@@ -2,6 +2,8 @@ import dayjs from 'dayjs';
 
 import type { Audit, AuditEvent, AuditLine } from '@tapsake/data/audits/schemas';
 
+import type { KeyValueStorage } from '@app/services/KeyValueStorage';
+
 import { getScopeCachePrefix } from '../../offline/cache/cacheKeys';
 import {
   readStoredValues,
@@ -9,7 +11,6 @@ import {
   removeStorageKeys,
   writeStoredValues,
 } from '../../offline/storageBatches';
-import type { KeyValueStorage } from '@app/services/KeyValueStorage';
 
 export const AUDIT_RETENTION_DAYS = 21;
 

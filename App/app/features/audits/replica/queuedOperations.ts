@@ -2,7 +2,6 @@ import type { AuditEvent } from '@tapsake/data/audits/schemas';
 
 import type { OperationQueue } from '../../offline/queue/OperationQueue';
 import { isRejected, type QueueEntry } from '../../offline/queue/QueueEntry';
-
 import {
   AUDIT_OPERATION_KINDS,
   auditEventKind,

@@ -9,12 +9,12 @@ import type { AuditState } from '../replica/AuditReplica';
 
 /** `lineLength` is the number of characters that safely fit on one line of the column. */
 export const REPORT_COLUMNS = [
-  { title: 'No.', widthPercent: 6, lineLength: 6 },
+  { title: 'No.', widthPercent: 5, lineLength: 4 },
   { title: 'Item', widthPercent: 22, lineLength: 24 },
-  { title: 'Serial number', widthPercent: 15, lineLength: 14 },
+  { title: 'Serial number', widthPercent: 18, lineLength: 18 },
   { title: 'Asset no.', widthPercent: 10, lineLength: 9 },
-  { title: 'Held by', widthPercent: 13, lineLength: 14 },
-  { title: 'Result and notes', widthPercent: 34, lineLength: 42 },
+  { title: 'Held by', widthPercent: 12, lineLength: 13 },
+  { title: 'Result and notes', widthPercent: 33, lineLength: 42 },
 ];
 
 const TABLE_ORDER: LineGroup[] = ['missing', 'flagged', 'unexpected', 'present'];

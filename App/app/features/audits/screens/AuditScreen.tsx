@@ -60,7 +60,7 @@ function AuditContent({ title, replica, canManage }: Props) {
   return (
     <ScreenLayout
       title={title}
-      search={{ placeholder: 'Search this audit', onChangeText: setSearchText }}
+      search={{ placeholder: 'Search audit', onChangeText: setSearchText }}
       rightAction={isRejected || (isOpen && canManage) ? discardAction : undefined}
     >
       <AuditLineList replica={replica} state={state} search={search} header={header} />
