@@ -1,11 +1,10 @@
-const path = require('node:path');
-
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
+    // The alias is relative because Metro shares its cache between checkouts.
     [
       'module-resolver',
-      { alias: { '@app': path.join(__dirname, 'app') }, extensions: ['.ts', '.tsx'] },
+      { cwd: __dirname, alias: { '@app': './app' }, extensions: ['.ts', '.tsx'] },
     ],
     // zod uses `export * as`, which the React Native preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
