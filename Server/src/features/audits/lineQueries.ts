@@ -29,12 +29,13 @@ const COPY_ITEMS_SQL = `
   INSERT INTO audit_lines (audit_id, revision, is_expected, id, item_id, name, category,
                            serial_number, asset_number, is_lost, last_scanned_at,
                            holder_user_id, borrower_name, tag_uid, site_name)
-  SELECT $1, $2, $3, items.id, items.id, name, category,
+  SELECT $1, $2, $3, items.id, items.id, items.name, category,
          serial_number, asset_number, lost_since IS NOT NULL, last_scanned_at,
          coalesce(items.holder_user_id, loans.borrower_user_id), loans.borrower_name,
-         (SELECT uid FROM tags WHERE item_id = items.id),
-         (SELECT name FROM sites WHERE id = items.site_id)
-  FROM items LEFT JOIN loans ON loans.id = items.open_loan_id`;
+         (SELECT uid FROM tags WHERE item_id = items.id), sites.name
+  FROM items
+  LEFT JOIN sites ON sites.id = items.site_id
+  LEFT JOIN loans ON loans.id = items.open_loan_id`;
 
 const lineCursorSchema = z.tuple([z.int32(), z.string().regex(/^[\w-]+$/)]);
 
@@ -56,13 +57,16 @@ export async function listChangedLines(
   return { lines: page.rows.map(deriveLineResult), nextCursor: page.nextCursor };
 }
 
+/**
+ * Not a prepared statement: a plan that was cached for a small audit would compare each line of a
+ * large one with each of `lineIds`.
+ */
 export async function listLinesById(
   database: Database,
   auditId: string,
   lineIds: string[],
 ): Promise<AuditLine[]> {
-  const lines = await queryRows<AuditLineFields>(
-    database,
+  const { rows: lines } = await database.query<AuditLineFields>(
     `SELECT ${LINE_COLUMNS} FROM audit_lines WHERE audit_id = $1 AND id = ANY ($2)`,
     [auditId, lineIds],
   );
@@ -75,19 +79,18 @@ export function insertExpectedLines(database: Database, audit: Audit): Promise<n
   return executeStatement(database, `${COPY_ITEMS_SQL} WHERE items.site_id = $4`, values);
 }
 
-/** Snapshots those of the items that have no line yet. */
+/** Snapshots items that have no line yet, and returns their lines. */
 export async function insertUnexpectedLines(
   database: Database,
   audit: Audit,
   itemIds: string[],
-): Promise<void> {
-  await executeStatement(
+): Promise<AuditLine[]> {
+  const lines = await queryRows<AuditLineFields>(
     database,
-    `${COPY_ITEMS_SQL} WHERE items.id = ANY (ARRAY(
-       SELECT unnest($4::text[])
-       EXCEPT SELECT id FROM audit_lines WHERE audit_id = $1 AND id = ANY ($4))::uuid[])`,
+    `${COPY_ITEMS_SQL} WHERE items.id = ANY ($4) RETURNING ${LINE_COLUMNS}`,
     [audit.id, audit.revision + 1, false, itemIds],
   );
+  return lines.map(deriveLineResult);
 }
 
 /** Stores the marks and note of each line. Only the line of an unknown tag can be new. */
@@ -120,7 +123,7 @@ export async function updateLineHolders(database: Database, audit: Audit): Promi
   await executeStatement(
     database,
     `WITH holders AS MATERIALIZED (
-       SELECT audit_lines.id, holder.user_id, holder.borrower_name
+       SELECT audit_lines.id, audit_lines.item_id, holder.user_id, holder.borrower_name
        FROM audit_lines
        JOIN audits ON audits.id = audit_lines.audit_id
        LEFT JOIN LATERAL (
@@ -134,11 +137,12 @@ export async function updateLineHolders(database: Database, audit: Audit): Promi
          LIMIT 1) AS holder ON true
        WHERE audits.id = $1
          AND (holder.user_id, holder.borrower_name)
-             IS DISTINCT FROM (audit_lines.holder_user_id, audit_lines.borrower_name)
-         AND audits.org_id = (SELECT org_id FROM items WHERE id = audit_lines.item_id))
+             IS DISTINCT FROM (audit_lines.holder_user_id, audit_lines.borrower_name))
      UPDATE audit_lines
      SET holder_user_id = holders.user_id, borrower_name = holders.borrower_name, revision = $2
-     FROM holders WHERE audit_id = $1 AND audit_lines.id = holders.id`,
-    [audit.id, audit.revision + 1],
+     FROM holders
+     WHERE audit_id = $1 AND audit_lines.id = holders.id
+       AND (SELECT org_id FROM items WHERE id = holders.item_id) = $3`,
+    [audit.id, audit.revision + 1, audit.orgId],
   );
 }

@@ -2,6 +2,7 @@ import type { PoolClient } from 'pg';
 
 import { applyAuditEvent, buildUnknownLine } from '@tapsake/data/audits/lineRules';
 import type {
+  Audit,
   AuditEvent,
   AuditEventsRequest,
   AuditEventsResult,
@@ -25,6 +26,21 @@ import {
 } from './eventQueries.ts';
 import { insertUnexpectedLines, listLinesById, upsertLines } from './lineQueries.ts';
 import { recordEventActivity } from './recordEventActivity.ts';
+
+/** The stored lines of `lineIds` and `items`. An item without a line gets an unexpected one. */
+async function listOrInsertLines(
+  transaction: PoolClient,
+  audit: Audit,
+  lineIds: string[],
+  items: AuditedItem[],
+): Promise<AuditLine[]> {
+  const itemIds = items.map(({ id }) => id);
+  const lines = await listLinesById(transaction, audit.id, [...new Set([...lineIds, ...itemIds])]);
+  const storedIds = new Set(lines.map(({ id }) => id));
+  const unexpectedItemIds = itemIds.filter((id) => !storedIds.has(id));
+  if (unexpectedItemIds.length === 0) return lines;
+  return [...lines, ...(await insertUnexpectedLines(transaction, audit, unexpectedItemIds))];
+}
 
 /**
  * A phone names a tag that it does not know by its UID. This replaces the UID with the id of the
@@ -82,10 +98,8 @@ async function saveEvents(
   const { audit, userId } = access;
   const lineIds = [...new Set(events.map(({ lineId }) => lineId))];
   const items = await lockAuditedItems(transaction, audit.orgId, lineIds);
-  const itemIds = items.map(({ id }) => id);
-  await insertUnexpectedLines(transaction, audit, itemIds);
+  const oldLines = await listOrInsertLines(transaction, audit, lineIds, items);
 
-  const oldLines = await listLinesById(transaction, audit.id, [...lineIds, ...itemIds]);
   const resolvedEvents = resolveTagUids(events, items, oldLines);
   const newLines = applyEventsToLines(access, oldLines, resolvedEvents);
   const tally = updateTally(audit.tally, oldLines, newLines);
