@@ -37,7 +37,7 @@ export async function startDevServer(options: DevServerOptions) {
   const url = options.publicUrl ?? `http://localhost:${port}`;
 
   const clock = new FakeClock();
-  const payPal = await startFakePayPal({ getNow: () => clock.getCurrentTime() });
+  const payPal = await startFakePayPal({ getCurrentTime: () => clock.getCurrentTime() });
   payPal.setWebhookUrl(`http://127.0.0.1:${port}/api/billing/webhook`);
   const config = parseConfig(
     buildDevEnvironment({ ...options, publicUrl: url, payPal: payPal.settings }),

@@ -1,5 +1,5 @@
-import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
-import { createLenderFixture, fetchItem, lendItem } from '@tapsake/dev/testing/loanFixtures';
+import { createItemFixture, fetchItem } from '@tapsake/dev/testing/itemFixtures';
+import { createLenderFixture, lendItem } from '@tapsake/dev/testing/loanFixtures';
 import { createTransferFixture } from '@tapsake/dev/testing/transferFixtures';
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 

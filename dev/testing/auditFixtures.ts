@@ -15,10 +15,6 @@ import { createItemFixture } from './itemFixtures.ts';
 import { createMemberFixture, createOrgFixture, createSiteFixture } from './orgFixtures.ts';
 import type { UserFixture } from './userFixtures.ts';
 
-interface Identified {
-  id: string;
-}
-
 /** Inserts an organization with the Member Ben and a warehouse of five tagged items. */
 export async function createWarehouseFixture(server: DevServer) {
   const org = await createOrgFixture(server);
@@ -37,8 +33,8 @@ export async function createWarehouseFixture(server: DevServer) {
 }
 
 /** Inserts `itemCount` untagged items at `site` with one statement. */
-export function createBulkItemFixtures(server: DevServer, site: Identified, itemCount: number) {
-  return queryRows<Identified>(
+export function createBulkItemFixtures(server: DevServer, site: { id: string }, itemCount: number) {
+  return queryRows<{ id: string }>(
     server.pool,
     `INSERT INTO items (id, org_id, site_id, name, category)
      SELECT gen_random_uuid(), org_id, id, 'Pallet ' || number, 'Equipment'
@@ -48,7 +44,7 @@ export function createBulkItemFixtures(server: DevServer, site: Identified, item
 }
 
 export async function startAuditFixture(
-  { org, site, owner }: { org: Identified; site: Identified; owner: UserFixture },
+  { org, site, owner }: { org: { id: string }; site: { id: string }; owner: UserFixture },
   startedAt?: string,
 ): Promise<Audit> {
   const request = { id: randomUUID(), siteId: site.id, startedAt };
@@ -57,7 +53,7 @@ export async function startAuditFixture(
 
 export async function finishAuditFixture(
   user: UserFixture,
-  audit: Identified,
+  audit: { id: string },
   finishedAt?: string,
 ): Promise<Audit> {
   const response = await user.client.put(`/api/audits/${audit.id}/finish`, { finishedAt });
@@ -65,22 +61,22 @@ export async function finishAuditFixture(
 }
 
 /** A scan of `item` at the current time, unless `overrides` say otherwise. */
-export function buildAuditEvent(item: Identified, overrides: Partial<AuditEvent> = {}) {
+export function buildAuditEvent(item: { id: string }, overrides: Partial<AuditEvent> = {}) {
   const occurredAt = new Date().toISOString();
   return { id: randomUUID(), type: 'scan', lineId: item.id, occurredAt, ...overrides };
 }
 
-export function uploadAuditEvents(user: UserFixture, audit: Identified, ...events: object[]) {
+export function uploadAuditEvents(user: UserFixture, audit: { id: string }, ...events: object[]) {
   return user.client.post(`/api/audits/${audit.id}/events`, { events });
 }
 
-export async function fetchAudit(user: UserFixture, audit: Identified): Promise<Audit> {
+export async function fetchAudit(user: UserFixture, audit: { id: string }): Promise<Audit> {
   return auditSchema.parse((await user.client.get(`/api/audits/${audit.id}`)).data);
 }
 
 export async function fetchAudits(
   user: UserFixture,
-  org: Identified,
+  org: { id: string },
   params = {},
 ): Promise<Audit[]> {
   const response = await user.client.get(`/api/orgs/${org.id}/audits`, { params });
@@ -88,7 +84,7 @@ export async function fetchAudits(
 }
 
 /** Every line that changed after `afterRevision`, by line id. */
-export async function fetchAuditLines(user: UserFixture, audit: Identified, afterRevision = 0) {
+export async function fetchAuditLines(user: UserFixture, audit: { id: string }, afterRevision = 0) {
   const linesById = new Map<string, AuditLine>();
   let cursor: string | null = null;
   do {

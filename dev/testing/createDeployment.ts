@@ -1,16 +1,11 @@
-import { randomBytes } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import os from 'node:os';
-import path from 'node:path';
-
 import { parseConfig } from '@tapsake/server/config';
 import { createServerContext } from '@tapsake/server/context';
 import { createLogger } from '@tapsake/server/createLogger';
 
 import { buildDevEnvironment } from '../buildDevEnvironment.ts';
-import { buildDatabaseUrl, createDatabaseIfAbsent, dropDatabase } from '../databases.ts';
 import { startFakePayPal } from '../fakes/paypal/startFakePayPal.ts';
 import { startFakeSmtpServer } from '../fakes/startFakeSmtpServer.ts';
+import { createTestStorage } from './createTestStorage.ts';
 import { waitForJobs } from './jobHelpers.ts';
 import {
   type ProcessOptions,
@@ -23,9 +18,7 @@ import {
  * PayPal servers. `stop` kills the processes and removes the rest.
  */
 export async function createDeployment() {
-  const databaseUrl = buildDatabaseUrl(`tapsake_test_${randomBytes(6).toString('hex')}`);
-  await createDatabaseIfAbsent(databaseUrl);
-  const fileStorageDirectory = await mkdtemp(path.join(os.tmpdir(), 'tapsake-test-'));
+  const { databaseUrl, fileStorageDirectory, deleteStorage } = await createTestStorage();
   const [smtp, payPal] = await Promise.all([startFakeSmtpServer(), startFakePayPal()]);
   const environment = buildDevEnvironment({
     databaseUrl,
@@ -54,7 +47,7 @@ export async function createDeployment() {
     async stop(): Promise<void> {
       await Promise.all(serverProcesses.map((serverProcess) => serverProcess.stop('SIGKILL')));
       await Promise.all([pool.end(), smtp.stop(), payPal.stop()]);
-      await Promise.all([dropDatabase(databaseUrl), rm(fileStorageDirectory, { recursive: true })]);
+      await deleteStorage();
     },
   };
 }

@@ -11,13 +11,9 @@ import {
 import { buildUploadForm, PDF_FIXTURE } from './fileFixtures.ts';
 import type { UserFixture } from './userFixtures.ts';
 
-interface ItemFixture {
-  id: string;
-}
-
 export async function fetchEquipmentRecord(
   user: UserFixture,
-  item: ItemFixture,
+  item: { id: string },
 ): Promise<EquipmentRecord> {
   const response = await user.client.get(`/api/items/${item.id}/equipment-record`);
   assert.equal(response.status, 200);
@@ -26,7 +22,7 @@ export async function fetchEquipmentRecord(
 
 export function patchEquipmentDates(
   user: UserFixture,
-  item: ItemFixture,
+  item: { id: string },
   dates: Partial<EquipmentDates>,
 ) {
   return user.client.patch(`/api/items/${item.id}/equipment-record`, dates);
@@ -34,7 +30,7 @@ export function patchEquipmentDates(
 
 export function putServiceEntry(
   user: UserFixture,
-  item: ItemFixture,
+  item: { id: string },
   { id = randomUUID(), ...fields }: Partial<ServiceEntryFields & { id: string }> = {},
 ) {
   const body = { date: '2026-03-01', note: 'Replaced the chuck', ...fields };
@@ -43,7 +39,7 @@ export function putServiceEntry(
 
 export function uploadManual(
   user: UserFixture,
-  item: ItemFixture,
+  item: { id: string },
   { id = randomUUID(), content = PDF_FIXTURE } = {},
 ) {
   const form = buildUploadForm(content, 'Drill guide.pdf', { id });

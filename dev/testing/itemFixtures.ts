@@ -1,9 +1,10 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import type { ItemFields } from '@tapsake/data/items/schemas';
-import { executeStatement } from '@tapsake/server/database/query';
+import { type ItemFields, itemSchema } from '@tapsake/data/items/schemas';
 
+import { insertRow } from '../seed/seedHelpers.ts';
 import type { DevServer } from '../startDevServer.ts';
+import type { UserFixture } from './userFixtures.ts';
 
 /** Pass either `owner` or `org`. */
 interface ItemOptions extends Partial<Omit<ItemFields, 'siteId'>> {
@@ -19,24 +20,17 @@ function generateHex(byteCount: number): string {
 
 export async function createUntaggedItemFixture(server: DevServer, options: ItemOptions) {
   const item = { id: randomUUID(), name: options.name ?? 'Green backpack' };
-  await executeStatement(
-    server.pool,
-    `INSERT INTO items (id, name, owner_user_id, org_id, site_id, category, public_note,
-                        serial_number, asset_number, lost_since)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
-    [
-      item.id,
-      item.name,
-      options.owner?.id,
-      options.org?.id,
-      options.site?.id,
-      options.category ?? 'Bag',
-      options.publicNote ?? '',
-      options.serialNumber,
-      options.assetNumber,
-      options.isLost ? new Date() : null,
-    ],
-  );
+  await insertRow(server, 'items', {
+    ...item,
+    owner_user_id: options.owner?.id,
+    org_id: options.org?.id,
+    site_id: options.site?.id,
+    category: options.category ?? 'Bag',
+    public_note: options.publicNote ?? '',
+    serial_number: options.serialNumber,
+    asset_number: options.assetNumber,
+    lost_since: options.isLost ? new Date() : null,
+  });
   return item;
 }
 
@@ -47,10 +41,24 @@ export async function createItemFixture(
 ) {
   const item = await createUntaggedItemFixture(server, options);
   const { tagUid = `04${generateHex(6)}`, tagCode = generateHex(6) } = options;
-  await executeStatement(
-    server.pool,
-    `INSERT INTO tags (uid, chip, code, item_id) VALUES ($1, 'ntag213', $2, $3)`,
-    [tagUid, tagCode, item.id],
-  );
+  await insertRow(server, 'tags', {
+    uid: tagUid,
+    chip: 'ntag213',
+    code: tagCode,
+    item_id: item.id,
+  });
   return { ...item, tagUid, tagCode, tagUrl: `${server.url}/t/${tagCode}` };
+}
+
+/** Inserts `itemCount` tagged items. */
+export function createItemFixtures(server: DevServer, itemCount: number, options: ItemOptions) {
+  return Promise.all(Array.from({ length: itemCount }, () => createItemFixture(server, options)));
+}
+
+export async function fetchItem(user: UserFixture, item: { id: string }) {
+  return itemSchema.parse((await user.client.get(`/api/items/${item.id}`)).data);
+}
+
+export async function fetchItemStatus(user: UserFixture, item: { id: string }) {
+  return (await fetchItem(user, item)).status;
 }

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { itemSchema } from '@tapsake/data/items/schemas';
 import {
   borrowerLinkSchema,
   type CreateLoanRequest,
@@ -11,7 +10,6 @@ import {
 import type { DevServer } from '../startDevServer.ts';
 import { createBrowserClient } from './finderFixtures.ts';
 import { createItemFixture } from './itemFixtures.ts';
-import type { TestServer } from './startTestServer.ts';
 import { createUserFixture, type UserFixture } from './userFixtures.ts';
 
 /** Lends to "Aunt Rosa", who has no account, unless `fields` names a borrower. */
@@ -34,6 +32,14 @@ export async function lendItem(...parameters: Parameters<typeof postLoan>) {
 
 export function putReturn(user: UserFixture, loan: { id: string }) {
   return user.client.put(`/api/loans/${loan.id}/return`);
+}
+
+export function deleteReturn(user: UserFixture, loan: { id: string }) {
+  return user.client.delete(`/api/loans/${loan.id}/return`);
+}
+
+export function patchDueDate(user: UserFixture, loan: { id: string }, dueAt = '2999-06-01') {
+  return user.client.patch(`/api/loans/${loan.id}`, { dueAt });
 }
 
 /** Inserts a lender with an item. */
@@ -81,14 +87,4 @@ export async function fetchLoan(user: UserFixture, loan: { id: string }) {
 
 export async function fetchLoans(user: UserFixture, path: string, params = {}) {
   return loanPageSchema.parse((await user.client.get(path, { params })).data).loans;
-}
-
-export async function fetchItem(user: UserFixture, item: { id: string }) {
-  return itemSchema.parse((await user.client.get(`/api/items/${item.id}`)).data);
-}
-
-/** Waits for the queued notifications, and returns the titles of the user's pushes. */
-export async function listPushTitles(server: TestServer, user: { id: string }): Promise<string[]> {
-  await server.waitForJobs();
-  return server.pushSender.listPushesTo(user.id).map(({ payload }) => payload.title);
 }

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import type { Role } from '@tapsake/data/orgs/permissions';
 import type { SiteKind } from '@tapsake/data/orgs/sites';
-import { executeStatement } from '@tapsake/server/database/query';
 
+import { insertRow } from '../seed/seedHelpers.ts';
 import type { DevServer } from '../startDevServer.ts';
 import { createUserFixture, type UserFixture } from './userFixtures.ts';
 
@@ -13,11 +13,7 @@ export async function createMembershipFixture(
   user: { id: string },
   role: Role,
 ): Promise<void> {
-  await executeStatement(
-    server.pool,
-    'INSERT INTO memberships (org_id, user_id, role) VALUES ($1, $2, $3)',
-    [org.id, user.id, role],
-  );
+  await insertRow(server, 'memberships', { org_id: org.id, user_id: user.id, role });
 }
 
 /** Inserts an organization. Its Owner defaults to a new Business user. */
@@ -29,11 +25,12 @@ export async function createOrgFixture(
     options.owner ??
     (await createUserFixture(server, { plan: 'business', displayName: 'Olivia Owner' }));
   const org = { id: randomUUID(), name: options.name ?? 'Example Builders', owner };
-  await executeStatement(
-    server.pool,
-    'INSERT INTO orgs (id, name, owner_id, time_zone) VALUES ($1, $2, $3, $4)',
-    [org.id, org.name, owner.id, options.timeZone ?? 'UTC'],
-  );
+  await insertRow(server, 'orgs', {
+    id: org.id,
+    name: org.name,
+    owner_id: owner.id,
+    time_zone: options.timeZone ?? 'UTC',
+  });
   await createMembershipFixture(server, org, owner, 'owner');
   return org;
 }
@@ -55,10 +52,6 @@ export async function createSiteFixture(
   { name = 'Warehouse', kind = 'warehouse' }: { name?: string; kind?: SiteKind } = {},
 ) {
   const site = { id: randomUUID(), name, kind };
-  await executeStatement(
-    server.pool,
-    'INSERT INTO sites (id, org_id, name, kind) VALUES ($1, $2, $3, $4)',
-    [site.id, org.id, name, kind],
-  );
+  await insertRow(server, 'sites', { ...site, org_id: org.id });
   return site;
 }

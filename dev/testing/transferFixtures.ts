@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { transferSchema } from '@tapsake/data/transfers/schemas';
+import { transferPageSchema, transferSchema } from '@tapsake/data/transfers/schemas';
 
 import { insertRow } from '../seed/seedHelpers.ts';
 import type { DevServer } from '../startDevServer.ts';
@@ -19,6 +19,28 @@ export function postTransfer(
 
 export async function requestTransfer(...parameters: Parameters<typeof postTransfer>) {
   return transferSchema.parse((await postTransfer(...parameters)).data);
+}
+
+export function postTransferAction(
+  user: UserFixture,
+  transfer: { id: string },
+  action: 'accept' | 'decline' | 'cancel',
+) {
+  return user.client.post(`/api/transfers/${transfer.id}/${action}`);
+}
+
+export async function fetchIncomingTransfers(user: UserFixture) {
+  return transferPageSchema.parse((await user.client.get('/api/transfers')).data).transfers;
+}
+
+/** The stored status of `transfer` and the owner of its item; undefined once the item is deleted. */
+export async function readTransferState(server: DevServer, transfer: { id: string }) {
+  const { rows } = await server.pool.query<{ status: string; ownerId: string | null }>(
+    `SELECT transfers.status, owner_user_id AS "ownerId"
+     FROM transfers JOIN items ON items.id = item_id WHERE transfers.id = $1`,
+    [transfer.id],
+  );
+  return rows[0];
 }
 
 /** Inserts a recipient, and a sender whose item has one scan and one returned loan. */

@@ -5,10 +5,12 @@ import { queryOneRow } from '@tapsake/server/database/query';
 import { hashPassword } from '@tapsake/server/features/auth/passwords';
 import { createSession } from '@tapsake/server/features/auth/service';
 
+import { SEED_PASSWORD } from '../seed/logins.ts';
 import type { DevServer } from '../startDevServer.ts';
 import { createHttpClient } from './createHttpClient.ts';
 
-export const FIXTURE_PASSWORD = 'tapsake-dev';
+/** The seed creates its logins with `createUserFixture`. */
+export const FIXTURE_PASSWORD = SEED_PASSWORD;
 const passwordHash = hashPassword(FIXTURE_PASSWORD);
 
 type UserOptions = Partial<Omit<User, 'id' | 'isPlanLapsed' | 'tagCount' | 'createdAt'>>;

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 
-import { createLenderFixture, listPushTitles } from '@tapsake/dev/testing/loanFixtures';
+import { createLenderFixture } from '@tapsake/dev/testing/loanFixtures';
+import { listPushTitles } from '@tapsake/dev/testing/notificationHelpers';
 import { sendLoanReminders } from '@tapsake/server/features/loans/reminders';
 
 import { expect, test } from '../support/fixtures.ts';

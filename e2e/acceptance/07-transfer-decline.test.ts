@@ -1,4 +1,4 @@
-import { fetchItem } from '@tapsake/dev/testing/loanFixtures';
+import { fetchItem } from '@tapsake/dev/testing/itemFixtures';
 import { createTransferFixture } from '@tapsake/dev/testing/transferFixtures';
 
 import { expect, test } from '../support/fixtures.ts';

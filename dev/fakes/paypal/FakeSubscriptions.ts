@@ -31,11 +31,11 @@ export class FakeSubscriptions {
   readonly #subscriptions = new Map<string, FakeSubscription>();
   readonly #approvals = new Map<string, Approval>();
   readonly #webhooks: FakeWebhookSender;
-  readonly #getNow: () => Date;
+  readonly #getCurrentTime: () => Date;
 
-  constructor(webhooks: FakeWebhookSender, getNow: () => Date) {
+  constructor(webhooks: FakeWebhookSender, getCurrentTime: () => Date) {
     this.#webhooks = webhooks;
-    this.#getNow = getNow;
+    this.#getCurrentTime = getCurrentTime;
   }
 
   addSubscription(fields: Partial<FakeSubscription> & { plan: FakePlan }) {
@@ -108,7 +108,8 @@ export class FakeSubscriptions {
     }
     subscription.status = 'ACTIVE';
     await this.#publishChange('ACTIVATED', subscriptionId);
-    const isDeferred = subscription.startAt !== undefined && subscription.startAt > this.#getNow();
+    const isDeferred =
+      subscription.startAt !== undefined && subscription.startAt > this.#getCurrentTime();
     const isCancelledByReceiver = this.requireSubscription(subscriptionId).status === 'CANCELLED';
     if (isDeferred || isCancelledByReceiver) return;
 
@@ -121,7 +122,7 @@ export class FakeSubscriptions {
   async collectPayment(subscriptionId: string) {
     const subscription = this.requireSubscription(subscriptionId, ['ACTIVE']);
     const { price } = subscription.plan;
-    subscription.lastPayment = { amount: price, time: this.#getNow() };
+    subscription.lastPayment = { amount: price, time: this.#getCurrentTime() };
     subscription.failedPaymentCount = 0;
     await this.#webhooks.publishEvent('PAYMENT.SALE.COMPLETED', 'sale', {
       id: generateId('SALE'),

@@ -28,7 +28,7 @@ function requirePlan(planId: string) {
 export function createApiRouter(
   subscriptions: FakeSubscriptions,
   webhooks: FakeWebhookSender,
-  getNow: () => Date,
+  getCurrentTime: () => Date,
 ) {
   const router = Router();
   const responsesByRequestId = new Map<string, object>();
@@ -65,7 +65,7 @@ export function createApiRouter(
       return;
     }
     const body = createRequestSchema.parse(request.body);
-    if (body.start_time && body.start_time <= getNow()) {
+    if (body.start_time && body.start_time <= getCurrentTime()) {
       throw new FakePayPalError(400, 'INVALID_PARAMETER_VALUE');
     }
     const { id, status } = subscriptions.addSubscription({

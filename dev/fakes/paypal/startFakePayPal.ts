@@ -20,14 +20,18 @@ const sendErrorResponse: ErrorRequestHandler = (cause: unknown, _request, respon
   else next(error);
 };
 
-/** Starts a PayPal API on a loopback port. `getNow` dates its payments. */
-export async function startFakePayPal({ getNow = () => new Date() } = {}) {
+/** Starts a PayPal API on a loopback port. `getCurrentTime` dates its payments. */
+export async function startFakePayPal({ getCurrentTime = () => new Date() } = {}) {
   const access: AccessState = { accessTokens: new Set(), fault: null };
   const webhooks = new FakeWebhookSender();
-  const subscriptions = new FakeSubscriptions(webhooks, getNow);
+  const subscriptions = new FakeSubscriptions(webhooks, getCurrentTime);
 
   const server = express()
-    .use('/v1', createAccessRouter(access), createApiRouter(subscriptions, webhooks, getNow))
+    .use(
+      '/v1',
+      createAccessRouter(access),
+      createApiRouter(subscriptions, webhooks, getCurrentTime),
+    )
     .use('/approvals', createApprovalRouter(subscriptions))
     .use(sendErrorResponse)
     .listen(0, '127.0.0.1');

@@ -91,7 +91,7 @@ describe('sign-in', () => {
     assert.equal(response.data.user.id, user.id);
   });
 
-  test('answers a wrong password and an unknown address alike', async () => {
+  test('returns the same error for a wrong password and an unknown address', async () => {
     const user = await createUserFixture(server);
 
     const wrongPasswordResponse = await signIn(user.email, 'wrong-password');

@@ -8,9 +8,9 @@ import {
   fetchLoan,
   fetchLoans,
   lendItem,
-  listPushTitles,
   putReturn,
 } from '@tapsake/dev/testing/loanFixtures';
+import { listPushTitles } from '@tapsake/dev/testing/notificationHelpers';
 import { createMemberFixture, createOrgFixture } from '@tapsake/dev/testing/orgFixtures';
 import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
 

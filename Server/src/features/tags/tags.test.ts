@@ -3,7 +3,11 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 
 import { FREE_TAG_LIMIT } from '@tapsake/data/billing/planRules';
-import { createItemFixture, createUntaggedItemFixture } from '@tapsake/dev/testing/itemFixtures';
+import {
+  createItemFixture,
+  createItemFixtures,
+  createUntaggedItemFixture,
+} from '@tapsake/dev/testing/itemFixtures';
 import {
   createMemberFixture,
   createOrgFixture,
@@ -53,9 +57,7 @@ async function listActions(org) {
 
 async function createOwnerWithTags(tagCount, userOptions) {
   const owner = await createUserFixture(server, userOptions);
-  const items = await Promise.all(
-    Array.from({ length: tagCount }, () => createItemFixture(server, { owner })),
-  );
+  const items = await createItemFixtures(server, tagCount, { owner });
   return { owner, item: items[0] };
 }
 

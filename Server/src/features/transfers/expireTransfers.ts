@@ -5,7 +5,7 @@ import { TRANSFER_LIFETIME_DAYS } from '@tapsake/data/transfers/schemas';
 import { notifyManagers } from './notifications.ts';
 import { markTransfersExpired } from './queries.ts';
 
-/** Ends the unanswered transfers of one item, or of all items, and notifies their managers. */
+/** Closes the expired transfers of one item, or of all items, and notifies their managers. */
 export async function expireTransfers(
   transaction: PoolClient,
   now: Date,
