@@ -13,7 +13,8 @@ CREATE TABLE checkouts (
   return_id uuid
 );
 CREATE UNIQUE INDEX checkouts_one_open_per_item ON checkouts (item_id) WHERE returned_at IS NULL;
-CREATE INDEX ON checkouts (item_id, checked_out_at, id);
+-- The included columns let an audit find the holders of thousands of items from the index alone.
+CREATE INDEX ON checkouts (item_id, checked_out_at, id) INCLUDE (returned_at, holder_user_id);
 CREATE INDEX ON checkouts (org_id, checked_out_at, id);
 CREATE INDEX ON checkouts (holder_user_id);
 

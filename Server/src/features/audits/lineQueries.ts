@@ -76,7 +76,9 @@ export async function listLinesById(
 /** Snapshots the items of the audit's site, and returns their number. */
 export function insertExpectedLines(database: Database, audit: Audit): Promise<number> {
   const values = [audit.id, audit.revision + 1, true, audit.siteId];
-  return executeStatement(database, `${COPY_ITEMS_SQL} WHERE items.site_id = $4`, values);
+  // In id order, consecutive lines share table and index pages.
+  const sql = `${COPY_ITEMS_SQL} WHERE items.site_id = $4 ORDER BY items.id`;
+  return executeStatement(database, sql, values);
 }
 
 /** Snapshots items that have no line yet, and returns their lines. */

@@ -90,8 +90,9 @@ export async function matchRows(
 
   for (const rule of createMatchRules(rows, repeatsAssetNumbers)) {
     if (matches.size === Math.min(rows.length, items.length)) break;
-    const rowGroups = await groupByKey(rows, rule.getRowKey);
     const itemGroups = await groupByKey(items, rule.getItemKey);
+    if (itemGroups.size === 0) continue;
+    const rowGroups = await groupByKey(rows, rule.getRowKey);
 
     await visitInBatches([...rowGroups], ([key, rowGroup]) => {
       const itemGroup = itemGroups.get(key) ?? [];
