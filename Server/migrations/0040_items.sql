@@ -47,6 +47,7 @@ CREATE INDEX ON items (site_id, sort_name, id) WHERE site_id IS NOT NULL;
 CREATE INDEX ON items (site_id, status, sort_name, id) WHERE site_id IS NOT NULL;
 CREATE INDEX ON items (site_id, has_tag, sort_name, id) WHERE site_id IS NOT NULL;
 CREATE INDEX ON items (holder_user_id, org_id, sort_name, id) WHERE holder_user_id IS NOT NULL;
+CREATE INDEX ON items (holder_user_id, site_id, sort_name, id) WHERE holder_user_id IS NOT NULL;
 
 CREATE INDEX ON items (photo_file_id) WHERE photo_file_id IS NOT NULL;
 -- Every search reads the whole pending list, so it is limited to 1 MB instead of 4 MB.

@@ -9,6 +9,16 @@ const MAX_CONNECTION_COUNT = 12;
 const CONNECTION_TIMEOUT_MS = 15_000;
 const KEEPALIVE_DELAY_MS = 10_000;
 
+const SESSION_SETTINGS = [
+  'TimeZone=UTC',
+  'jit=off',
+  // The default of 4 assumes a rotating disk, and makes the planner avoid index lookups.
+  'random_page_cost=1.1',
+  // These make PostgreSQL release the locks of an instance whose host is unreachable.
+  'tcp_keepalives_idle=30',
+  'tcp_keepalives_interval=5',
+];
+
 // pg takes the default role from $USER, which containers often leave unset.
 pg.defaults.user ??= os.userInfo().username;
 
@@ -28,8 +38,7 @@ export async function connectDatabase(databaseUrl: string, logger: Logger): Prom
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEPALIVE_DELAY_MS,
     max: MAX_CONNECTION_COUNT,
-    // tcp_keepalives_* make PostgreSQL release the locks of an instance whose host is unreachable.
-    options: '-c TimeZone=UTC -c jit=off -c tcp_keepalives_idle=30 -c tcp_keepalives_interval=5',
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
     types: typeParsers,
   });
   // Without these listeners, a dropped connection would crash the process.

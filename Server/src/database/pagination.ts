@@ -8,11 +8,20 @@ import { RequestError } from '../http/RequestError.ts';
 /** The LIMIT of a page query. The extra row shows whether another page follows. */
 export const PAGE_QUERY_LIMIT = PAGE_SIZE + 1;
 
-export const timestampCursorSchema = z.tuple([timestampSchema, idSchema]);
+const timestampCursorSchema = z.tuple([timestampSchema, idSchema]);
 export const textCursorSchema = z.tuple([
   z.string().refine((text) => !text.includes('\0')),
   idSchema,
 ]);
+
+/**
+ * A LIMIT whose subquery hides `rowCount` from the planner, which then reads an index in order. A
+ * generic plan would otherwise expect the few rows of an average organization, and sort all the rows
+ * of a large one.
+ */
+export function buildIndexScanLimitSql(rowCount: number): string {
+  return `LIMIT (SELECT ${rowCount})`;
+}
 
 /** Returns the sort key that `cursor` holds, or null for the first page. */
 export function decodeCursor<SortKey>(

@@ -6,18 +6,23 @@ import type {
 } from '@tapsake/data/chat/schemas';
 
 import type { ServerContext } from '../../context.ts';
-import { buildPage, decodeNewestFirstCursor, PAGE_QUERY_LIMIT } from '../../database/pagination.ts';
+import {
+  buildIndexScanLimitSql,
+  buildPage,
+  decodeNewestFirstCursor,
+  PAGE_QUERY_LIMIT,
+} from '../../database/pagination.ts';
 import { type Database, queryOneRow, queryRows } from '../../database/query.ts';
 import { CALLER_SIDE_JOIN_SQL, MANAGED_ORG_IDS_SQL, TOKEN_THREAD_IDS_SQL } from './access.ts';
 import { type ChatCaller, getCallerValues } from './caller.ts';
 import { SELECT_THREADS_SQL, UNREAD_COUNT_SQL } from './threadColumns.ts';
 
-const PAGE_SQL = `
-  (threads.last_message_at, threads.id) < ($4, $5)
-  ORDER BY threads.last_message_at DESC, threads.id DESC LIMIT ${PAGE_QUERY_LIMIT}`;
+const AFTER_CURSOR_SQL = '(threads.last_message_at, threads.id) < ($4, $5)';
+const ORDER_SQL = 'ORDER BY threads.last_message_at DESC, threads.id DESC';
 
 function buildInboxPageSql(condition: string): string {
-  return `(SELECT * FROM threads WHERE ${condition} AND last_sequence > 0 AND ${PAGE_SQL})`;
+  return `(SELECT * FROM threads WHERE ${condition} AND last_sequence > 0 AND ${AFTER_CURSOR_SQL}
+           ${ORDER_SQL} ${buildIndexScanLimitSql(PAGE_QUERY_LIMIT)})`;
 }
 
 /** Each branch reads one page from its own index, so the cost does not grow with the thread count. */
@@ -28,10 +33,12 @@ const INBOX_SQL = `
     UNION ${buildInboxPageSql(`id = ANY (ARRAY(${TOKEN_THREAD_IDS_SQL}))`)}
     UNION SELECT org_threads.* FROM (${MANAGED_ORG_IDS_SQL}) AS managed,
                  LATERAL ${buildInboxPageSql('org_id = managed.org_id')} AS org_threads)
-  ${SELECT_THREADS_SQL} WHERE ${PAGE_SQL}`;
+  ${SELECT_THREADS_SQL} ${ORDER_SQL} LIMIT ${PAGE_QUERY_LIMIT}`;
 
 const ITEM_THREADS_SQL = `
-  ${SELECT_THREADS_SQL} WHERE threads.item_id = $6 AND caller.side IS NOT NULL AND ${PAGE_SQL}`;
+  ${SELECT_THREADS_SQL}
+  WHERE threads.item_id = $6 AND caller.side IS NOT NULL AND ${AFTER_CURSOR_SQL}
+  ${ORDER_SQL} LIMIT ${PAGE_QUERY_LIMIT}`;
 
 const SUM_UNREAD_SQL = `
   SELECT coalesce(sum(${UNREAD_COUNT_SQL}), 0)::integer AS "unreadCount"

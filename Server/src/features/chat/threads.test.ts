@@ -13,6 +13,7 @@ import {
   postAttachment,
   postMessage,
 } from '@tapsake/dev/testing/chatFixtures';
+import { countRowsRead, PLAN_CACHE_MODES } from '@tapsake/dev/testing/countRowsRead';
 import { createHttpClient } from '@tapsake/dev/testing/createHttpClient';
 import { PDF_FIXTURE } from '@tapsake/dev/testing/fileFixtures';
 import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
@@ -20,6 +21,7 @@ import { createMemberFixture, createOrgFixture } from '@tapsake/dev/testing/orgF
 import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 
+import { listThreads } from './listThreads.ts';
 import { deleteOwnerlessThreads } from './threadLifecycle.ts';
 
 const server = await setUpTestServer();
@@ -40,6 +42,16 @@ async function createLoanThread() {
   const item = await createItemFixture(server, { owner });
   const thread = { id: randomUUID(), kind: 'loan', itemId: item.id, borrowerUserId: borrower.id };
   return { owner, borrower, item, threadId: await createThreadFixture(server, thread) };
+}
+
+async function createOrgWithThreads(threadCount) {
+  const org = await createOrgFixture(server);
+  await server.pool.query(
+    `INSERT INTO threads (id, kind, subject, org_id, last_sequence)
+     SELECT gen_random_uuid(), 'found', 'Drill', $1, 1 FROM generate_series(1, $2)`,
+    [org.id, threadCount],
+  );
+  return org;
 }
 
 async function createSupportThread() {
@@ -169,6 +181,20 @@ describe('inbox', () => {
 
     assert.deepEqual([...threads.map(({ id }) => id), ...secondPageIds], expectedIds);
   });
+
+  for (const planCacheMode of PLAN_CACHE_MODES) {
+    test(`reads about one page of a large organization with ${planCacheMode}`, async () => {
+      const org = await createOrgWithThreads(1_000);
+
+      const rowCount = await countRowsRead(
+        server.pool,
+        { table: 'threads', planCacheMode },
+        (pool) => listThreads({ ...server.context, pool }, { userId: org.owner.id }, {}),
+      );
+
+      assert.ok(rowCount < 2 * PAGE_SIZE, `Read ${rowCount} rows`);
+    });
+  }
 });
 
 describe('blocking', () => {

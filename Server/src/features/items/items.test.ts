@@ -3,6 +3,7 @@ import { describe, test } from 'node:test';
 
 import { itemPageSchema, itemSchema } from '@tapsake/data/items/schemas';
 import { PAGE_SIZE } from '@tapsake/data/limits';
+import { countRowsRead, PLAN_CACHE_MODES } from '@tapsake/dev/testing/countRowsRead';
 import { createItemFixture, createUntaggedItemFixture } from '@tapsake/dev/testing/itemFixtures';
 import {
   createMemberFixture,
@@ -12,7 +13,6 @@ import {
 import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 
-import { runTransaction } from '../../database/runTransaction.ts';
 import { listItems, MAX_CANDIDATE_COUNT } from './listItems.ts';
 
 const server = await setUpTestServer();
@@ -46,22 +46,6 @@ async function createOrgWithDrills(itemCount) {
   return org;
 }
 
-/** The number of `items` rows that PostgreSQL reads for one page. */
-function countRowsRead(org, filter, planCacheMode) {
-  const sql = `SELECT seq_tup_read + idx_tup_fetch AS count
-               FROM pg_stat_xact_user_tables WHERE relname = 'items'`;
-  return runTransaction(server.pool, async (transaction) => {
-    await transaction.query(`SET LOCAL plan_cache_mode = ${planCacheMode}`);
-    const before = await transaction.query(sql);
-    await listItems({ ...server.context, pool: transaction }, org.owner.id, {
-      orgId: org.id,
-      ...filter,
-    });
-    const after = await transaction.query(sql);
-    return after.rows[0].count - before.rows[0].count;
-  });
-}
-
 describe('listing items', () => {
   test('sorts by name, ignoring case and accents', async () => {
     const { owner } = await createOwnerWithItems(
@@ -87,12 +71,17 @@ describe('listing items', () => {
     assert.equal(lastPage.nextCursor, null);
   });
 
-  for (const planCacheMode of ['force_custom_plan', 'force_generic_plan']) {
+  for (const planCacheMode of PLAN_CACHE_MODES) {
     test(`reads about one page of a large organization with ${planCacheMode}`, async () => {
       const org = await createOrgWithDrills(1_000);
 
       for (const filter of [{}, { status: 'lost' }, { hasTag: true }, { search: 'drill' }]) {
-        const rowCount = await countRowsRead(org, filter, planCacheMode);
+        const rowCount = await countRowsRead(
+          server.pool,
+          { table: 'items', planCacheMode },
+          (pool) =>
+            listItems({ ...server.context, pool }, org.owner.id, { orgId: org.id, ...filter }),
+        );
 
         assert.ok(rowCount < 2 * PAGE_SIZE, `${JSON.stringify(filter)} read ${rowCount} rows`);
       }

@@ -1,7 +1,7 @@
 import type { ItemListQuery, ItemPage, ItemSummary } from '@tapsake/data/items/schemas';
 
 import type { ServerContext } from '../../context.ts';
-import { buildPage, PAGE_QUERY_LIMIT } from '../../database/pagination.ts';
+import { buildIndexScanLimitSql, buildPage, PAGE_QUERY_LIMIT } from '../../database/pagination.ts';
 import { type Database, queryOneRow, queryRows } from '../../database/query.ts';
 import { requireOrgPermission } from '../orgs/access.ts';
 import { buildListConditions, type ListConditions } from './buildListConditions.ts';
@@ -10,12 +10,9 @@ import { ITEM_SUMMARY_COLUMNS } from './itemColumns.ts';
 /** How many items a search or a filter by site kind tests in name order before it uses an index. */
 export const MAX_CANDIDATE_COUNT = 1_500;
 
-/**
- * The subquery hides `rowCount` from the planner, which then reads an index in order. A generic plan
- * would otherwise expect the few items of an average organization, and sort all of a large one.
- */
 function selectFirstRows(sourceSql: string, rowCount: number): string {
-  return `(SELECT * FROM ${sourceSql} ORDER BY sort_name, id LIMIT (SELECT ${rowCount})) AS items`;
+  const limitSql = buildIndexScanLimitSql(rowCount);
+  return `(SELECT * FROM ${sourceSql} ORDER BY sort_name, id ${limitSql}) AS items`;
 }
 
 /** Without the outer LIMIT, the planner would expect to compute the columns for a tenth of the items. */
