@@ -106,7 +106,6 @@ export async function insertItem(
   return rowCount === 1;
 }
 
-/** Reads the table in page order. The index on `has_tag` is slower for recently scanned items. */
 export function getTagProgress(
   database: Database,
   orgId: string,
@@ -117,7 +116,7 @@ export function getTagProgress(
     : 'org_id = $1';
   return queryOneRow(
     database,
-    `SELECT count(*) AS "itemCount", count(tag_code) AS "taggedCount"
+    `SELECT count(*) AS "itemCount", count(*) FILTER (WHERE has_tag) AS "taggedCount"
      FROM items WHERE ${condition}`,
     siteId ? [orgId, siteId] : [orgId],
   );
