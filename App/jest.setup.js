@@ -4,6 +4,9 @@ process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
 // Animations end at once, so that their callbacks run inside the step that started them.
 require('react-native').Platform.constants.isDisableAnimations = true;
 
+// The preset wraps this in a mock function, which would record React's call for every render.
+performance.now = Date.now;
+
 require('@shopify/flash-list/jestSetup');
 
 jest.mock('react-native-keyboard-controller', () =>

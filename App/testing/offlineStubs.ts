@@ -66,3 +66,8 @@ export async function scanItem(app: AppHarness, item: { tagUid: string; tagCode:
     new SimulatedTag({ uid: item.tagUid, url: buildTagUrl(app.api.url, item.tagCode) }),
   );
 }
+
+export async function reconnectNetwork(app: AppHarness): Promise<void> {
+  await setOnline(app, false);
+  await setOnline(app, true);
+}
