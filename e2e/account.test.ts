@@ -5,7 +5,7 @@ import { readEmailedCode } from '@tapsake/dev/testing/readEmailedCode';
 import { createUserFixture, FIXTURE_PASSWORD } from '@tapsake/dev/testing/userFixtures';
 
 import { expect, test } from './support/fixtures.ts';
-import { fillFields } from './support/forms.ts';
+import { fillFields,submitSignInForm } from './support/forms.ts';
 
 test('signs up, reaches Items and verifies the address', async ({ server, openPhone }) => {
   const email = `${randomUUID()}@example.com`;
@@ -56,8 +56,7 @@ test('shows nothing of the previous account after signing in to another', async 
   await phone.openTab('More');
   await phone.getButton('Sign out').click();
   await phone.page.getByTestId('confirmation-dialog').getByLabel('Sign out').click();
-  await fillFields(phone, { Email: secondUser.email, Password: FIXTURE_PASSWORD });
-  await phone.getButton('Sign in').click();
+  await submitSignInForm(phone, secondUser);
 
   await expect(phone.getButton('Link your first tag')).toBeVisible();
 });
@@ -67,8 +66,7 @@ test('opens the target of an email link after sign-in', async ({ server, openPho
   const item = await createItemFixture(server, { owner: user, isLost: true });
   const phone = await openPhone({ initialUrl: `${server.url}/open/item/${item.id}` });
 
-  await fillFields(phone, { Email: user.email, Password: FIXTURE_PASSWORD });
-  await phone.getButton('Sign in').click();
+  await submitSignInForm(phone, user);
 
   await expect(phone.getButton('Mark found')).toBeVisible();
   await expect(phone.getButton('Back')).toBeVisible();

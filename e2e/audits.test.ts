@@ -5,7 +5,6 @@ import {
   finishAuditFixture,
   startAuditFixture,
 } from '@tapsake/dev/testing/auditFixtures';
-import { FIXTURE_PASSWORD } from '@tapsake/dev/testing/userFixtures';
 
 import {
   extractPageTexts,
@@ -16,7 +15,7 @@ import {
   startSiteAudit,
 } from './support/auditSteps.ts';
 import { expect, test } from './support/fixtures.ts';
-import { fillFields } from './support/forms.ts';
+import { submitSignInForm } from './support/forms.ts';
 import { waitForCachedItem } from './support/offlineSteps.ts';
 
 test('an offline audit survives four failed uploads, a restart and a 401', async ({
@@ -51,8 +50,7 @@ test('an offline audit survives four failed uploads, a restart and a 401', async
     await server.pool.query('DELETE FROM sessions WHERE user_id = $1', [owner.id]);
     await phone.page.unrouteAll();
     await phone.updateSettings({ network: 'online' });
-    await fillFields(phone, { Email: owner.email, Password: FIXTURE_PASSWORD });
-    await phone.getButton('Sign in').click();
+    await submitSignInForm(phone, owner);
   });
 
   await expect

@@ -3,7 +3,7 @@ import {
   fetchBillingSummary,
   listPayPalStatuses,
 } from '@tapsake/dev/testing/billingFixtures';
-import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
+import { createItemFixture,createItemFixtures } from '@tapsake/dev/testing/itemFixtures';
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 
 import { getPayPalButton, openPlans, selectPlan } from './support/billing.ts';
@@ -12,7 +12,7 @@ import { fillFields } from './support/forms.ts';
 
 async function createFreeUser(server, tagCount) {
   const owner = await createUserFixture(server);
-  await Promise.all(Array.from({ length: tagCount }, () => createItemFixture(server, { owner })));
+  await createItemFixtures(server, tagCount, { owner });
   return owner;
 }
 

@@ -6,6 +6,7 @@ import {
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 
 import { expect, test } from './support/fixtures.ts';
+import { sendInvitation } from './support/forms.ts';
 import { scanItem, waitForCachedItem, waitForStorageKey } from './support/offlineSteps.ts';
 
 /** Returns an array that receives each later API request of the phone. */
@@ -25,10 +26,7 @@ test('an invited user accepts, checks a tool out and returns it', async ({ serve
   const dan = await createUserFixture(server, { displayName: 'Dan' });
   const ownerPhone = await openPhone({ user: org.owner });
   await ownerPhone.openTab('Organization');
-  await ownerPhone.getButton(/^Members/).click();
-  await ownerPhone.getButton('Invite').click();
-  await ownerPhone.page.getByLabel('Email', { exact: true }).fill(dan.email);
-  await ownerPhone.getButton('Send').click();
+  await sendInvitation(ownerPhone, dan.email);
   await expect(ownerPhone.getText('Invitation sent')).toBeVisible();
   const phone = await openPhone({ user: dan });
 

@@ -1,4 +1,5 @@
-import { createItemFixture, fetchItem } from '@tapsake/dev/testing/itemFixtures';
+import { FREE_TAG_LIMIT } from '@tapsake/data/billing/planRules';
+import { createItemFixtures, fetchItem } from '@tapsake/dev/testing/itemFixtures';
 import { createLenderFixture, lendItem } from '@tapsake/dev/testing/loanFixtures';
 import { createTransferFixture } from '@tapsake/dev/testing/transferFixtures';
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
@@ -75,7 +76,7 @@ test('a transfer at the tag limit opens the upgrade screen and stays pending', a
   openPhone,
 }) => {
   const { recipient } = await createTransferFixture(server);
-  await Promise.all([1, 2, 3].map(() => createItemFixture(server, { owner: recipient })));
+  await createItemFixtures(server, FREE_TAG_LIMIT, { owner: recipient });
   const phone = await openPhone({ user: recipient });
 
   await phone.getButton('Accept').click();

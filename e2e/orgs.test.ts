@@ -8,6 +8,7 @@ import { createHeldItemFixture, listActivitySentences } from '@tapsake/dev/testi
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 
 import { expect, test } from './support/fixtures.ts';
+import { sendInvitation } from './support/forms.ts';
 
 test('a user joins a new organization by invitation', async ({ server, openPhone }) => {
   const owner = await createUserFixture(server, { plan: 'business' });
@@ -17,10 +18,7 @@ test('a user joins a new organization by invitation', async ({ server, openPhone
   await ownerPhone.getButton('Create organization').click();
   await ownerPhone.page.getByRole('textbox', { name: 'Name' }).fill('Acme Roofing');
   await ownerPhone.getButton('Create').click();
-  await ownerPhone.getButton(/^Members/).click();
-  await ownerPhone.getButton('Invite').click();
-  await ownerPhone.page.getByRole('textbox', { name: 'Email' }).fill(invitedUser.email);
-  await ownerPhone.getButton('Send').click();
+  await sendInvitation(ownerPhone, invitedUser.email);
   await expect(ownerPhone.getText('Member · Invited today')).toBeVisible();
 
   const invitedPhone = await openPhone({ user: invitedUser });

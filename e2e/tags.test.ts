@@ -3,13 +3,15 @@ import sharp from 'sharp';
 import { extractText } from 'unpdf';
 
 import { FREE_TAG_LIMIT } from '@tapsake/data/billing/planRules';
-import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
+import { createLostItemFixture } from '@tapsake/dev/testing/finderFixtures';
+import { createItemFixture,createItemFixtures } from '@tapsake/dev/testing/itemFixtures';
 import { createOrgFixture } from '@tapsake/dev/testing/orgFixtures';
-import { createUserFixture, FIXTURE_PASSWORD } from '@tapsake/dev/testing/userFixtures';
+import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 
 import { getPayPalButton } from './support/billing.ts';
 import { buildToolLines, openCsvScreen, pickCsvFile } from './support/csvFixtures.ts';
 import { expect, test } from './support/fixtures.ts';
+import { submitSignInForm } from './support/forms.ts';
 
 async function decodeQrCodeInPdf(phone) {
   const pageImage = phone.page.getByTestId('pdf-view').getByRole('img');
@@ -44,9 +46,7 @@ test('continues with the scanned tag after an upgrade at the Free limit', async 
   openPhone,
 }) => {
   const owner = await createUserFixture(server);
-  await Promise.all(
-    Array.from({ length: FREE_TAG_LIMIT }, () => createItemFixture(server, { owner })),
-  );
+  await createItemFixtures(server, FREE_TAG_LIMIT, { owner });
   const phone = await openPhone({ user: owner });
   await phone.getButton('Scan').click();
   await phone.tapTag({ chip: 'ntag216' });
@@ -93,9 +93,7 @@ for (const [paperName, expectedLabelCounts] of [
 ]) {
   test(`fills each ${paperName} page with whole labels`, async ({ server, openPhone }) => {
     const owner = await createUserFixture(server, { plan: 'pro' });
-    const items = await Promise.all(
-      Array.from({ length: 32 }, () => createItemFixture(server, { owner })),
-    );
+    const items = await createItemFixtures(server, 32, { owner });
     const phone = await openPhone({ user: owner, initialUrl: items[0].tagUrl });
     await phone.getButton('Print QR label').click();
 
@@ -117,9 +115,7 @@ test('opens Link Tag after sign-in when a new sticker launched the app', async (
   const user = await createUserFixture(server);
   const phone = await openPhone({ initialUrl: `${server.url}/setup` });
 
-  await phone.page.getByLabel('Email', { exact: true }).fill(user.email);
-  await phone.page.getByLabel('Password', { exact: true }).fill(FIXTURE_PASSWORD);
-  await phone.getButton('Sign in').click();
+  await submitSignInForm(phone, user);
 
   await expect(phone.getButton('Scan the tag')).toBeVisible();
 });
@@ -128,8 +124,7 @@ test("opens the Finder view for someone else's tag and logs one scan", async ({
   server,
   openPhone,
 }) => {
-  const owner = await createUserFixture(server);
-  const item = await createItemFixture(server, { owner, isLost: true });
+  const { owner, item } = await createLostItemFixture(server);
   const phone = await openPhone({ user: await createUserFixture(server) });
 
   await phone.getButton('Link your first tag').click();

@@ -1,5 +1,4 @@
-import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
-import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
+import { createLostItemFixture } from '@tapsake/dev/testing/finderFixtures';
 
 import { openThread } from '../support/chatSteps.ts';
 import { startWebThread } from '../support/finderPages.ts';
@@ -10,8 +9,7 @@ test('shows the finder’s message as read once the owner opens the thread', asy
   openPhone,
   openBrowser,
 }) => {
-  const owner = await createUserFixture(server);
-  const item = await createItemFixture(server, { owner, isLost: true });
+  const { owner, item } = await createLostItemFixture(server);
   const finderPage = await openBrowser(item.tagUrl);
   await startWebThread(finderPage);
   const phone = await openPhone({ user: owner });

@@ -1,6 +1,5 @@
 import { fetchMessages } from '@tapsake/dev/testing/chatFixtures';
-import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
-import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
+import { createLostItemFixture } from '@tapsake/dev/testing/finderFixtures';
 
 import { blockOpenThread, openThread } from '../support/chatSteps.ts';
 import { sendWebMessage, startWebThread } from '../support/finderPages.ts';
@@ -11,8 +10,7 @@ test('shows the finder a rejection after the owner blocks the thread', async ({
   openPhone,
   openBrowser,
 }) => {
-  const owner = await createUserFixture(server);
-  const item = await createItemFixture(server, { owner, isLost: true });
+  const { owner, item } = await createLostItemFixture(server);
   const finderPage = await openBrowser(item.tagUrl);
   const threadId = await startWebThread(finderPage);
   const phone = await openPhone({ user: owner });

@@ -1,4 +1,7 @@
-import { expect, type Page } from '@playwright/test';
+import { type BrowserContextOptions,expect, type Page } from '@playwright/test';
+
+import { createLostItemFixture } from '@tapsake/dev/testing/finderFixtures';
+import type { TestServer } from '@tapsake/dev/testing/startTestServer';
 
 /** The options of a browser whose user allows location access. */
 export const LOCATED_BROWSER = {
@@ -34,4 +37,15 @@ export async function startWebThread(page: Page, { hasPin = false } = {}): Promi
   await expect(page.getByRole('log')).toContainText('Found at café');
   await page.waitForLoadState();
   return page.url().replace(/^.*\/threads\/|#.*$/g, '');
+}
+
+/** Inserts a lost item, and starts a thread about it in a new browser. */
+export async function openWebThread(
+  server: TestServer,
+  openBrowser: (url: string, options?: BrowserContextOptions) => Promise<Page>,
+  browserOptions?: BrowserContextOptions,
+) {
+  const { owner, item } = await createLostItemFixture(server);
+  const page = await openBrowser(item.tagUrl, browserOptions);
+  return { owner, page, threadId: await startWebThread(page) };
 }
