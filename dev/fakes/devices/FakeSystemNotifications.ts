@@ -8,7 +8,7 @@ import { ListenerSet } from './ListenerSet.ts';
 
 export class FakeSystemNotifications implements SystemNotifications {
   permission: NotificationPermission = 'granted';
-  /** The user's answer to the prompt, which appears only while `permission` is undetermined. */
+  /** The result of the prompt, which appears only while `permission` is undetermined. */
   promptResult: NotificationPermission = 'granted';
   readonly shownNotifications: SystemNotification[] = [];
 

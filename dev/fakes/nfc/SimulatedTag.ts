@@ -32,7 +32,7 @@ function generateUid(): string {
   return `04${digits.join('')}`;
 }
 
-/** An NFC Type 2 tag that answers commands from its page memory. */
+/** An NFC Type 2 tag that executes commands on its page memory. */
 export class SimulatedTag {
   readonly uid: string;
   readonly chip: SimulatedChip;

@@ -14,7 +14,7 @@ export const CHIP_MODELS = {
   ntag216: { version: '0004040201001303', pageCount: 231, factoryData: 'E1106D000300FE' },
   ultralight: { version: null, pageCount: 16, factoryData: 'E11006000300FE' },
   ultralightEv1: { version: '0004030101000B03', pageCount: 20, factoryData: 'E11006000300FE' },
-  // MIFARE Classic answers no command before sector authentication.
+  // MIFARE Classic rejects every command before sector authentication.
   mifareClassic: { version: null, pageCount: 0, factoryData: '' },
 } satisfies Record<string, ChipModel>;
 

@@ -37,7 +37,7 @@ function renderApprovalPage(token: string, { name, price }: FakePlan) {
 </html>`;
 }
 
-/** Stands for a redirect. An iframe cannot report its navigation, so the page tells the preview. */
+/** Simulates a redirect. An iframe cannot report its navigation, so it posts `url` to its parent. */
 function renderRedirectPage(url: string) {
   return `<!doctype html>
 <script>

@@ -5,24 +5,24 @@ import { ADDED_TAG_COUNT_KEY } from '../state/storageKeys.ts';
 import { SelectedTag } from './SelectedTag.tsx';
 import {
   BLANK_TAGS,
-  buildSticker,
+  buildNewTag,
   type CatalogTag,
+  EDGE_CASE_TAGS,
   ORG_TAGS,
   PERSONAL_TAGS,
-  UNUSUAL_TAGS,
 } from './tagCatalog.ts';
 import { useStoredValue } from './useStoredValue.ts';
 
 export function TagSection({ getPhone }: { getPhone: () => PhoneControls | undefined }) {
   const [addedTagCount, setAddedTagCount] = useStoredValue(ADDED_TAG_COUNT_KEY);
-  const [selectedTag, setSelectedTag] = useState(() => buildSticker(0));
-  const stickers = Array.from({ length: 1 + Number(addedTagCount) }, (_, index) =>
-    buildSticker(index),
+  const [selectedTag, setSelectedTag] = useState(() => buildNewTag(0));
+  const newTags = Array.from({ length: 1 + Number(addedTagCount) }, (_, index) =>
+    buildNewTag(index),
   );
 
-  function addSticker() {
-    setAddedTagCount(String(stickers.length));
-    setSelectedTag(buildSticker(stickers.length));
+  function addNewTag() {
+    setAddedTagCount(String(newTags.length));
+    setSelectedTag(buildNewTag(newTags.length));
   }
 
   function renderChip(tag: CatalogTag) {
@@ -43,10 +43,10 @@ export function TagSection({ getPhone }: { getPhone: () => PhoneControls | undef
       <SelectedTag key={selectedTag.uid} catalogTag={selectedTag} getPhone={getPhone} />
       <div className="card chips">
         <h3>New</h3>
-        {[...stickers, ...BLANK_TAGS].map(renderChip)}
-        <button onClick={addSticker}>+ Add a sticker</button>
+        {[...newTags, ...BLANK_TAGS].map(renderChip)}
+        <button onClick={addNewTag}>+ Add a sticker</button>
         <h3>Unusual</h3>
-        {UNUSUAL_TAGS.map(renderChip)}
+        {EDGE_CASE_TAGS.map(renderChip)}
         <h3>On personal items</h3>
         {PERSONAL_TAGS.map(renderChip)}
         <h3>On the organization’s items</h3>

@@ -10,7 +10,7 @@ export interface CatalogTag extends SimulatedTagOptions {
 }
 
 /** Tapsake's own sticker: an NTAG213 that carries the setup URL. */
-export function buildSticker(index: number): CatalogTag {
+export function buildNewTag(index: number): CatalogTag {
   const uid = `04B1${String(index).padStart(10, '0')}`;
   return { uid, label: `Sticker ${index + 1}`, url: `${SERVER_URL}/setup` };
 }
@@ -21,7 +21,7 @@ export const BLANK_TAGS: CatalogTag[] = [
   { uid: '04B20000000216', label: 'NTAG216', chip: 'ntag216' },
 ];
 
-export const UNUSUAL_TAGS: CatalogTag[] = [
+export const EDGE_CASE_TAGS: CatalogTag[] = [
   { uid: '04B30000000001', label: 'Ultralight', chip: 'ultralight' },
   { uid: '04B30000000002', label: 'MIFARE Classic', chip: 'mifareClassic' },
   { uid: '04B30000000003', label: 'Read-only', isReadOnly: true },

@@ -80,7 +80,7 @@ describe('connection', () => {
     assert.equal(client.getStatus(), 'offline');
   });
 
-  test('stays online when a heartbeat is answered', () => {
+  test('stays online when a heartbeat gets a response', () => {
     const client = createOnlineClient();
     mock.timers.tick(20_000);
 

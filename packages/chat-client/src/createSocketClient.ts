@@ -65,7 +65,7 @@ export function createSocketClient(options: SocketOptions) {
       return () => void listeners.delete(listener);
     },
 
-    /** Resends `draft` after each reconnect until the server, which stores an id once, answers. */
+    /** Resends `draft` after each reconnect until the server responds. It stores each id once. */
     sendMessage: (draft: MessageDraft) =>
       new Promise<Message>((resolve, reject) => {
         pendingMessagesById.set(draft.id, { draft, resolve, reject });

@@ -68,7 +68,7 @@ export function createTransport(
 
   function scheduleReconnect(): void {
     closeSocket('offline');
-    replaceTimer(connect, getRetryDelayMs(retryCount++));
+    replaceTimer(ensureConnection, getRetryDelayMs(retryCount++));
   }
 
   /** Drops the event unless the status is `online`. */
@@ -82,7 +82,7 @@ export function createTransport(
   }
 
   /** Connects without waiting for the backoff delay, or checks that an open connection is alive. */
-  function connect(): void {
+  function ensureConnection(): void {
     if (status === 'online') sendHeartbeat();
     if (socket) return;
 
@@ -103,5 +103,10 @@ export function createTransport(
     };
   }
 
-  return { connect, disconnect: () => closeSocket('offline'), getStatus: () => status, sendEvent };
+  return {
+    connect: ensureConnection,
+    disconnect: () => closeSocket('offline'),
+    getStatus: () => status,
+    sendEvent,
+  };
 }

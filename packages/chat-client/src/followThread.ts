@@ -37,8 +37,8 @@ export function followThread(
 
     const state = applyEvent(getState(), event);
     setState(state);
-    const isBehind = getNewestSequence(state) < state.thread.lastSequence;
-    if (isBehind && !isResuming) requestMissedMessages();
+    const hasMissedMessages = getNewestSequence(state) < state.thread.lastSequence;
+    if (hasMissedMessages && !isResuming) requestMissedMessages();
   });
 }
 

@@ -43,7 +43,7 @@ function updateThread(state: ThreadState, changes: Partial<Thread>): ThreadState
   return { ...state, thread: { ...state.thread, ...changes } };
 }
 
-/** Responses and events can overtake each other, and a read position never moves back. */
+/** Responses and events can arrive out of order, and a read position never decreases. */
 function advanceReadSequences(
   state: ThreadState,
   { owner = 0, other = 0 }: Partial<Thread['readSequences']>,

@@ -25,7 +25,7 @@ export function describeOrigin(audit: Audit, line: AuditLine): string | null {
   return line.siteName ? `Belongs at ${line.siteName}` : 'Not assigned to a site';
 }
 
-/** The best hint at where a missing item is. */
+/** The most likely location of a missing item. */
 function describeAbsence({ holderName, tagUid, lastScannedAt, category }: AuditLine): string {
   if (holderName) return `Held by ${holderName}`;
   if (!tagUid) return 'No tag';

@@ -72,7 +72,7 @@ export const auditDiscardKind: OperationKind<AuditReference, void> = {
     try {
       await api.delete(`/api/audits/${auditId}`);
     } catch (error) {
-      // NOT_FOUND answers a retry, and the discard of an audit whose start was rejected.
+      // A retry gets NOT_FOUND, as does the discard of an audit whose start was rejected.
       if (!hasErrorCode(error, 'NOT_FOUND')) throw error;
     }
   },

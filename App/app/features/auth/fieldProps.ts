@@ -15,10 +15,21 @@ export const EMAIL_FIELD_PROPS: FieldRowProps = {
   placeholder: 'name@example.com',
   inputMode: 'email',
   autoComplete: 'email',
-  // iOS saves and fills a password only with a field of this type.
-  textContentType: 'username',
   autoCapitalize: 'none',
   autoCorrect: false,
+};
+
+export const LOGIN_EMAIL_FIELD_PROPS: FieldRowProps = {
+  ...EMAIL_FIELD_PROPS,
+  // iOS saves and fills a password only with a field of this type.
+  textContentType: 'username',
+};
+
+/** For another person's address, which the system must not fill with the user's own. */
+export const RECIPIENT_EMAIL_FIELD_PROPS: FieldRowProps = {
+  ...EMAIL_FIELD_PROPS,
+  autoComplete: 'off',
+  textContentType: 'none',
 };
 
 export const NEW_EMAIL_FIELD_PROPS: FieldRowProps = {

@@ -12,7 +12,7 @@ interface InspectionWarning {
   advice: string;
 }
 
-function describeDaysAhead(dayCount: number): string {
+function formatRelativeDay(dayCount: number): string {
   if (dayCount === 0) return 'today';
   return dayCount === 1 ? 'tomorrow' : `in ${dayCount} days`;
 }
@@ -32,7 +32,7 @@ export function describeInspection(
   }
   return {
     tone: 'warning',
-    summary: `due ${describeDaysAhead(dayCount)}`,
+    summary: `due ${formatRelativeDay(dayCount)}`,
     advice: `Have it checked by ${dayjs(date).format('dddd D MMMM')}.`,
   };
 }

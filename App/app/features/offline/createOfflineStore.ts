@@ -24,7 +24,7 @@ export function createOfflineStore({ api, queryClient, storage, userId }: Option
 
   async function saveItem(item: ItemSnapshot): Promise<void> {
     updateItemQueries(queryClient, item);
-    // Full storage must not hold up the queue; the change feed delivers the item again.
+    // Full storage must not block the queue; the change feed delivers the item again.
     await itemCache.saveItems([item]).catch(() => undefined);
   }
 

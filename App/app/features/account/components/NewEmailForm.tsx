@@ -13,7 +13,7 @@ import { NEW_EMAIL_FIELD_PROPS, PASSWORD_FIELD_PROPS } from '@app/features/auth/
 import { useRequestForm } from '@app/features/auth/hooks/useRequestForm';
 import { useDiscardGuard } from '@app/hooks/useDiscardGuard';
 
-const OPEN_OFFERS_NOTICE =
+const PENDING_REQUESTS_NOTICE =
   'Answer any open transfers and invitations first. They stay with your current address.';
 
 interface Props {
@@ -43,7 +43,7 @@ export function NewEmailForm({ defaultValues, sendCode, onCodeSent }: Props) {
         title="Enter your new email"
         message={`Once you confirm it with a code, it replaces ${user.email}.`}
       />
-      <ListSection footer={user.isEmailVerified ? OPEN_OFFERS_NOTICE : undefined}>
+      <ListSection footer={user.isEmailVerified ? PENDING_REQUESTS_NOTICE : undefined}>
         <FormField
           control={form.control}
           name="email"

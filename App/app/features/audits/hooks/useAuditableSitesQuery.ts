@@ -14,7 +14,7 @@ function listSitesOfItems(orgId: string, items: ItemSnapshot[]): Site[] {
   return [...sitesById.values()].sort((first, second) => first.name.localeCompare(second.name));
 }
 
-/** The sites with their item counts. Until the server answers, those of the cached items. */
+/** The sites with their item counts. Until the server responds, those of the cached items. */
 export function useAuditableSitesQuery(orgId: string) {
   const { data, error, isPaused, refetch } = useSitesQuery(orgId, { includeItemCount: true });
   const cachedSites = listSitesOfItems(orgId, useCachedItemList({ orgId }, !data) ?? []);

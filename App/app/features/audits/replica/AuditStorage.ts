@@ -84,7 +84,7 @@ export class AuditStorage {
     return removeStorageKeys(this.storage, keys);
   }
 
-  /** The record goes first: without its lines, it would describe an audit of no items. */
+  /** The record is deleted first: without its lines, it would describe an audit of no items. */
   async removeAudit(auditId: string): Promise<void> {
     await this.storage.removeItem(this.recordPrefix + auditId);
     await removeKeysWithPrefix(this.storage, this.keyPrefix + auditId);

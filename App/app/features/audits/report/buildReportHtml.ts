@@ -29,7 +29,7 @@ const formatGroupCount = (tally: AuditTally, group: LineGroup) =>
   formatInteger(tally[`${group}Count`]);
 
 function renderSummary({ audit, hasLocalChanges }: AuditState): string {
-  const facts = Object.entries({
+  const detailRows = Object.entries({
     Organization: audit.orgName,
     Site: audit.siteName,
     Started: formatReportTime(audit.startedAt),
@@ -42,7 +42,7 @@ function renderSummary({ audit, hasLocalChanges }: AuditState): string {
   );
   return `
     <h1>Asset audit report</h1>
-    <dl>${facts.join('')}</dl>
+    <dl>${detailRows.join('')}</dl>
     <div class="tally">${counts.join('')}</div>
     <p class="explanation">${EXPLANATION} ${hasLocalChanges ? LOCAL_CHANGES_WARNING : ''}</p>`;
 }

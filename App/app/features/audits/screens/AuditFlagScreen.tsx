@@ -33,7 +33,7 @@ function FlagForm({ replica, line }: { replica: AuditReplica; line: AuditLine })
     defaultValues: { note: line.note ?? '' },
   });
 
-  // A local save can end before the next render, which is what lifts the form's discard guard.
+  // A local save can end before the next render, which disables the form's discard guard.
   useEffect(() => {
     if (isSuccess) navigation.goBack();
   }, [isSuccess, navigation]);

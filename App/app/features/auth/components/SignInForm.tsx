@@ -9,7 +9,7 @@ import { ListSection } from '@app/components/ListSection';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { spacing } from '@app/theme/metrics';
 
-import { EMAIL_FIELD_PROPS, PASSWORD_FIELD_PROPS } from '../fieldProps';
+import { LOGIN_EMAIL_FIELD_PROPS, PASSWORD_FIELD_PROPS } from '../fieldProps';
 import { useRequestForm } from '../hooks/useRequestForm';
 import { SubmitSection } from './SubmitSection';
 
@@ -33,7 +33,7 @@ export function SignInForm() {
         <FormField
           control={form.control}
           name="email"
-          {...EMAIL_FIELD_PROPS}
+          {...LOGIN_EMAIL_FIELD_PROPS}
           {...form.getNextKeyProps('password')}
         />
         <FormField

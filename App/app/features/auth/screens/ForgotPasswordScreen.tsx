@@ -10,7 +10,7 @@ import type { ScreenProps } from '@app/navigation/RootStack';
 
 import { FormIntro } from '../components/FormIntro';
 import { SubmitSection } from '../components/SubmitSection';
-import { EMAIL_FIELD_PROPS } from '../fieldProps';
+import { LOGIN_EMAIL_FIELD_PROPS } from '../fieldProps';
 import { useRequestForm } from '../hooks/useRequestForm';
 
 export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotPassword'>) {
@@ -35,7 +35,7 @@ export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotP
             control={form.control}
             name="email"
             autoFocus
-            {...EMAIL_FIELD_PROPS}
+            {...LOGIN_EMAIL_FIELD_PROPS}
             {...form.submitKeyProps}
           />
         </ListSection>

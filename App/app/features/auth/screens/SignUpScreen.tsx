@@ -15,7 +15,7 @@ import { getLocalTimeZone } from '@app/utils/formatDates';
 
 import { FormIntro } from '../components/FormIntro';
 import { SubmitSection } from '../components/SubmitSection';
-import { EMAIL_FIELD_PROPS, NAME_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS } from '../fieldProps';
+import { LOGIN_EMAIL_FIELD_PROPS, NAME_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS } from '../fieldProps';
 import { useRequestForm } from '../hooks/useRequestForm';
 
 export function SignUpScreen({ route }: ScreenProps<'SignUp'>) {
@@ -50,7 +50,7 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>) {
           <FormField
             control={form.control}
             name="email"
-            {...EMAIL_FIELD_PROPS}
+            {...LOGIN_EMAIL_FIELD_PROPS}
             {...form.getNextKeyProps('password')}
           />
           <FormField

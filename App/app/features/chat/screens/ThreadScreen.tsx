@@ -11,8 +11,8 @@ import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScrollContent } from '@app/components/ScrollContent';
 import type { RouteParams, ScreenProps } from '@app/navigation/RootStack';
 
-import { Conversation } from '../components/Conversation';
 import { FinderTokenProvider } from '../components/FinderTokenProvider';
+import { ThreadContent } from '../components/ThreadContent';
 import { ThreadSkeleton } from '../components/ThreadSkeleton';
 import { useThreadQuery } from '../hooks/useThreadQuery';
 
@@ -22,7 +22,7 @@ function ThreadLoader({ client, params }: { client: SocketClient; params: RouteP
   const isUnavailable = hasErrorCode(query.error, 'NOT_FOUND', 'UNAUTHENTICATED');
 
   if (query.data && !isUnavailable) {
-    return <Conversation client={client} state={query.data} storeMessages={storeMessages} />;
+    return <ThreadContent client={client} state={query.data} storeMessages={storeMessages} />;
   }
   return (
     <ScreenLayout title="Conversation">

@@ -27,7 +27,7 @@ export function CheckoutSheet({ ref, user }: { ref: Ref<CheckoutSheetHandle>; us
 
   function handleClose() {
     closeSheet();
-    // Not sooner, so that a checkout has a weak connection to itself.
+    // Deferred, so that it does not compete with the checkout request on a slow connection.
     void queryClient.invalidateQueries();
   }
 

@@ -95,7 +95,7 @@ function describeOffer({ checkout }: Item): SheetDescription {
     : { title: 'Available', badge: { icon: 'tag', color: 'blue' }, button: 'checkout' };
 }
 
-/** The item's current state outranks `result`, so a result that turns out false is replaced. */
+/** The item's current state takes precedence over `result`, which can be outdated. */
 export function describeSheet(
   item: Item,
   userId: string,

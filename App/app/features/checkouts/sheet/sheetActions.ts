@@ -46,7 +46,7 @@ function canChangeHolder(context: SheetContext): boolean {
   );
 }
 
-/** Resolves to false if the server does not answer in time. Throws if the item is gone. */
+/** Resolves to false if the request times out. Throws if the item is no longer accessible. */
 export async function refreshItem({
   api,
   item,

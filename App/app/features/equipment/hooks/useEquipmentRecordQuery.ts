@@ -6,7 +6,7 @@ import { useApi } from '@app/api/useApi';
 import { useCachedItem } from '@app/features/offline/hooks/useCachedItem';
 import { useIsOnline } from '@app/hooks/useIsOnline';
 
-/** The server's record, or the cached one while the server has not answered. */
+/** The server's record, or the cached one until the server responds. */
 export function useEquipmentRecordQuery(itemId: string) {
   const api = useApi();
   const isOnline = useIsOnline();

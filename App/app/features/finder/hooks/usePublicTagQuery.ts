@@ -7,7 +7,7 @@ import { useServices } from '@app/services/ServicesContext';
 
 import { readFinderThreads } from '../finderThreadStorage';
 
-/** The item behind `tagCode`, and this phone's open or blocked thread about it. */
+/** The item of `tagCode`, and this phone's open or blocked thread about it. */
 export function usePublicTagQuery(tagCode: string) {
   const services = useServices();
   return useQuery({

@@ -10,6 +10,7 @@ import { ListRow } from '@app/components/ListRow';
 import { ListSection } from '@app/components/ListSection';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScrollContent } from '@app/components/ScrollContent';
+import { EMAIL_FIELD_PROPS } from '@app/features/auth/fieldProps';
 import { ItemThumbnail } from '@app/features/items/components/ItemThumbnail';
 import { useDiscardGuard } from '@app/hooks/useDiscardGuard';
 import type { ScreenProps } from '@app/navigation/RootStack';
@@ -74,12 +75,9 @@ export function FinderComposerScreen({ route, navigation }: ScreenProps<'FinderC
           <FormField
             control={control}
             name="email"
+            {...EMAIL_FIELD_PROPS}
             label="Email me when the owner replies (optional)"
             placeholder="you@example.com"
-            inputMode="email"
-            autoComplete="email"
-            autoCapitalize="none"
-            autoCorrect={false}
           />
         </ListSection>
         <Footnote

@@ -19,8 +19,8 @@ export function DeleteItemSection({ item }: { item: Item }) {
   });
 
   async function confirmDeletion() {
-    const keeperName = item.loan?.borrowerName ?? item.checkout?.holderName;
-    const warning = keeperName ? `${keeperName} still has it. ` : '';
+    const borrowerOrHolderName = item.loan?.borrowerName ?? item.checkout?.holderName;
+    const warning = borrowerOrHolderName ? `${borrowerOrHolderName} still has it. ` : '';
     const isConfirmed = await requestConfirmation({
       title: `Delete ${item.name}?`,
       message: `${warning}Its photo, scan history and records are deleted for good. You can reuse its tag.`,

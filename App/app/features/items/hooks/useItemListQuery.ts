@@ -13,7 +13,7 @@ import { ITEM_LIST_PATH } from '../itemQueryData';
 const getItemRows = (page: ItemPage) => page.items;
 const getCachedRows = (items: ItemSummary[]) => items;
 
-/** The server's list, or the cached one while the server has not answered, with pending changes. */
+/** The server's list, or the cached one until the server responds, with pending changes. */
 export function useItemListQuery(filter: ItemFilter): RowQuery<ItemSummary> {
   const query = usePagedQuery({ path: ITEM_LIST_PATH, params: filter, getRows: getItemRows });
   const holderChanges = usePendingPayloads(holderChangeKind);

@@ -15,7 +15,7 @@ import { useIsOnline } from '@app/hooks/useIsOnline';
 
 import { getItemQueryKey } from '../itemQueryData';
 
-/** The server's item, or the cached one while the server has not answered, with pending changes. */
+/** The server's item, or the cached one until the server responds, with pending changes. */
 export function useItemQuery(itemId: string): QueryStatus & { data: Item | undefined } {
   const api = useApi();
   const isOnline = useIsOnline();

@@ -7,7 +7,7 @@ import type { ScreenProps } from '@app/navigation/RootStack';
 import { ItemRow } from '../components/ItemRow';
 import { useItemListQuery } from '../hooks/useItemListQuery';
 
-/** The items behind a count, such as those of one site or one holder. */
+/** The items that a count includes, such as those of one site or one holder. */
 export function FilteredItemListScreen({ route }: ScreenProps<'FilteredItemList'>) {
   const { title, filter } = route.params;
   const [search, setSearchText] = useSearchText();

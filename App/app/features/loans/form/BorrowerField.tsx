@@ -26,13 +26,13 @@ function describeAccount({ hasBorrowed, isColleague }: BorrowerAccount): string 
 /** Searches for an account while the user types, and offers the typed name as an alternative. */
 export function BorrowerField({ value, errorMessage, onChange }: Props) {
   const text = value.text.trim();
-  const chosenAccount = value.account;
+  const selectedAccount = value.account;
   const searchQuery = useBorrowerSearchQuery(text);
   const { matches } = searchQuery;
 
   const accounts =
-    chosenAccount && !matches.some(({ id }) => id === chosenAccount.id)
-      ? [chosenAccount, ...matches]
+    selectedAccount && !matches.some(({ id }) => id === selectedAccount.id)
+      ? [selectedAccount, ...matches]
       : matches;
   const isName = text !== '' && !isEmailAddress(text);
   const isUnmatchedAddress = isEmailAddress(text) && accounts.length === 0;
@@ -78,7 +78,7 @@ export function BorrowerField({ value, errorMessage, onChange }: Props) {
           title={account.displayName}
           detail={describeAccount(account)}
           leading={<UserAvatar name={account.displayName} />}
-          selection={{ role: 'radio', isSelected: account.id === chosenAccount?.id }}
+          selection={{ role: 'radio', isSelected: account.id === selectedAccount?.id }}
           onPress={() => chooseAccount(account)}
         />
       ))}
@@ -87,7 +87,7 @@ export function BorrowerField({ value, errorMessage, onChange }: Props) {
           title={`Use the name “${text}”`}
           detail="For someone without an account"
           leading={<ToneIcon icon="account-plus-outline" tone="neutral" />}
-          selection={{ role: 'radio', isSelected: chosenAccount === null }}
+          selection={{ role: 'radio', isSelected: selectedAccount === null }}
           onPress={() => chooseAccount(null)}
         />
       )}

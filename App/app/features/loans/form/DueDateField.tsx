@@ -7,11 +7,11 @@ import { SectionTitle } from '@app/components/SectionTitle';
 import { spacing } from '@app/theme/metrics';
 import { getLocalCalendarDate } from '@app/utils/formatDates';
 
-import { QuickDateOption } from './QuickDateOption';
+import { PresetDateOption } from './PresetDateOption';
 
 export const DEFAULT_DURATION_DAYS = 7;
 
-const QUICK_DURATIONS = [
+const PRESET_DURATIONS = [
   { label: 'Tomorrow', dayCount: 1 },
   { label: '3 days', dayCount: 3 },
   { label: '1 week', dayCount: 7 },
@@ -34,10 +34,10 @@ export function DueDateField({ value, onChange }: Props) {
     <View style={styles.field}>
       <SectionTitle title="Due back" />
       <View role="radiogroup" aria-label="Due back" style={styles.options}>
-        {QUICK_DURATIONS.map(({ label, dayCount }) => {
+        {PRESET_DURATIONS.map(({ label, dayCount }) => {
           const date = getLocalCalendarDate(dayCount);
           return (
-            <QuickDateOption
+            <PresetDateOption
               key={label}
               label={label}
               date={date}

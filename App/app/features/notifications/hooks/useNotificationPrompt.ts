@@ -4,7 +4,7 @@ import { useServices } from '@app/services/ServicesContext';
 
 import { PERMISSION_QUERY_KEY } from './useNotificationPermission';
 
-/** Returns `promptForNotifications`, which shows the system prompt unless it was answered before. */
+/** Returns `promptForNotifications`, which requests the permission if it is undetermined. */
 export function useNotificationPrompt(): () => void {
   const { notifications } = useServices();
   const queryClient = useQueryClient();

@@ -39,7 +39,7 @@ interface Props {
   isDisconnected?: boolean;
 }
 
-/** Shows that the phone is offline and what is in the queue. Hidden when there is nothing to say. */
+/** Shows that the phone is offline and what is in the queue. Hidden when neither applies. */
 export function OfflineBanner({ isDisconnected = false }: Props) {
   const navigation = useAppNavigation();
   const { colors, isDark } = useTheme();

@@ -16,7 +16,7 @@ import { useOfflineStore } from './useOfflineStore';
 const MAX_PREVIEW_ITEM_COUNT = 20_000;
 
 /**
- * Returns `query`, with rows from the cache while the server is unreachable or has not answered.
+ * Returns `query`, with rows from the cache while the server is unreachable or has not responded.
  * Define `buildRows` outside the component, so that it runs only when the items change.
  */
 export function useCacheFallback<Row>(
@@ -31,11 +31,11 @@ export function useCacheFallback<Row>(
     () => itemCache.getItemCount() <= MAX_PREVIEW_ITEM_COUNT,
   );
   const isUnreachable = !useIsOnline() || hasErrorCode(query.error, 'NETWORK_ERROR');
-  const isUnanswered = query.data === undefined && !isPermanentError(query.error);
-  const items = useCachedItemList(filter, isUnreachable || (isUnanswered && canPreview));
+  const isAwaitingResponse = query.data === undefined && !isPermanentError(query.error);
+  const items = useCachedItemList(filter, isUnreachable || (isAwaitingResponse && canPreview));
   const rows = useMemo(() => items && buildRows(items), [items, buildRows]);
 
-  // While the server can still answer, an outdated cache must not report that nothing matches.
+  // While the server can still respond, an outdated cache must not report that nothing matches.
   return rows && (isUnreachable || rows.length > 0)
     ? { ...query, data: rows, hasNextPage: false, isFetchNextPageError: false }
     : { ...query, isPaused: query.isPaused && isCacheLoaded };

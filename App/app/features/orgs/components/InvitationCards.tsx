@@ -4,7 +4,7 @@ import type { Org } from '@tapsake/data/orgs/schemas';
 
 import { useApi } from '@app/api/useApi';
 import { useApiMutation } from '@app/api/useApiMutation';
-import { AnswerButtons } from '@app/components/AnswerButtons';
+import { AcceptDeclineButtons } from '@app/components/AcceptDeclineButtons';
 import { IconTile } from '@app/components/IconTile';
 import { StatusCard } from '@app/components/StatusCard';
 import { useToast } from '@app/hooks/useToast';
@@ -44,7 +44,7 @@ function InvitationCard({ invitation, sender }: CardProps) {
       title={`Join ${sender.orgName}?`}
       detail={`${sender.inviterName} invited you as ${ROLE_PHRASES[invitation.role]}.`}
     >
-      <AnswerButtons acceptMutation={acceptMutation} declineMutation={declineMutation} />
+      <AcceptDeclineButtons acceptMutation={acceptMutation} declineMutation={declineMutation} />
     </StatusCard>
   );
 }

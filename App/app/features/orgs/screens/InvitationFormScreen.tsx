@@ -18,6 +18,7 @@ import { FormField } from '@app/components/FormField';
 import { FormLayout } from '@app/components/FormLayout';
 import { ListRow } from '@app/components/ListRow';
 import { ListSection } from '@app/components/ListSection';
+import { RECIPIENT_EMAIL_FIELD_PROPS } from '@app/features/auth/fieldProps';
 import { useToast } from '@app/hooks/useToast';
 import type { ScreenProps } from '@app/navigation/RootStack';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
@@ -66,17 +67,7 @@ function InvitationForm({ org }: { org: Org }) {
       <ListSection
         footer={`They don’t need an account yet. The invitation is open for ${INVITATION_LIFETIME_DAYS} days.`}
       >
-        <FormField
-          control={control}
-          name="email"
-          label="Email"
-          placeholder="name@example.com"
-          inputMode="email"
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-          autoFocus
-        />
+        <FormField control={control} name="email" autoFocus {...RECIPIENT_EMAIL_FIELD_PROPS} />
       </ListSection>
       <ListSection label="Role">
         {ROLE_OPTIONS.filter((role) => canManageRole(org.role, role)).map((role) => (

@@ -30,7 +30,7 @@ export function useResolveScan() {
 
   return async function resolveScan(scan: ScanRequest): Promise<ScanResult | ResolvedItemScan> {
     const request = { ...scan, scannedAt: new Date().toISOString() };
-    // A large cache takes seconds to load after a launch, and the server can answer without it.
+    // A large cache takes seconds to load after a launch, and the server can respond without it.
     const cacheLoad = itemCache.loadItems();
     await (onlineManager.isOnline() ? limitResponseTime(cacheLoad) : cacheLoad);
     const item = itemCache.findItemByTag(request);

@@ -17,18 +17,18 @@ interface Props {
   onClose: () => void;
 }
 
-function SheetButtons({ state: { status, action, skipLabel, onAnswer }, onClose }: Props) {
+function SheetButtons({ state: { status, action, skipLabel, onDialogResult }, onClose }: Props) {
   if (status === 'success') return <AppButton label="Done" variant="tonal" onPress={onClose} />;
   if (!action) {
-    return <AppButton label={onAnswer ? 'OK' : 'Cancel'} variant="tonal" onPress={onClose} />;
+    return <AppButton label={onDialogResult ? 'OK' : 'Cancel'} variant="tonal" onPress={onClose} />;
   }
 
   const ActionButton = action.startsScan ? ScanButton : AppButton;
   return (
     <View style={styles.buttons}>
-      <ActionButton label={action.label} onPress={() => onAnswer?.(true)} />
+      <ActionButton label={action.label} onPress={() => onDialogResult?.(true)} />
       {skipLabel ? (
-        <AppButton label={skipLabel} variant="text" onPress={() => onAnswer?.(false)} />
+        <AppButton label={skipLabel} variant="text" onPress={() => onDialogResult?.(false)} />
       ) : (
         <AppButton label="Cancel" variant="text" onPress={onClose} />
       )}

@@ -14,5 +14,5 @@ export interface ScanDialog extends ScanMessage {
 
 export interface ScanSheetState extends Omit<ScanDialog, 'status'> {
   status: ScanDialog['status'] | 'waiting' | 'pending' | 'success';
-  onAnswer?: (isAccepted: boolean) => void;
+  onDialogResult?: (isAccepted: boolean) => void;
 }

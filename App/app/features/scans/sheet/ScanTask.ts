@@ -67,7 +67,7 @@ export class ScanTask {
   showDialog(dialog: ScanDialog): Promise<boolean> {
     return new Promise((resolve, reject) => {
       this.throwIfCancelled();
-      this.setState({ ...dialog, onAnswer: resolve });
+      this.setState({ ...dialog, onDialogResult: resolve });
       this.abortController.signal.addEventListener('abort', () =>
         reject(new NfcSessionError('cancelled')),
       );

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { Transfer, TransferPage } from '@tapsake/data/transfers/schemas';
 
 import { useApi } from '@app/api/useApi';
-import { AnswerButtons } from '@app/components/AnswerButtons';
+import { AcceptDeclineButtons } from '@app/components/AcceptDeclineButtons';
 import { IconTile } from '@app/components/IconTile';
 import { StatusCard } from '@app/components/StatusCard';
 import { ItemThumbnail } from '@app/features/items/components/ItemThumbnail';
@@ -12,13 +12,13 @@ import { useRefetchOnFocus } from '@app/features/orgs/hooks/useRefetchOnFocus';
 import { joinDetails } from '@app/utils/formatText';
 
 import { describeExpiry } from '../describeExpiry';
-import { useAnswerMutation } from '../hooks/useAnswerMutation';
+import { useCloseTransferMutation } from '../hooks/useCloseTransferMutation';
 
 const TRANSFERS_PATH = '/api/transfers';
 
 function IncomingTransferCard({ transfer }: { transfer: Transfer }) {
-  const acceptMutation = useAnswerMutation(transfer, 'accept');
-  const declineMutation = useAnswerMutation(transfer, 'decline');
+  const acceptMutation = useCloseTransferMutation(transfer, 'accept');
+  const declineMutation = useCloseTransferMutation(transfer, 'decline');
   if (acceptMutation.isSuccess || declineMutation.isSuccess) return null;
 
   return (
@@ -27,12 +27,12 @@ function IncomingTransferCard({ transfer }: { transfer: Transfer }) {
       title={`Transfer request from ${transfer.fromUserName}`}
       detail={joinDetails(transfer.itemName, describeExpiry(transfer.expiresAt))}
     >
-      <AnswerButtons acceptMutation={acceptMutation} declineMutation={declineMutation} />
+      <AcceptDeclineButtons acceptMutation={acceptMutation} declineMutation={declineMutation} />
     </StatusCard>
   );
 }
 
-/** The first page of pending requests to the user. Older ones appear as these are answered. */
+/** The first page of pending requests to the user. Older ones appear as these are closed. */
 export function IncomingTransferCards() {
   const api = useApi();
   const { data: page } = useQuery({

@@ -12,7 +12,7 @@ import { useCurrentUser } from '@app/api/useCurrentUser';
 import { FormField } from '@app/components/FormField';
 import { FormLayout } from '@app/components/FormLayout';
 import { ListSection } from '@app/components/ListSection';
-import { EMAIL_FIELD_PROPS } from '@app/features/auth/fieldProps';
+import { RECIPIENT_EMAIL_FIELD_PROPS } from '@app/features/auth/fieldProps';
 import { ItemLoader } from '@app/features/items/components/ItemLoader';
 import { ItemRow } from '@app/features/items/components/ItemRow';
 import type { ScreenProps } from '@app/navigation/RootStack';
@@ -67,12 +67,10 @@ function TransferSteps({ item }: { item: Item }) {
         footer="Nothing moves until they accept. If they don’t have an account yet, we’ll email them an invitation."
       >
         <FormField
-          {...EMAIL_FIELD_PROPS}
+          {...RECIPIENT_EMAIL_FIELD_PROPS}
           control={control}
           name="toEmail"
           label="Recipient’s email"
-          textContentType="none"
-          autoComplete="off"
           autoFocus
           enterKeyHint="next"
           onSubmitEditing={() => void submitEmail()}

@@ -14,7 +14,7 @@ export async function getConnectedUid(): Promise<string> {
   return tag?.id ?? '';
 }
 
-export function transceive(command: number[]): Promise<number[]> {
+export function sendCommand(command: number[]): Promise<number[]> {
   return NfcManager.nfcAHandler.transceive(command);
 }
 

@@ -1,7 +1,7 @@
 import NfcManager, { NfcAdapter } from 'react-native-nfc-manager';
 
 import { type NfcSession, NfcSessionError } from '../../NfcReader';
-import { getConnectedUid, TECHNOLOGIES, toSessionError, transceive } from './nfcManagerCalls';
+import { getConnectedUid, sendCommand, TECHNOLOGIES, toSessionError } from './nfcManagerCalls';
 
 const READER_MODE_FLAGS =
   NfcAdapter.FLAG_READER_NFC_A |
@@ -12,7 +12,7 @@ const READER_MODE_FLAGS =
 /** Android opens the URL of a tag that is still in the field when reader mode ends. */
 const UNREGISTER_DELAY_MS = 1000;
 
-async function reconnect(): Promise<boolean> {
+async function reconnectTag(): Promise<boolean> {
   try {
     await NfcManager.close();
     await NfcManager.connect(TECHNOLOGIES);
@@ -30,7 +30,7 @@ export async function openAndroidSession(onReleased: () => void): Promise<NfcSes
   });
   let isClosed = false;
 
-  async function unregister() {
+  async function disableReaderMode() {
     // requestTechnology reaches the native module asynchronously, so a request can outlive close().
     await NfcManager.cancelTechnologyRequest();
     await NfcManager.unregisterTagEvent();
@@ -42,7 +42,7 @@ export async function openAndroidSession(onReleased: () => void): Promise<NfcSes
         await NfcManager.cancelTechnologyRequest();
         if (isClosed) throw new NfcSessionError('cancelled');
         await NfcManager.requestTechnology(TECHNOLOGIES);
-        return { uid: await getConnectedUid(), transceive, reconnect };
+        return { uid: await getConnectedUid(), transceive: sendCommand, reconnect: reconnectTag };
       } catch (error) {
         throw toSessionError(error);
       }
@@ -56,7 +56,7 @@ export async function openAndroidSession(onReleased: () => void): Promise<NfcSes
       if (isClosed) return;
       isClosed = true;
       await NfcManager.cancelTechnologyRequest();
-      setTimeout(() => void unregister().then(onReleased, onReleased), UNREGISTER_DELAY_MS);
+      setTimeout(() => void disableReaderMode().then(onReleased, onReleased), UNREGISTER_DELAY_MS);
     },
   };
 }

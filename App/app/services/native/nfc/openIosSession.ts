@@ -1,7 +1,7 @@
 import NfcManager, { NfcEvents } from 'react-native-nfc-manager';
 
 import { type NfcSession, NfcSessionError } from '../../NfcReader';
-import { getConnectedUid, TECHNOLOGIES, toSessionError, transceive } from './nfcManagerCalls';
+import { getConnectedUid, sendCommand, TECHNOLOGIES, toSessionError } from './nfcManagerCalls';
 
 /** When polling restarts, a tag that is still in the field is detected again within this time. */
 const REDETECTION_TIMEOUT_MS = 1000;
@@ -39,7 +39,7 @@ export function openIosSession(prompt: string, onReleased: () => void): NfcSessi
     return pendingDetection;
   }
 
-  function reconnectTo(uid: string): Promise<boolean> {
+  function reconnectTag(uid: string): Promise<boolean> {
     return new Promise((resolve) => {
       const timer = setTimeout(() => resolve(false), REDETECTION_TIMEOUT_MS);
       void detectUid()
@@ -65,7 +65,7 @@ export function openIosSession(prompt: string, onReleased: () => void): NfcSessi
       try {
         const uid = await detectNextUid();
         previousUid = uid;
-        return { uid, transceive, reconnect: () => reconnectTo(uid) };
+        return { uid, transceive: sendCommand, reconnect: () => reconnectTag(uid) };
       } catch (error) {
         throw endError ?? toSessionError(error);
       }

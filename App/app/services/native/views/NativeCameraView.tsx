@@ -14,7 +14,7 @@ import { moveFileToCache } from '../files/fileCache';
 
 export function NativeCameraView({ ref, onStatusChange, style }: CameraViewProps) {
   const { hasPermission, requestPermission } = useCameraPermission();
-  const [isPermissionAnswered, setIsPermissionAnswered] = useState(false);
+  const [isPermissionResolved, setIsPermissionResolved] = useState(false);
   const [sessionStatus, setSessionStatus] = useState<CameraStatus>('starting');
   const device = useCameraDevice('back');
   const photoOutput = usePhotoOutput({
@@ -22,10 +22,10 @@ export function NativeCameraView({ ref, onStatusChange, style }: CameraViewProps
     containerFormat: 'jpeg',
     targetResolution: CommonResolutions.QHD_4_3,
   });
-  const status = isPermissionAnswered && !hasPermission ? 'denied' : sessionStatus;
+  const status = isPermissionResolved && !hasPermission ? 'denied' : sessionStatus;
 
   useEffect(() => {
-    void requestPermission().finally(() => setIsPermissionAnswered(true));
+    void requestPermission().finally(() => setIsPermissionResolved(true));
   }, [requestPermission]);
 
   // `device` is undefined both while the cameras are being listed and when there is none.

@@ -28,7 +28,7 @@ interface Props {
 }
 
 /** The Thread screen of a loaded thread. */
-export function Conversation({ client, state, storeMessages }: Props) {
+export function ThreadContent({ client, state, storeMessages }: Props) {
   const { thread, messages } = state;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();

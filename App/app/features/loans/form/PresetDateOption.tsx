@@ -14,7 +14,7 @@ interface Props {
   onPress: () => void;
 }
 
-export function QuickDateOption({ label, date, isSelected, onPress }: Props) {
+export function PresetDateOption({ label, date, isSelected, onPress }: Props) {
   const { colors } = useTheme();
   const colorStyle = isSelected
     ? { backgroundColor: colors.primaryContainer, borderColor: colors.primary }

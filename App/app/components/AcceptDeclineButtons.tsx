@@ -1,18 +1,18 @@
 import { AppButton } from './AppButton';
 import { ButtonRow } from './ButtonRow';
 
-interface AnswerMutation {
+interface ButtonMutation {
   isPending: boolean;
   mutate: () => void;
 }
 
 interface Props {
-  acceptMutation: AnswerMutation;
-  declineMutation: AnswerMutation;
+  acceptMutation: ButtonMutation;
+  declineMutation: ButtonMutation;
 }
 
 /** Decline and Accept for a request card. Each is disabled while the other is pending. */
-export function AnswerButtons({ acceptMutation, declineMutation }: Props) {
+export function AcceptDeclineButtons({ acceptMutation, declineMutation }: Props) {
   return (
     <ButtonRow>
       <AppButton

@@ -7,14 +7,14 @@ import { useToast } from '@app/hooks/useToast';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 
 /** A rejection that the recipient can resolve opens the screen on which they do so. */
-export function useAnswerMutation({ id, itemName }: Transfer, answer: 'accept' | 'decline') {
+export function useCloseTransferMutation({ id, itemName }: Transfer, action: 'accept' | 'decline') {
   const api = useApi();
   const navigation = useAppNavigation();
   const showToast = useToast();
-  const successTitle = answer === 'accept' ? `${itemName} is now yours` : 'Transfer declined';
+  const successTitle = action === 'accept' ? `${itemName} is now yours` : 'Transfer declined';
 
   return useApiMutation({
-    mutationFn: () => api.post(`/api/transfers/${id}/${answer}`),
+    mutationFn: () => api.post(`/api/transfers/${id}/${action}`),
     onSuccess: () => showToast({ tone: 'success', title: successTitle }),
     onError(error) {
       if (hasErrorCode(error, 'TAG_LIMIT_REACHED')) {
