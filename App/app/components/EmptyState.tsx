@@ -32,7 +32,7 @@ export function EmptyState({
   return (
     <View style={styles.container}>
       <View aria-hidden style={styles.picture}>
-        {illustration && <SvgXml xml={ILLUSTRATIONS[illustration]} />}
+        {illustration && <SvgXml xml={ILLUSTRATIONS[illustration]} width={238} height={187} />}
         {icon && <ToneIcon icon={icon} tone={tone} size={96} />}
       </View>
       <AppText role="heading" variant="sectionTitle" isCentered>

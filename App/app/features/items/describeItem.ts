@@ -31,5 +31,6 @@ export function describeItem(item: ItemSummary, userId: string | undefined): str
   if (!item.tagCode) return joinDetails(group, item.assetNumber, 'No tag yet');
   if (item.lastScannedAt)
     return joinDetails(group, `Scanned ${formatElapsedTime(item.lastScannedAt)}`);
+  if (item.siteName) return joinDetails(item.siteName, item.assetNumber ?? item.category);
   return joinDetails(group, item.assetNumber ?? `Added ${formatDay(item.createdAt)}`);
 }

@@ -77,7 +77,10 @@ export async function storeUpload<Result>(
   const kind = candidates.find(({ mimeTypes }) => fileType && mimeTypes.includes(fileType.mime));
   if (!kind) {
     const expectedKinds = candidates.map(({ description }) => description).join(', or ');
-    throw new RequestError('UNSUPPORTED_FILE', `Choose ${expectedKinds}.`);
+    throw new RequestError(
+      'UNSUPPORTED_FILE',
+      `This kind of file isn’t supported. Choose ${expectedKinds}.`,
+    );
   }
 
   const fileId = randomUUID();
