@@ -1,10 +1,14 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
-import { itemPageSchema, itemSchema } from '@tapsake/data/items/schemas';
+import { itemPageSchema } from '@tapsake/data/items/schemas';
 import { PAGE_SIZE } from '@tapsake/data/limits';
 import { countRowsRead, PLAN_CACHE_MODES } from '@tapsake/dev/testing/countRowsRead';
-import { createItemFixture, createUntaggedItemFixture } from '@tapsake/dev/testing/itemFixtures';
+import {
+  createItemFixture,
+  createUntaggedItemFixture,
+  fetchItem,
+} from '@tapsake/dev/testing/itemFixtures';
 import {
   createMemberFixture,
   createOrgFixture,
@@ -20,10 +24,6 @@ const server = await setUpTestServer();
 async function listItemNames(user, params = {}) {
   const response = await user.client.get('/api/items', { params });
   return itemPageSchema.parse(response.data).items.map((item) => item.name);
-}
-
-async function fetchItem(user, item) {
-  return itemSchema.parse((await user.client.get(`/api/items/${item.id}`)).data);
 }
 
 async function createOwnerWithItems(...itemOptions) {

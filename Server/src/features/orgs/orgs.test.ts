@@ -5,7 +5,7 @@ import { describe, test } from 'node:test';
 import { PAGE_SIZE } from '@tapsake/data/limits';
 import { orgPageSchema, orgSummarySchema, sitePageSchema } from '@tapsake/data/orgs/schemas';
 import { insertRow } from '@tapsake/dev/seed/seedHelpers';
-import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
+import { createItemFixture, fetchItem } from '@tapsake/dev/testing/itemFixtures';
 import {
   createMemberFixture,
   createMembershipFixture,
@@ -29,10 +29,6 @@ async function listOrgs(user) {
 async function listSites(org, params = {}) {
   const response = await org.owner.client.get(`/api/orgs/${org.id}/sites`, { params });
   return sitePageSchema.parse(response.data).sites;
-}
-
-async function fetchItem(user, item) {
-  return (await user.client.get(`/api/items/${item.id}`)).data;
 }
 
 describe('creating an organization', () => {

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 
 import { insertRow } from '@tapsake/dev/seed/seedHelpers';
-import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
+import { createItemFixture, fetchItem } from '@tapsake/dev/testing/itemFixtures';
 import {
   createMemberFixture,
   createOrgFixture,
@@ -13,10 +13,6 @@ import { lapseOrgPlan, listActivitySentences } from '@tapsake/dev/testing/orgHel
 import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
 
 const server = await setUpTestServer();
-
-async function fetchItem(user, item) {
-  return (await user.client.get(`/api/items/${item.id}`)).data;
-}
 
 describe('moving items between sites', () => {
   async function createOrgWithItems() {

@@ -3,7 +3,7 @@ import { describe, test } from 'node:test';
 
 import { memberDetailSchema, memberPageSchema } from '@tapsake/data/orgs/schemas';
 import { countBlockedStatements } from '@tapsake/dev/testing/countBlockedStatements';
-import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
+import { createItemFixture, fetchItem } from '@tapsake/dev/testing/itemFixtures';
 import { createMemberFixture, createOrgFixture } from '@tapsake/dev/testing/orgFixtures';
 import { createHeldItemFixture, listActivitySentences } from '@tapsake/dev/testing/orgHelpers';
 import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
@@ -31,10 +31,6 @@ function removeMember(caller, org, member, heldItems?) {
 async function findRole(org, member) {
   const response = await org.owner.client.get(`/api/orgs/${org.id}/members`);
   return memberPageSchema.parse(response.data).members.find(({ id }) => id === member.id)?.role;
-}
-
-async function fetchItem(org, item) {
-  return (await org.owner.client.get(`/api/items/${item.id}`)).data;
 }
 
 describe('member details', () => {
@@ -131,7 +127,7 @@ describe('removing a member', () => {
 
     await removeMember(admin, org, member, { action: 'return' });
 
-    assert.equal((await fetchItem(org, item)).status, 'active');
+    assert.equal((await fetchItem(org.owner, item)).status, 'active');
     assert.deepEqual(await listActivitySentences(org), ['Carla removed Ben and returned 2 items']);
   });
 
@@ -141,7 +137,7 @@ describe('removing a member', () => {
 
     await removeMember(admin, org, member, { action: 'reassign', holderUserId: admin.id });
 
-    assert.equal((await fetchItem(org, item)).checkout.holderUserId, admin.id);
+    assert.equal((await fetchItem(org.owner, item)).checkout.holderUserId, admin.id);
   });
 
   test('leaves a lost item lost and without a holder', async () => {
@@ -150,7 +146,10 @@ describe('removing a member', () => {
 
     await removeMember(admin, org, member, { action: 'reassign', holderUserId: admin.id });
 
-    assert.partialDeepStrictEqual(await fetchItem(org, item), { status: 'lost', checkout: null });
+    assert.partialDeepStrictEqual(await fetchItem(org.owner, item), {
+      status: 'lost',
+      checkout: null,
+    });
   });
 
   test('rejects the removed member as the new holder', async () => {
@@ -161,7 +160,7 @@ describe('removing a member', () => {
     const response = await removeMember(admin, org, member, heldItems);
 
     assert.equal(response.data.error.code, 'MEMBER_NOT_FOUND');
-    assert.equal((await fetchItem(org, item)).checkout.holderUserId, member.id);
+    assert.equal((await fetchItem(org.owner, item)).checkout.holderUserId, member.id);
   });
 
   test('waits for a checkout in progress and returns that item too', async () => {
@@ -177,7 +176,7 @@ describe('removing a member', () => {
     });
 
     assert.equal((await pendingRemoval).status, 204);
-    assert.equal((await fetchItem(org, item)).checkout, null);
+    assert.equal((await fetchItem(org.owner, item)).checkout, null);
   });
 });
 
