@@ -5,7 +5,7 @@ import { readEmailedCode } from '@tapsake/dev/testing/readEmailedCode';
 import { createUserFixture, FIXTURE_PASSWORD } from '@tapsake/dev/testing/userFixtures';
 
 import { expect, test } from './support/fixtures.ts';
-import { fillFields,submitSignInForm } from './support/forms.ts';
+import { fillFields, submitSignInForm } from './support/forms.ts';
 
 test('signs up, reaches Items and verifies the address', async ({ server, openPhone }) => {
   const email = `${randomUUID()}@example.com`;

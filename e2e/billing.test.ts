@@ -3,7 +3,7 @@ import {
   fetchBillingSummary,
   listPayPalStatuses,
 } from '@tapsake/dev/testing/billingFixtures';
-import { createItemFixture,createItemFixtures } from '@tapsake/dev/testing/itemFixtures';
+import { createItemFixture, createItemFixtures } from '@tapsake/dev/testing/itemFixtures';
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 
 import { getPayPalButton, openPlans, selectPlan } from './support/billing.ts';

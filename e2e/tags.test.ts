@@ -4,7 +4,7 @@ import { extractText } from 'unpdf';
 
 import { FREE_TAG_LIMIT } from '@tapsake/data/billing/planRules';
 import { createLostItemFixture } from '@tapsake/dev/testing/finderFixtures';
-import { createItemFixture,createItemFixtures } from '@tapsake/dev/testing/itemFixtures';
+import { createItemFixture, createItemFixtures } from '@tapsake/dev/testing/itemFixtures';
 import { createOrgFixture } from '@tapsake/dev/testing/orgFixtures';
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 

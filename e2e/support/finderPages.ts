@@ -1,4 +1,4 @@
-import { type BrowserContextOptions,expect, type Page } from '@playwright/test';
+import { type BrowserContextOptions, expect, type Page } from '@playwright/test';
 
 import { createLostItemFixture } from '@tapsake/dev/testing/finderFixtures';
 import type { TestServer } from '@tapsake/dev/testing/startTestServer';
