@@ -54,7 +54,7 @@ async function assertRejectedWithoutChanges(scenario, route, callerNames) {
   const expectedVersions = await readTableVersions();
 
   for (const [index, callerName] of callerNames.entries()) {
-    const { status, data } = await requests[index].send();
+    const { status, data } = await requests[index].sendRequest();
     assert.equal(status, routeCase.access[callerName], `${callerName} received ${status} ${data}`);
   }
 
@@ -64,7 +64,7 @@ async function assertRejectedWithoutChanges(scenario, route, callerNames) {
 async function assertAccepted(scenario, route, callerName) {
   const request = await prepareRequest(scenario, callerName, route, ALL_ROUTES[route]);
 
-  const { status, data } = await request.send();
+  const { status, data } = await request.sendRequest();
 
   assert.ok(status < 400, `${callerName} received ${status} ${data}`);
   if (NON_MEMBER_NAMES.includes(callerName)) {

@@ -48,7 +48,7 @@ for (const [route, routeCase] of Object.entries(ALL_ROUTES)) {
       if (isRead) input.query = { ...input.query, cursor: undefined };
       applyMutation(input, mutation);
 
-      const { status } = await request.send(input);
+      const { status } = await request.sendRequest(input);
 
       assert.ok(
         status < 500,

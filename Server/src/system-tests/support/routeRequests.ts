@@ -62,7 +62,7 @@ export async function prepareRequest(
     return { ...(JSON.parse(json) as RequestInput), ...(file && { file }) };
   }
 
-  function send(input = buildInput()) {
+  function sendRequest(input = buildInput()) {
     return caller.client.request<string>({
       method,
       url: path.replace(PATH_PARAMETER_PATTERN, (name) =>
@@ -74,5 +74,5 @@ export async function prepareRequest(
     });
   }
 
-  return { buildInput, send };
+  return { buildInput, sendRequest };
 }

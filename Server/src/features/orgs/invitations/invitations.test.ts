@@ -155,11 +155,11 @@ describe('answering', () => {
     assert.partialDeepStrictEqual(await listReceivedInvitations(user), [{ sender: null }]);
   });
 
-  for (const answer of ['accept', 'decline']) {
-    test(`an unverified address cannot ${answer}`, async () => {
+  for (const action of ['accept', 'decline']) {
+    test(`an unverified address cannot ${action}`, async () => {
       const { org, user, invitation } = await createInvitedUser({ isEmailVerified: false });
 
-      const response = await user.client.post(`/api/invitations/${invitation.id}/${answer}`);
+      const response = await user.client.post(`/api/invitations/${invitation.id}/${action}`);
 
       assert.equal(response.data.error.code, 'EMAIL_NOT_VERIFIED');
       assert.deepEqual(await listSentInvitations(org), [invitation]);
