@@ -99,14 +99,15 @@ CREATE TRIGGER close_threads BEFORE DELETE ON orgs
 
 CREATE FUNCTION close_user_threads() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  UPDATE messages
-  SET attachment_file_id = NULL, body = coalesce(nullif(body, ''), 'This attachment was deleted.')
-  WHERE sender_user_id = OLD.id AND attachment_file_id IS NOT NULL;
-
+  -- Every transaction locks a thread before its messages.
   UPDATE threads
   SET owner_id = nullif(owner_id, OLD.id), other_user_id = nullif(other_user_id, OLD.id),
       closed_at = now()
   WHERE owner_id = OLD.id OR other_user_id = OLD.id;
+
+  UPDATE messages
+  SET attachment_file_id = NULL, body = coalesce(nullif(body, ''), 'This attachment was deleted.')
+  WHERE sender_user_id = OLD.id AND attachment_file_id IS NOT NULL;
   RETURN OLD;
 END $$;
 

@@ -1,7 +1,8 @@
-import type { Pool, PoolClient } from 'pg';
+import pg, { type Pool, type PoolClient } from 'pg';
 
-/** Commits when `operation` resolves and rolls back when it rejects. */
-export async function runTransaction<Result>(
+const DEADLOCK_ERROR_CODE = '40P01';
+
+async function attemptTransaction<Result>(
   pool: Pool,
   operation: (transaction: PoolClient) => Promise<Result>,
 ): Promise<Result> {
@@ -17,5 +18,22 @@ export async function runTransaction<Result>(
     throw error;
   } finally {
     client.release();
+  }
+}
+
+/**
+ * Commits when `operation` resolves and rolls back when it rejects. If PostgreSQL aborts it to end a
+ * deadlock, `operation` runs once more, so its effects outside the database must be repeatable.
+ */
+export async function runTransaction<Result>(
+  pool: Pool,
+  operation: (transaction: PoolClient) => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await attemptTransaction(pool, operation);
+  } catch (error) {
+    const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK_ERROR_CODE;
+    if (!isDeadlock) throw error;
+    return attemptTransaction(pool, operation);
   }
 }

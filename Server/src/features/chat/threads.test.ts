@@ -13,6 +13,7 @@ import {
   postAttachment,
   postMessage,
 } from '@tapsake/dev/testing/chatFixtures';
+import { countBlockedStatements } from '@tapsake/dev/testing/countBlockedStatements';
 import { countRowsRead, PLAN_CACHE_MODES } from '@tapsake/dev/testing/countRowsRead';
 import { createHttpClient } from '@tapsake/dev/testing/createHttpClient';
 import { PDF_FIXTURE } from '@tapsake/dev/testing/fileFixtures';
@@ -20,6 +21,7 @@ import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
 import { createMemberFixture, createOrgFixture } from '@tapsake/dev/testing/orgFixtures';
 import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
+import { waitUntil } from '@tapsake/dev/testing/waitUntil';
 
 import { listThreads } from './listThreads.ts';
 import { deleteOwnerlessThreads } from './threadLifecycle.ts';
@@ -328,6 +330,26 @@ describe('closing', () => {
 
     assert.equal((await fetchMessages(finder, threadId))[0].body, 'This attachment was deleted.');
     assert.equal(await countFiles('Personal.pdf'), 0);
+  });
+
+  test('locks the threads of a deleted account before their messages', async () => {
+    const { owner, finder, threadId } = await createFoundThreadFixture(server);
+    await postAttachment(owner, threadId, { content: PDF_FIXTURE, fileName: 'Receipt.pdf' });
+    await server.waitForJobs();
+    const lockHolder = await server.pool.connect();
+    await lockHolder.query('BEGIN');
+    await lockHolder.query('SELECT FROM threads WHERE id = $1 FOR UPDATE', [threadId]);
+
+    const deletion = deleteUser(owner);
+    await waitUntil(() => countBlockedStatements(server));
+    await lockHolder.query('UPDATE messages SET is_emailed = true WHERE thread_id = $1', [
+      threadId,
+    ]);
+    await lockHolder.query('COMMIT');
+    lockHolder.release();
+    await deletion;
+
+    assert.equal((await fetchThread(finder, threadId)).isClosed, true);
   });
 
   test('deletes a thread with its files when no participant is left', async () => {
