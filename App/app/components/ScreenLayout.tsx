@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, useContext } from 'react';
 import { Platform } from 'react-native';
 
 import { AndroidHeader } from './header/AndroidHeader';
@@ -7,15 +7,24 @@ import { IosHeader } from './header/IosHeader';
 
 const PlatformHeader = Platform.OS === 'ios' ? IosHeader : AndroidHeader;
 
+/** The element that each screen shows under its header. RootNavigator supplies OfflineBanner. */
+export const ScreenBannerContext = createContext<ReactNode>(null);
+
 interface Props extends HeaderProps {
-  /** With `hasLargeTitle` or `search`, the first child must scroll: iOS draws the bar over it. */
+  /** False omits the element of ScreenBannerContext. */
+  hasBanner?: boolean;
+  /** With `hasLargeTitle`, the first child must scroll. */
   children: ReactNode;
 }
 
-export function ScreenLayout({ children, ...headerProps }: Props) {
+export function ScreenLayout({ hasBanner = true, children, ...headerProps }: Props) {
+  const banner = useContext(ScreenBannerContext);
+  // iOS draws a large title over the content, where it would cover the banner.
+  const isHeaderOverContent = Platform.OS === 'ios' && headerProps.hasLargeTitle;
   return (
     <>
       <PlatformHeader {...headerProps} />
+      {hasBanner && !isHeaderOverContent && banner}
       {children}
     </>
   );

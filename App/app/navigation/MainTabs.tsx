@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
 import { Glyph, type GlyphName } from '@app/components/Glyph';
+import { ScreenBannerContext } from '@app/components/ScreenLayout';
 import { AccountMenuScreen } from '@app/features/account/screens/AccountMenuScreen';
 import { useUnreadCount } from '@app/features/chat/hooks/useUnreadCount';
 import { InboxScreen } from '@app/features/chat/screens/InboxScreen';
@@ -26,9 +27,12 @@ const HeaderStack = createNativeStackNavigator();
 /** A stack of one screen: the native large title and search bar exist only inside a stack. */
 function TabRoot({ component }: { component: ComponentType }) {
   return (
-    <HeaderStack.Navigator screenOptions={useStackScreenOptions()}>
-      <HeaderStack.Screen name="TabRoot" component={component} />
-    </HeaderStack.Navigator>
+    // A tab has the banner above the tab bar instead.
+    <ScreenBannerContext value={null}>
+      <HeaderStack.Navigator screenOptions={useStackScreenOptions()}>
+        <HeaderStack.Screen name="TabRoot" component={component} />
+      </HeaderStack.Navigator>
+    </ScreenBannerContext>
   );
 }
 

@@ -1,4 +1,5 @@
 import { useSession } from '@app/api/useSession';
+import { ScreenBannerContext } from '@app/components/ScreenLayout';
 import { accountScreens } from '@app/features/account/navigation';
 import { activityScreens } from '@app/features/activity/navigation';
 import { auditScreens } from '@app/features/audits/navigation';
@@ -13,6 +14,7 @@ import { finderScreens } from '@app/features/finder/navigation';
 import { itemScreens } from '@app/features/items/navigation';
 import { loanScreens } from '@app/features/loans/navigation';
 import { notificationScreens } from '@app/features/notifications/navigation';
+import { OfflineBanner } from '@app/features/offline/components/OfflineBanner';
 import { offlineScreens } from '@app/features/offline/navigation';
 import { orgScreens } from '@app/features/orgs/navigation';
 import { publicScanScreens, scanScreens } from '@app/features/scans/navigation';
@@ -29,38 +31,40 @@ export function RootNavigator() {
   const { session } = useSession();
   const screenOptions = useStackScreenOptions();
   return (
-    <RootStack.Navigator screenOptions={screenOptions} layout={provideModalRoutes}>
-      {session ? (
-        <>
-          <RootStack.Screen name="Tabs" component={MainTabs} options={{ headerShown: false }} />
-          {accountScreens}
-          {activityScreens}
-          {auditScreens}
-          {billingScreens}
-          {chatScreens}
-          {checkoutScreens}
-          {csvScreens}
-          {equipmentScreens}
-          {itemScreens}
-          {loanScreens}
-          {notificationScreens}
-          {offlineScreens}
-          {orgScreens}
-          {scanScreens}
-          {supportScreens}
-          {tagScreens}
-          {transferScreens}
-        </>
-      ) : (
-        authScreens
-      )}
-      {/* These open with or without an account. A new navigationKey closes them at sign-out. */}
-      <RootStack.Group navigationKey={session?.user.id ?? 'anonymous'}>
-        {fileScreens}
-        {finderScreens}
-        {publicChatScreens}
-        {publicScanScreens}
-      </RootStack.Group>
-    </RootStack.Navigator>
+    <ScreenBannerContext value={<OfflineBanner />}>
+      <RootStack.Navigator screenOptions={screenOptions} layout={provideModalRoutes}>
+        {session ? (
+          <>
+            <RootStack.Screen name="Tabs" component={MainTabs} options={{ headerShown: false }} />
+            {accountScreens}
+            {activityScreens}
+            {auditScreens}
+            {billingScreens}
+            {chatScreens}
+            {checkoutScreens}
+            {csvScreens}
+            {equipmentScreens}
+            {itemScreens}
+            {loanScreens}
+            {notificationScreens}
+            {offlineScreens}
+            {orgScreens}
+            {scanScreens}
+            {supportScreens}
+            {tagScreens}
+            {transferScreens}
+          </>
+        ) : (
+          authScreens
+        )}
+        {/* These open with or without an account. A new navigationKey closes them at sign-out. */}
+        <RootStack.Group navigationKey={session?.user.id ?? 'anonymous'}>
+          {fileScreens}
+          {finderScreens}
+          {publicChatScreens}
+          {publicScanScreens}
+        </RootStack.Group>
+      </RootStack.Navigator>
+    </ScreenBannerContext>
   );
 }

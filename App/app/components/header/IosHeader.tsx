@@ -28,11 +28,15 @@ export function IosHeader({
       headerLargeTitleEnabled: hasLargeTitle,
       // From iOS 26, a background hides the large title. The style also affects a small title.
       headerLargeStyle: hasLargeTitle ? { backgroundColor: 'transparent' } : undefined,
+      // A search bar would otherwise make the bar translucent and move the content under it.
+      headerTransparent: hasLargeTitle ? undefined : false,
       headerLeft: leadingAction && (() => <HeaderButton {...leadingAction} />),
       headerRight: rightAction && (() => <HeaderButton {...rightAction} />),
       headerSearchBarOptions: search && {
         placeholder: search.placeholder,
         autoCapitalize: 'none',
+        // Back, Cancel and the right action stay available during a search.
+        hideNavigationBar: hasLargeTitle,
         hideWhenScrolling: false,
         obscureBackground: false,
         placement: 'stacked',

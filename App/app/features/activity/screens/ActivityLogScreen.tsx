@@ -6,7 +6,6 @@ import { AppButton } from '@app/components/AppButton';
 import { EmptyState } from '@app/components/EmptyState';
 import { PagedList } from '@app/components/PagedList';
 import { ScreenLayout } from '@app/components/ScreenLayout';
-import { OfflineBanner } from '@app/features/offline/components/OfflineBanner';
 import { OrgLoader } from '@app/features/orgs/components/OrgLoader';
 import type { ScreenProps } from '@app/navigation/RootStack';
 
@@ -43,7 +42,6 @@ function ActivityList({ route, navigation, canViewAll }: Props) {
 
   return (
     <ScreenLayout title={canViewAll ? 'Activity' : 'Your Activity'}>
-      <OfflineBanner />
       <PagedList
         query={activityQuery}
         header={

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BottomBar } from '@app/components/BottomBar';
-import { OfflineBanner } from '@app/features/offline/components/OfflineBanner';
 import { useTheme } from '@app/theme/useTheme';
 
 /** A BottomBar on its own surface, which sets it apart from the list that scrolls behind it. */
@@ -10,7 +9,6 @@ export function AuditActionBar({ children }: { children: ReactNode }) {
   const { colors } = useTheme();
   return (
     <View style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.separator }]}>
-      <OfflineBanner />
       <BottomBar>{children}</BottomBar>
     </View>
   );

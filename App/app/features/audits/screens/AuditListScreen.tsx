@@ -9,7 +9,6 @@ import { EmptyState } from '@app/components/EmptyState';
 import { FilterChipRow } from '@app/components/FilterChip';
 import { PagedList } from '@app/components/PagedList';
 import { ScreenLayout } from '@app/components/ScreenLayout';
-import { OfflineBanner } from '@app/features/offline/components/OfflineBanner';
 import { LapsedPlanCard } from '@app/features/orgs/components/LapsedPlanCard';
 import { OrgLoader } from '@app/features/orgs/components/OrgLoader';
 import { SiteFilterChip } from '@app/features/tags/components/SiteFilterChip';
@@ -30,7 +29,6 @@ function AuditList({ org }: { org: Org }) {
 
   return (
     <ScreenLayout title={TITLE}>
-      <OfflineBanner />
       <PagedList
         query={auditsQuery}
         renderRow={(audit) => <AuditRow audit={audit} />}

@@ -47,7 +47,7 @@ export function ThreadContent({ client, state, storeMessages }: Props) {
   };
 
   return (
-    <ScreenLayout title={thread.counterpartName} rightAction={menuAction}>
+    <ScreenLayout title={thread.counterpartName} rightAction={menuAction} hasBanner={false}>
       {/* The keyboard covers the home bar, so the footer's inset goes behind it. */}
       <KeyboardAvoidingView
         behavior="padding"

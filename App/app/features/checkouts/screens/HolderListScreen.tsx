@@ -4,7 +4,6 @@ import { QueryPlaceholder } from '@app/components/QueryPlaceholder';
 import { ScanButton } from '@app/components/ScanButton';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScrollContent } from '@app/components/ScrollContent';
-import { OfflineBanner } from '@app/features/offline/components/OfflineBanner';
 import { useScanSheet } from '@app/features/scans/hooks/useScanSheet';
 import type { ScreenProps } from '@app/navigation/RootStack';
 
@@ -19,7 +18,6 @@ export function HolderListScreen({ route }: ScreenProps<'HolderList'>) {
 
   return (
     <ScreenLayout title="Who Has What">
-      <OfflineBanner />
       <ScrollContent onRefresh={holdersQuery.refetch}>
         {!holders && <QueryPlaceholder query={holdersQuery} />}
         {holders?.length === 0 && (

@@ -6,7 +6,6 @@ import { Footnote } from '@app/components/Footnote';
 import { ListSection } from '@app/components/ListSection';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScrollContent } from '@app/components/ScrollContent';
-import { OfflineBanner } from '@app/features/offline/components/OfflineBanner';
 import type { ScreenProps } from '@app/navigation/RootStack';
 import { spacing } from '@app/theme/metrics';
 
@@ -17,7 +16,6 @@ export function CsvExportScreen({ route }: ScreenProps<'CsvExport'>) {
   const { orgId } = route.params;
   return (
     <ScreenLayout title="Export">
-      <OfflineBanner />
       <CsvAccessGuard orgId={orgId}>
         <ScrollContent>
           <ListSection label="Share or save as a CSV file" leadingWidth={44}>

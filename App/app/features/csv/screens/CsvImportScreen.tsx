@@ -5,7 +5,6 @@ import { AppButton } from '@app/components/AppButton';
 import { BottomBar } from '@app/components/BottomBar';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScrollContent } from '@app/components/ScrollContent';
-import { OfflineBanner } from '@app/features/offline/components/OfflineBanner';
 import type { ScreenProps } from '@app/navigation/RootStack';
 import { useServices } from '@app/services/ServicesContext';
 
@@ -30,7 +29,6 @@ export function CsvImportScreen({ route, navigation }: ScreenProps<'CsvImport'>)
 
   return (
     <ScreenLayout title="Import">
-      <OfflineBanner />
       <CsvAccessGuard orgId={orgId}>
         <ScrollContent>
           <ImportIntroduction />

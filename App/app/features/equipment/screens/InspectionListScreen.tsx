@@ -6,7 +6,6 @@ import { Footnote } from '@app/components/Footnote';
 import { PagedList } from '@app/components/PagedList';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ItemRow } from '@app/features/items/components/ItemRow';
-import { OfflineBanner } from '@app/features/offline/components/OfflineBanner';
 import type { ScreenProps } from '@app/navigation/RootStack';
 import { capitalizeFirstLetter } from '@app/utils/formatText';
 
@@ -35,7 +34,6 @@ export function InspectionListScreen({ route }: ScreenProps<'InspectionList'>) {
   const inspectionQuery = useInspectionListQuery(orgId);
   return (
     <ScreenLayout title="Inspections">
-      <OfflineBanner />
       <PagedList
         query={inspectionQuery}
         renderRow={(item) => <InspectionRow item={item} />}

@@ -4,7 +4,6 @@ import { EmptyState } from '@app/components/EmptyState';
 import { PagedList } from '@app/components/PagedList';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { useItemQuery } from '@app/features/items/hooks/useItemQuery';
-import { OfflineBanner } from '@app/features/offline/components/OfflineBanner';
 import type { ScreenProps } from '@app/navigation/RootStack';
 
 import { ItemIdentityCard } from '../components/ItemIdentityCard';
@@ -23,7 +22,6 @@ export function ServiceHistoryScreen({ route, navigation }: ScreenProps<'Service
       title="Service History"
       rightAction={canManage ? { label: 'Edit', onPress: openForm } : undefined}
     >
-      <OfflineBanner />
       <PagedList
         query={entriesQuery}
         header={item && <ItemIdentityCard item={item} />}

@@ -13,7 +13,6 @@ import { CheckoutStatusCard } from '@app/features/checkouts/components/CheckoutS
 import { EquipmentSection } from '@app/features/equipment/components/EquipmentSection';
 import { LendingSection } from '@app/features/loans/components/LendingSection';
 import { LoanStatusCard } from '@app/features/loans/components/LoanStatusCard';
-import { OfflineBanner } from '@app/features/offline/components/OfflineBanner';
 import { ItemOrgSection } from '@app/features/orgs/components/ItemOrgSection';
 import { ScanHistorySection } from '@app/features/scans/components/ScanHistorySection';
 import { TagSection } from '@app/features/tags/components/TagSection';
@@ -48,7 +47,6 @@ export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'
 
   return (
     <ScreenLayout title="" rightAction={canManage ? editAction : undefined}>
-      <OfflineBanner />
       <ScrollContent onRefresh={() => queryClient.invalidateQueries()}>
         {item ? (
           <>

@@ -1,7 +1,6 @@
 import { EmptyState } from '@app/components/EmptyState';
 import { PagedList } from '@app/components/PagedList';
 import { ScreenLayout } from '@app/components/ScreenLayout';
-import { OfflineBanner } from '@app/features/offline/components/OfflineBanner';
 import type { ScreenProps } from '@app/navigation/RootStack';
 
 import { LendingRecordRow } from '../components/LendingRecordRow';
@@ -11,7 +10,6 @@ export function LendingHistoryScreen({ route }: ScreenProps<'LendingHistory'>) {
   const loansQuery = useLoanListQuery(`/api/items/${route.params.itemId}/loans`);
   return (
     <ScreenLayout title="Lending History">
-      <OfflineBanner />
       <PagedList
         query={loansQuery}
         leadingWidth={30}

@@ -4,7 +4,6 @@ import { hasPermission } from '@tapsake/data/orgs/permissions';
 
 import { FilterChip, FilterChipRow } from '@app/components/FilterChip';
 import { ScreenLayout } from '@app/components/ScreenLayout';
-import { OfflineBanner } from '@app/features/offline/components/OfflineBanner';
 import { useOrgsQuery } from '@app/features/orgs/hooks/useOrgsQuery';
 import { useOptionMenu } from '@app/hooks/useOptionMenu';
 
@@ -45,7 +44,6 @@ export function LendingToolsScreen() {
 
   return (
     <ScreenLayout title="Lending Tools">
-      <OfflineBanner />
       {hasLendingTools ? (
         <LendingToolList orgId={scope.id} header={scopeChip} />
       ) : (

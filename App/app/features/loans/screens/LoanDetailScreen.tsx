@@ -1,7 +1,6 @@
 import { QueryPlaceholder } from '@app/components/QueryPlaceholder';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScrollContent } from '@app/components/ScrollContent';
-import { OfflineBanner } from '@app/features/offline/components/OfflineBanner';
 import type { ScreenProps } from '@app/navigation/RootStack';
 
 import { LoanContactSection } from '../components/LoanContactSection';
@@ -14,7 +13,6 @@ export function LoanDetailScreen({ route }: ScreenProps<'LoanDetail'>) {
   const loan = loanQuery.data;
   return (
     <ScreenLayout title="Loan">
-      <OfflineBanner />
       <ScrollContent onRefresh={loanQuery.refetch}>
         {loan ? (
           <>

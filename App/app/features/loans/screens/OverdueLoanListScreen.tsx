@@ -1,7 +1,6 @@
 import { EmptyState } from '@app/components/EmptyState';
 import { PagedList } from '@app/components/PagedList';
 import { ScreenLayout } from '@app/components/ScreenLayout';
-import { OfflineBanner } from '@app/features/offline/components/OfflineBanner';
 
 import { OpenLoanRow } from '../components/OpenLoanRow';
 import { useLoanListQuery } from '../hooks/useLoanListQuery';
@@ -10,7 +9,6 @@ export function OverdueLoanListScreen() {
   const loansQuery = useLoanListQuery('/api/overdue-loans');
   return (
     <ScreenLayout title="Overdue Loans">
-      <OfflineBanner />
       <PagedList
         query={loansQuery}
         renderRow={(loan) => <OpenLoanRow loan={loan} />}

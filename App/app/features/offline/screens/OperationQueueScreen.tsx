@@ -20,7 +20,7 @@ export function OperationQueueScreen() {
   }
 
   return (
-    <ScreenLayout title="Offline Changes">
+    <ScreenLayout title="Offline Changes" hasBanner={false}>
       <PagedList
         query={{ data: rows, error: null, isPaused: false, refetch: resumeUploads }}
         header={<QueueSummary />}

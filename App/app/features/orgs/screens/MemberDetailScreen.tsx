@@ -13,7 +13,6 @@ import { QueryPlaceholder } from '@app/components/QueryPlaceholder';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScrollContent } from '@app/components/ScrollContent';
 import { UserAvatar } from '@app/components/UserAvatar';
-import { OfflineBanner } from '@app/features/offline/components/OfflineBanner';
 import type { ScreenProps } from '@app/navigation/RootStack';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { spacing } from '@app/theme/metrics';
@@ -86,7 +85,6 @@ export function MemberDetailScreen({ route }: ScreenProps<'MemberDetail'>) {
     <OrgLoader orgId={orgId} title="">
       {(org) => (
         <ScreenLayout title="">
-          <OfflineBanner />
           <ScrollContent onRefresh={memberQuery.refetch}>
             {member ? (
               <MemberSections org={org} member={member} />

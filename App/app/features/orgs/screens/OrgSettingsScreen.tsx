@@ -7,7 +7,6 @@ import { ListSection } from '@app/components/ListSection';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScrollContent } from '@app/components/ScrollContent';
 import { SectionPlaceholder } from '@app/components/SectionPlaceholder';
-import { OfflineBanner } from '@app/features/offline/components/OfflineBanner';
 import type { ScreenProps } from '@app/navigation/RootStack';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 
@@ -60,7 +59,6 @@ function OrgSettings({ org }: { org: Org }) {
   const openPlans = canManageOrg ? () => navigation.navigate('Plans') : undefined;
   return (
     <ScreenLayout title={TITLE}>
-      <OfflineBanner />
       <ScrollContent>
         <ListSection>
           <ListRow title="Name" value={org.name} onPress={openForm} />

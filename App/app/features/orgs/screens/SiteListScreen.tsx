@@ -5,7 +5,6 @@ import { AppButton } from '@app/components/AppButton';
 import { EmptyState } from '@app/components/EmptyState';
 import { PagedList } from '@app/components/PagedList';
 import { ScreenLayout } from '@app/components/ScreenLayout';
-import { OfflineBanner } from '@app/features/offline/components/OfflineBanner';
 import type { ScreenProps } from '@app/navigation/RootStack';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 
@@ -26,7 +25,6 @@ function SiteList({ org }: { org: Org }) {
       title={TITLE}
       rightAction={canManage ? { label: 'Add', onPress: openSiteForm } : undefined}
     >
-      <OfflineBanner />
       <PagedList
         query={sitesQuery}
         renderRow={(site) => <SiteListRow site={site} canManage={canManage} />}

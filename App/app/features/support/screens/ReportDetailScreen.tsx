@@ -1,7 +1,6 @@
 import { QueryPlaceholder } from '@app/components/QueryPlaceholder';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScrollContent } from '@app/components/ScrollContent';
-import { OfflineBanner } from '@app/features/offline/components/OfflineBanner';
 import type { ScreenProps } from '@app/navigation/RootStack';
 
 import { ReportActions } from '../components/ReportActions';
@@ -15,7 +14,6 @@ export function ReportDetailScreen({ route }: ScreenProps<'ReportDetail'>) {
 
   return (
     <ScreenLayout title="Report">
-      <OfflineBanner />
       <ScrollContent onRefresh={reportQuery.refetch}>
         {report ? (
           <>

@@ -7,7 +7,6 @@ import { EmptyState } from '@app/components/EmptyState';
 import { FilterChip, FilterChipRow } from '@app/components/FilterChip';
 import { PagedList } from '@app/components/PagedList';
 import { ScreenLayout } from '@app/components/ScreenLayout';
-import { OfflineBanner } from '@app/features/offline/components/OfflineBanner';
 import { useOptionMenu } from '@app/hooks/useOptionMenu';
 
 import { ReportRow } from '../components/ReportRow';
@@ -40,7 +39,6 @@ export function ReportListScreen() {
 
   return (
     <ScreenLayout title="Reports">
-      <OfflineBanner />
       <PagedList
         query={reportsQuery}
         header={

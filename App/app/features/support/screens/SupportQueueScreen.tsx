@@ -8,7 +8,6 @@ import { Footnote } from '@app/components/Footnote';
 import { PagedList } from '@app/components/PagedList';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { useRefetchOnThreadChange } from '@app/features/chat/hooks/useRefetchOnThreadChange';
-import { OfflineBanner } from '@app/features/offline/components/OfflineBanner';
 import { useConfirmation } from '@app/hooks/useConfirmation';
 
 import { SupportQueueRow } from '../components/SupportQueueRow';
@@ -36,7 +35,6 @@ export function SupportQueueScreen() {
 
   return (
     <ScreenLayout title="Support Queue">
-      <OfflineBanner />
       <PagedList
         query={queueQuery}
         renderRow={(entry) => (

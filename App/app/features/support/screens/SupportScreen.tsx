@@ -15,7 +15,6 @@ import { SectionTitle } from '@app/components/SectionTitle';
 import { StatusCard } from '@app/components/StatusCard';
 import { ThreadRow } from '@app/features/chat/components/ThreadRow';
 import { useRefetchOnThreadChange } from '@app/features/chat/hooks/useRefetchOnThreadChange';
-import { OfflineBanner } from '@app/features/offline/components/OfflineBanner';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { spacing } from '@app/theme/metrics';
 
@@ -60,7 +59,6 @@ export function SupportScreen() {
 
   return (
     <ScreenLayout title="Support">
-      <OfflineBanner />
       <PagedList
         query={threadsQuery}
         header={<SupportHeader />}

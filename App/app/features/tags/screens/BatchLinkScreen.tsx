@@ -11,7 +11,6 @@ import { ScanButton } from '@app/components/ScanButton';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ItemRow } from '@app/features/items/components/ItemRow';
 import { useItemListQuery } from '@app/features/items/hooks/useItemListQuery';
-import { OfflineBanner } from '@app/features/offline/components/OfflineBanner';
 import { useSearchText } from '@app/hooks/useSearchText';
 import type { ScreenProps } from '@app/navigation/RootStack';
 import { spacing } from '@app/theme/metrics';
@@ -74,7 +73,6 @@ export function BatchLinkScreen({ route: { params }, navigation }: ScreenProps<'
         )}
         emptyState={search ? <NoMatchesState /> : finishedState}
       />
-      <OfflineBanner />
       <BottomBar>
         {lastResult && <NoticeCard {...lastResult} />}
         {nextItem && (
