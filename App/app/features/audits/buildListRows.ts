@@ -1,6 +1,6 @@
 import type { AuditLine } from '@tapsake/data/audits/schemas';
 
-import { matchesSearch } from '@app/features/orgs/matchesSearch';
+import { matchesSearch } from '@app/utils/searchText';
 
 import type { AuditState } from './replica/AuditReplica';
 

@@ -3,8 +3,8 @@ import { useQuery } from '@tanstack/react-query';
 import type { Audit, AuditPage } from '@tapsake/data/audits/schemas';
 
 import { usePagedQuery } from '@app/api/usePagedQuery';
+import { useRefetchOnFocus } from '@app/api/useRefetchOnFocus';
 import { usePendingPayloads } from '@app/features/offline/hooks/usePendingPayloads';
-import { useRefetchOnFocus } from '@app/features/orgs/hooks/useRefetchOnFocus';
 import { useIsOnline } from '@app/hooks/useIsOnline';
 
 import { auditDiscardKind } from '../operationKinds';

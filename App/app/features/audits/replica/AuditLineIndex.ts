@@ -7,7 +7,7 @@ import {
   updateTally,
 } from '@tapsake/data/audits/tally';
 
-import { normalizeSearchText } from '../../offline/cache/filterItems';
+import { normalizeSearchText } from '../../../utils/searchText';
 
 function sortLines(lines: AuditLine[], getSortKey: (line: AuditLine) => string): AuditLine[] {
   return lines

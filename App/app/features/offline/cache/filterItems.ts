@@ -1,39 +1,14 @@
 import type { ItemFilter } from '@tapsake/data/items/schemas';
 import type { ItemSnapshot } from '@tapsake/data/offline/schemas';
 
+import { normalizeSearchText } from '../../../utils/searchText';
+
 // These functions search, filter and sort as `GET /api/items` does.
 
 export interface SearchEntry {
   item: ItemSnapshot;
   sortKey: string;
   searchText: string;
-}
-
-/** Characters that the server's `unaccent` replaces and Unicode does not decompose. */
-const ASCII_REPLACEMENTS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  đ: 'd',
-  ı: 'i',
-  ł: 'l',
-  '‘': "'",
-  '’': "'",
-  '“': '"',
-  '”': '"',
-  '–': '-',
-};
-
-function removeAccent(character: string): string {
-  return (
-    ASCII_REPLACEMENTS[character] ?? character.normalize('NFD').replace(/[\u0300-\u036f]/g, '')
-  );
-}
-
-/** Lower case, without accents. */
-export function normalizeSearchText(text: string): string {
-  return text.toLowerCase().replace(/[^ -~]/g, removeAccent);
 }
 
 function containsWordsInOrder(text: string, words: string[]): boolean {

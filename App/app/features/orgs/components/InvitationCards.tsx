@@ -2,16 +2,16 @@ import type { ReceivedInvitation, ReceivedInvitationPage } from '@tapsake/data/o
 import { ROLE_PHRASES } from '@tapsake/data/orgs/permissions';
 import type { Org } from '@tapsake/data/orgs/schemas';
 
+import { useAllRowsQuery } from '@app/api/useAllRowsQuery';
 import { useApi } from '@app/api/useApi';
 import { useApiMutation } from '@app/api/useApiMutation';
+import { useRefetchOnFocus } from '@app/api/useRefetchOnFocus';
 import { AcceptDeclineButtons } from '@app/components/AcceptDeclineButtons';
 import { IconTile } from '@app/components/IconTile';
 import { StatusCard } from '@app/components/StatusCard';
 import { useToast } from '@app/hooks/useToast';
 
-import { useAllRowsQuery } from '../hooks/useAllRowsQuery';
 import { useOrgSelection } from '../hooks/useOrgSelection';
-import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
 import { VerificationCard } from './VerificationCard';
 
 const INVITATIONS_PATH = '/api/invitations';

@@ -2,6 +2,7 @@ import type { Invitation, InvitationPage } from '@tapsake/data/orgs/invitations'
 import { canManageRole, ROLE_NAMES } from '@tapsake/data/orgs/permissions';
 import type { Org } from '@tapsake/data/orgs/schemas';
 
+import { useAllRowsQuery } from '@app/api/useAllRowsQuery';
 import { useApi } from '@app/api/useApi';
 import { useApiMutation } from '@app/api/useApiMutation';
 import { Footnote } from '@app/components/Footnote';
@@ -13,8 +14,6 @@ import { useConfirmation } from '@app/hooks/useConfirmation';
 import { useTheme } from '@app/theme/useTheme';
 import { formatDay } from '@app/utils/formatDates';
 import { joinDetails } from '@app/utils/formatText';
-
-import { useAllRowsQuery } from '../hooks/useAllRowsQuery';
 
 function SentInvitationRow({ org, invitation }: { org: Org; invitation: Invitation }) {
   const { id, email, role, createdAt } = invitation;

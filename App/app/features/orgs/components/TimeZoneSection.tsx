@@ -9,9 +9,9 @@ import { ListRow } from '@app/components/ListRow';
 import { ListSection } from '@app/components/ListSection';
 import { SectionPlaceholder } from '@app/components/SectionPlaceholder';
 import { getLocalTimeZone } from '@app/utils/formatDates';
+import { matchesSearch } from '@app/utils/searchText';
 
 import { formatTimeZone } from '../formatTimeZone';
-import { matchesSearch } from '../matchesSearch';
 
 const TIME_ZONES_PATH = '/api/time-zones';
 const MAX_MATCH_COUNT = 6;

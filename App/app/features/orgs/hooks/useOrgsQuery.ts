@@ -1,6 +1,6 @@
 import type { OrgPage } from '@tapsake/data/orgs/schemas';
 
-import { useAllRowsQuery } from './useAllRowsQuery';
+import { useAllRowsQuery } from '@app/api/useAllRowsQuery';
 
 export const ORGS_PATH = '/api/orgs';
 

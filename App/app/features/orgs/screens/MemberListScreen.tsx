@@ -9,12 +9,12 @@ import { ScreenLayout } from '@app/components/ScreenLayout';
 import { useSearchText } from '@app/hooks/useSearchText';
 import type { ScreenProps } from '@app/navigation/RootStack';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
+import { matchesSearch } from '@app/utils/searchText';
 
 import { MemberRow } from '../components/MemberRow';
 import { OrgLoader } from '../components/OrgLoader';
 import { SentInvitationsSection } from '../components/SentInvitationsSection';
 import { useMembersQuery } from '../hooks/useMembersQuery';
-import { matchesSearch } from '../matchesSearch';
 
 const TITLE = 'Members';
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Org } from '@tapsake/data/orgs/schemas';
 
+import { useRefetchOnFocus } from '@app/api/useRefetchOnFocus';
 import { QueryPlaceholder } from '@app/components/QueryPlaceholder';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScrollContent } from '@app/components/ScrollContent';
@@ -18,7 +19,6 @@ import { OrgMenuSection } from '../home/OrgMenuSection';
 import { OrgSwitcher } from '../home/OrgSwitcher';
 import { useOrgSelection } from '../hooks/useOrgSelection';
 import { ORGS_PATH, useOrgsQuery } from '../hooks/useOrgsQuery';
-import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
 
 function OrgOverview({ org }: { org: Org }) {
   return (

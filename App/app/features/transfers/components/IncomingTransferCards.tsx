@@ -3,12 +3,12 @@ import { useQuery } from '@tanstack/react-query';
 import type { Transfer, TransferPage } from '@tapsake/data/transfers/schemas';
 
 import { useApi } from '@app/api/useApi';
+import { useRefetchOnFocus } from '@app/api/useRefetchOnFocus';
 import { AcceptDeclineButtons } from '@app/components/AcceptDeclineButtons';
 import { IconTile } from '@app/components/IconTile';
 import { StatusCard } from '@app/components/StatusCard';
 import { ItemThumbnail } from '@app/features/items/components/ItemThumbnail';
 import { VerificationCard } from '@app/features/orgs/components/VerificationCard';
-import { useRefetchOnFocus } from '@app/features/orgs/hooks/useRefetchOnFocus';
 import { joinDetails } from '@app/utils/formatText';
 
 import { describeExpiry } from '../describeExpiry';
