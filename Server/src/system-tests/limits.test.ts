@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { rm, writeFile } from 'node:fs/promises';
+import { PassThrough } from 'node:stream';
 import { describe, test } from 'node:test';
 
 import sharp from 'sharp';
@@ -79,22 +80,49 @@ describe('a request past a limit', () => {
 
     assert.equal(await waitForCloseCode(), 1009);
   });
+});
 
-  test('rejects an oversized upload that declares no size', async () => {
-    const { body, response } = startUpload(owner, item);
+describe('a body without Content-Length', () => {
+  function startOversizedUpload() {
+    const upload = startUpload(owner, item);
+    upload.body.write(Buffer.alloc(limits.MAX_IMAGE_BYTES + limits.MAX_JSON_BODY_BYTES));
+    return upload;
+  }
 
-    body.end(Buffer.alloc(limits.MAX_IMAGE_BYTES));
+  test('is rejected before it ends once it exceeds the JSON limit', async () => {
+    const body = new PassThrough();
+    body.write(' '.repeat(limits.MAX_JSON_BODY_BYTES + 1));
 
-    assert.equal((await response).status, 413);
+    const response = await owner.client.patch(`/api/items/${item.id}`, body, {
+      headers: { 'Content-Type': 'application/json' },
+    });
+
+    assert.match(response.data.error.message, /1 MB/);
+    body.end();
+  });
+
+  test('is rejected before it ends once it exceeds the image limit', async () => {
+    const { body, response } = startOversizedUpload();
+
+    assert.match((await response).data.error.message, /20 MB/);
+    body.end();
+  });
+
+  test('leaves no temporary file when its client disconnects after the rejection', async () => {
+    const { request } = await startOversizedUpload().response;
+
+    request.destroy();
+
+    assert.ok(await waitUntil(async () => (await countFiles()) === 0));
   });
 });
 
 describe('a client that stops', () => {
   test('deletes the temporary file of an aborted upload', async () => {
-    const { response, abort } = startUpload(owner, item);
+    const { response, abortUpload } = startUpload(owner, item);
     await waitUntil(countFiles);
 
-    abort();
+    abortUpload();
 
     await assert.rejects(response);
     assert.ok(await waitUntil(async () => (await countFiles()) === 0));

@@ -1,18 +1,18 @@
 import { rm } from 'node:fs/promises';
-import { promisify } from 'node:util';
 
-import type { Request, Response } from 'express';
 import multer from 'multer';
 
 import { removeUnstorableCharacters } from '@tapsake/data/fields';
 import { formatByteCount, MAX_JSON_BODY_BYTES } from '@tapsake/data/limits';
 
 import type { ServerContext } from '../../context.ts';
+import { type BodyOptions, BodySizeError, parseBody } from '../../http/parseBody.ts';
 import { consumeRateLimit, getClientAddress, type RateLimit } from '../../http/rateLimit.ts';
 import { RequestError } from '../../http/RequestError.ts';
 import { ensureUploadDirectory } from './temporaryUploads.ts';
 
 const MAX_FIELD_COUNT = 10;
+const MAX_TOTAL_FIELD_BYTES = MAX_JSON_BODY_BYTES;
 const UPLOAD_RATE_LIMIT: RateLimit = { name: 'upload', maxCount: 120, windowSeconds: 600 };
 
 export interface Upload {
@@ -22,12 +22,6 @@ export interface Upload {
   byteCount: number;
 }
 
-interface UploadOptions {
-  request: Request;
-  response: Response;
-  maxByteCount: number;
-}
-
 export function createFileSizeError(maxByteCount: number): RequestError {
   return new RequestError(
     'PAYLOAD_TOO_LARGE',
@@ -35,32 +29,37 @@ export function createFileSizeError(maxByteCount: number): RequestError {
   );
 }
 
+function convertParserError(cause: unknown, maxByteCount: number): RequestError {
+  const isFileTooLarge = cause instanceof multer.MulterError && cause.code === 'LIMIT_FILE_SIZE';
+  if (isFileTooLarge || cause instanceof BodySizeError) return createFileSizeError(maxByteCount);
+
+  const isFileSystemError = cause instanceof Error && 'syscall' in cause;
+  const code = isFileSystemError ? 'STORAGE_UNAVAILABLE' : 'INVALID_REQUEST';
+  return new RequestError(code, undefined, { cause });
+}
+
 async function parseMultipartBody(
   context: ServerContext,
-  { request, response, maxByteCount }: UploadOptions,
+  { request, response, maxByteCount }: BodyOptions,
 ): Promise<void> {
   try {
-    const middleware = multer({
+    const parser = multer({
       dest: await ensureUploadDirectory(context),
       defParamCharset: 'utf8',
       limits: {
         fileSize: maxByteCount,
         files: 1,
         fields: MAX_FIELD_COUNT,
-        fieldSize: MAX_JSON_BODY_BYTES / MAX_FIELD_COUNT,
+        fieldSize: MAX_TOTAL_FIELD_BYTES / MAX_FIELD_COUNT,
       },
     }).single('file');
-    await promisify(middleware)(request, response);
+    await parseBody(parser, {
+      request,
+      response,
+      maxByteCount: maxByteCount + MAX_TOTAL_FIELD_BYTES,
+    });
   } catch (cause) {
-    if (cause instanceof multer.MulterError && cause.code === 'LIMIT_FILE_SIZE') {
-      throw createFileSizeError(maxByteCount);
-    }
-    const isFileSystemError = cause instanceof Error && 'syscall' in cause;
-    throw new RequestError(
-      isFileSystemError ? 'STORAGE_UNAVAILABLE' : 'INVALID_REQUEST',
-      undefined,
-      { cause },
-    );
+    throw convertParserError(cause, maxByteCount);
   }
 }
 
@@ -70,13 +69,10 @@ async function parseMultipartBody(
  */
 export async function receiveUpload<Result>(
   context: ServerContext,
-  options: UploadOptions,
+  options: BodyOptions,
   handleUpload: (upload: Upload) => Promise<Result>,
 ): Promise<Result> {
-  const { request, maxByteCount } = options;
-  if (Number(request.headers['content-length']) > maxByteCount + MAX_JSON_BODY_BYTES) {
-    throw createFileSizeError(maxByteCount);
-  }
+  const { request } = options;
   await consumeRateLimit(context, UPLOAD_RATE_LIMIT, getClientAddress(request));
   await parseMultipartBody(context, options);
 

@@ -14,5 +14,5 @@ export function startUpload({ client }: UserFixture, item: { id: string }) {
     headers: { 'Content-Type': 'multipart/form-data; boundary=boundary' },
     signal: abortController.signal,
   });
-  return { body, response, abort: () => abortController.abort() };
+  return { body, response, abortUpload: () => abortController.abort() };
 }
