@@ -118,14 +118,13 @@ describe('a borrower without an account', () => {
     assert.deepEqual(await listPushTitles(server, lender), ['Aunt Rosa returned Film camera']);
   });
 
-  test('cannot return after the lender has blocked them', async () => {
+  test('can return after the lender has blocked them', async () => {
     const { lender, item, loan, browser, threadPath } = await createWebLoan();
     await lender.client.put(`/api/threads/${loan.threadId}/block`);
 
     await submitHtmlForm(browser, `${threadPath}/return`);
 
-    assert.equal(await fetchItemStatus(lender, item), 'lent');
-    assert.ok(!(await browser.get(threadPath)).data.includes(`${threadPath}/return`));
+    assert.equal(await fetchItemStatus(lender, item), 'active');
   });
 
   test('cannot return a later loan with an earlier link', async () => {

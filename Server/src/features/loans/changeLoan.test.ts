@@ -57,14 +57,22 @@ describe('returning', () => {
     });
   }
 
-  test('is forbidden to a borrower whom the lender has blocked', async () => {
+  test('is allowed for a borrower whom the lender has blocked', async () => {
     const { lender, borrower, item, loan } = await createLoanFixture(server);
     await lender.client.put(`/api/threads/${loan.threadId}/block`);
 
-    const response = await putReturn(borrower, loan);
+    await putReturn(borrower, loan);
 
-    assert.equal(response.status, 403);
-    assert.equal(await fetchItemStatus(lender, item), 'lent');
+    assert.equal(await fetchItemStatus(lender, item), 'active');
+  });
+
+  test('does not send the display name of a blocked borrower to the lender', async () => {
+    const { lender, borrower, loan } = await createLoanFixture(server);
+    await lender.client.put(`/api/threads/${loan.threadId}/block`);
+
+    await putReturn(borrower, loan);
+
+    assert.deepEqual(await listPushTitles(server, lender), ['The borrower returned Film camera']);
   });
 
   test('returns 404 to a user on neither side', async () => {

@@ -7,9 +7,9 @@ import type { ServerContext } from '../../context.ts';
 import { runTransaction } from '../../database/runTransaction.ts';
 import { RequestError } from '../../http/RequestError.ts';
 import { recordActivity } from '../activity/recordActivity.ts';
-import { listItemManagerIds, requireItemReturned } from '../items/access.ts';
+import { requireItemReturned } from '../items/access.ts';
 import { updateLostSince } from '../items/queries.ts';
-import { notifyAboutLoan, notifyBorrower } from './notifications.ts';
+import { notifyBorrower, notifyManagersOfReturn } from './notifications.ts';
 import {
   getBorrower,
   getLoan,
@@ -40,20 +40,6 @@ function runLoanChange(
   });
 }
 
-async function notifyManagersOfReturn(
-  transaction: PoolClient,
-  loanId: string,
-  item: LoanItem,
-  borrowerName: string,
-): Promise<void> {
-  for (const managerId of await listItemManagerIds(transaction, item.id)) {
-    await notifyAboutLoan(transaction, managerId, loanId, {
-      title: `${borrowerName} returned ${item.name}`,
-      body: 'If you don’t have it back, you can reopen the loan.',
-    });
-  }
-}
-
 export function changeDueDate(
   context: ServerContext,
   userId: string,
@@ -79,14 +65,11 @@ export function returnLoan(context: ServerContext, userId: string, loanId: strin
   return runLoanChange(context, userId, loanId, async (transaction, { loan, item, now }) => {
     if (!loan.side) throw new RequestError('FORBIDDEN');
     if (loan.returnedAt) return;
-    if (loan.side === 'borrower' && (await getBorrower(transaction, loanId)).isBlocked) {
-      throw new RequestError('FORBIDDEN', `Only ${loan.lenderName} can mark this returned.`);
-    }
 
     await updateReturnedAt(transaction, loanId, now);
     await recordActivity(transaction, { orgId: item.orgId, userId, action: 'loan.returned', item });
     if (loan.side === 'borrower') {
-      await notifyManagersOfReturn(transaction, loanId, item, loan.borrowerName);
+      await notifyManagersOfReturn(transaction, loanId, item);
       return;
     }
     await updateLostSince(transaction, item.id, null);
@@ -104,9 +87,9 @@ export function returnLoanAnonymously(
 ): Promise<void> {
   return runTransaction(pool, async (transaction) => {
     const item = await lockLoanItem(transaction, loanId);
-    const borrower = await getBorrower(transaction, loanId);
-    if (item.openLoanId !== loanId || borrower.isBlocked) return;
+    if (item.openLoanId !== loanId) return;
 
+    const borrower = await getBorrower(transaction, loanId);
     await updateReturnedAt(transaction, loanId, clock.getCurrentTime());
     await recordActivity(transaction, {
       orgId: item.orgId,
@@ -115,7 +98,7 @@ export function returnLoanAnonymously(
       item,
       details: { actorName: borrower.name },
     });
-    await notifyManagersOfReturn(transaction, loanId, item, borrower.name);
+    await notifyManagersOfReturn(transaction, loanId, item);
   });
 }
 

@@ -1,6 +1,7 @@
 import type { Database } from '../../database/query.ts';
+import { listItemManagerIds } from '../items/access.ts';
 import { enqueueNotification } from '../notifications/enqueueNotification.ts';
-import { getBorrower } from './queries.ts';
+import { getBorrower, type LoanItem } from './queries.ts';
 
 export interface NotificationText {
   title: string;
@@ -29,4 +30,20 @@ export async function notifyBorrower(
 ): Promise<void> {
   const { notifiableUserId } = await getBorrower(database, loanId);
   if (notifiableUserId) await notifyAboutLoan(database, notifiableUserId, loanId, text);
+}
+
+/** A blocked borrower is not named, because they could put any text into their display name. */
+export async function notifyManagersOfReturn(
+  database: Database,
+  loanId: string,
+  item: LoanItem,
+): Promise<void> {
+  const borrower = await getBorrower(database, loanId);
+  const borrowerName = borrower.isBlocked ? 'The borrower' : borrower.name;
+  for (const managerId of await listItemManagerIds(database, item.id)) {
+    await notifyAboutLoan(database, managerId, loanId, {
+      title: `${borrowerName} returned ${item.name}`,
+      body: 'If you don’t have it back, you can reopen the loan.',
+    });
+  }
 }
