@@ -8,6 +8,9 @@ import { createHttpApp } from './http/createHttpApp.ts';
 import { startJobRunner } from './jobs/startJobRunner.ts';
 import { startSocketServer } from './realtime/startSocketServer.ts';
 
+/** Longer than a proxy's usual 60 seconds, so that it never reuses a connection that is closing. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
 interface ServerOptions {
   context: ServerContext;
   httpServer: http.Server;
@@ -16,6 +19,7 @@ interface ServerOptions {
 
 /** Serves the routes and the socket on `httpServer`, and starts the job runner. */
 export async function createServer({ context, httpServer, cronItems }: ServerOptions) {
+  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   httpServer.on('request', createHttpApp(context));
   const socketServer = await startSocketServer(context, httpServer);
   const jobRunner = await startJobRunner(context, cronItems);

@@ -9,16 +9,13 @@ import { listenOnPort } from './http/listenOnPort.ts';
 import { CRON_ITEMS } from './jobs/registry.ts';
 import { runProcess, waitForTerminationSignal } from './runProcess.ts';
 
-/** Longer than a proxy's usual 60 seconds, so that it never reuses a connection that is closing. */
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
-
 await runProcess(async () => {
   const config = parseConfig(process.env);
   const logger = createLogger();
   const context = await createServerContext(config, logger);
   await migrateDatabase(context);
 
-  const httpServer = http.createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
+  const httpServer = http.createServer();
   const server = await createServer({ context, httpServer, cronItems: CRON_ITEMS });
   const port = await listenOnPort(httpServer, config.host, config.port);
   logger.info({ host: config.host, port }, 'Server listening');

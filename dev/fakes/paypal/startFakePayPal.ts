@@ -35,6 +35,8 @@ export async function startFakePayPal({ getCurrentTime = () => new Date() } = {}
     .use('/approvals', createApprovalRouter(subscriptions))
     .use(sendErrorResponse)
     .listen(0, '127.0.0.1');
+  // Only the client closes an idle connection, so it never reuses one that is closing.
+  server.keepAliveTimeout = 0;
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;
 
