@@ -1,9 +1,15 @@
-import { getCallerKey } from '../features/chat/caller.ts';
+import { type ChatCaller, getCallerKey } from '../features/chat/caller.ts';
 import type { Connection } from './Connection.ts';
+
+export const MAX_CONNECTION_COUNT_PER_CALLER = 50;
 
 /** The open connections of this instance, indexed by `getCallerKey`. */
 export class ConnectionRegistry {
   readonly #connectionsByCallerKey = new Map<string, Set<Connection>>();
+
+  hasCapacityFor(caller: ChatCaller): boolean {
+    return this.listConnectionsOf(getCallerKey(caller)).length < MAX_CONNECTION_COUNT_PER_CALLER;
+  }
 
   /** Returns the function that removes the connection. */
   addConnection(connection: Connection): () => void {

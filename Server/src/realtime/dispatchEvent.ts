@@ -36,10 +36,7 @@ export async function dispatchEvent(
   }
 
   switch (event.type) {
-    case 'access.changed':
-      await closeRevokedConnections(database, registry.listConnectionsOf(event.userId));
-      break;
-    case 'finderToken.revoked':
+    case 'token.revoked':
       await closeRevokedConnections(database, registry.listConnectionsOf(event.callerKey));
       break;
     case 'notification.new': {

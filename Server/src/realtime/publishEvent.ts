@@ -5,9 +5,8 @@ import { type Database, executeStatement } from '../database/query.ts';
 export const EVENT_CHANNEL = 'tapsake_events';
 
 export type InstanceEvent =
-  /** A session or membership of the user ended, so each of their sockets is authorized again. */
-  | { type: 'access.changed'; userId: string }
-  | { type: 'finderToken.revoked'; callerKey: string }
+  /** Each socket of the caller is authenticated again. */
+  | { type: 'token.revoked'; callerKey: string }
   /** A message can exceed NOTIFY's limit, so each instance reads it by its id. */
   | { type: 'message.new'; threadId: string; messageId: string }
   | ServerEventOfType<'message.read' | 'thread.blocked' | 'thread.closed'>

@@ -21,6 +21,7 @@ import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 import { waitUntil } from '@tapsake/dev/testing/waitUntil';
 
+import { MAX_CONNECTION_COUNT_PER_CALLER } from './ConnectionRegistry.ts';
 import { EVENT_CHANNEL } from './publishEvent.ts';
 
 const server = await setUpTestServer();
@@ -180,6 +181,17 @@ describe('limits', () => {
     for (let index = 0; index < 5_000; index++) socket.sendEvent({ type: 'ping' });
 
     assert.equal(await socket.waitForCloseCode(), 1008);
+  });
+
+  test('closes a socket past the limit of its caller', async () => {
+    const user = await createUserFixture(server);
+    await Array.fromAsync({ length: MAX_CONNECTION_COUNT_PER_CALLER }, () =>
+      openTestSocket(server, user),
+    );
+
+    const socket = await openTestSocket(server, user);
+
+    assert.equal(await socket.waitForCloseCode(), 1013);
   });
 });
 

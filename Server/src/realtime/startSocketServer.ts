@@ -13,14 +13,17 @@ import { ConnectionRegistry } from './ConnectionRegistry.ts';
 import { closeRevokedConnections, dispatchEvent } from './dispatchEvent.ts';
 import { handleFrame } from './handleFrame.ts';
 import { startEventListener } from './startEventListener.ts';
+import { UnregisteredStreams } from './UnregisteredStreams.ts';
 
 const HEARTBEAT_INTERVAL_MS = 30_000;
 const SERVICE_RESTART_CLOSE_CODE = 1012;
+const TRY_AGAIN_LATER_CLOSE_CODE = 1013;
 
 /** Serves the socket on `httpServer`. */
 export async function startSocketServer(context: ServerContext, httpServer: http.Server) {
   const { logger, pool } = context;
   const registry = new ConnectionRegistry();
+  const unregisteredStreams = new UnregisteredStreams();
   const socketServer = new WebSocketServer({
     noServer: true,
     path: SOCKET_PATH,
@@ -42,8 +45,14 @@ export async function startSocketServer(context: ServerContext, httpServer: http
     socketServer.handleUpgrade(request, stream, head, (socket) => {
       socket.on('error', logSocketError);
       // A client cannot read the status of a rejected handshake, but it can read a close code.
-      if (credentials) serveConnection(socket, credentials);
-      else socket.close(UNAUTHORIZED_CLOSE_CODE);
+      if (!credentials) {
+        socket.close(UNAUTHORIZED_CLOSE_CODE);
+      } else if (!registry.hasCapacityFor(credentials.caller)) {
+        socket.close(TRY_AGAIN_LATER_CLOSE_CODE);
+      } else {
+        unregisteredStreams.removeStream(stream);
+        serveConnection(socket, credentials);
+      }
     });
   }
 
@@ -59,6 +68,7 @@ export async function startSocketServer(context: ServerContext, httpServer: http
 
   httpServer.on('upgrade', (request, stream, head) => {
     stream.on('error', logSocketError);
+    unregisteredStreams.addStream(stream);
     upgradeRequest(request, stream, head).catch((err: unknown) => {
       logger.error({ err }, 'Socket handshake failed');
       stream.destroy();

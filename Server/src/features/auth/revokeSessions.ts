@@ -6,7 +6,7 @@ import { updatePushToken } from '../notifications/queries.ts';
 import type { SessionUser } from './queries.ts';
 
 function closeRevokedSockets(transaction: PoolClient, userId: string): Promise<void> {
-  return publishEvent(transaction, { type: 'access.changed', userId });
+  return publishEvent(transaction, { type: 'token.revoked', callerKey: userId });
 }
 
 export async function revokeCurrentSession(

@@ -34,7 +34,7 @@ export function revokeFinderToken({ pool }: ServerContext, finderToken: string):
       hashToken(finderToken),
     ]);
     await publishEvent(transaction, {
-      type: 'finderToken.revoked',
+      type: 'token.revoked',
       callerKey: getCallerKey({ finderToken }),
     });
   });

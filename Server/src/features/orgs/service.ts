@@ -3,12 +3,11 @@ import type { CreateOrgRequest, HandoverRequest, Org, OrgFields } from '@tapsake
 import type { ServerContext } from '../../context.ts';
 import { runTransaction } from '../../database/runTransaction.ts';
 import { RequestError } from '../../http/RequestError.ts';
-import { publishEvent } from '../../realtime/publishEvent.ts';
 import { recordActivity } from '../activity/recordActivity.ts';
 import { requireUserPlan } from '../billing/entitlements.ts';
 import { lockOrg, requireMember } from './access.ts';
 import type { OrgCaller } from './authenticateOrgRequest.ts';
-import { insertMembership, listMemberIds, updateMemberRole } from './members/queries.ts';
+import { insertMembership, updateMemberRole } from './members/queries.ts';
 import {
   deleteOrgRow,
   findOrg,
@@ -90,7 +89,6 @@ export function handOverOrg(
       action: 'org.handed_over',
       targetUserId: newOwnerId,
     });
-    await publishEvent(transaction, { type: 'access.changed', userId: newOwnerId });
     return org;
   });
 }
@@ -99,9 +97,6 @@ export function handOverOrg(
 export function deleteOrg({ pool }: ServerContext, { userId, orgId }: OrgCaller): Promise<void> {
   return runTransaction(pool, async (transaction) => {
     await lockOrg(transaction, userId, orgId, 'manageOrg');
-    for (const memberId of await listMemberIds(transaction, orgId)) {
-      await publishEvent(transaction, { type: 'access.changed', userId: memberId });
-    }
     await deleteOrgRow(transaction, orgId);
   });
 }

@@ -11,7 +11,6 @@ import type { Org } from '@tapsake/data/orgs/schemas';
 import type { ServerContext } from '../../../context.ts';
 import { runTransaction } from '../../../database/runTransaction.ts';
 import { RequestError } from '../../../http/RequestError.ts';
-import { publishEvent } from '../../../realtime/publishEvent.ts';
 import { requireVerifiedEmail } from '../../account/requireVerifiedEmail.ts';
 import { recordActivity } from '../../activity/recordActivity.ts';
 import type { SessionUser } from '../../auth/queries.ts';
@@ -116,7 +115,6 @@ export function acceptInvitation(
     const { orgId, role } = await consumeInvitation(transaction, user, invitationId, action, now);
     await requireOrgPlan(transaction, orgId, now);
     await insertMembership(transaction, orgId, user.id, role);
-    await publishEvent(transaction, { type: 'access.changed', userId: user.id });
     return getOrg(transaction, { userId: user.id, orgId }, now);
   });
 }

@@ -28,12 +28,6 @@ export async function listMembers(
   return { members: page.rows, nextCursor: page.nextCursor };
 }
 
-export async function listMemberIds(database: Database, orgId: string): Promise<string[]> {
-  const sql = 'SELECT user_id AS id FROM memberships WHERE org_id = $1';
-  const members = await queryRows<{ id: string }>(database, sql, [orgId]);
-  return members.map(({ id }) => id);
-}
-
 export async function getMemberDetail(
   database: Database,
   orgId: string,

@@ -6,7 +6,6 @@ import type { HeldItemsChoice } from '@tapsake/data/orgs/schemas';
 import type { ServerContext } from '../../../context.ts';
 import { runTransaction } from '../../../database/runTransaction.ts';
 import { RequestError } from '../../../http/RequestError.ts';
-import { publishEvent } from '../../../realtime/publishEvent.ts';
 import { recordActivity } from '../../activity/recordActivity.ts';
 import { lockOrg, requireMember } from '../access.ts';
 import type { OrgCaller } from '../authenticateOrgRequest.ts';
@@ -39,7 +38,6 @@ async function endMembership(transaction: PoolClient, removal: Removal, now: Dat
     batchItemIds: itemIds,
     details: { itemCount: itemIds.length, heldItemsAction: heldItems?.action },
   });
-  await publishEvent(transaction, { type: 'access.changed', userId: memberId });
 }
 
 /** Removes a member. A caller who names themself leaves the organization. */

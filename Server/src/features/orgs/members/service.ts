@@ -4,7 +4,6 @@ import type { MemberDetail } from '@tapsake/data/orgs/schemas';
 import type { ServerContext } from '../../../context.ts';
 import { runTransaction } from '../../../database/runTransaction.ts';
 import { RequestError } from '../../../http/RequestError.ts';
-import { publishEvent } from '../../../realtime/publishEvent.ts';
 import { recordActivity } from '../../activity/recordActivity.ts';
 import { lockOrg, requireOrgPermission } from '../access.ts';
 import type { OrgCaller } from '../authenticateOrgRequest.ts';
@@ -43,7 +42,6 @@ export function changeMemberRole(
       targetUserId: memberId,
       details: { role },
     });
-    await publishEvent(transaction, { type: 'access.changed', userId: memberId });
     return { ...member, role };
   });
 }
