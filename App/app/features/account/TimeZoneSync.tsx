@@ -3,9 +3,10 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useApiMutation } from '@app/api/useApiMutation';
 import { useSession } from '@app/api/useSession';
-import { getLocalTimeZone } from '@app/utils/formatDates';
 
-/** Gives the account the phone's time zone at sign-in, at launch and on each return to the app. */
+import { getIanaTimeZone } from './getIanaTimeZone';
+
+/** Saves the phone's time zone at sign-in, at launch and on each return to the foreground. */
 export function TimeZoneSync() {
   const { api, session } = useSession();
   const userId = session?.user.id;
@@ -16,8 +17,9 @@ export function TimeZoneSync() {
   });
 
   const syncTimeZone = useEffectEvent(() => {
-    const timeZone = getLocalTimeZone();
-    if (session && session.user.timeZone !== timeZone) timeZoneMutation.mutate(timeZone);
+    const timeZone = getIanaTimeZone();
+    if (session && timeZone && session.user.timeZone !== timeZone)
+      timeZoneMutation.mutate(timeZone);
   });
 
   useEffect(() => {

@@ -2,10 +2,10 @@ import type { Approval } from '@tapsake/data/billing/schemas';
 
 import { MODAL_OPTIONS, RootStack } from '@app/navigation/RootStack';
 
-import type { UpgradeReason } from './components/UpgradeHeader';
 import { PayPalApprovalScreen } from './screens/PayPalApprovalScreen';
 import { PlansScreen } from './screens/PlansScreen';
 import { UpgradeScreen } from './screens/UpgradeScreen';
+import type { UpgradeReason } from './upgradeReason';
 
 declare module '@app/navigation/RootStack' {
   interface RouteParams {

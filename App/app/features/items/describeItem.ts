@@ -19,18 +19,19 @@ export function describeDueDate({
 
 /** The detail line of an item's row, as the user `userId` reads it. */
 export function describeItem(item: ItemSummary, userId: string | undefined): string {
-  const group = item.siteName ?? item.category;
-  if (item.lostSince) return joinDetails(group, `Lost since ${formatTimeOrDay(item.lostSince)}`);
+  const siteOrCategory = item.siteName ?? item.category;
+  if (item.lostSince)
+    return joinDetails(siteOrCategory, `Lost since ${formatTimeOrDay(item.lostSince)}`);
   if (item.loan) return joinDetails(`With ${item.loan.borrowerName}`, describeDueDate(item.loan));
   if (item.checkout) {
     return joinDetails(
-      group,
+      siteOrCategory,
       `Held by ${item.checkout.holderUserId === userId ? 'you' : item.checkout.holderName}`,
     );
   }
-  if (!item.tagCode) return joinDetails(group, item.assetNumber, 'No tag yet');
+  if (!item.tagCode) return joinDetails(siteOrCategory, item.assetNumber, 'No tag yet');
   if (item.lastScannedAt)
-    return joinDetails(group, `Scanned ${formatElapsedTime(item.lastScannedAt)}`);
+    return joinDetails(siteOrCategory, `Scanned ${formatElapsedTime(item.lastScannedAt)}`);
   if (item.siteName) return joinDetails(item.siteName, item.assetNumber ?? item.category);
-  return joinDetails(group, item.assetNumber ?? `Added ${formatDay(item.createdAt)}`);
+  return joinDetails(siteOrCategory, item.assetNumber ?? `Added ${formatDay(item.createdAt)}`);
 }

@@ -61,7 +61,13 @@ export function DeleteAccountForm() {
         )}
       </ListSection>
       <ListSection label="Enter your password to confirm">
-        <FormField control={form.control} name="password" {...PASSWORD_FIELD_PROPS} />
+        {/* The return key only closes the keyboard, because the deletion is irreversible. */}
+        <FormField
+          control={form.control}
+          name="password"
+          {...PASSWORD_FIELD_PROPS}
+          returnKeyType="done"
+        />
       </ListSection>
       <SubmitSection form={form} label="Delete my account" variant="destructive" />
     </>

@@ -5,9 +5,8 @@ import { verifyEmailRequestSchema } from '@tapsake/data/auth/schemas';
 
 import { CURRENT_USER_QUERY_KEY } from '@app/api/useCurrentUser';
 import { AppButton } from '@app/components/AppButton';
-import { FormField } from '@app/components/FormField';
-import { ListSection } from '@app/components/ListSection';
 import { ToneIcon } from '@app/components/ToneIcon';
+import { FieldSection } from '@app/features/auth/components/FieldSection';
 import { FormIntro } from '@app/features/auth/components/FormIntro';
 import { ResendCodeButton } from '@app/features/auth/components/ResendCodeButton';
 import { SubmitSection } from '@app/features/auth/components/SubmitSection';
@@ -50,19 +49,11 @@ export function EmailCodeForm({
   return (
     <>
       <FormIntro
-        picture={<ToneIcon icon="email-outline" tone="primary" size={72} />}
+        illustration={<ToneIcon icon="email-outline" tone="primary" size={72} />}
         title="Check your email"
         message={`Enter the code that we sent to ${email}.`}
       />
-      <ListSection>
-        <FormField
-          control={form.control}
-          name="code"
-          autoFocus
-          {...CODE_FIELD_PROPS}
-          {...form.submitKeyProps}
-        />
-      </ListSection>
+      <FieldSection form={form} fields={[{ name: 'code', ...CODE_FIELD_PROPS, autoFocus: true }]} />
       <SubmitSection form={form} label="Verify">
         <ResendCodeButton sendCode={resendCode} />
         <AppButton label="Use a different email" variant="text" onPress={onEditAddress} />

@@ -4,9 +4,8 @@ import {
 } from '@tapsake/data/auth/schemas';
 
 import { useCurrentUser } from '@app/api/useCurrentUser';
-import { FormField } from '@app/components/FormField';
-import { ListSection } from '@app/components/ListSection';
 import { ToneIcon } from '@app/components/ToneIcon';
+import { FieldSection } from '@app/features/auth/components/FieldSection';
 import { FormIntro } from '@app/features/auth/components/FormIntro';
 import { SubmitSection } from '@app/features/auth/components/SubmitSection';
 import { NEW_EMAIL_FIELD_PROPS, PASSWORD_FIELD_PROPS } from '@app/features/auth/fieldProps';
@@ -39,25 +38,18 @@ export function NewEmailForm({ defaultValues, sendCode, onCodeSent }: Props) {
   return (
     <>
       <FormIntro
-        picture={<ToneIcon icon="email-edit-outline" tone="primary" size={72} />}
+        illustration={<ToneIcon icon="email-edit-outline" tone="primary" size={72} />}
         title="Enter your new email"
         message={`Once you confirm it with a code, it replaces ${user.email}.`}
       />
-      <ListSection footer={user.isEmailVerified ? PENDING_REQUESTS_NOTICE : undefined}>
-        <FormField
-          control={form.control}
-          name="email"
-          autoFocus
-          {...NEW_EMAIL_FIELD_PROPS}
-          {...form.getNextKeyProps('password')}
-        />
-        <FormField
-          control={form.control}
-          name="password"
-          {...PASSWORD_FIELD_PROPS}
-          {...form.submitKeyProps}
-        />
-      </ListSection>
+      <FieldSection
+        form={form}
+        fields={[
+          { name: 'email', ...NEW_EMAIL_FIELD_PROPS, autoFocus: true },
+          { name: 'password', ...PASSWORD_FIELD_PROPS },
+        ]}
+        footer={user.isEmailVerified ? PENDING_REQUESTS_NOTICE : undefined}
+      />
       <SubmitSection form={form} label="Send code" />
     </>
   );

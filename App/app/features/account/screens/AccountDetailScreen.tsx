@@ -4,15 +4,11 @@ import { ListSection } from '@app/components/ListSection';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScrollContent } from '@app/components/ScrollContent';
 import { StatusChip } from '@app/components/StatusChip';
+import { formatTimeZone } from '@app/features/orgs/formatTimeZone';
 import type { ScreenProps } from '@app/navigation/RootStack';
 
 import { SignOutEverywhereRow } from '../components/SignOutEverywhereRow';
 import { VerifyEmailCard } from '../components/VerifyEmailCard';
-
-/** "New York" for `America/New_York`. */
-function formatTimeZone(timeZone: string): string {
-  return timeZone.replace(/.*\//, '').replaceAll('_', ' ');
-}
 
 export function AccountDetailScreen({ navigation }: ScreenProps<'AccountDetail'>) {
   const user = useCurrentUser();

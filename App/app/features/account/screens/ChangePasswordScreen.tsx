@@ -1,9 +1,8 @@
 import { changePasswordRequestSchema } from '@tapsake/data/auth/schemas';
 
 import { useApi } from '@app/api/useApi';
-import { FormField } from '@app/components/FormField';
 import { FormLayout } from '@app/components/FormLayout';
-import { ListSection } from '@app/components/ListSection';
+import { FieldSection } from '@app/features/auth/components/FieldSection';
 import { FormError } from '@app/features/auth/components/FormError';
 import { NEW_PASSWORD_FIELD_PROPS, PASSWORD_FIELD_PROPS } from '@app/features/auth/fieldProps';
 import { useRequestForm } from '@app/features/auth/hooks/useRequestForm';
@@ -31,22 +30,19 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
       isSaving={form.isPending}
       onSave={form.submitForm}
     >
-      <ListSection footer="You stay signed in here, and are signed out on every other phone.">
-        <FormField
-          control={form.control}
-          name="currentPassword"
-          autoFocus
-          {...PASSWORD_FIELD_PROPS}
-          {...form.getNextKeyProps('newPassword')}
-          label="Current password"
-        />
-        <FormField
-          control={form.control}
-          name="newPassword"
-          {...NEW_PASSWORD_FIELD_PROPS}
-          {...form.submitKeyProps}
-        />
-      </ListSection>
+      <FieldSection
+        form={form}
+        fields={[
+          {
+            name: 'currentPassword',
+            ...PASSWORD_FIELD_PROPS,
+            label: 'Current password',
+            autoFocus: true,
+          },
+          { name: 'newPassword', ...NEW_PASSWORD_FIELD_PROPS },
+        ]}
+        footer="You stay signed in here, and are signed out on every other phone."
+      />
       <FormError message={form.errorMessage} />
     </FormLayout>
   );

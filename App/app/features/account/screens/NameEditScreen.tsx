@@ -1,9 +1,8 @@
 import { profileChangesSchema } from '@tapsake/data/account/schemas';
 
 import { useCurrentUser } from '@app/api/useCurrentUser';
-import { FormField } from '@app/components/FormField';
 import { FormLayout } from '@app/components/FormLayout';
-import { ListSection } from '@app/components/ListSection';
+import { FieldSection } from '@app/features/auth/components/FieldSection';
 import { FormError } from '@app/features/auth/components/FormError';
 import { NAME_FIELD_PROPS } from '@app/features/auth/fieldProps';
 import { useRequestForm } from '@app/features/auth/hooks/useRequestForm';
@@ -28,15 +27,11 @@ export function NameEditScreen({ navigation }: ScreenProps<'NameEdit'>) {
       isSaving={form.isPending}
       onSave={form.submitForm}
     >
-      <ListSection footer="Borrowers and colleagues see this name. Finders see it only if you share your contact details.">
-        <FormField
-          control={form.control}
-          name="displayName"
-          autoFocus
-          {...NAME_FIELD_PROPS}
-          {...form.submitKeyProps}
-        />
-      </ListSection>
+      <FieldSection
+        form={form}
+        fields={[{ name: 'displayName', ...NAME_FIELD_PROPS, autoFocus: true }]}
+        footer="Borrowers and colleagues see this name. Finders see it only if you share your contact details."
+      />
       <FormError message={form.errorMessage} />
     </FormLayout>
   );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@app/components/EmptyState';
 import { SectionTitle } from '@app/components/SectionTitle';
-import { NoMatchesState } from '@app/features/tags/components/NoMatchesState';
+import { NoMatchesState } from '@app/features/items/components/NoMatchesState';
 import { useBottomInset } from '@app/hooks/useBottomInset';
 import { spacing } from '@app/theme/metrics';
 

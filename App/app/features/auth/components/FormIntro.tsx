@@ -5,16 +5,18 @@ import { AppText } from '@app/components/AppText';
 import { spacing } from '@app/theme/metrics';
 
 interface Props {
-  picture: ReactNode;
+  illustration: ReactNode;
   title: string;
   titleVariant?: 'largeTitle' | 'title';
   message: string;
 }
 
-export function FormIntro({ picture, title, titleVariant = 'title', message }: Props) {
+export function FormIntro({ illustration, title, titleVariant = 'title', message }: Props) {
   return (
     <View style={styles.intro}>
-      <View style={styles.picture}>{picture}</View>
+      <View aria-hidden style={styles.illustration}>
+        {illustration}
+      </View>
       <AppText role="heading" variant={titleVariant} isCentered>
         {title}
       </AppText>
@@ -27,5 +29,5 @@ export function FormIntro({ picture, title, titleVariant = 'title', message }: P
 
 const styles = StyleSheet.create({
   intro: { gap: spacing.xs, paddingHorizontal: spacing.lg },
-  picture: { alignItems: 'center', marginBottom: spacing.md },
+  illustration: { alignItems: 'center', marginBottom: spacing.md },
 });

@@ -4,13 +4,12 @@ import { type Session, signInRequestSchema } from '@tapsake/data/auth/schemas';
 
 import { useSession } from '@app/api/useSession';
 import { AppButton } from '@app/components/AppButton';
-import { FormField } from '@app/components/FormField';
-import { ListSection } from '@app/components/ListSection';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { spacing } from '@app/theme/metrics';
 
 import { LOGIN_EMAIL_FIELD_PROPS, PASSWORD_FIELD_PROPS } from '../fieldProps';
 import { useRequestForm } from '../hooks/useRequestForm';
+import { FieldSection } from './FieldSection';
 import { SubmitSection } from './SubmitSection';
 
 export function SignInForm() {
@@ -29,20 +28,13 @@ export function SignInForm() {
 
   return (
     <>
-      <ListSection>
-        <FormField
-          control={form.control}
-          name="email"
-          {...LOGIN_EMAIL_FIELD_PROPS}
-          {...form.getNextKeyProps('password')}
-        />
-        <FormField
-          control={form.control}
-          name="password"
-          {...PASSWORD_FIELD_PROPS}
-          {...form.submitKeyProps}
-        />
-      </ListSection>
+      <FieldSection
+        form={form}
+        fields={[
+          { name: 'email', ...LOGIN_EMAIL_FIELD_PROPS },
+          { name: 'password', ...PASSWORD_FIELD_PROPS },
+        ]}
+      />
       <SubmitSection form={form} label="Sign in">
         <View style={styles.links}>
           <AppButton

@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppButton } from '@app/components/AppButton';
 import { spacing } from '@app/theme/metrics';
 
+import type { SubmitState } from '../hooks/useRequestForm';
 import { FormError } from './FormError';
 
 interface Props {
-  form: { submitForm: () => void; isPending: boolean; errorMessage: string | undefined };
+  form: SubmitState;
   label: string;
   variant?: 'filled' | 'destructive';
   /** Secondary actions under the button. */

@@ -1,6 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type DefaultValues, type FieldPath, type FieldValues, useForm } from 'react-hook-form';
-import { Keyboard, type TextInputProps } from 'react-native';
+import {
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  useForm,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import type { ZodType } from 'zod';
 
 import type { ErrorCode } from '@tapsake/data/errors';
@@ -17,6 +23,17 @@ interface RequestFormOptions<Values extends FieldValues, Result> {
   fieldErrors?: { code: ErrorCode; name: FieldPath<Values> }[];
 }
 
+export interface SubmitState {
+  submitForm: () => void;
+  isPending: boolean;
+  errorMessage: string | undefined;
+}
+
+export interface RequestForm<Values extends FieldValues>
+  extends SubmitState, Pick<UseFormReturn<Values>, 'control' | 'getValues' | 'setFocus'> {
+  isDirty: boolean;
+}
+
 /** A form whose values are the body of one request. */
 export function useRequestForm<Values extends FieldValues, Result>({
   schema,
@@ -24,7 +41,7 @@ export function useRequestForm<Values extends FieldValues, Result>({
   sendRequest,
   onSuccess,
   fieldErrors = [],
-}: RequestFormOptions<Values, Result>) {
+}: RequestFormOptions<Values, Result>): RequestForm<Values> {
   const { control, formState, getValues, handleSubmit, setError, setFocus } = useForm({
     resolver: zodResolver(schema),
     defaultValues,
@@ -46,20 +63,10 @@ export function useRequestForm<Values extends FieldValues, Result>({
     })();
   }
 
-  /** Makes a field's return key move to the field `name`. */
-  function getNextKeyProps(name: FieldPath<Values>): TextInputProps {
-    return {
-      returnKeyType: 'next',
-      submitBehavior: 'submit',
-      onSubmitEditing: () => setFocus(name),
-    };
-  }
-
   return {
     control,
     getValues,
-    getNextKeyProps,
-    submitKeyProps: { returnKeyType: 'go', onSubmitEditing: submitForm } satisfies TextInputProps,
+    setFocus,
     submitForm,
     isDirty: formState.isDirty,
     isPending: mutation.isPending,

@@ -1,13 +1,12 @@
 import { resetCodeRequestSchema } from '@tapsake/data/auth/schemas';
 
 import { useApi } from '@app/api/useApi';
-import { FormField } from '@app/components/FormField';
-import { ListSection } from '@app/components/ListSection';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScrollContent } from '@app/components/ScrollContent';
 import { ToneIcon } from '@app/components/ToneIcon';
 import type { ScreenProps } from '@app/navigation/RootStack';
 
+import { FieldSection } from '../components/FieldSection';
 import { FormIntro } from '../components/FormIntro';
 import { SubmitSection } from '../components/SubmitSection';
 import { LOGIN_EMAIL_FIELD_PROPS } from '../fieldProps';
@@ -26,19 +25,14 @@ export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotP
     <ScreenLayout title="">
       <ScrollContent>
         <FormIntro
-          picture={<ToneIcon icon="lock-reset" tone="primary" size={72} />}
+          illustration={<ToneIcon icon="lock-reset" tone="primary" size={72} />}
           title="Forgot password?"
           message="We’ll email you a code, so that you can choose a new one."
         />
-        <ListSection>
-          <FormField
-            control={form.control}
-            name="email"
-            autoFocus
-            {...LOGIN_EMAIL_FIELD_PROPS}
-            {...form.submitKeyProps}
-          />
-        </ListSection>
+        <FieldSection
+          form={form}
+          fields={[{ name: 'email', ...LOGIN_EMAIL_FIELD_PROPS, autoFocus: true }]}
+        />
         <SubmitSection form={form} label="Send code" />
       </ScrollContent>
     </ScreenLayout>

@@ -1,14 +1,13 @@
 import { resetPasswordRequestSchema, type Session } from '@tapsake/data/auth/schemas';
 
 import { useSession } from '@app/api/useSession';
-import { FormField } from '@app/components/FormField';
-import { ListSection } from '@app/components/ListSection';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScrollContent } from '@app/components/ScrollContent';
 import { ToneIcon } from '@app/components/ToneIcon';
 import { useToast } from '@app/hooks/useToast';
 import type { ScreenProps } from '@app/navigation/RootStack';
 
+import { FieldSection } from '../components/FieldSection';
 import { FormIntro } from '../components/FormIntro';
 import { ResendCodeButton } from '../components/ResendCodeButton';
 import { SubmitSection } from '../components/SubmitSection';
@@ -34,25 +33,18 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
     <ScreenLayout title="">
       <ScrollContent>
         <FormIntro
-          picture={<ToneIcon icon="email-outline" tone="primary" size={72} />}
+          illustration={<ToneIcon icon="email-outline" tone="primary" size={72} />}
           title="Check your email"
           message={`If ${email} has an account, we’ve sent it a code.`}
         />
-        <ListSection footer="This signs you out on every other phone.">
-          <FormField
-            control={form.control}
-            name="code"
-            autoFocus
-            {...CODE_FIELD_PROPS}
-            {...form.getNextKeyProps('newPassword')}
-          />
-          <FormField
-            control={form.control}
-            name="newPassword"
-            {...NEW_PASSWORD_FIELD_PROPS}
-            {...form.submitKeyProps}
-          />
-        </ListSection>
+        <FieldSection
+          form={form}
+          fields={[
+            { name: 'code', ...CODE_FIELD_PROPS, autoFocus: true },
+            { name: 'newPassword', ...NEW_PASSWORD_FIELD_PROPS },
+          ]}
+          footer="This signs you out on every other phone."
+        />
         <SubmitSection form={form} label="Reset password">
           <ResendCodeButton sendCode={() => api.post('/api/password-reset-codes', { email })} />
         </SubmitSection>

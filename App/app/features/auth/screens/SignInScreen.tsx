@@ -13,11 +13,11 @@ import { SignInForm } from '../components/SignInForm';
 
 /** Keeps the button under the password field above the keyboard. */
 const KEYBOARD_OFFSET = ROW_MIN_HEIGHT + spacing.xl * 2;
-const SHORT_SCREEN_HEIGHT = 700;
+const MIN_REGULAR_SCREEN_HEIGHT = 700;
 
 export function SignInScreen() {
   const { isSessionRevoked } = useSession();
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_SCREEN_HEIGHT;
   return (
     <SafeAreaView style={styles.screen}>
       <KeyboardAwareScrollView
@@ -25,9 +25,9 @@ export function SignInScreen() {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        <View style={[styles.main, { gap: isShortScreen ? spacing.lg : spacing.xl }]}>
+        <View style={[styles.main, { gap: isCompact ? spacing.lg : spacing.xl }]}>
           <FormIntro
-            picture={<BrandMark size={isShortScreen ? 64 : 96} />}
+            illustration={<BrandMark size={isCompact ? 64 : 96} />}
             title="Tapsake"
             titleVariant="largeTitle"
             message="Tap it. Track it. Get it back."

@@ -1,18 +1,16 @@
 import { type Session, signUpRequestSchema } from '@tapsake/data/auth/schemas';
 import { FREE_TAG_LIMIT } from '@tapsake/data/billing/planRules';
-import { timeZoneSchema } from '@tapsake/data/fields';
 
 import { useSession } from '@app/api/useSession';
 import { BrandMark } from '@app/components/BrandMark';
 import { Footnote } from '@app/components/Footnote';
-import { FormField } from '@app/components/FormField';
-import { ListSection } from '@app/components/ListSection';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScrollContent } from '@app/components/ScrollContent';
+import { getIanaTimeZone } from '@app/features/account/getIanaTimeZone';
 import { useDiscardGuard } from '@app/hooks/useDiscardGuard';
 import type { ScreenProps } from '@app/navigation/RootStack';
-import { getLocalTimeZone } from '@app/utils/formatDates';
 
+import { FieldSection } from '../components/FieldSection';
 import { FormIntro } from '../components/FormIntro';
 import { SubmitSection } from '../components/SubmitSection';
 import { LOGIN_EMAIL_FIELD_PROPS, NAME_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS } from '../fieldProps';
@@ -21,8 +19,7 @@ import { useRequestForm } from '../hooks/useRequestForm';
 export function SignUpScreen({ route }: ScreenProps<'SignUp'>) {
   const { api, setSession } = useSession();
   const { email } = route.params;
-  // A phone that is set to a fixed offset has no IANA zone, and the form has no field to correct it.
-  const timeZone = timeZoneSchema.catch('UTC').parse(getLocalTimeZone());
+  const timeZone = getIanaTimeZone() ?? 'UTC';
   const form = useRequestForm({
     schema: signUpRequestSchema,
     defaultValues: { displayName: '', email, password: '', timeZone },
@@ -36,31 +33,18 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>) {
     <ScreenLayout title="">
       <ScrollContent>
         <FormIntro
-          picture={<BrandMark size={72} />}
+          illustration={<BrandMark size={72} />}
           title="Create your account"
           message={`Your first ${FREE_TAG_LIMIT} tags are free to link.`}
         />
-        <ListSection>
-          <FormField
-            control={form.control}
-            name="displayName"
-            {...NAME_FIELD_PROPS}
-            {...form.getNextKeyProps('email')}
-          />
-          <FormField
-            control={form.control}
-            name="email"
-            {...LOGIN_EMAIL_FIELD_PROPS}
-            {...form.getNextKeyProps('password')}
-          />
-          <FormField
-            control={form.control}
-            name="password"
-            {...NEW_PASSWORD_FIELD_PROPS}
-            {...form.submitKeyProps}
-            label="Password"
-          />
-        </ListSection>
+        <FieldSection
+          form={form}
+          fields={[
+            { name: 'displayName', ...NAME_FIELD_PROPS },
+            { name: 'email', ...LOGIN_EMAIL_FIELD_PROPS },
+            { name: 'password', ...NEW_PASSWORD_FIELD_PROPS, label: 'Password' },
+          ]}
+        />
         <SubmitSection form={form} label="Create account" />
         <Footnote icon="lock" text="Finders don’t see your name or email." isCentered />
       </ScrollContent>

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '@app/api/ApiError';
 import { AppText } from '@app/components/AppText';
 import { BottomBar } from '@app/components/BottomBar';
+import { useAnnouncement } from '@app/hooks/useAnnouncement';
 
 /** The bar does not scroll, so larger text would cover the plans. */
 const MAX_FONT_SCALE = 1.3;
@@ -17,31 +18,22 @@ interface Props {
 }
 
 export function PlanActionBar({ error, terms, children }: Props) {
+  const errorMessage = error ? getErrorMessage(error) : undefined;
+  useAnnouncement(errorMessage);
+
   return (
     <BottomBar>
       {children}
-      {error ? (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="label"
-          color="error"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          isCentered
-        >
-          {getErrorMessage(error)}
-        </AppText>
-      ) : (
-        <AppText
-          variant="label"
-          color="textSecondary"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          isCentered
-          style={styles.terms}
-        >
-          {terms}
-        </AppText>
-      )}
+      <AppText
+        role={error ? 'alert' : undefined}
+        variant="label"
+        color={error ? 'error' : 'textSecondary'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        isCentered
+        style={!error && styles.terms}
+      >
+        {errorMessage ?? terms}
+      </AppText>
     </BottomBar>
   );
 }

@@ -13,7 +13,7 @@ export function useApprovalResult(approval: Approval): 'pending' | 'confirmed' |
   const { data: subscription } = useQuery({
     queryKey: [path],
     queryFn: () => api.get<Subscription>(path),
-    refetchInterval: ({ state }) => state.data?.stage !== 'discarded' && POLL_INTERVAL_MS,
+    refetchInterval: ({ state }) => (state.data?.stage === 'discarded' ? false : POLL_INTERVAL_MS),
     // A plan change reuses the subscription, so an earlier result must not stay cached.
     gcTime: 0,
   });

@@ -8,9 +8,8 @@ import { ScanButton } from '@app/components/ScanButton';
 import { useScanSheet } from '@app/features/scans/hooks/useScanSheet';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 
-export function hasChipFilter({ status, siteId, siteKind, holderUserId }: ItemFilter): boolean {
-  return [status, siteId, siteKind, holderUserId].some(Boolean);
-}
+import { hasChipFilter } from '../itemSelection';
+import { NoMatchesState } from './NoMatchesState';
 
 interface Props {
   org: Org | undefined;
@@ -22,20 +21,20 @@ export function EmptyItemList({ org, filter, onClearFilters }: Props) {
   const navigation = useAppNavigation();
   const { startScan } = useScanSheet();
 
-  if (filter.search || hasChipFilter(filter)) {
+  const clearButton = hasChipFilter(filter) && (
+    <AppButton label="Clear filters" variant="tonal" onPress={onClearFilters} />
+  );
+
+  if (filter.search) return <NoMatchesState>{clearButton}</NoMatchesState>;
+  if (hasChipFilter(filter)) {
     return (
       <EmptyState
-        icon="magnify"
+        icon="filter-variant"
+        tone="neutral"
         title="No results"
-        message={
-          filter.search
-            ? 'Try another name, serial number or asset number.'
-            : 'No items match these filters.'
-        }
+        message="No items match these filters."
       >
-        {hasChipFilter(filter) && (
-          <AppButton label="Clear filters" variant="tonal" onPress={onClearFilters} />
-        )}
+        {clearButton}
       </EmptyState>
     );
   }

@@ -1,50 +1,16 @@
-import { type ItemFilter, itemStatusSchema } from '@tapsake/data/items/schemas';
 import type { Org } from '@tapsake/data/orgs/schemas';
 
 import { FilterChip, FilterChipRow } from '@app/components/FilterChip';
 import { useOptionMenu } from '@app/hooks/useOptionMenu';
 
-import { ITEM_STATUS_STYLES } from './ItemStatusChip';
+import type { ItemSelection } from '../itemSelection';
 import { OrgFilterChips } from './OrgFilterChips';
-
-/** Either a filter of the user's own or an organization's items, or the items that they borrow. */
-export type ItemSelection = ItemFilter | 'borrowed';
+import { StatusFilterChip } from './StatusFilterChip';
 
 interface Props {
   orgs: Org[];
   selection: ItemSelection;
   onChange: (selection: ItemSelection) => void;
-}
-
-function StatusFilterChip({
-  filter,
-  onChange,
-}: {
-  filter: ItemFilter;
-  onChange: (filter: ItemFilter) => void;
-}) {
-  const showMenu = useOptionMenu();
-  const statuses = itemStatusSchema.options.filter(
-    (status) => filter.orgId !== undefined || status !== 'checked_out',
-  );
-
-  function showStatusMenu() {
-    showMenu('Status', [
-      { label: 'Any status', onPress: () => onChange({ ...filter, status: undefined }) },
-      ...statuses.map((status) => ({
-        label: ITEM_STATUS_STYLES[status].label,
-        onPress: () => onChange({ ...filter, status }),
-      })),
-    ]);
-  }
-
-  return (
-    <FilterChip
-      label={filter.status ? ITEM_STATUS_STYLES[filter.status].label : 'Status'}
-      isActive={filter.status !== undefined}
-      onPress={showStatusMenu}
-    />
-  );
 }
 
 export function ItemFilterBar({ orgs, selection, onChange }: Props) {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { type Control, Controller } from 'react-hook-form';
+import type { TextInputProps } from 'react-native';
 
 import { MAX_PUBLIC_NOTE_LENGTH } from '@tapsake/data/limits';
 
@@ -10,6 +11,18 @@ import { CategoryRow } from './CategoryRow';
 import { PhotoField } from './PhotoField';
 import { SiteRow } from './SiteRow';
 import type { ItemFormValues } from './useItemForm';
+
+/** Without the autofill hints, the system offers the user's own name for a field labelled "Name". */
+const SINGLE_LINE_FIELD_PROPS: TextInputProps = {
+  autoComplete: 'off',
+  textContentType: 'none',
+  returnKeyType: 'done',
+};
+const IDENTIFIER_FIELD_PROPS: TextInputProps = {
+  ...SINGLE_LINE_FIELD_PROPS,
+  autoCapitalize: 'characters',
+  autoCorrect: false,
+};
 
 interface Props {
   control: Control<ItemFormValues>;
@@ -33,6 +46,7 @@ export function ItemFormFields({ control, orgId, ownerRow }: Props) {
           label="Name"
           placeholder="What is it?"
           autoCapitalize="sentences"
+          {...SINGLE_LINE_FIELD_PROPS}
         />
         <Controller
           control={control}
@@ -65,16 +79,14 @@ export function ItemFormFields({ control, orgId, ownerRow }: Props) {
           control={control}
           name="serialNumber"
           label="Serial number (optional)"
-          autoCapitalize="characters"
-          autoCorrect={false}
+          {...IDENTIFIER_FIELD_PROPS}
         />
         {orgId !== null && (
           <FormField
             control={control}
             name="assetNumber"
             label="Asset number (optional)"
-            autoCapitalize="characters"
-            autoCorrect={false}
+            {...IDENTIFIER_FIELD_PROPS}
           />
         )}
       </ListSection>

@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { AccessibilityInfo } from 'react-native';
 
 import type { Item } from '@tapsake/data/items/schemas';
 
@@ -22,6 +23,7 @@ export function useItemLostMutation(itemId: string) {
     onSuccess(item, isLost) {
       queryClient.setQueryData(getItemQueryKey(itemId), item);
       haptics.triggerFeedback('success');
+      AccessibilityInfo.announceForAccessibility(isLost ? 'Marked lost' : 'Marked found');
       if (isLost) promptForNotifications();
     },
   });

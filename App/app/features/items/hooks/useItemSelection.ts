@@ -5,9 +5,12 @@ import type { Org } from '@tapsake/data/orgs/schemas';
 import { useCurrentUser } from '@app/api/useCurrentUser';
 import { useServices } from '@app/services/ServicesContext';
 
-import type { ItemSelection } from '../components/ItemFilterBar';
+import type { ItemSelection } from '../itemSelection';
 
-/** Someone who joined an organization and has no tags of their own starts on its items. */
+/** Stored instead of an `orgId` for the user's own items. */
+const PERSONAL_OWNER = 'personal';
+
+/** A user who joined an organization and has no tags of their own starts on its items. */
 function getDefaultSelection(tagCount: number, orgs: Org[] | undefined): ItemSelection {
   const joinedOrg = orgs?.find(({ role }) => role !== 'owner');
   return tagCount === 0 && joinedOrg ? { orgId: joinedOrg.id } : {};
@@ -22,14 +25,15 @@ export function useItemSelection(orgs: Org[] | undefined) {
   const selection = chosenSelection ?? getDefaultSelection(user.tagCount, orgs);
 
   useEffect(() => {
-    void storage.getItem(storageKey).then((orgId) => {
-      if (orgId !== null) setChosenSelection(orgId ? { orgId } : {});
+    void storage.getItem(storageKey).then((owner) => {
+      if (owner) setChosenSelection(owner === PERSONAL_OWNER ? {} : { orgId: owner });
     });
   }, [storage, storageKey]);
 
   function changeSelection(newSelection: ItemSelection) {
     setChosenSelection(newSelection);
-    if (newSelection !== 'borrowed') void storage.setItem(storageKey, newSelection.orgId ?? '');
+    if (newSelection !== 'borrowed')
+      void storage.setItem(storageKey, newSelection.orgId ?? PERSONAL_OWNER);
   }
 
   const orgId = selection === 'borrowed' ? undefined : selection.orgId;

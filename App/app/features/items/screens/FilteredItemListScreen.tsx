@@ -5,6 +5,7 @@ import { useSearchText } from '@app/hooks/useSearchText';
 import type { ScreenProps } from '@app/navigation/RootStack';
 
 import { ItemRow } from '../components/ItemRow';
+import { NoMatchesState } from '../components/NoMatchesState';
 import { useItemListQuery } from '../hooks/useItemListQuery';
 
 /** The items that a count includes, such as those of one site or one holder. */
@@ -23,11 +24,7 @@ export function FilteredItemListScreen({ route }: ScreenProps<'FilteredItemList'
         renderRow={(item) => <ItemRow item={item} />}
         emptyState={
           search ? (
-            <EmptyState
-              icon="magnify"
-              title="No results"
-              message="Try another name, serial number or asset number."
-            />
+            <NoMatchesState />
           ) : (
             <EmptyState
               icon="tag-multiple-outline"

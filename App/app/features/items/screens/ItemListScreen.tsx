@@ -16,11 +16,12 @@ import { useSearchText } from '@app/hooks/useSearchText';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { spacing } from '@app/theme/metrics';
 
-import { EmptyItemList, hasChipFilter } from '../components/EmptyItemList';
+import { EmptyItemList } from '../components/EmptyItemList';
 import { ItemFilterBar } from '../components/ItemFilterBar';
 import { ItemRow } from '../components/ItemRow';
 import { useItemListQuery } from '../hooks/useItemListQuery';
 import { useItemSelection } from '../hooks/useItemSelection';
+import { hasChipFilter } from '../itemSelection';
 
 export function ItemListScreen() {
   const navigation = useAppNavigation();

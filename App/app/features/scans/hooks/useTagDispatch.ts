@@ -7,7 +7,7 @@ import { hasErrorCode } from '@app/api/ApiError';
 import { useSession } from '@app/api/useSession';
 import { useCheckoutSheet } from '@app/features/checkouts/hooks/useCheckoutSheet';
 import { getItemQueryKey } from '@app/features/items/itemQueryData';
-import { approveTag } from '@app/features/tags/linking/linkSteps';
+import { validateTag } from '@app/features/tags/linking/linkSteps';
 import { offerRepair } from '@app/features/tags/linking/repairSteps';
 import { findTagCode } from '@app/features/tags/linking/tagContent';
 import { useIsOnline } from '@app/hooks/useIsOnline';
@@ -59,7 +59,7 @@ export function useTagDispatch() {
 
   async function openLinkForm(task: ScanTask, reading: TagReading, defaults: LinkDefaults) {
     try {
-      const tag = await approveTag({ task, api, serverUrl }, reading, { orgId: defaults.orgId });
+      const tag = await validateTag({ task, api, serverUrl }, reading, { orgId: defaults.orgId });
       task.throwIfCancelled();
       navigation.navigate('LinkTag', { ...defaults, tag });
     } catch (error) {

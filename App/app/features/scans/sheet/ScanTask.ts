@@ -2,8 +2,7 @@ import { Platform } from 'react-native';
 
 import type { TagConnection } from '@tapsake/ntag';
 
-import { hasErrorCode } from '@app/api/ApiError';
-import type { UpgradeReason } from '@app/features/billing/components/UpgradeHeader';
+import { getUpgradeReason, type UpgradeReason } from '@app/features/billing/upgradeReason';
 import type { AppServices } from '@app/services/AppServices';
 import { NfcSessionError } from '@app/services/NfcReader';
 import { runNfcSession } from '@app/services/runNfcSession';
@@ -20,10 +19,6 @@ interface ScanTaskHandlers {
   onStateChange: (state: ScanSheetState) => void;
   /** Resolves when the upgrade screen closes, whether or not the plan has changed. */
   onPlanLimit: (reason: UpgradeReason) => Promise<void>;
-}
-
-function isPlanLimit(error: unknown): boolean {
-  return hasErrorCode(error, 'TAG_LIMIT_REACHED', 'PLAN_LAPSED');
 }
 
 export function isScanCancellation(error: unknown): boolean {
@@ -113,16 +108,15 @@ export class ScanTask {
     try {
       return await step();
     } catch (error) {
-      if (!isPlanLimit(error)) throw error;
+      const upgradeReason = getUpgradeReason(error);
+      if (!upgradeReason) throw error;
       this.throwIfCancelled();
-      await this.handlers.onPlanLimit(
-        hasErrorCode(error, 'PLAN_LAPSED') ? 'planLapsed' : 'tagLimit',
-      );
+      await this.handlers.onPlanLimit(upgradeReason);
     }
 
     this.throwIfCancelled();
     return step().catch((error: unknown) => {
-      throw isPlanLimit(error) ? new NfcSessionError('cancelled') : error;
+      throw getUpgradeReason(error) ? new NfcSessionError('cancelled') : error;
     });
   }
 

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { useUpgradeScreen } from '@app/features/billing/hooks/useUpgradeScreen';
 import { useServices } from '@app/services/ServicesContext';
 
-import { useUpgradeScreen } from '../hooks/useUpgradeScreen';
 import type { ScanSheetState } from './ScanSheetState';
 import { isScanCancellation, ScanTask } from './ScanTask';
 

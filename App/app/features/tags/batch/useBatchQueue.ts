@@ -7,20 +7,25 @@ import type { RowQuery } from '@app/components/PagedList';
 /** Skipping loads the next page when fewer unskipped items than this remain. */
 const MIN_UPCOMING_COUNT = 10;
 
-/** Orders untagged items for tagging: the chosen one first, and the skipped ones last. */
+/** Orders untagged items for tagging: the selected one first, and the skipped ones last. */
 export function useBatchQueue(query: RowQuery<ItemSummary>) {
-  const [chosenId, setChosenId] = useState<string | null>(null);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
   const [skippedIds, setSkippedIds] = useState<string[]>([]);
   // A tagged item leaves the queue at once, before the list is refetched.
   const [taggedIds, setTaggedIds] = useState<string[]>([]);
 
-  const getRank = ({ id }: ItemSummary) => (id === chosenId ? -1 : skippedIds.lastIndexOf(id) + 1);
+  function getSortKey({ id }: ItemSummary): number {
+    if (id === selectedId) return -1;
+    if (!skippedIds.includes(id)) return 0;
+    return 1 + skippedIds.lastIndexOf(id);
+  }
+
   const items = (query.data ?? [])
     .filter(({ id }) => !taggedIds.includes(id))
-    .sort((first, second) => getRank(first) - getRank(second));
+    .sort((first, second) => getSortKey(first) - getSortKey(second));
 
   function skipItem(itemId: string) {
-    setChosenId(null);
+    setSelectedId(null);
     setSkippedIds([...skippedIds, itemId]);
     const upcomingCount = items.filter(({ id }) => !skippedIds.includes(id)).length;
     if (query.hasNextPage && upcomingCount < MIN_UPCOMING_COUNT) {
@@ -30,7 +35,7 @@ export function useBatchQueue(query: RowQuery<ItemSummary>) {
 
   return {
     items,
-    chooseItem: setChosenId,
+    selectItem: setSelectedId,
     skipItem,
     removeItem: (itemId: string) => setTaggedIds((ids) => [...ids, itemId]),
   };

@@ -6,7 +6,8 @@ import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { useServices } from '@app/services/ServicesContext';
 import { formatQuantity } from '@app/utils/formatCounts';
 
-import { buildLabelSheetHtml, type PaperSize } from './buildLabelSheetHtml';
+import { buildLabelSheetHtml } from './buildLabelSheetHtml';
+import type { PaperSize } from './sheetLayouts';
 
 interface Props {
   items: ItemSummary[];
@@ -21,8 +22,14 @@ export function CreateLabelsButton({ items, paperSize }: Props) {
       const html = await buildLabelSheetHtml(serverUrl, items, paperSize);
       return files.renderPdf({ html, fileName: 'Tapsake labels.pdf', paperSize });
     },
-    onSuccess: (file) => navigation.navigate('PdfViewer', { file }),
   });
+
+  function createLabels() {
+    // A callback of mutate does not run once the user has left the screen.
+    pdfMutation.mutate(undefined, {
+      onSuccess: (file) => navigation.navigate('PdfViewer', { file }),
+    });
+  }
 
   return (
     <AppButton
@@ -33,7 +40,7 @@ export function CreateLabelsButton({ items, paperSize }: Props) {
       }
       isDisabled={items.length === 0}
       isPending={pdfMutation.isPending}
-      onPress={pdfMutation.mutate}
+      onPress={createLabels}
     />
   );
 }

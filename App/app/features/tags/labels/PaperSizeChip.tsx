@@ -1,7 +1,7 @@
 import { FilterChip } from '@app/components/FilterChip';
 import { useOptionMenu } from '@app/hooks/useOptionMenu';
 
-import { type PaperSize, SHEET_LAYOUTS } from './buildLabelSheetHtml';
+import { type PaperSize, SHEET_LAYOUTS } from './sheetLayouts';
 
 const PAPER_SIZES: PaperSize[] = ['a4', 'letter'];
 
@@ -13,12 +13,12 @@ interface Props {
 export function PaperSizeChip({ paperSize, onChange }: Props) {
   const showMenu = useOptionMenu();
   const options = PAPER_SIZES.map((size) => ({
-    label: SHEET_LAYOUTS[size].name,
+    label: SHEET_LAYOUTS[size].paperName,
     onPress: () => onChange(size),
   }));
   return (
     <FilterChip
-      label={`${SHEET_LAYOUTS[paperSize].name} paper`}
+      label={`${SHEET_LAYOUTS[paperSize].paperName} paper`}
       isActive={false}
       onPress={() => showMenu('Paper size', options)}
     />

@@ -9,19 +9,7 @@ import { BRAND_TAG_PATH, BRAND_WAVES_PATH } from '@app/components/BrandMark';
 import { lightColors } from '@app/theme/colors';
 import { joinDetails } from '@app/utils/formatText';
 
-/** Two columns of labels, centred on the page as on the named stock. Lengths are millimetres. */
-export const SHEET_LAYOUTS = {
-  a4: { name: 'A4', stock: 'Avery L7162', labelCount: 16, width: 99.1, gap: 2.5, top: 12.9 },
-  letter: {
-    name: 'Letter',
-    stock: 'Avery 5162',
-    labelCount: 14,
-    width: 101.6,
-    gap: 4.8,
-    top: 21.1,
-  },
-};
-export type PaperSize = keyof typeof SHEET_LAYOUTS;
+import { type PaperSize, SHEET_LAYOUTS } from './sheetLayouts';
 
 type LabelItem = Pick<ItemSummary, 'name' | 'assetNumber' | 'tagCode'>;
 
@@ -36,13 +24,13 @@ const MARK_SVG = `<svg class="mark" viewBox="0 0 96 96">
 </svg>`;
 
 function buildStylesheet(paperSize: PaperSize): string {
-  const { name, width, gap, top } = SHEET_LAYOUTS[paperSize];
+  const { paperName, labelWidthMm, columnGapMm, topMarginMm } = SHEET_LAYOUTS[paperSize];
   return `
-    @page { size: ${name}; margin: 0; }
+    @page { size: ${paperName}; margin: 0; }
     * { box-sizing: border-box; margin: 0; }
     body { font: 8pt/1.3 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: ${text}; }
-    section { display: grid; grid-template-columns: repeat(2, ${width}mm); grid-auto-rows: 33.9mm;
-              column-gap: ${gap}mm; justify-content: center; padding-top: ${top}mm; }
+    section { display: grid; grid-template-columns: repeat(2, ${labelWidthMm}mm); grid-auto-rows: 33.9mm;
+              column-gap: ${columnGapMm}mm; justify-content: center; padding-top: ${topMarginMm}mm; }
     section + section { page-break-before: always; }
     article { display: flex; align-items: center; margin: 1.2mm; padding-right: 3mm;
               border: 0.2mm solid ${separator}; border-radius: 3mm; }
@@ -57,7 +45,7 @@ function buildStylesheet(paperSize: PaperSize): string {
 
 async function buildLabel(serverUrl: string, { name, assetNumber, tagCode }: LabelItem) {
   if (!tagCode) throw new Error(`item "${name}" has no tagCode`);
-  // Level Q survives the loss of a quarter of the code, for labels that get scratched.
+  // Level Q corrects errors in a quarter of the code, so a scratched label stays readable.
   const qrSvg = await QRCode.toString(buildTagUrl(serverUrl, tagCode), {
     type: 'svg',
     errorCorrectionLevel: 'Q',
@@ -77,10 +65,10 @@ export async function buildLabelSheetHtml(
   paperSize: PaperSize,
 ) {
   const labels = await Promise.all(items.map((item) => buildLabel(serverUrl, item)));
-  const { labelCount } = SHEET_LAYOUTS[paperSize];
+  const { labelsPerPage } = SHEET_LAYOUTS[paperSize];
   const pages: string[] = [];
-  for (let index = 0; index < labels.length; index += labelCount) {
-    pages.push(`<section>${labels.slice(index, index + labelCount).join('')}</section>`);
+  for (let index = 0; index < labels.length; index += labelsPerPage) {
+    pages.push(`<section>${labels.slice(index, index + labelsPerPage).join('')}</section>`);
   }
   return `<!doctype html>
     <html lang="en">

@@ -32,7 +32,7 @@ function reserveCode({ task, api }: StepContext, tag: TagIdentity, scope: TagSco
 }
 
 /** Runs every check that can reject a tag, and asks before foreign content is overwritten. */
-export async function approveTag(
+export async function validateTag(
   context: StepContext,
   reading: TagReading,
   scope: TagScope,
@@ -49,7 +49,7 @@ export async function approveTag(
 
 /** The first tap. */
 export async function identifyTag(context: StepContext, scope: TagScope): Promise<TagIdentity> {
-  return approveTag(context, await context.task.requestTap(READY_PROMPT, readTag), scope);
+  return validateTag(context, await context.task.requestTap(READY_PROMPT, readTag), scope);
 }
 
 /** Waits for the tag `uid`, then writes `url` and reads it back. Any other tag is left unchanged. */

@@ -10,6 +10,7 @@ import { PagedList } from '@app/components/PagedList';
 import { ScanButton } from '@app/components/ScanButton';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ItemRow } from '@app/features/items/components/ItemRow';
+import { NoMatchesState } from '@app/features/items/components/NoMatchesState';
 import { useItemListQuery } from '@app/features/items/hooks/useItemListQuery';
 import { useSearchText } from '@app/hooks/useSearchText';
 import type { ScreenProps } from '@app/navigation/RootStack';
@@ -19,7 +20,6 @@ import { BatchProgress } from '../batch/BatchProgress';
 import { NextItemCard } from '../batch/NextItemCard';
 import { useBatchLinking } from '../batch/useBatchLinking';
 import { useBatchQueue } from '../batch/useBatchQueue';
-import { NoMatchesState } from '../components/NoMatchesState';
 import { SiteFilterChip } from '../components/SiteFilterChip';
 import { describeItemIdentity } from '../describeItemIdentity';
 
@@ -28,7 +28,7 @@ export function BatchLinkScreen({ route: { params }, navigation }: ScreenProps<'
   const [siteId, setSiteId] = useState(params.siteId);
   const [search, setSearchText] = useSearchText();
   const itemQuery = useItemListQuery({ orgId, siteId, search, hasTag: false });
-  const { items, chooseItem, skipItem, removeItem } = useBatchQueue(itemQuery);
+  const { items, selectItem, skipItem, removeItem } = useBatchQueue(itemQuery);
   const { isScanning, setIsScanning, lastResult } = useBatchLinking(items, removeItem);
   const [nextItem] = items;
 
@@ -68,7 +68,7 @@ export function BatchLinkScreen({ route: { params }, navigation }: ScreenProps<'
             detail={describeItemIdentity(item)}
             trailing={null}
             selection={{ role: 'radio', isSelected: item.id === nextItem?.id }}
-            onPress={() => chooseItem(item.id)}
+            onPress={() => selectItem(item.id)}
           />
         )}
         emptyState={search ? <NoMatchesState /> : finishedState}

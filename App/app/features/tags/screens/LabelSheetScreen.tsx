@@ -10,16 +10,16 @@ import { PagedList } from '@app/components/PagedList';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ItemLoader } from '@app/features/items/components/ItemLoader';
 import { ItemRow } from '@app/features/items/components/ItemRow';
+import { NoMatchesState } from '@app/features/items/components/NoMatchesState';
 import { useItemListQuery } from '@app/features/items/hooks/useItemListQuery';
 import { useSearchText } from '@app/hooks/useSearchText';
 import type { ScreenProps } from '@app/navigation/RootStack';
 
-import { NoMatchesState } from '../components/NoMatchesState';
 import { SiteFilterChip } from '../components/SiteFilterChip';
 import { describeItemIdentity } from '../describeItemIdentity';
-import { type PaperSize, SHEET_LAYOUTS } from '../labels/buildLabelSheetHtml';
 import { CreateLabelsButton } from '../labels/CreateLabelsButton';
 import { PaperSizeChip } from '../labels/PaperSizeChip';
+import { type PaperSize, SHEET_LAYOUTS } from '../labels/sheetLayouts';
 import { useLabelSelection } from '../labels/useLabelSelection';
 
 const TITLE = 'QR Labels';
@@ -42,22 +42,21 @@ function LabelPicker({ orgId, initialItems }: { orgId?: string; initialItems: It
     filter,
     initialItems,
   );
-  const { labelCount, stock } = SHEET_LAYOUTS[paperSize];
-  const isEveryRowSelected = items.length > 0 && itemQuery.data?.every(isSelected);
+  const { labelsPerPage, stockName } = SHEET_LAYOUTS[paperSize];
+  const isEveryRowSelected = itemQuery.data?.every(isSelected);
+  const selectionAction = isEveryRowSelected
+    ? { label: 'Select none', onPress: clearSelection }
+    : {
+        label: 'Select all',
+        isPending: selectAllMutation.isPending,
+        onPress: selectAllMutation.mutate,
+      };
 
   return (
     <ScreenLayout
       title={TITLE}
       search={{ placeholder: 'Search tagged items', onChangeText: setSearchText }}
-      rightAction={
-        isEveryRowSelected
-          ? { label: 'Select none', onPress: clearSelection }
-          : {
-              label: 'Select all',
-              isPending: selectAllMutation.isPending,
-              onPress: selectAllMutation.mutate,
-            }
-      }
+      rightAction={itemQuery.data?.length ? selectionAction : undefined}
     >
       <PagedList
         query={itemQuery}
@@ -84,7 +83,7 @@ function LabelPicker({ orgId, initialItems }: { orgId?: string; initialItems: It
         <CreateLabelsButton items={items} paperSize={paperSize} />
         <Footnote
           icon="printer-outline"
-          text={`${labelCount} a page, on plain paper or ${stock}`}
+          text={`${labelsPerPage} a page, on plain paper or ${stockName}`}
           isCentered
         />
       </BottomBar>

@@ -26,6 +26,8 @@ export function LinkTagScreen({ route: { params }, navigation }: ScreenProps<'Li
 
   function changeOwner(newOrgId: string | null) {
     if (newOrgId !== orgId) setValue('siteId', null);
+    // The form of a personal item has no field for the asset number.
+    if (newOrgId === null) setValue('assetNumber', null);
     setOrgId(newOrgId);
   }
 

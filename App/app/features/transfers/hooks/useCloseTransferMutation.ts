@@ -1,12 +1,13 @@
 import type { Transfer } from '@tapsake/data/transfers/schemas';
 
-import { getErrorMessage, hasErrorCode } from '@app/api/ApiError';
+import { getErrorMessage } from '@app/api/ApiError';
 import { useApi } from '@app/api/useApi';
 import { useApiMutation } from '@app/api/useApiMutation';
+import { getUpgradeReason } from '@app/features/billing/upgradeReason';
 import { useToast } from '@app/hooks/useToast';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 
-/** A rejection that the recipient can resolve opens the screen on which they do so. */
+/** Accepts or declines an incoming transfer. A plan limit opens the upgrade screen. */
 export function useCloseTransferMutation({ id, itemName }: Transfer, action: 'accept' | 'decline') {
   const api = useApi();
   const navigation = useAppNavigation();
@@ -17,13 +18,9 @@ export function useCloseTransferMutation({ id, itemName }: Transfer, action: 'ac
     mutationFn: () => api.post(`/api/transfers/${id}/${action}`),
     onSuccess: () => showToast({ tone: 'success', title: successTitle }),
     onError(error) {
-      if (hasErrorCode(error, 'TAG_LIMIT_REACHED')) {
-        navigation.navigate('Upgrade', { reason: 'tagLimit' });
-      } else if (hasErrorCode(error, 'PLAN_LAPSED')) {
-        navigation.navigate('Upgrade', { reason: 'planLapsed' });
-      } else {
-        showToast({ tone: 'danger', title: getErrorMessage(error) });
-      }
+      const reason = getUpgradeReason(error);
+      if (reason) navigation.navigate('Upgrade', { reason });
+      else showToast({ tone: 'danger', title: getErrorMessage(error) });
     },
   });
 }

@@ -1,7 +1,7 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext } from 'react';
 
-import type { UpgradeReason } from '@app/features/billing/components/UpgradeHeader';
+import type { UpgradeReason } from '../upgradeReason';
 
 /** Returns `showUpgradeScreen`, which resolves when that screen has closed. */
 export function useUpgradeScreen() {
