@@ -12,11 +12,12 @@ const READER_MODE_FLAGS =
 /** Android opens the URL of a tag that is still in the field when reader mode ends. */
 const UNREGISTER_DELAY_MS = 1000;
 
-async function reconnectTag(): Promise<boolean> {
+async function reconnectTag(uid: string): Promise<boolean> {
   try {
     await NfcManager.close();
+    // This connects to the tag that was discovered last, which can be a different one.
     await NfcManager.connect(TECHNOLOGIES);
-    return true;
+    return (await getConnectedUid()) === uid;
   } catch {
     return false;
   }
@@ -42,7 +43,8 @@ export async function openAndroidSession(onReleased: () => void): Promise<NfcSes
         await NfcManager.cancelTechnologyRequest();
         if (isClosed) throw new NfcSessionError('cancelled');
         await NfcManager.requestTechnology(TECHNOLOGIES);
-        return { uid: await getConnectedUid(), transceive: sendCommand, reconnect: reconnectTag };
+        const uid = await getConnectedUid();
+        return { uid, transceive: sendCommand, reconnect: () => reconnectTag(uid) };
       } catch (error) {
         throw toSessionError(error);
       }

@@ -1,10 +1,17 @@
-import NfcManager, { NfcEvents } from 'react-native-nfc-manager';
+import NfcManager, { NfcError, NfcEvents } from 'react-native-nfc-manager';
 
 import { type NfcSession, NfcSessionError } from '../../NfcReader';
 import { getConnectedUid, sendCommand, TECHNOLOGIES, toSessionError } from './nfcManagerCalls';
 
 /** When polling restarts, a tag that is still in the field is detected again within this time. */
 const REDETECTION_TIMEOUT_MS = 1000;
+const START_RETRY_DELAY_MS = 1000;
+const MAX_START_RETRY_COUNT = 5;
+
+/** iOS rejects a new session with these errors, for example while the last sheet is closing. */
+function isStartError(error: unknown): boolean {
+  return error instanceof NfcError.SystemBusy || error instanceof NfcError.Unexpected;
+}
 
 /** Keeps one system sheet open, and restarts polling for each further tap or reconnection. */
 export function openIosSession(prompt: string, onReleased: () => void): NfcSession {
@@ -19,11 +26,21 @@ export function openIosSession(prompt: string, onReleased: () => void): NfcSessi
     endError ??= error ? toSessionError(error) : new NfcSessionError('cancelled');
   }
 
+  async function requestFirstTag(retryCount = 0): Promise<void> {
+    try {
+      await NfcManager.requestTechnology(TECHNOLOGIES, { alertMessage: prompt });
+    } catch (cause) {
+      if (!isStartError(cause)) throw cause;
+      if (retryCount === MAX_START_RETRY_COUNT) throw new NfcSessionError('failed', { cause });
+      await new Promise<void>((resolve) => setTimeout(resolve, START_RETRY_DELAY_MS));
+      if (endError) throw endError;
+      await requestFirstTag(retryCount + 1);
+    }
+  }
+
   async function pollForUid(): Promise<string> {
     if (endError) throw endError;
-    const request = hasStarted
-      ? NfcManager.restartTechnologyRequestIOS()
-      : NfcManager.requestTechnology(TECHNOLOGIES, { alertMessage: prompt });
+    const request = hasStarted ? NfcManager.restartTechnologyRequestIOS() : requestFirstTag();
     hasStarted = true;
     await request;
     // Subscribing earlier could deliver the late event of the previous session.
