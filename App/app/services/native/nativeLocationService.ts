@@ -1,4 +1,5 @@
 import Geolocation from '@react-native-community/geolocation';
+import { PermissionsAndroid, Platform } from 'react-native';
 
 import type { LocationResult, LocationService } from '../LocationService';
 
@@ -7,11 +8,22 @@ const POSITION_TIMEOUT_MS = 10_000;
 const MAX_POSITION_AGE_MS = 30_000;
 
 Geolocation.setRNConfiguration({
-  skipPermissionRequests: false,
+  // On Android, the library would prompt before each reading while the permission is approximate.
+  skipPermissionRequests: Platform.OS === 'android',
   authorizationLevel: 'whenInUse',
   enableBackgroundLocationUpdates: false,
   locationProvider: 'android',
 });
+
+/** Resolves to true if the user grants precise or approximate location. */
+async function requestAndroidPermission(): Promise<boolean> {
+  const { ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION } = PermissionsAndroid.PERMISSIONS;
+  const results = await PermissionsAndroid.requestMultiple([
+    ACCESS_COARSE_LOCATION,
+    ACCESS_FINE_LOCATION,
+  ]);
+  return results[ACCESS_COARSE_LOCATION] === PermissionsAndroid.RESULTS.GRANTED;
+}
 
 function readPosition(options: { enableHighAccuracy: boolean }): Promise<LocationResult> {
   return new Promise((resolve) => {
@@ -29,6 +41,9 @@ function readPosition(options: { enableHighAccuracy: boolean }): Promise<Locatio
 
 export const nativeLocationService: LocationService = {
   async requestPin() {
+    if (Platform.OS === 'android' && !(await requestAndroidPermission())) {
+      return { status: 'denied' };
+    }
     const result = await readPosition({ enableHighAccuracy: true });
     // On Android, high accuracy uses GPS alone, which fails indoors and with approximate permission.
     return result.status === 'unavailable' ? readPosition({ enableHighAccuracy: false }) : result;
