@@ -15,10 +15,12 @@ const CACHE_DIRECTORY_PATH = `${CachesDirectoryPath}/tapsake-files`;
 // A file name is limited to 255 bytes, and a code point takes up to 4.
 const MAX_FILE_NAME_LENGTH = 63;
 const RETAINED_SUFFIX_LENGTH = 16;
+// react-native-pdf decodes a path twice on iOS, and crashes if it contains a percent sign.
+const RESERVED_CHARACTER_PATTERN = /[/\\:*?"<>|%\r\n]/g;
 
 /** Replaces reserved characters, and shortens a long name in the middle to retain its extension. */
 function sanitizeFileName(fileName: string): string {
-  const codePoints = Array.from(fileName.replace(/[/\\:*?"<>|\r\n]/g, '-'));
+  const codePoints = Array.from(fileName.replace(RESERVED_CHARACTER_PATTERN, '-'));
   const excessLength = Math.max(0, codePoints.length - MAX_FILE_NAME_LENGTH);
   codePoints.splice(MAX_FILE_NAME_LENGTH - RETAINED_SUFFIX_LENGTH, excessLength);
   return codePoints.join('');

@@ -167,6 +167,14 @@ describe('downloadFile', () => {
     expect(file.uri.split('/').at(-1)).toBe('Van%20%232%201-3.csv');
   });
 
+  test('replaces a percent sign, which the PDF viewer cannot open', async () => {
+    stubDownloadStatus(200);
+
+    const { file } = await downloadFixture('50%.pdf');
+
+    expect(file.uri.split('/').at(-1)).toBe('50-.pdf');
+  });
+
   test('shortens a long name and retains its extension', async () => {
     stubDownloadStatus(200);
 
@@ -198,14 +206,15 @@ describe('pickImage', () => {
     await expect(nativeFileService.pickImage()).rejects.toThrow('no image');
   });
 
-  test('corrects the image/jpg type of iOS', async () => {
-    mockFiles.set('/tmp/a.jpg', Buffer.alloc(3));
-    const asset = { uri: 'file:///tmp/a.jpg', fileName: 'a.jpg', type: 'image/jpg' };
-    launchImageLibrary.mockResolvedValue({ assets: [asset] });
+  test.each([
+    ['image/jpg', { name: 'Photo.jpg', mimeType: 'image/jpeg' }],
+    ['image/heic', { name: 'Photo.jpg', mimeType: 'image/jpeg' }],
+    ['image/png', { name: 'Photo.png', mimeType: 'image/png' }],
+  ])('describes an asset of type %s by its converted format', async (type, expectedMetadata) => {
+    mockFiles.set('/tmp/asset', Buffer.alloc(3));
+    launchImageLibrary.mockResolvedValue({ assets: [{ uri: 'file:///tmp/asset', type }] });
 
-    const file = await nativeFileService.pickImage();
-
-    expect(file.mimeType).toBe('image/jpeg');
+    await expect(nativeFileService.pickImage()).resolves.toMatchObject(expectedMetadata);
   });
 });
 

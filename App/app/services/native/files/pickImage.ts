@@ -11,7 +11,7 @@ export async function pickImage(): Promise<LocalFile | null> {
     mediaType: 'photo',
     maxWidth: MAX_IMAGE_DIMENSION,
     maxHeight: MAX_IMAGE_DIMENSION,
-    // These two make iOS convert HEIC, which the server cannot decode, to JPEG.
+    // These two convert HEIC, which the server cannot decode, to JPEG.
     quality: 0.8,
     assetRepresentationMode: 'compatible',
   });
@@ -21,9 +21,10 @@ export async function pickImage(): Promise<LocalFile | null> {
   if (!asset?.uri) {
     throw new Error('launchImageLibrary returned no image', { cause: response });
   }
-  return moveFileToCache(convertUriToPath(asset.uri), {
-    name: asset.fileName ?? 'Photo.jpg',
-    // iOS labels JPEG with the unregistered type image/jpg.
-    mimeType: asset.type?.replace('image/jpg', 'image/jpeg') ?? 'image/jpeg',
-  });
+  // After converting to JPEG, Android reports the original name and type, such as image/heic.
+  const metadata =
+    asset.type === 'image/png'
+      ? { name: 'Photo.png', mimeType: 'image/png' }
+      : { name: 'Photo.jpg', mimeType: 'image/jpeg' };
+  return moveFileToCache(convertUriToPath(asset.uri), metadata);
 }
