@@ -11,7 +11,7 @@ import { nativeLinkService } from './nativeLinkService';
 import { nativeLocationService } from './nativeLocationService';
 import { nativeNfcReader } from './nativeNfcReader';
 import { nativeShareService } from './nativeShareService';
-import { configurePinMapView } from './views/configurePinMapView';
+import { createPinMapView } from './views/createPinMapView';
 import { NativeCameraView } from './views/NativeCameraView';
 import { NativeDatePickerView } from './views/NativeDatePickerView';
 import { NativePdfView } from './views/NativePdfView';
@@ -35,7 +35,7 @@ export const nativeServices: AppServices = {
     CameraView: NativeCameraView,
     DatePickerView: NativeDatePickerView,
     PdfView: NativePdfView,
-    PinMapView: configurePinMapView(appConfig.mapboxAccessToken),
+    PinMapView: createPinMapView(appConfig.mapboxAccessToken),
     RemoteImageView: Image,
     WebPageView: NativeWebPageView,
   },

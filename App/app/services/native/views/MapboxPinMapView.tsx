@@ -1,4 +1,5 @@
 import { Camera, CircleLayer, MapView, MarkerView, ShapeSource, StyleURL } from '@rnmapbox/maps';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Pin } from '@tapsake/data/scans/pin';
@@ -25,9 +26,10 @@ function calculateBounds(pins: Pin[]) {
 
 export function MapboxPinMapView({ pins, isInteractive, style }: PinMapViewProps) {
   const { colors, isDark } = useTheme();
+  const cameraRef = useRef<Camera>(null);
   const [newestPin, ...olderPins] = pins;
   if (!newestPin) return null;
-  const viewport = { bounds: calculateBounds(pins), padding: CAMERA_PADDING };
+  const viewport = { bounds: calculateBounds(pins), padding: CAMERA_PADDING, animationDuration: 0 };
 
   return (
     <View
@@ -41,9 +43,11 @@ export function MapboxPinMapView({ pins, isInteractive, style }: PinMapViewProps
         rotateEnabled={false}
         // Android's SurfaceView ignores rounded corners and screen transitions.
         surfaceView={false}
+        // On Android, a viewport that is set before an uncached style has loaded loses its latitude.
+        onDidFinishLoadingStyle={() => cameraRef.current?.setCamera(viewport)}
         style={StyleSheet.absoluteFill}
       >
-        <Camera {...viewport} defaultSettings={viewport} animationDuration={0} />
+        <Camera ref={cameraRef} {...viewport} defaultSettings={viewport} />
         <ShapeSource
           id="olderPins"
           shape={{ type: 'MultiPoint', coordinates: olderPins.map((pin) => [pin.lng, pin.lat]) }}

@@ -55,6 +55,8 @@ export function NativeCameraView({ ref, onStatusChange, style }: CameraViewProps
       isActive
       enableNativeTapToFocusGesture
       enableNativeZoomGesture
+      // Android's default SurfaceView ignores rounded corners and the modal's fade.
+      implementationMode="compatible"
       device={device}
       outputs={[photoOutput]}
       onStarted={() => setSessionStatus('ready')}

@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import Mapbox from '@rnmapbox/maps';
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import Pdf from 'react-native-pdf';
 import {
@@ -11,7 +11,7 @@ import {
 } from 'react-native-vision-camera';
 import { WebView } from 'react-native-webview';
 
-import { configurePinMapView } from './configurePinMapView';
+import { createPinMapView } from './createPinMapView';
 import { MapboxPinMapView } from './MapboxPinMapView';
 import { NativeCameraView } from './NativeCameraView';
 import { NativeDatePickerView } from './NativeDatePickerView';
@@ -28,7 +28,7 @@ jest.mock('@rnmapbox/maps', () => ({
   setAccessToken: jest.fn(async (token) => token),
   setTelemetryEnabled: jest.fn(),
   StyleURL: {},
-  MapView: ({ children }) => children,
+  MapView: jest.fn(({ children }) => children),
   Camera: jest.fn(),
   CircleLayer: jest.fn(),
   MarkerView: jest.fn(),
@@ -123,7 +123,7 @@ describe('map', () => {
   ];
 
   test('shows the newest coordinates instead of calling Mapbox without a token', async () => {
-    const PinMapView = configurePinMapView('');
+    const PinMapView = createPinMapView('');
 
     await render(<PinMapView pins={pins} isInteractive={false} />);
 
@@ -131,10 +131,18 @@ describe('map', () => {
     expect(Mapbox.setAccessToken).not.toHaveBeenCalled();
   });
 
-  test('disables telemetry', async () => {
-    configurePinMapView('pk.test');
+  test('does not start Mapbox before a map renders', () => {
+    createPinMapView('pk.test');
 
-    await waitFor(() => expect(Mapbox.setTelemetryEnabled).toHaveBeenCalledWith(false));
+    expect(Mapbox.setAccessToken).not.toHaveBeenCalled();
+  });
+
+  test('disables telemetry for the first map', async () => {
+    const PinMapView = createPinMapView('pk.test');
+
+    await render(<PinMapView pins={pins} isInteractive />);
+
+    expect(Mapbox.setTelemetryEnabled).toHaveBeenCalledWith(false);
   });
 
   test('fits every pin, with the longitude first', async () => {
@@ -144,6 +152,17 @@ describe('map', () => {
       ne: [expect.closeTo(2.35), expect.closeTo(51.5)],
       sw: [expect.closeTo(-0.12), expect.closeTo(48.85)],
     });
+  });
+
+  test('fits the pins again when the style has loaded', async () => {
+    const setCamera = jest.fn();
+    await render(<MapboxPinMapView pins={pins} isInteractive />);
+    const { ref, bounds } = getLastProps(Mapbox.Camera);
+    ref.current = { setCamera };
+
+    getLastProps(Mapbox.MapView).onDidFinishLoadingStyle();
+
+    expect(setCamera).toHaveBeenCalledWith(expect.objectContaining({ bounds }));
   });
 });
 
