@@ -100,7 +100,13 @@ describe('iOS', () => {
   });
 
   test('has a usage description for each permission', () => {
-    const prefixes = ['NFCReader', 'NSCamera', 'NSLocationWhenInUse', 'NSPhotoLibrary'];
+    const prefixes = [
+      'NFCReader',
+      'NSCamera',
+      'NSLocationAlwaysAndWhenInUse',
+      'NSLocationWhenInUse',
+      'NSPhotoLibrary',
+    ];
 
     for (const prefix of prefixes) assert.ok(infoPlist[`${prefix}UsageDescription`], prefix);
   });
@@ -141,8 +147,8 @@ describe('Android', () => {
   const { application } = parseAndroidXml('AndroidManifest.xml').manifest;
   const appLinkFilter = application.activity['intent-filter'].find(({ autoVerify }) => autoVerify);
 
-  test('finds the hoisted node_modules from its Gradle scripts', () => {
-    const pathPattern = /"([./]+node_modules[^"]+)"/g;
+  test('finds every relative path of its Gradle scripts', () => {
+    const pathPattern = /"(\.\.\/[^"]+)"/g;
 
     assertFilesExist('android', listCaptures(readAppFile('android/settings.gradle'), pathPattern));
     assertFilesExist('android/app', listCaptures(gradleScript, pathPattern));
@@ -160,6 +166,13 @@ describe('Android', () => {
 
   test('claims the same URLs for a tapped tag as for a link', () => {
     assert.deepEqual(application['activity-alias']['intent-filter'].data, appLinkFilter.data);
+  });
+
+  test('opts out of WebView metrics', () => {
+    assert.deepEqual(application['meta-data'], {
+      name: 'android.webkit.WebView.MetricsOptOut',
+      value: 'true',
+    });
   });
 
   test('defines every resource that it references', () => {
