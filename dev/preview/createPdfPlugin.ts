@@ -5,7 +5,7 @@ import { chromium } from '@playwright/test';
 import type { Connect, Plugin } from 'vite';
 import { z } from 'zod';
 
-import { findChromium } from '../findChromium.ts';
+import { getChromiumOptions } from '../getChromiumOptions.ts';
 
 const pdfRequestSchema = z.object({ html: z.string(), paperSize: z.enum(['a4', 'letter']) });
 
@@ -22,7 +22,7 @@ function addRoute(server: { middlewares: Connect.Server }): void {
 
 async function sendPdf(request: IncomingMessage, response: ServerResponse): Promise<void> {
   const { html, paperSize } = pdfRequestSchema.parse(await json(request));
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch(getChromiumOptions());
   try {
     const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
     await page.setContent(html);
