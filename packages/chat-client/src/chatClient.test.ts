@@ -90,6 +90,17 @@ describe('connection', () => {
     assert.equal(client.getStatus(), 'online');
   });
 
+  test('closes a socket whose handshake finishes after a disconnect', () => {
+    const client = createSocketClient({ serverUrl: 'https://tapsake.example' });
+    client.connect();
+    client.disconnect();
+    sockets[0].close.mock.resetCalls();
+
+    sockets[0].onopen();
+
+    assert.equal(sockets[0].close.mock.callCount(), 1);
+  });
+
   test('does not reconnect with a revoked token', () => {
     const client = createOnlineClient();
 

@@ -32,6 +32,14 @@ function getRetryDelayMs(retryCount: number): number {
   return delayMs * (0.5 + Math.random() / 2);
 }
 
+function discardSocket(socket: WebSocket): void {
+  socket.onmessage = null;
+  socket.onclose = null;
+  // On Android, React Native ignores `close` during the handshake, and the socket then opens.
+  socket.onopen = () => socket.close();
+  socket.close();
+}
+
 /** A WebSocket that detects a dead connection by heartbeats and reconnects with backoff. */
 export function createTransport(
   { serverUrl, token }: SocketOptions,
@@ -58,17 +66,15 @@ export function createTransport(
 
   function closeSocket(nextStatus: ConnectionStatus): void {
     clearTimeout(timer);
-    if (socket) {
-      socket.onopen = socket.onmessage = socket.onclose = null;
-      socket.close();
-      socket = null;
-    }
+    if (socket) discardSocket(socket);
+    socket = null;
     setStatus(nextStatus);
   }
 
   function scheduleReconnect(): void {
     closeSocket('offline');
-    replaceTimer(ensureConnection, getRetryDelayMs(retryCount++));
+    replaceTimer(ensureConnection, getRetryDelayMs(retryCount));
+    retryCount += 1;
   }
 
   /** Drops the event unless the status is `online`. */

@@ -9,7 +9,7 @@ export interface ThreadState {
 }
 
 export function getNewestSequence({ messages }: ThreadState): number {
-  return messages[messages.length - 1]?.sequence ?? 0;
+  return messages.at(-1)?.sequence ?? 0;
 }
 
 /** The `cursor` of the page before the loaded messages, or null when the first one is loaded. */
