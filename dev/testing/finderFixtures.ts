@@ -50,6 +50,19 @@ export async function createWebFinderFixture(
   return { browser, threadPath, threadId: threadPath.replace('/threads/', '') };
 }
 
+/** Inserts a lost item and its owner, and starts a thread about it in a new browser. */
+export async function createWebThreadFixture(server: DevServer) {
+  const { owner, item } = await createLostItemFixture(server);
+  return { owner, item, ...(await createWebFinderFixture(server, item)) };
+}
+
+/** Like `createWebThreadFixture`, with the thread blocked by the owner. */
+export async function createBlockedWebThreadFixture(server: DevServer) {
+  const fixture = await createWebThreadFixture(server);
+  await fixture.owner.client.put(`/api/threads/${fixture.threadId}/block`);
+  return fixture;
+}
+
 /** The link to the thread in the first email that the finder at `email` received. */
 export async function readEmailedThreadUrl(server: TestServer, email: string): Promise<string> {
   await server.waitForJobs();

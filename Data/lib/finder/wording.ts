@@ -1,6 +1,13 @@
 import type { Pin } from '../scans/pin.ts';
 import type { PublicItem } from './schemas.ts';
 
+const MAX_LARGE_TITLE_LENGTH = 32;
+
+/** A long name is set in smaller type, which keeps the owner's note on the first screen. */
+export function hasLongName({ name }: PublicItem): boolean {
+  return name.length > MAX_LARGE_TITLE_LENGTH;
+}
+
 export function describePublicStatus({ isLost }: PublicItem): string {
   return isLost ? 'The owner is looking for this.' : 'Found this? Let the owner know.';
 }

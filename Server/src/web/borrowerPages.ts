@@ -10,13 +10,10 @@ import { grantBrowserAccess } from '../features/chat/finderCookie.ts';
 import { returnLoanAnonymously } from '../features/loans/changeLoan.ts';
 import { BORROWER_LINK_PATH } from '../features/loans/createBorrowerLink.ts';
 import { findLoanThreadByToken } from '../features/loans/queries.ts';
-import {
-  requireBrowserThread,
-  type ThreadBanner,
-  type ThreadPageVariant,
-} from './loadThreadPage.ts';
+import { requireBrowserThread } from './requireBrowserThread.ts';
 import { type Notice, sendNoticePage } from './sendPage.ts';
 import { registerThreadPages } from './threadPages.ts';
+import type { ThreadBanner, ThreadPageVariant } from './ThreadPageVariant.ts';
 
 const PATH_PREFIX = '/borrowed';
 
@@ -28,15 +25,14 @@ const UNKNOWN_LINK_NOTICE: Notice = {
 };
 
 /** A thread has no loan once its item is deleted or transferred. */
-function getBanner({ clock }: ServerContext, { id, loan, blockedBy }: Thread): ThreadBanner {
+function getBanner({ id, loan }: Thread, now: Date): ThreadBanner {
   if (!loan) return { detail: 'This loan has ended' };
   const chip = getLoanStatus(loan);
   if (loan.returnedAt) return { detail: 'Thanks for returning it', chip };
-  const returnAction = { label: 'Return', path: `${PATH_PREFIX}/${id}/return` };
   return {
-    detail: `Due ${formatDueDate(loan.dueAt, clock.getCurrentTime())}`,
+    detail: `Due ${formatDueDate(loan.dueAt, now)}`,
     chip,
-    action: blockedBy.includes('owner') ? undefined : returnAction,
+    action: { label: 'Return', path: `${PATH_PREFIX}/${id}/return` },
   };
 }
 

@@ -8,7 +8,15 @@ import {
   findEmailLink,
 } from '../features/finder/emailQueries.ts';
 import { RequestError } from '../http/RequestError.ts';
-import { sendNoticePage } from './sendPage.ts';
+import { createNotFoundHandler } from './errorPages.ts';
+import { sendNoticePage, TAG_CODE_LINK } from './sendPage.ts';
+
+const handleUnknownLink = createNotFoundHandler({
+  icon: 'email',
+  title: 'This link doesn’t work',
+  message: 'Check that you opened the whole link. The conversation may also have been deleted.',
+  link: TAG_CODE_LINK,
+});
 
 /** The targets of the links in a finder's emails. */
 export function registerEmailLinkPages(router: Router, context: ServerContext): void {
@@ -44,6 +52,9 @@ export function registerEmailLinkPages(router: Router, context: ServerContext): 
       tone: 'success',
       title: 'You’re unsubscribed',
       message: 'We deleted your address and won’t email you about this conversation again.',
+      link: { label: 'Open the conversation', path: `/replies/${request.params.linkToken}` },
     });
   });
+
+  router.use('/replies', handleUnknownLink);
 }

@@ -46,6 +46,8 @@ export interface Notice {
   submitLabel?: string;
 }
 
+export const TAG_CODE_LINK = { label: 'Enter a tag code', path: '/' };
+
 /** A page with an icon, a title, one message and an optional action. */
 export function sendNoticePage(response: Response, notice: Notice): void {
   sendPage(response, 'notice', { notice });

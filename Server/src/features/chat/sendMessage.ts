@@ -14,7 +14,7 @@ import { runTransaction } from '../../database/runTransaction.ts';
 import { consumeRateLimit, type RateLimit } from '../../http/rateLimit.ts';
 import { RequestError } from '../../http/RequestError.ts';
 import { publishEvent } from '../../realtime/publishEvent.ts';
-import { receiveUpload } from '../files/receiveUpload.ts';
+import { receiveUpload, type Upload } from '../files/receiveUpload.ts';
 import { storeUpload } from '../files/storeUpload.ts';
 import { storePinIfLost } from '../scans/queries.ts';
 import {
@@ -88,12 +88,19 @@ export async function sendMessage(
   );
 }
 
+interface AttachmentRequest {
+  request: Request;
+  response: Response;
+  /** Maps the request's `id` to the id of the message. By default they are equal. */
+  deriveMessageId?: (requestId: string, upload: Upload) => Promise<string>;
+}
+
 /** Sends the image or PDF of a multipart request as a message. A repeated `id` stores no file. */
 export async function receiveAttachment(
   context: ServerContext,
   caller: ChatCaller,
   threadId: string,
-  { request, response }: { request: Request; response: Response },
+  { request, response, deriveMessageId }: AttachmentRequest,
 ): Promise<Message> {
   const { pool, clock } = context;
   const thread = await requireThreadParticipant(pool, caller, threadId);
@@ -103,13 +110,14 @@ export async function receiveAttachment(
   const options = { request, response, maxByteCount: MAX_PDF_BYTES };
   return receiveUpload(context, options, async (upload) => {
     const fields = attachmentFieldsSchema.parse(request.body);
-    const sentMessage = await findSentMessage(pool, thread, fields.id);
+    const id = deriveMessageId ? await deriveMessageId(fields.id, upload) : fields.id;
+    const sentMessage = await findSentMessage(pool, thread, id);
     if (sentMessage) return sentMessage;
 
     return storeUpload(context, upload, ['image', 'pdf'], async (transaction, file) => {
       // The thread may have been blocked or closed during the upload.
       const lockedThread = await lockThread(transaction, caller, threadId);
-      const draft = { ...fields, threadId, attachmentFileId: file.id };
+      const draft = { id, body: fields.body, threadId, attachmentFileId: file.id };
       return storeMessage(transaction, caller, lockedThread, draft, clock.getCurrentTime());
     });
   });

@@ -21,7 +21,7 @@ const UNVERIFIED_MESSAGE_PARAGRAPHS = [
 ];
 
 function describePin({ lat, lng }: Pin): string {
-  return `The finder shared a location: ${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+  return `They shared a location: ${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
 
 /** An unverified address may belong to someone else, so it gets no message text and no pin. */

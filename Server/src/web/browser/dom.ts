@@ -9,11 +9,3 @@ export function setFormError(message: string | null): void {
   getElement('form-error', HTMLElement).hidden = message === null;
   getElement('form-error-text', HTMLElement).textContent = message;
 }
-
-export function closeMenusOnOutsideClick(): void {
-  document.addEventListener('pointerdown', (event) => {
-    for (const menu of document.querySelectorAll('details')) {
-      if (!event.composedPath().includes(menu)) menu.open = false;
-    }
-  });
-}

@@ -1,5 +1,6 @@
 import { html, type SafeHtml } from '../html.ts';
 import { getElement } from './dom.ts';
+import { FileRejectedError } from './uploadAttachment.ts';
 
 /** `send` rejects with an Error whose message is written for the user. */
 type SendOperation = (onProgress: (fraction: number) => void) => Promise<void>;
@@ -23,11 +24,13 @@ export function sendWithRetry(label: string, send: SendOperation): void {
     renderStatus(html`
       <p class="time error" role="alert">${error instanceof Error && error.message}</p>
       <p class="row">
-        <button class="text-button" name="remove">Remove</button>
-        <button class="text-button" name="retry">Try again</button>
+        <button class="text-button" name="delete">Delete</button>
+        <button class="text-button" name="retry" ${error instanceof FileRejectedError && 'hidden'}>
+          Try again
+        </button>
       </p>
     `);
-    row.querySelector('[name=remove]')?.addEventListener('click', () => row.remove());
+    row.querySelector('[name=delete]')?.addEventListener('click', () => row.remove());
     row.querySelector('[name=retry]')?.addEventListener('click', startAttempt);
   }
 

@@ -24,13 +24,13 @@ export function setUpThreadComposer(client: SocketClient, getThread: () => Threa
 
   function renderControls(): void {
     const isOffline = ['offline', 'unauthorized'].includes(client.getStatus());
-    const isDisabled = isOffline || getThread().isClosed;
     const isEmpty = !messageInput.value.trim() && !pinOption.getPin();
     getElement('offline', HTMLElement).hidden = !isOffline;
     getElement('read-only-reason', HTMLElement).textContent = getReadOnlyReason(getThread());
-    getElement('send', HTMLButtonElement).disabled =
-      isDisabled || isEmpty || pinOption.isLocating();
-    fileButton.disabled = isDisabled;
+    getElement('composer-bar', HTMLElement).hidden = getThread().isClosed;
+    getElement('send', HTMLButtonElement).disabled = isOffline || isEmpty || pinOption.isLocating();
+    messageInput.placeholder = isOffline ? 'Reconnect to send' : 'Message';
+    fileButton.disabled = isOffline;
   }
 
   function sendText(): void {

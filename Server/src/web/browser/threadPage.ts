@@ -5,7 +5,8 @@ import {
   type ThreadState,
 } from '@tapsake/chat-client';
 
-import { closeMenusOnOutsideClick, getElement } from './dom.ts';
+import { closeMenusOnOutsideClick } from './closeMenusOnOutsideClick.ts';
+import { getElement } from './dom.ts';
 import { renderMessageList } from './renderMessageList.ts';
 import { reportVisit } from './reportVisit.ts';
 import { setUpEarlierMessages } from './setUpEarlierMessages.ts';

@@ -2,6 +2,9 @@ import { formatByteCount, MAX_IMAGE_BYTES, MAX_PDF_BYTES } from '@tapsake/data/l
 
 const CONNECTION_ERROR_MESSAGE = 'Not sent. Check your connection.';
 
+/** The file's size or type is not accepted, so a retry would fail too. */
+export class FileRejectedError extends Error {}
+
 interface AttachmentUpload {
   id: string;
   threadId: string;
@@ -18,7 +21,7 @@ export async function uploadAttachment({
 }: AttachmentUpload): Promise<void> {
   const maxByteCount = file.type.startsWith('image/') ? MAX_IMAGE_BYTES : MAX_PDF_BYTES;
   if (file.size > maxByteCount) {
-    throw new Error(`This file is over the ${formatByteCount(maxByteCount)} limit.`);
+    throw new FileRejectedError(`This file is over the ${formatByteCount(maxByteCount)} limit.`);
   }
 
   const form = new FormData();
@@ -33,5 +36,6 @@ export async function uploadAttachment({
 
   if (request.status === 201) return;
   const body = request.response as { error?: { message: string } } | null;
-  throw new Error(body?.error?.message ?? CONNECTION_ERROR_MESSAGE);
+  const message = body?.error?.message ?? CONNECTION_ERROR_MESSAGE;
+  throw [413, 415].includes(request.status) ? new FileRejectedError(message) : new Error(message);
 }

@@ -96,6 +96,12 @@ button {
   min-width: 0;
 }
 
+.truncated {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
 .chip {
   flex: none;
   padding: 3px 10px;
@@ -119,9 +125,25 @@ button {
   color: var(--on-tile);
   background: var(--red-tile);
 
+  &.blue {
+    background: var(--blue-tile);
+  }
+
   & .icon {
     width: 60%;
     height: 60%;
+  }
+}
+
+.hero-icon {
+  display: grid;
+  margin-bottom: 12px;
+  padding: 24px;
+  border-radius: 50%;
+
+  & .icon {
+    width: 48px;
+    height: 48px;
   }
 }
 

@@ -17,6 +17,9 @@
   --danger-container: #fde4e1;
   --warning: #8a4b00;
   --warning-container: #ffebcf;
+  --menu: #ffffff;
+  --offline: #66666b;
+  --blue-tile: #2b6fe8;
   --red-tile: #dc4437;
   --on-tile: #ffffff;
 }
@@ -40,6 +43,8 @@
     --danger-container: #3d1815;
     --warning: #ffc069;
     --warning-container: #3a2708;
+    --menu: #2c2c2e;
+    --offline: #3e3e40;
   }
 }
 

@@ -28,6 +28,24 @@
   }
 }
 
+/* While its form is being sent, a spinner replaces the button's icon. */
+.button[aria-busy='true'] .icon {
+  border: 2px solid;
+  border-top-color: transparent;
+  border-radius: 50%;
+  fill: none;
+
+  @media (prefers-reduced-motion: no-preference) {
+    animation: spin 800ms linear infinite;
+  }
+}
+
+@keyframes spin {
+  to {
+    transform: rotate(1turn);
+  }
+}
+
 .field {
   display: block;
   padding: 10px 14px;
@@ -73,7 +91,8 @@
   color: var(--text-secondary);
   font-size: 0.875rem;
 
-  &:empty {
+  &:empty,
+  .error + & {
     display: none;
   }
 

@@ -18,12 +18,23 @@
 }
 
 .empty-history {
-  padding: 48px 16px;
-  color: var(--text-secondary);
+  display: grid;
+  justify-items: center;
+  gap: 8px;
+  padding: 12vh 16px 16px;
   text-align: center;
 }
 
 ol:not(:empty) ~ .empty-history {
+  display: none;
+}
+
+.reply-hint {
+  max-width: 18rem;
+  margin: 24px auto 0;
+}
+
+#messages:has(.message:not(.own)) ~ .reply-hint {
   display: none;
 }
 
@@ -111,7 +122,26 @@ ol:not(:empty) ~ .empty-history {
 }
 
 progress {
-  accent-color: var(--primary);
+  overflow: hidden;
+  width: 120px;
+  height: 8px;
+  margin: 4px;
+  border: 0;
+  border-radius: 4px;
+  background: var(--surface-variant);
+  appearance: none;
+
+  &::-webkit-progress-bar {
+    background: none;
+  }
+
+  &::-webkit-progress-value {
+    background: var(--primary);
+  }
+
+  &::-moz-progress-bar {
+    background: var(--primary);
+  }
 }
 
 .visually-hidden {

@@ -47,18 +47,6 @@ main,
   text-align: center;
 }
 
-.hero-icon {
-  display: grid;
-  margin-bottom: 12px;
-  padding: 24px;
-  border-radius: 50%;
-
-  & .icon {
-    width: 48px;
-    height: 48px;
-  }
-}
-
 .illustration {
   height: min(180px, 20vh);
   margin-bottom: 8px;

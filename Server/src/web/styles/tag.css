@@ -54,6 +54,11 @@
   & .row {
     margin-bottom: 4px;
   }
+
+  & .compact {
+    font-size: 1.25rem;
+    line-height: 1.25;
+  }
 }
 
 .inset {
@@ -77,7 +82,7 @@
   position: sticky;
   bottom: 0;
   margin-bottom: -12px;
-  padding-bottom: 12px;
+  padding-bottom: max(12px, env(safe-area-inset-bottom));
   background: var(--background);
   box-shadow: 0 -12px var(--background);
 }

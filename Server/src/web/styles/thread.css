@@ -44,13 +44,6 @@ h1 {
   text-align: center;
 }
 
-h1,
-.banner strong {
-  overflow: hidden;
-  text-overflow: ellipsis;
-  white-space: nowrap;
-}
-
 .banner {
   --size: 44px;
   padding: 10px 16px;
@@ -91,7 +84,7 @@ h1,
   z-index: 1;
   overflow: hidden;
   border-radius: 12px;
-  background: var(--surface);
+  background: var(--menu);
   box-shadow:
     0 0 0 1px var(--separator),
     0 8px 24px #0003;
@@ -117,13 +110,47 @@ h1,
 .file-form input {
   width: 100%;
   margin: 8px 0 12px;
+  color: var(--text-secondary);
+  font-size: 0.875rem;
+
+  &::file-selector-button {
+    min-height: 44px;
+    margin-right: 12px;
+    padding: 0 16px;
+    border: 0;
+    border-radius: 14px;
+    color: var(--primary);
+    background: var(--primary-container);
+    font: inherit;
+    font-weight: 600;
+  }
 }
 
 .offline {
-  padding: 4px;
-  font-size: 0.8125rem;
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  gap: 6px;
+  padding: 6px;
+  color: var(--on-tile);
+  background: var(--offline);
+  font-size: 0.875rem;
   font-weight: 600;
-  text-align: center;
+
+  & .icon {
+    width: 18px;
+    height: 18px;
+  }
+
+  &:not([hidden]) ~ .composer textarea {
+    border-color: transparent;
+    background: var(--surface-variant);
+  }
+
+  &:not([hidden]) ~ .composer .send {
+    color: var(--text-secondary);
+    background: var(--surface-variant);
+  }
 }
 
 .composer {

@@ -36,6 +36,8 @@ export function renderEmail(message: EmailMessage): SendMailOptions {
     html: templates.render('layout', {
       ...message,
       heading,
+      // An inbox lists the first text of the body, which would otherwise repeat the subject.
+      previewText: message.quote ?? message.paragraphs[0] ?? '',
       markContentId: MARK_ATTACHMENT.cid,
       signature: SIGNATURE,
     }),

@@ -4,7 +4,7 @@ import type { Response, Router } from 'express';
 import { z } from 'zod';
 
 import { finderMessageRequestSchema } from '@tapsake/data/finder/schemas';
-import { describePublicStatus } from '@tapsake/data/finder/wording';
+import { describePublicStatus, hasLongName } from '@tapsake/data/finder/wording';
 
 import type { ServerContext } from '../context.ts';
 import { grantBrowserAccess, readFinderCookie } from '../features/chat/finderCookie.ts';
@@ -13,15 +13,17 @@ import { requirePublicTag } from '../features/finder/requirePublicTag.ts';
 import { messageOwner } from '../features/finder/service.ts';
 import { getClientAddress } from '../http/rateLimit.ts';
 import { RequestError } from '../http/RequestError.ts';
-import { createNotFoundHandler } from './createNotFoundHandler.ts';
 import { describeFormError } from './describeFormError.ts';
-import { loadThreadPage, type ThreadPageVariant } from './loadThreadPage.ts';
-import { sendPage } from './sendPage.ts';
+import { createNotFoundHandler } from './errorPages.ts';
+import { loadThreadPage } from './loadThreadPage.ts';
+import { sendPage, TAG_CODE_LINK } from './sendPage.ts';
+import { registerThreadPages } from './threadPages.ts';
+import type { ThreadPageVariant } from './ThreadPageVariant.ts';
 
-export const FOUND_THREAD_VARIANT: ThreadPageVariant = {
+const FOUND_THREAD_VARIANT: ThreadPageVariant = {
   kind: 'found',
   pathPrefix: '/threads',
-  getBanner: (_context, thread) => ({
+  getBanner: (thread) => ({
     detail: 'You appear as “Finder”',
     chip: thread.item?.status === 'lost' ? { label: 'Lost', tone: 'danger' } : undefined,
   }),
@@ -45,17 +47,24 @@ function parsePinField(json: string): unknown {
 }
 
 function sendTagPage(response: Response, { tagCode, item }: ResolvedTag, data: object): void {
-  sendPage(response, 'tag', { tagCode, item, statusText: describePublicStatus(item), ...data });
+  sendPage(response, 'tag', {
+    tagCode,
+    item,
+    statusText: describePublicStatus(item),
+    hasLongName: hasLongName(item),
+    ...data,
+  });
 }
 
 const handleUnknownTag = createNotFoundHandler({
   icon: 'tag',
   title: 'This tag isn’t in use',
   message: 'It isn’t linked to an item. If you typed the code, check it against the label.',
-  link: { label: 'Enter a tag code', path: '/' },
+  link: TAG_CODE_LINK,
 });
 
-export function registerTagPages(router: Router, context: ServerContext): void {
+/** The public page of a tag, and the thread that a finder starts from it. */
+export function registerFinderPages(router: Router, context: ServerContext): void {
   // This records nothing: link previews and crawlers fetch it too. The script reports `visit`.
   router.get('/t/:tagCode', async (request, response) => {
     const tag = await requirePublicTag(context, request, readFinderCookie(request));
@@ -87,4 +96,5 @@ export function registerTagPages(router: Router, context: ServerContext): void {
   });
 
   router.use('/t', handleUnknownTag);
+  registerThreadPages(router, context, FOUND_THREAD_VARIANT);
 }
