@@ -15,8 +15,9 @@ export interface MessageLayout {
   isFirstOfDay: boolean;
   /** Has the time under it. A group is a run of messages from one side with one read state. */
   isLastOfGroup: boolean;
-  /** Set only for staff who review the thread, since they are on neither side. */
-  senderName: string | null;
+  senderName: string;
+  /** True only for staff who review the thread, since they are on neither side. */
+  isSenderNameVisible: boolean;
 }
 
 function isSameGroup(thread: Thread, message: Message, next: Message): boolean {
@@ -29,8 +30,12 @@ function isSameGroup(thread: Thread, message: Message, next: Message): boolean {
   );
 }
 
+function getSenderName({ side, counterpartName }: Thread, message: Message): string {
+  if (message.side === side) return 'You';
+  return side === null && message.side === 'owner' ? 'Owner' : counterpartName;
+}
+
 export function layOutMessages({ thread, messages }: ThreadState): MessageLayout[] {
-  const senderNames = { owner: 'Owner', other: thread.counterpartName };
   return messages.map((message, index) => {
     const previous = messages[index - 1];
     const next = messages[index + 1];
@@ -40,7 +45,8 @@ export function layOutMessages({ thread, messages }: ThreadState): MessageLayout
       isRead: isMessageRead(thread, message),
       isFirstOfDay: !previous || !dayjs(previous.createdAt).isSame(message.createdAt, 'day'),
       isLastOfGroup: !next || !isSameGroup(thread, message, next),
-      senderName: thread.side ? null : senderNames[message.side],
+      senderName: getSenderName(thread, message),
+      isSenderNameVisible: thread.side === null,
     };
   });
 }

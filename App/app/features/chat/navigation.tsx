@@ -1,7 +1,6 @@
 import { MODAL_OPTIONS, RootStack } from '@app/navigation/RootStack';
 
 import { ItemThreadListScreen } from './screens/ItemThreadListScreen';
-import { PhotoViewerScreen } from './screens/PhotoViewerScreen';
 import { ThreadReportScreen } from './screens/ThreadReportScreen';
 import { ThreadScreen } from './screens/ThreadScreen';
 
@@ -10,7 +9,6 @@ declare module '@app/navigation/RootStack' {
     /** With `finderToken`, the screen never sends the session token. */
     Thread: { threadId: string; finderToken?: string };
     ThreadReport: { threadId: string; finderToken?: string };
-    PhotoViewer: { path: string; fileName: string; finderToken?: string };
     ItemThreadList: { itemId: string };
   }
 }
@@ -24,10 +22,5 @@ export const publicChatScreens = (
   <>
     <RootStack.Screen name="Thread" component={ThreadScreen} />
     <RootStack.Screen name="ThreadReport" component={ThreadReportScreen} options={MODAL_OPTIONS} />
-    <RootStack.Screen
-      name="PhotoViewer"
-      component={PhotoViewerScreen}
-      options={{ presentation: 'fullScreenModal' }}
-    />
   </>
 );

@@ -4,6 +4,7 @@ import { messagePageSchema, threadSchema } from '@tapsake/data/chat/schemas';
 import { finderThreadAccessSchema, publicTagSchema } from '@tapsake/data/finder/schemas';
 import { buildThread } from '@tapsake/dev/testing/chatBuilders';
 
+import { buildUser } from '../../../testing/builders';
 import { buildErrorResponse } from '../../../testing/forms';
 import { pressButton } from '../../../testing/interactions';
 import { setUpApp } from '../../../testing/setUpApp';
@@ -16,22 +17,23 @@ const TAG_PATH = `/api/public/tags/${tagCode}`;
 const THREAD = buildThread({ side: 'other', subject: 'Green backpack', counterpartName: 'Owner' });
 const ACCESS = { threadId: THREAD.id, finderToken: 'finder-token' };
 
-function stubPublicTag({ threadId = null, contact = null } = {}) {
+function stubPublicTag({ threadId = null, ...itemOverrides } = {}) {
   const item = {
     name: 'Green backpack',
     publicNote: 'Notes inside',
     isLost: true,
     photoUrl: null,
     thumbnailUrl: null,
-    contact,
+    contact: null,
+    ...itemOverrides,
   };
   app.api.setResponse('GET', TAG_PATH, { schema: publicTagSchema, body: { item, threadId } });
 }
 
-function openFinderView(params = {}, options = { user: null }) {
+function openFinderView({ user = null, isPreview = false } = {}) {
   return app.render({
-    ...options,
-    route: { name: 'FinderView', params: { tagCode, scanId, ...params } },
+    user,
+    route: { name: 'FinderView', params: { tagCode, scanId, isPreview } },
   });
 }
 
@@ -92,7 +94,7 @@ describe('Finder view', () => {
   });
 
   test('records nothing in a preview', async () => {
-    await openFinderView({ isPreview: true }, {});
+    await openFinderView({ user: buildUser(), isPreview: true });
 
     expect(await screen.findByRole('button', { name: 'Message owner' })).toBeDisabled();
     expect(app.api.getRequests('POST', `${TAG_PATH}/visits`)).toEqual([]);
@@ -138,13 +140,32 @@ describe('Composer', () => {
     expect((await sendAndGetRequest()).body.pin).toBeNull();
   });
 
+  test('removes the notice of a denied location when the finder opens Settings', async () => {
+    await openFinderView();
+    await typeMessage();
+    await switchOnLocation({ status: 'denied' });
+
+    await pressButton('Open Settings');
+
+    await waitFor(() => expect(screen.queryByText('Location access is off')).toBeNull());
+  });
+
   test('sends no session token for a signed-in finder', async () => {
-    await openFinderView({}, {});
+    await openFinderView({ user: buildUser() });
     await typeMessage();
 
     const request = await sendAndGetRequest();
 
     expect(request.headers.authorization).toBeUndefined();
+  });
+
+  test('loads the thumbnail without the session token of a signed-in finder', async () => {
+    stubPublicTag({ thumbnailUrl: `${TAG_PATH}/thumbnail` });
+    await openFinderView({ user: buildUser() });
+
+    await pressButton('Message owner');
+
+    expect((await screen.findByTestId('remote-image-view')).props.source.headers).toEqual({});
   });
 
   test('keeps the finder token on the phone', async () => {

@@ -1,12 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState, Platform } from 'react-native';
+import { AccessibilityInfo, AppState, Platform } from 'react-native';
 
 import {
   notificationPreferenceSchema,
   preferenceListSchema,
 } from '@tapsake/data/notifications/schemas';
+import { THREAD_ID } from '@tapsake/dev/testing/chatBuilders';
 
 import { buildItem, TEST_USER_ID } from '../../../testing/builders';
+import { openThread } from '../../../testing/chatStubs';
 import { pressButton } from '../../../testing/interactions';
 import { setUpApp } from '../../../testing/setUpApp';
 
@@ -56,10 +58,8 @@ describe('Notifications settings', () => {
   });
 
   test('keeps email on when the user denies the permission', async () => {
-    Object.assign(app.services.notifications, {
-      permission: 'undetermined',
-      promptResult: 'denied',
-    });
+    app.services.notifications.permission = 'undetermined';
+    app.services.notifications.promptResult = 'denied';
     const { emailSwitch } = await openSettings();
 
     await pressButton('Allow notifications');
@@ -74,10 +74,11 @@ describe('A push', () => {
   const item = buildItem();
   const itemTarget = { type: 'item', itemId: item.id };
   const TITLE = 'Green backpack was scanned';
+  const BODY = 'Someone scanned the tag.';
 
   async function receivePush(target = itemTarget) {
     await waitFor(() => expect(app.api.socket.connectionCount).toBe(1));
-    const payload = { title: TITLE, body: 'Someone scanned the tag.', target };
+    const payload = { title: TITLE, body: BODY, target };
     app.api.socket.emitEvent({ type: 'notification.new', category: 'lost', payload });
   }
 
@@ -114,16 +115,16 @@ describe('A push', () => {
     expect(await screen.findByText('Renamed backpack')).toBeVisible();
   });
 
-  test('shows no banner for the thread on screen', async () => {
-    const threadId = buildItem().id;
-    const countThreadRequests = () => app.api.getRequests('GET', `/api/threads/${threadId}`).length;
-    await app.render({ route: { name: 'Thread', params: { threadId } } });
-    await screen.findByText('No longer available');
-    const earlierRequestCount = countThreadRequests();
+  test('for the thread on screen is announced without a banner', async () => {
+    await openThread(app);
 
-    await receivePush({ type: 'thread', threadId });
+    await receivePush({ type: 'thread', threadId: THREAD_ID });
 
-    await waitFor(() => expect(countThreadRequests()).toBeGreaterThan(earlierRequestCount));
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+        `New message: ${BODY}`,
+      ),
+    );
     expect(screen.queryByText(TITLE)).toBeNull();
   });
 

@@ -3,11 +3,11 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { GlyphButton } from '@app/components/GlyphButton';
 import { CameraModal } from '@app/features/files/components/CameraModal';
+import { useFilePicker } from '@app/features/files/hooks/useFilePicker';
 import { useOptionMenu } from '@app/hooks/useOptionMenu';
 import { MIN_TARGET_SIZE } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
 
-import { useFilePicker } from '../hooks/useFilePicker';
 import { usePinRequest } from '../hooks/usePinRequest';
 import type { MessageContent } from '../hooks/useUnsentMessages';
 
@@ -20,7 +20,7 @@ interface Props {
 export function AttachButton({ canSharePin, isDisabled, onSend }: Props) {
   const { colors } = useTheme();
   const showMenu = useOptionMenu();
-  const pickFile = useFilePicker((file) => onSend({ file }));
+  const { pickFile, isPicking } = useFilePicker((file) => onSend({ file }));
   const { requestPin, isLocating } = usePinRequest((pin) => onSend({ body: '', pin }));
   const [isCameraOpen, setIsCameraOpen] = useState(false);
 
@@ -33,10 +33,12 @@ export function AttachButton({ canSharePin, isDisabled, onSend }: Props) {
     ]);
   }
 
-  if (isLocating) {
+  if (isLocating || isPicking) {
     return (
       <ActivityIndicator
-        aria-label="Finding your location"
+        accessible
+        role="progressbar"
+        aria-label={isLocating ? 'Finding your location' : 'Opening the file'}
         color={colors.primary}
         style={styles.progress}
       />

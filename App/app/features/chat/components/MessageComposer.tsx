@@ -5,7 +5,9 @@ import { messageBodySchema, type Thread } from '@tapsake/data/chat/schemas';
 import { AppText } from '@app/components/AppText';
 import { Glyph } from '@app/components/Glyph';
 import { PressableArea } from '@app/components/PressableArea';
-import { MIN_TARGET_SIZE, radii, spacing, typography } from '@app/theme/metrics';
+import { useAnnouncement } from '@app/hooks/useAnnouncement';
+import type { ThemeColors } from '@app/theme/colors';
+import { MAX_FONT_SCALE, MIN_TARGET_SIZE, radii, spacing, typography } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
 
 import { useDraftText } from '../hooks/useDraftText';
@@ -19,11 +21,19 @@ interface Props {
   onSend: (content: MessageContent) => void;
 }
 
+function getSendButtonColors(colors: ThemeColors, isOffline: boolean, canSend: boolean) {
+  if (isOffline) return { fill: colors.surfaceVariant, text: colors.textDisabled };
+  return canSend ? { fill: colors.primary, text: colors.onPrimary } : colors.tones.primary;
+}
+
 export function MessageComposer({ thread, isOffline, onSend }: Props) {
   const { colors } = useTheme();
   const [text, setText] = useDraftText(thread.id);
   const { data: body = '', error } = messageBodySchema.safeParse(text);
   const canSend = body !== '' && !isOffline;
+  const sendColors = getSendButtonColors(colors, isOffline, canSend);
+  const errorMessage = error?.issues[0]?.message;
+  useAnnouncement(errorMessage);
 
   function sendText() {
     onSend({ body });
@@ -32,9 +42,9 @@ export function MessageComposer({ thread, isOffline, onSend }: Props) {
 
   return (
     <>
-      {error && (
+      {errorMessage !== undefined && (
         <AppText role="alert" variant="detail" color="error" isCentered style={styles.error}>
-          {error.issues[0]?.message}
+          {errorMessage}
         </AppText>
       )}
       <View style={styles.row}>
@@ -51,7 +61,7 @@ export function MessageComposer({ thread, isOffline, onSend }: Props) {
           placeholder={isOffline ? 'Reconnect to send' : 'Message'}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[
             styles.input,
             { color: colors.text, borderColor: colors.separator },
@@ -65,16 +75,9 @@ export function MessageComposer({ thread, isOffline, onSend }: Props) {
           aria-label="Send"
           disabled={!canSend}
           onPress={sendText}
-          style={[
-            styles.sendButton,
-            { backgroundColor: canSend ? colors.primary : colors.surfaceVariant },
-          ]}
+          style={[styles.sendButton, { backgroundColor: sendColors.fill }]}
         >
-          <Glyph
-            name="arrow-up"
-            size={24}
-            color={canSend ? colors.onPrimary : colors.textDisabled}
-          />
+          <Glyph name="arrow-up" size={24} color={sendColors.text} />
         </PressableArea>
       </View>
     </>

@@ -17,6 +17,11 @@ export const MessageRow = memo(function MessageRow(layout: MessageLayout) {
   const { isOutgoing, isRead, isFirstOfDay, isLastOfGroup, senderName } = layout;
   const { body, pin, attachment, createdAt } = layout.message;
   const deliveryStatus = isRead ? 'Read' : 'Sent';
+  const caption = joinDetails(
+    layout.isSenderNameVisible && senderName,
+    formatTimeOfDay(createdAt),
+    isOutgoing && deliveryStatus,
+  );
 
   return (
     <View style={isOutgoing ? bubbleStyles.outgoingColumn : bubbleStyles.incomingColumn}>
@@ -25,13 +30,13 @@ export const MessageRow = memo(function MessageRow(layout: MessageLayout) {
           {capitalizeFirstLetter(formatDay(createdAt))}
         </AppText>
       )}
-      {body !== '' && <TextBubble body={body} isOutgoing={isOutgoing} />}
+      {body !== '' && <TextBubble body={body} senderName={senderName} isOutgoing={isOutgoing} />}
       {pin && <PinBubble pin={pin} />}
       {attachment && <AttachmentBubble attachment={attachment} isOutgoing={isOutgoing} />}
       {isLastOfGroup && (
         <View style={bubbleStyles.caption}>
           <AppText variant="label" color="textSecondary" style={styles.caption}>
-            {joinDetails(senderName, formatTimeOfDay(createdAt), isOutgoing && deliveryStatus)}
+            {caption}
           </AppText>
           {isOutgoing && <ReadTick isRead={isRead} />}
         </View>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppButton } from '@app/components/AppButton';
 import { AppText } from '@app/components/AppText';
 import { ProgressMeter } from '@app/components/ProgressMeter';
+import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import { spacing } from '@app/theme/metrics';
 
 import type { OutboxEntry } from '../hooks/useOutbox';
@@ -25,7 +26,7 @@ function ContentBubble({ content }: { content: MessageContent }) {
     return content.pin ? (
       <PinBubble pin={content.pin} />
     ) : (
-      <TextBubble body={content.body} isOutgoing />
+      <TextBubble body={content.body} senderName="You" isOutgoing />
     );
   }
   const { file } = content;
@@ -38,6 +39,7 @@ function ContentBubble({ content }: { content: MessageContent }) {
 
 /** A message that is being sent, or that failed and can be sent again. */
 export function OutboxRow({ entry, canRetry, onRetry, onDelete }: Props) {
+  useAnnouncement(entry.errorMessage);
   return (
     <View style={bubbleStyles.outgoingColumn}>
       <ContentBubble content={entry.content} />
@@ -59,7 +61,7 @@ export function OutboxRow({ entry, canRetry, onRetry, onDelete }: Props) {
           </AppText>
           <View style={styles.actions}>
             <AppButton label="Delete" variant="text" isCompact onPress={() => onDelete(entry)} />
-            {canRetry && (
+            {canRetry && !entry.isFileRejected && (
               <AppButton
                 label="Try again"
                 variant="tonal"

@@ -1,67 +1,103 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { Thread } from '@tapsake/data/chat/schemas';
 
 import { AppText } from '@app/components/AppText';
-import { ListRow } from '@app/components/ListRow';
+import { Glyph } from '@app/components/Glyph';
+import { StatusChip } from '@app/components/StatusChip';
 import { describeDueDate } from '@app/features/items/describeItem';
 import { useHasLargeText } from '@app/hooks/useHasLargeText';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
+import { spacing } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
 import { formatDay, formatTimeOrDay } from '@app/utils/formatDates';
 
-import { ThreadStatusChip } from './ThreadStatusChip';
+import { getThreadStatus } from '../describeThread';
 import { ThreadThumbnail } from './ThreadThumbnail';
 
-function renderLoanDetail(loan: NonNullable<Thread['loan']>): ReactNode {
-  if (loan.returnedAt) return `Returned ${formatDay(loan.returnedAt)}`;
-  return (
-    <AppText variant="detail" color={loan.daysUntilDue < 0 ? 'error' : 'textSecondary'}>
-      {describeDueDate(loan)}
-    </AppText>
-  );
-}
-
-function renderDetail({ kind, side, item, loan }: Thread): ReactNode {
+function describeSubject({ kind, side, item, loan }: Thread): string {
   if (kind === 'support') {
     return side === 'owner' ? 'We reply within one business day' : 'Support request';
   }
   if (!item) return 'Transferred or deleted';
-  if (loan) return renderLoanDetail(loan);
-  if (item.lostSince) return `Lost since ${formatTimeOrDay(item.lostSince)}`;
-  return side === 'other' ? 'The owner sees you only as “Finder”' : item.category;
+  if (loan?.returnedAt) return `Returned ${formatDay(loan.returnedAt)}`;
+  if (loan) return describeDueDate(loan);
+  if (side === 'other') return 'You appear as “Finder”';
+  return item.lostSince ? `Lost since ${formatTimeOrDay(item.lostSince)}` : item.category;
+}
+
+/** The banner does not scroll, so its text is truncated to leave room for the messages. */
+function BannerContent({ thread }: { thread: Thread }) {
+  const hasLargeText = useHasLargeText();
+  const status = getThreadStatus(thread);
+  const isOverdue = thread.loan?.returnedAt === null && thread.loan.daysUntilDue < 0;
+  return (
+    <>
+      <ThreadThumbnail thread={thread} />
+      <View style={styles.texts}>
+        <AppText
+          variant="rowTitle"
+          numberOfLines={hasLargeText ? 2 : 1}
+          maxFontSizeMultiplier={1.4}
+        >
+          {thread.subject}
+        </AppText>
+        {!hasLargeText && (
+          <AppText variant="detail" color={isOverdue ? 'error' : 'textSecondary'} numberOfLines={2}>
+            {describeSubject(thread)}
+          </AppText>
+        )}
+      </View>
+      {status && <StatusChip {...status} />}
+    </>
+  );
 }
 
 /** Names what the thread is about. It opens the item for a manager, and the loan for a borrower. */
 export function ThreadBanner({ thread }: { thread: Thread }) {
   const navigation = useAppNavigation();
   const { colors } = useTheme();
-  const hasLargeText = useHasLargeText();
+  const { itemId, loan, side } = thread;
+  const isPressable = itemId !== null || (loan !== null && side !== null);
+  const style = [styles.banner, { backgroundColor: colors.surface, borderColor: colors.separator }];
 
-  function getPressHandler() {
-    const { itemId, loan, side } = thread;
-    if (itemId) return () => navigation.navigate('ItemDetail', { itemId });
-    if (loan && side) return () => navigation.navigate('LoanDetail', { loanId: loan.id });
-    return undefined;
+  function openSubject() {
+    if (itemId) navigation.navigate('ItemDetail', { itemId });
+    else if (loan) navigation.navigate('LoanDetail', { loanId: loan.id });
   }
 
+  if (!isPressable) {
+    return (
+      <View accessible testID="thread-banner" style={style}>
+        <BannerContent thread={thread} />
+      </View>
+    );
+  }
   return (
-    <View
+    <Pressable
+      role="button"
       testID="thread-banner"
-      style={[styles.banner, { backgroundColor: colors.surface, borderColor: colors.separator }]}
+      onPress={openSubject}
+      style={({ pressed }) => [style, pressed && { backgroundColor: colors.surfaceVariant }]}
     >
-      <ListRow
-        title={thread.subject}
-        detail={!hasLargeText && renderDetail(thread)}
-        leading={<ThreadThumbnail thread={thread} />}
-        trailing={<ThreadStatusChip thread={thread} />}
-        onPress={getPressHandler()}
-      />
-    </View>
+      <BannerContent thread={thread} />
+      <View style={styles.chevron}>
+        <Glyph name="chevron-right" color={colors.textDisabled} />
+      </View>
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { borderTopWidth: StyleSheet.hairlineWidth, borderBottomWidth: StyleSheet.hairlineWidth },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
+  texts: { flex: 1, gap: 1 },
+  chevron: { marginHorizontal: -6 },
 });

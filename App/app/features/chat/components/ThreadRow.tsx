@@ -1,10 +1,11 @@
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { describeMessage, isMessageRead } from '@tapsake/data/chat/messageRules';
+import { isMessageRead } from '@tapsake/data/chat/messageRules';
 import type { Thread } from '@tapsake/data/chat/schemas';
 
 import { AppText } from '@app/components/AppText';
 import { CountBadge } from '@app/components/CountBadge';
+import { StatusChip } from '@app/components/StatusChip';
 import { useHasLargeText } from '@app/hooks/useHasLargeText';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { spacing } from '@app/theme/metrics';
@@ -12,9 +13,9 @@ import { useTheme } from '@app/theme/useTheme';
 import { formatTimeOrDay } from '@app/utils/formatDates';
 import { capitalizeFirstLetter, joinDetails } from '@app/utils/formatText';
 
+import { formatMessagePreview, getThreadStatus } from '../describeThread';
 import { FinderTokenProvider } from './FinderTokenProvider';
 import { ReadTick } from './ReadTick';
-import { ThreadStatusChip } from './ThreadStatusChip';
 import { ThreadThumbnail } from './ThreadThumbnail';
 
 /** Under this width, or with large text, the status chip would truncate most titles. */
@@ -34,16 +35,16 @@ export function ThreadRow({ thread, finderToken }: Props) {
   const { subject, counterpartName, lastMessage, unreadCount } = thread;
   const [title, subtitle] =
     thread.kind === 'support' ? [counterpartName, subject] : [subject, counterpartName];
-  const preview = lastMessage
-    ? describeMessage(lastMessage).replace(/\s+/g, ' ')
-    : 'No messages yet';
+  const preview = lastMessage ? formatMessagePreview(lastMessage) : 'No messages yet';
   const time = capitalizeFirstLetter(formatTimeOrDay(thread.lastMessageAt));
   const isUnread = unreadCount > 0;
+  const status = getThreadStatus(thread);
+  const unreadText = isUnread && `${unreadCount} unread`;
 
   return (
     <Pressable
       role="button"
-      aria-label={joinDetails(title, subtitle, isUnread && `${unreadCount} unread`, time, preview)}
+      aria-label={joinDetails(title, subtitle, unreadText, time, preview, status?.label)}
       onPress={() => navigation.navigate('Thread', { threadId: thread.id, finderToken })}
       style={({ pressed }) => [styles.row, pressed && { backgroundColor: colors.surfaceVariant }]}
     >
@@ -59,7 +60,7 @@ export function ThreadRow({ thread, finderToken }: Props) {
           >
             {title}
           </AppText>
-          {!isNarrow && <ThreadStatusChip thread={thread} />}
+          {status && !isNarrow && <StatusChip {...status} />}
           <AppText
             variant="detail"
             color={isUnread ? 'primary' : 'textSecondary'}
@@ -77,7 +78,7 @@ export function ThreadRow({ thread, finderToken }: Props) {
           >
             {subtitle}
           </AppText>
-          {isNarrow && <ThreadStatusChip thread={thread} />}
+          {status && isNarrow && <StatusChip {...status} />}
         </View>
         <View style={styles.line}>
           {lastMessage?.side === thread.side && (

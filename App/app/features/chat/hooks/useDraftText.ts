@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 
-import { useSession } from '@app/api/useSession';
 import { useServices } from '@app/services/ServicesContext';
+
+import { useThreadStorageKey } from './useThreadStorageKey';
 
 /** The composer's text, which is stored on the phone until it is sent. */
 export function useDraftText(threadId: string) {
   const { storage } = useServices();
-  const { session } = useSession();
-  const storageKey = `messageDraft.v1.${session?.user.id ?? 'anonymous'}.${threadId}`;
+  const storageKey = useThreadStorageKey('messageDraft.v1', threadId);
   const [text, setText] = useState('');
 
   useEffect(() => {
@@ -18,7 +18,8 @@ export function useDraftText(threadId: string) {
 
   function changeText(nextText: string): void {
     setText(nextText);
-    void (nextText ? storage.setItem(storageKey, nextText) : storage.removeItem(storageKey));
+    if (nextText) void storage.setItem(storageKey, nextText);
+    else void storage.removeItem(storageKey);
   }
 
   return [text, changeText] as const;

@@ -5,7 +5,7 @@ import { v4 as generateUuid } from 'uuid';
 import { MessageRejectedError, type SocketClient, type ThreadState } from '@tapsake/chat-client';
 import type { Message } from '@tapsake/data/chat/schemas';
 
-import { getErrorMessage } from '@app/api/ApiError';
+import { getErrorMessage, hasErrorCode } from '@app/api/ApiError';
 import { useApi } from '@app/api/useApi';
 
 import { type MessageContent, type UnsentMessage, useUnsentMessages } from './useUnsentMessages';
@@ -16,6 +16,12 @@ const MUTATION_GC_TIME_MS = 500;
 export interface OutboxEntry extends UnsentMessage {
   isSending: boolean;
   uploadedFraction: number;
+}
+
+function describeSendError(error: Error): string {
+  if (error instanceof MessageRejectedError) return error.message;
+  if (hasErrorCode(error, 'NETWORK_ERROR')) return 'Not sent. Check your connection.';
+  return getErrorMessage(error);
 }
 
 /** Sends messages and attachments, and keeps each one until the server has stored it. */
@@ -49,11 +55,12 @@ export function useOutbox(
       storeMessages([message]);
       removeMessage(message.id);
     },
-    onError(error, message) {
-      const errorMessage =
-        error instanceof MessageRejectedError ? error.message : getErrorMessage(error);
-      saveMessage({ ...message, errorMessage });
-    },
+    onError: (error, message) =>
+      saveMessage({
+        ...message,
+        errorMessage: describeSendError(error),
+        isFileRejected: hasErrorCode(error, 'PAYLOAD_TOO_LARGE', 'UNSUPPORTED_FILE'),
+      }),
   });
   const sendingIds = useMutationState({
     filters: { mutationKey, status: 'pending' },

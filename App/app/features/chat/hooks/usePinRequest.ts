@@ -14,21 +14,25 @@ export function usePinRequest(onPin: (pin: Pin) => void) {
 
   async function offerSettings() {
     const isConfirmed = await requestConfirmation({
-      title: 'Location is off',
+      title: 'Location access is off',
       message: 'Allow Tapsake to use your location to show the owner where the item is.',
       confirmLabel: 'Open Settings',
     });
     if (isConfirmed) await links.openSettings();
   }
 
-  const pinMutation = useMutation({
-    mutationFn: () => location.requestPin(),
-    onSuccess(result) {
-      if (result.status === 'granted') onPin(result.pin);
-      else if (result.status === 'denied') void offerSettings();
-      else showToast({ tone: 'danger', title: 'Couldn’t find your location. Try again.' });
-    },
-  });
+  const pinMutation = useMutation({ mutationFn: () => location.requestPin() });
 
-  return { requestPin: () => pinMutation.mutate(), isLocating: pinMutation.isPending };
+  function requestPin(): void {
+    // The callbacks of `mutate` are skipped after an unmount, so leaving the thread sends no pin.
+    pinMutation.mutate(undefined, {
+      onSuccess(result) {
+        if (result.status === 'granted') onPin(result.pin);
+        else if (result.status === 'denied') void offerSettings();
+        else showToast({ tone: 'danger', title: 'Couldn’t find your location. Try again.' });
+      },
+    });
+  }
+
+  return { requestPin, isLocating: pinMutation.isPending };
 }

@@ -38,8 +38,8 @@ export function useThreadQuery(
 
   const isLoaded = query.data !== undefined;
   useEffect(() => {
-    const initialState = isLoaded && queryClient.getQueryData<ThreadState>(queryKey);
-    if (!initialState) return;
+    const initialState = queryClient.getQueryData<ThreadState>(queryKey);
+    if (!isLoaded || !initialState) return;
     return followThread(client, {
       getState: () => queryClient.getQueryData<ThreadState>(queryKey) ?? initialState,
       setState: (state) => void queryClient.setQueryData(queryKey, state),

@@ -2,9 +2,10 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import type { Pin } from '@tapsake/data/scans/pin';
 
-import { useSession } from '@app/api/useSession';
 import type { LocalFile } from '@app/services/FileService';
 import { useServices } from '@app/services/ServicesContext';
+
+import { useThreadStorageKey } from './useThreadStorageKey';
 
 export type MessageContent = { body: string; pin?: Pin } | { file: LocalFile };
 
@@ -13,14 +14,15 @@ export interface UnsentMessage {
   content: MessageContent;
   /** Why the last attempt failed. */
   errorMessage?: string;
+  /** The file's size or type is not accepted, so a retry would fail too. */
+  isFileRejected?: boolean;
 }
 
 /** The messages that the server has not acknowledged. They are stored, so they survive a restart. */
 export function useUnsentMessages(threadId: string) {
   const { storage } = useServices();
-  const { session } = useSession();
   const queryClient = useQueryClient();
-  const storageKey = `unsentMessages.v1.${session?.user.id ?? 'anonymous'}.${threadId}`;
+  const storageKey = useThreadStorageKey('unsentMessages.v1', threadId);
 
   // The query cache shares the list with an upload that outlives its screen.
   const { data: messages = [] } = useQuery({
@@ -38,9 +40,8 @@ export function useUnsentMessages(threadId: string) {
 
     const nextMessages = [...currentMessages.filter(({ id }) => id !== messageId), ...replacements];
     queryClient.setQueryData([storageKey], nextMessages);
-    void (nextMessages.length > 0
-      ? storage.setItem(storageKey, JSON.stringify(nextMessages))
-      : storage.removeItem(storageKey));
+    if (nextMessages.length > 0) void storage.setItem(storageKey, JSON.stringify(nextMessages));
+    else void storage.removeItem(storageKey);
   }
 
   return {

@@ -1,81 +1,77 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { getErrorMessage } from '@app/api/ApiError';
-import { createApiClient } from '@app/api/createApiClient';
-import { useApi } from '@app/api/useApi';
 import { EmptyState } from '@app/components/EmptyState';
 import { QueryPlaceholder } from '@app/components/QueryPlaceholder';
 import { ScreenLayout } from '@app/components/ScreenLayout';
+import { ScrollContent } from '@app/components/ScrollContent';
 import { SkeletonBlock } from '@app/components/Skeleton';
-import { useToast } from '@app/hooks/useToast';
+import { useThreadApi } from '@app/features/chat/hooks/useThreadApi';
+import { useBottomInset } from '@app/hooks/useBottomInset';
 import type { ScreenProps } from '@app/navigation/RootStack';
+import type { LocalFile } from '@app/services/FileService';
 import { useServices } from '@app/services/ServicesContext';
-import { spacing } from '@app/theme/metrics';
 
-export function PdfViewerScreen({ route: { params }, navigation }: ScreenProps<'PdfViewer'>) {
-  const services = useServices();
-  const { PdfView } = services.views;
-  const sessionApi = useApi();
-  const showToast = useToast();
+import { useShareAction } from '../hooks/useShareAction';
+
+function PdfDocument({ file }: { file: LocalFile }) {
+  const { PdfView } = useServices().views;
+  const bottomInset = useBottomInset();
   const [hasRenderError, setHasRenderError] = useState(false);
 
-  const fileQuery = useQuery({
-    queryKey: ['pdfFile', params],
-    queryFn() {
-      if ('file' in params) return params.file;
-      const api = params.finderToken
-        ? createApiClient({ services, token: params.finderToken })
-        : sessionApi;
-      return api.downloadFile(params.path, {
-        fileName: params.fileName,
-        mimeType: 'application/pdf',
-      });
-    },
-    networkMode: 'always',
-    staleTime: 'static',
-    gcTime: 0,
-  });
-  const file = fileQuery.data;
-  const shareMutation = useMutation({
-    mutationFn: services.sharing.shareFile,
-    onError: (error) => showToast({ tone: 'danger', title: getErrorMessage(error) }),
-  });
-
-  return (
-    <ScreenLayout
-      title={'file' in params ? params.file.name : params.fileName}
-      leftAction={{ label: 'Done', onPress: () => navigation.goBack() }}
-      rightAction={
-        file && { label: 'Share', isEmphasized: true, onPress: () => shareMutation.mutate(file) }
-      }
-    >
-      {!file && (
-        <View style={styles.placeholder}>
-          <QueryPlaceholder query={fileQuery} skeleton={<SkeletonBlock height={480} />} />
-        </View>
-      )}
-      {file && !hasRenderError && (
-        <PdfView
-          source={{ uri: file.uri }}
-          onError={() => setHasRenderError(true)}
-          style={styles.pdf}
-        />
-      )}
-      {hasRenderError && (
+  if (hasRenderError) {
+    return (
+      <ScrollContent>
         <EmptyState
           icon="file-alert-outline"
           tone="warning"
           title="Can’t show this PDF"
           message="It may be damaged or protected by a password. Use Share to open it in another app."
         />
+      </ScrollContent>
+    );
+  }
+  return (
+    <PdfView
+      source={{ uri: file.uri }}
+      onError={() => setHasRenderError(true)}
+      style={{ flex: 1, marginBottom: bottomInset }}
+    />
+  );
+}
+
+export function PdfViewerScreen({ route: { params }, navigation }: ScreenProps<'PdfViewer'>) {
+  const api = useThreadApi('file' in params ? undefined : params.finderToken);
+
+  async function loadFile(): Promise<LocalFile> {
+    if ('file' in params) return params.file;
+    const { path, fileName } = params;
+    return api.downloadFile(path, { fileName, mimeType: 'application/pdf' });
+  }
+
+  const fileQuery = useQuery({
+    queryKey: ['pdfFile', params],
+    queryFn: loadFile,
+    networkMode: 'always',
+    staleTime: 'static',
+    gcTime: 0,
+  });
+  const file = fileQuery.data;
+  const shareAction = useShareAction(async () => file ?? loadFile());
+
+  return (
+    <ScreenLayout
+      title={'file' in params ? params.file.name : params.fileName}
+      leftAction={{ label: 'Done', onPress: () => navigation.goBack() }}
+      rightAction={file && shareAction}
+    >
+      {file ? (
+        <PdfDocument file={file} />
+      ) : (
+        <ScrollContent>
+          <QueryPlaceholder query={fileQuery} skeleton={<SkeletonBlock height={480} />} />
+        </ScrollContent>
       )}
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  placeholder: { flex: 1, padding: spacing.lg },
-  pdf: { flex: 1 },
-});

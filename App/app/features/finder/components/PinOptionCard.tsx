@@ -21,6 +21,13 @@ interface Props {
 export function PinOptionCard({ state, onChange }: Props) {
   const { links } = useServices();
   const isOn = state?.status === 'locating' || state?.status === 'granted';
+
+  function openSettings() {
+    // The notice would be outdated once the user allows access there.
+    onChange(false);
+    void links.openSettings();
+  }
+
   return (
     <SurfaceCard>
       <ListRow
@@ -33,12 +40,7 @@ export function PinOptionCard({ state, onChange }: Props) {
         <View style={styles.result}>
           <NoticeCard {...describePinState(state)} />
           {state.status === 'denied' && (
-            <AppButton
-              label="Open Settings"
-              variant="tonal"
-              isCompact
-              onPress={() => void links.openSettings()}
-            />
+            <AppButton label="Open Settings" variant="tonal" isCompact onPress={openSettings} />
           )}
         </View>
       )}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { PublicItem } from '@tapsake/data/finder/schemas';
-import { describePublicStatus } from '@tapsake/data/finder/wording';
+import { describePublicStatus, hasLongName } from '@tapsake/data/finder/wording';
 
 import { AppText } from '@app/components/AppText';
 import { SurfaceCard } from '@app/components/SurfaceCard';
@@ -11,7 +11,7 @@ import { useTheme } from '@app/theme/useTheme';
 
 import { PublicItemPhoto } from './PublicItemPhoto';
 
-function LabelledText({ label, text }: { label: string; text: string }) {
+function LabelledText({ label, text, detail }: { label: string; text: string; detail?: string }) {
   const { colors } = useTheme();
   return (
     <View style={[styles.inset, { backgroundColor: colors.sheetCard }]}>
@@ -19,6 +19,11 @@ function LabelledText({ label, text }: { label: string; text: string }) {
         {label}
       </AppText>
       <AppText selectable>{text}</AppText>
+      {detail !== undefined && (
+        <AppText selectable variant="detail" color="textSecondary">
+          {detail}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -31,7 +36,11 @@ export function PublicItemCard({ item }: { item: PublicItem }) {
       <View style={styles.details}>
         <View>
           <View style={styles.titleRow}>
-            <AppText role="heading" variant="title" style={styles.title}>
+            <AppText
+              role="heading"
+              variant={hasLongName(item) ? 'sectionTitle' : 'title'}
+              style={styles.title}
+            >
               {name}
             </AppText>
             {isLost && <ItemStatusChip status="lost" />}
@@ -40,7 +49,7 @@ export function PublicItemCard({ item }: { item: PublicItem }) {
         </View>
         {publicNote !== '' && <LabelledText label="Note from the owner" text={publicNote} />}
         {contact && (
-          <LabelledText label="Owner" text={`${contact.displayName}\n${contact.email}`} />
+          <LabelledText label="Owner" text={contact.displayName} detail={contact.email} />
         )}
       </View>
     </SurfaceCard>

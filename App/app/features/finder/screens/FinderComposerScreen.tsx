@@ -11,11 +11,11 @@ import { ListSection } from '@app/components/ListSection';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScrollContent } from '@app/components/ScrollContent';
 import { EMAIL_FIELD_PROPS } from '@app/features/auth/fieldProps';
-import { ItemThumbnail } from '@app/features/items/components/ItemThumbnail';
 import { useDiscardGuard } from '@app/hooks/useDiscardGuard';
 import type { ScreenProps } from '@app/navigation/RootStack';
 
 import { PinOptionCard } from '../components/PinOptionCard';
+import { PublicItemThumbnail } from '../components/PublicItemThumbnail';
 import { useMessageOwnerMutation } from '../hooks/useMessageOwnerMutation';
 import { usePinOption } from '../hooks/usePinOption';
 
@@ -59,7 +59,7 @@ export function FinderComposerScreen({ route, navigation }: ScreenProps<'FinderC
         <ListSection>
           <ListRow
             title={`About ${itemName}`}
-            leading={<ItemThumbnail item={{ category: 'Other', thumbnailUrl }} />}
+            leading={<PublicItemThumbnail thumbnailUrl={thumbnailUrl} />}
           />
           <FormField
             control={control}

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 
 import {
   type NotificationPayload,
@@ -34,7 +34,9 @@ export function usePushNotifications(userId: string): void {
     void queryClient.invalidateQueries();
     if (AppState.currentState === 'background') {
       void notifications.showNotification(buildSystemNotification(userId, payload));
-    } else if (!isThreadOnScreen(target)) {
+    } else if (isThreadOnScreen(target)) {
+      AccessibilityInfo.announceForAccessibility(`New message: ${body}`);
+    } else {
       showToast({ tone: 'primary', title, message: body, onPress: () => openTarget(target) });
     }
   });

@@ -2,13 +2,13 @@ import dayjs from 'dayjs';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { PLAN_NAMES } from '@tapsake/data/billing/planRules';
-import { describeMessage } from '@tapsake/data/chat/messageRules';
 import type { SupportQueueEntry } from '@tapsake/data/support/schemas';
 
 import { AppText } from '@app/components/AppText';
 import { GlyphButton } from '@app/components/GlyphButton';
 import { StatusChip } from '@app/components/StatusChip';
 import { UserAvatar } from '@app/components/UserAvatar';
+import { formatMessagePreview } from '@app/features/chat/describeThread';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { spacing } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
@@ -24,7 +24,7 @@ export function SupportQueueRow({ entry, onRemove }: Props) {
   const navigation = useAppNavigation();
   const { colors } = useTheme();
   const { requesterName, plan, subject, replyDueAt } = entry;
-  const preview = describeMessage(entry.lastMessage).replace(/\s+/g, ' ');
+  const preview = formatMessagePreview(entry.lastMessage);
   const isOverdue = dayjs().isAfter(replyDueAt);
   const deadline = `${isOverdue ? 'Was due' : 'Reply by'} ${formatDayAndTime(replyDueAt)}`;
 

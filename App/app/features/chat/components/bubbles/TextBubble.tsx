@@ -6,11 +6,18 @@ import { useTheme } from '@app/theme/useTheme';
 
 import { bubbleStyles, getBubbleColors } from './bubbleStyles';
 
-export function TextBubble({ body, isOutgoing }: { body: string; isOutgoing: boolean }) {
+interface Props {
+  body: string;
+  /** For screen readers, which convey neither the colour nor the side of the bubble. */
+  senderName: string;
+  isOutgoing: boolean;
+}
+
+export function TextBubble({ body, senderName, isOutgoing }: Props) {
   const { fill, text } = getBubbleColors(useTheme().colors, isOutgoing);
   return (
     <View style={[bubbleStyles.bubble, styles.padding, { backgroundColor: fill }]}>
-      <AppText selectable style={{ color: text }}>
+      <AppText selectable aria-label={`${senderName}: ${body}`} style={{ color: text }}>
         {body}
       </AppText>
     </View>

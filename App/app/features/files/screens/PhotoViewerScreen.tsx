@@ -1,55 +1,46 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getErrorMessage } from '@app/api/ApiError';
 import { AppButton } from '@app/components/AppButton';
 import { EmptyState } from '@app/components/EmptyState';
 import { ScreenLayout } from '@app/components/ScreenLayout';
-import { useToast } from '@app/hooks/useToast';
+import { ScrollContent } from '@app/components/ScrollContent';
+import { useThreadApi } from '@app/features/chat/hooks/useThreadApi';
 import type { ScreenProps } from '@app/navigation/RootStack';
 import { useServices } from '@app/services/ServicesContext';
 
 import { ZoomableView } from '../components/ZoomableView';
-import { useThreadApi } from '../hooks/useThreadApi';
+import { useShareAction } from '../hooks/useShareAction';
 
 export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewer'>) {
   const { path, fileName, finderToken } = route.params;
   const api = useThreadApi(finderToken);
-  const { sharing, views } = useServices();
-  const showToast = useToast();
+  const { RemoteImageView } = useServices().views;
   const [hasLoadError, setHasLoadError] = useState(false);
-
-  const shareMutation = useMutation({
-    async mutationFn() {
-      await sharing.shareFile(await api.downloadFile(path, { fileName, mimeType: 'image/jpeg' }));
-    },
-    onError: (error) => showToast({ tone: 'danger', title: getErrorMessage(error) }),
-  });
+  const shareAction = useShareAction(() =>
+    api.downloadFile(path, { fileName, mimeType: 'image/jpeg' }),
+  );
 
   return (
     <ScreenLayout
       title="Photo"
       leftAction={{ label: 'Done', onPress: () => navigation.goBack() }}
-      rightAction={{
-        label: 'Share',
-        isEmphasized: true,
-        isPending: shareMutation.isPending,
-        onPress: () => shareMutation.mutate(),
-      }}
+      rightAction={shareAction}
     >
       {hasLoadError ? (
-        <EmptyState
-          icon="image-off-outline"
-          tone="neutral"
-          title="Couldn’t load this photo"
-          message="Check your connection and try again."
-        >
-          <AppButton label="Try again" variant="tonal" onPress={() => setHasLoadError(false)} />
-        </EmptyState>
+        <ScrollContent>
+          <EmptyState
+            icon="image-off-outline"
+            tone="neutral"
+            title="Couldn’t load this photo"
+            message="Check your connection and try again."
+          >
+            <AppButton label="Try again" variant="tonal" onPress={() => setHasLoadError(false)} />
+          </EmptyState>
+        </ScrollContent>
       ) : (
         <ZoomableView>
-          <views.RemoteImageView
+          <RemoteImageView
             accessibilityLabel={fileName}
             source={api.buildSource(path)}
             resizeMode="contain"

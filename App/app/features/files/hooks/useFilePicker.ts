@@ -8,12 +8,15 @@ import { useServices } from '@app/services/ServicesContext';
 
 const MAX_BYTE_COUNTS = { image: MAX_IMAGE_BYTES, pdf: MAX_PDF_BYTES };
 
-/** Returns `pickFile`, which opens a picker and passes a file within its size limit to `onPick`. */
+/**
+ * `pickFile` opens a picker and passes a file within its size limit to `onPick`. `isPicking` stays
+ * true while the system copies the file from its provider.
+ */
 export function useFilePicker(onPick: (file: LocalFile) => void) {
   const { files } = useServices();
   const showToast = useToast();
 
-  return useMutation({
+  const pickMutation = useMutation({
     mutationFn: (kind: 'image' | 'pdf') =>
       kind === 'pdf' ? files.pickDocument(kind) : files.pickImage(),
     onSuccess(file, kind) {
@@ -27,5 +30,7 @@ export function useFilePicker(onPick: (file: LocalFile) => void) {
     },
     onError: () =>
       showToast({ tone: 'danger', title: 'That file couldn’t be opened. Try another.' }),
-  }).mutate;
+  });
+
+  return { pickFile: pickMutation.mutate, isPicking: pickMutation.isPending };
 }
