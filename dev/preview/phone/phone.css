@@ -47,6 +47,11 @@ textarea {
   field-sizing: content;
 }
 
+/* The action sheet ignores a press while it slides in. This makes a browser test wait for it. */
+[style^='opacity: 0'][style*='translateY'] [role='button'] {
+  pointer-events: none !important;
+}
+
 /* installFontScaling.ts sets this attribute and both properties. */
 [data-font-scaled] {
   font-size: var(--scaled-font-size) !important;

@@ -16,18 +16,20 @@ export function cacheFile(blob: Blob, name: string): LocalFile {
   return { uri, name, mimeType: blob.type, byteCount: blob.size };
 }
 
-function pickFile(kind: keyof typeof ACCEPTED_TYPES): Promise<LocalFile | null> {
-  const input = document.createElement('input');
+async function pickFile(kind: keyof typeof ACCEPTED_TYPES): Promise<LocalFile | null> {
+  // An input outside the document can be garbage-collected before its chooser returns a file.
+  const input = document.body.appendChild(document.createElement('input'));
   input.type = 'file';
   input.accept = ACCEPTED_TYPES[kind];
-  return new Promise((resolve) => {
-    input.addEventListener('cancel', () => resolve(null));
-    input.addEventListener('change', () => {
-      const file = input.files?.[0];
-      resolve(file ? cacheFile(file, file.name) : null);
-    });
+  input.hidden = true;
+  await new Promise((resolve) => {
+    input.addEventListener('cancel', resolve);
+    input.addEventListener('change', resolve);
     input.click();
   });
+  input.remove();
+  const file = input.files?.[0];
+  return file ? cacheFile(file, file.name) : null;
 }
 
 export const browserFiles: FileService = {
