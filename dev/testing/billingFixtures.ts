@@ -1,14 +1,22 @@
+import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 
 import type { PaidPlan } from '@tapsake/data/billing/planRules';
-import { approvalSchema, billingSummarySchema } from '@tapsake/data/billing/schemas';
+import {
+  approvalSchema,
+  type BillingSummary,
+  billingSummarySchema,
+} from '@tapsake/data/billing/schemas';
 
 import type { DevServer } from '../startDevServer.ts';
 import { createUserFixture, type UserFixture } from './userFixtures.ts';
 
+export function postApproval(user: UserFixture, plan: PaidPlan, id = randomUUID()) {
+  return user.client.post('/api/billing/approvals', { id, plan });
+}
+
 export async function requestApproval(user: UserFixture, plan: PaidPlan) {
-  const response = await user.client.post('/api/billing/approvals', { id: randomUUID(), plan });
-  return approvalSchema.parse(response.data);
+  return approvalSchema.parse((await postApproval(user, plan)).data);
 }
 
 /** Requests `plan` and approves it at the fake PayPal. Returns the subscription id. */
@@ -28,6 +36,10 @@ export async function createSubscriberFixture(server: DevServer, plan: PaidPlan)
 export async function fetchBillingSummary(user: UserFixture) {
   const response = await user.client.get('/api/billing');
   return billingSummarySchema.parse(response.data);
+}
+
+export async function assertBillingSummary(user: UserFixture, expected: Partial<BillingSummary>) {
+  assert.partialDeepStrictEqual(await fetchBillingSummary(user), expected);
 }
 
 /** The status of each of the user's subscriptions at the fake PayPal, oldest first. */

@@ -15,13 +15,16 @@ import { createThread } from '@tapsake/server/features/chat/threadLifecycle';
 
 import type { DevServer } from '../startDevServer.ts';
 import { createHttpClient } from './createHttpClient.ts';
-import { buildUploadForm } from './fileFixtures.ts';
+import { buildUploadForm, PDF_FIXTURE } from './fileFixtures.ts';
 import { createItemFixture } from './itemFixtures.ts';
+import { createOrgFixture } from './orgFixtures.ts';
 import { createUserFixture } from './userFixtures.ts';
 
 interface Participant {
   client: AxiosInstance;
 }
+
+export const PDF_ATTACHMENT = { content: PDF_FIXTURE, fileName: 'Receipt.pdf' };
 
 /** Inserts a thread without messages. */
 export async function createThreadFixture(
@@ -53,6 +56,23 @@ export async function createFoundThreadFixture(server: DevServer) {
   return { owner, item, ...(await createFinderFixture(server, item)) };
 }
 
+/** Inserts an organization, an item of it and a found thread without messages. */
+export async function createOrgThreadFixture(server: DevServer) {
+  const org = await createOrgFixture(server);
+  const item = await createItemFixture(server, { org });
+  return { org, ...(await createFinderFixture(server, item)) };
+}
+
+/** Inserts a support thread of `user` without messages, and returns its id. */
+export function createSupportThreadFixture(server: DevServer, user: { id: string }) {
+  return createThreadFixture(server, {
+    id: randomUUID(),
+    kind: 'support',
+    userId: user.id,
+    subject: 'Question',
+  });
+}
+
 export function postMessage(
   { client }: Participant,
   threadId: string,
@@ -75,8 +95,16 @@ export function postAttachment(
   return client.post<Message>(`/api/threads/${threadId}/attachments`, form);
 }
 
+export function putReadPosition({ client }: Participant, threadId: string, sequence: number) {
+  return client.put(`/api/threads/${threadId}/read`, { sequence });
+}
+
 export async function fetchThread({ client }: Participant, threadId: string) {
   return threadSchema.parse((await client.get(`/api/threads/${threadId}`)).data);
+}
+
+export async function fetchThreadStatusCode({ client }: Participant, threadId: string) {
+  return (await client.get(`/api/threads/${threadId}`)).status;
 }
 
 export async function fetchInbox({ client }: Participant, params = {}) {

@@ -1,6 +1,7 @@
 import { parseConfig } from '@tapsake/server/config';
 import { createServerContext } from '@tapsake/server/context';
 import { createLogger } from '@tapsake/server/createLogger';
+import { executeStatement } from '@tapsake/server/database/query';
 
 import { buildDevEnvironment } from '../buildDevEnvironment.ts';
 import { startFakePayPal } from '../fakes/paypal/startFakePayPal.ts';
@@ -12,6 +13,9 @@ import {
   type ServerProcess,
   startServerProcess,
 } from './startServerProcess.ts';
+
+/** Tells the connections of `pool` from those of the server processes. */
+const APPLICATION_NAME = 'tapsake_test';
 
 /**
  * Creates what server processes share: an empty database, a file directory and the fake SMTP and
@@ -27,7 +31,10 @@ export async function createDeployment() {
     smtpUrl: smtp.url,
     payPal: payPal.settings,
   });
-  const context = await createServerContext(parseConfig(environment), createLogger('error'));
+  const testDatabaseUrl = new URL(databaseUrl);
+  testDatabaseUrl.searchParams.set('application_name', APPLICATION_NAME);
+  const config = { ...parseConfig(environment), databaseUrl: testDatabaseUrl.href };
+  const context = await createServerContext(config, createLogger('error'));
   const { pool, clock } = context;
   const serverProcesses: ServerProcess[] = [];
 
@@ -44,6 +51,14 @@ export async function createDeployment() {
       serverProcesses.push(serverProcess);
       return { ...serverProcess, context, pool, clock, smtp, waitForJobs: () => waitForJobs(pool) };
     },
+    /** Resolves to the number of database connections that the server processes had. */
+    dropServerConnections: () =>
+      executeStatement(
+        pool,
+        `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+         WHERE datname = current_database() AND usename = current_user AND application_name <> $1`,
+        [APPLICATION_NAME],
+      ),
     async stop(): Promise<void> {
       await Promise.all(serverProcesses.map((serverProcess) => serverProcess.stop('SIGKILL')));
       await Promise.all([pool.end(), smtp.stop(), payPal.stop()]);

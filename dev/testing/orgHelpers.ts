@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { type ActivityListQuery, activityPageSchema } from '@tapsake/data/activity/schemas';
+import { orgPageSchema } from '@tapsake/data/orgs/schemas';
 import { executeStatement } from '@tapsake/server/database/query';
 
 import { insertRow } from '../seed/seedHelpers.ts';
@@ -35,8 +36,9 @@ export async function createHeldItemFixture(
 export async function lapseOrgPlan(server: DevServer, org: OrgFixture): Promise<void> {
   await executeStatement(
     server.pool,
-    `UPDATE users SET plan_status = 'cancelled', paid_until = now() - interval '1 day' WHERE id = $1`,
-    [org.owner.id],
+    `UPDATE users SET plan_status = 'cancelled', paid_until = $2::timestamptz - interval '1 day'
+     WHERE id = $1`,
+    [org.owner.id, server.clock.getCurrentTime()],
   );
 }
 
@@ -45,4 +47,8 @@ export async function listActivitySentences(org: OrgFixture, params: ActivityLis
   const response = await org.owner.client.get(`/api/orgs/${org.id}/activity`, { params });
   const { activities } = activityPageSchema.parse(response.data);
   return activities.map(({ userName, description }) => `${userName} ${description}`);
+}
+
+export async function fetchOrgs(user: UserFixture) {
+  return orgPageSchema.parse((await user.client.get('/api/orgs')).data).orgs;
 }

@@ -12,15 +12,15 @@ const STARTUP_TIMEOUT_MS = 90_000;
 export interface ProcessOptions {
   nodeOptions?: string[];
   /** In blocks of 512 bytes. A write fails past this file size, as on a full volume. */
-  fileSizeLimit?: number;
+  maxFileBlockCount?: number;
 }
 
 /** Runs `main.ts` with `environment` and no inherited variable. Rejects if it exits at start. */
 export async function startServerProcess(
   environment: NodeJS.ProcessEnv,
-  { nodeOptions = [], fileSizeLimit }: ProcessOptions = {},
+  { nodeOptions = [], maxFileBlockCount }: ProcessOptions = {},
 ) {
-  const script = `${fileSizeLimit ? `ulimit -f ${fileSizeLimit};` : ''} exec "$0" "$@"`;
+  const script = `${maxFileBlockCount ? `ulimit -f ${maxFileBlockCount};` : ''} exec "$0" "$@"`;
   const child = spawn('/bin/sh', ['-c', script, process.execPath, ...nodeOptions, MAIN_PATH], {
     env: { ...environment, PORT: '0', NODE_COMPILE_CACHE: COMPILE_CACHE_DIRECTORY },
   });
@@ -34,8 +34,9 @@ export async function startServerProcess(
   function waitForOutput(pattern: RegExp): Promise<string> {
     return waitUntil(() => {
       const match = pattern.exec(output)?.[0];
-      if (!match && hasExited)
+      if (!match && hasExited) {
         throw new Error(`Server exited with code ${String(child.exitCode)}: ${output}`);
+      }
       return match;
     }, STARTUP_TIMEOUT_MS);
   }

@@ -8,15 +8,14 @@ import { createSocketClient, followThread } from '@tapsake/chat-client';
 import { UNAUTHORIZED_CLOSE_CODE } from '@tapsake/data/chat/socketProtocol';
 import { MAX_MESSAGE_LENGTH } from '@tapsake/data/limits';
 import {
-  createFinderFixture,
   createFoundThreadFixture,
+  createOrgThreadFixture,
   fetchMessages,
   fetchThread,
   postMessage,
 } from '@tapsake/dev/testing/chatFixtures';
-import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
 import { openTestSocket } from '@tapsake/dev/testing/openTestSocket';
-import { createMemberFixture, createOrgFixture } from '@tapsake/dev/testing/orgFixtures';
+import { createMemberFixture } from '@tapsake/dev/testing/orgFixtures';
 import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 import { waitUntil } from '@tapsake/dev/testing/waitUntil';
@@ -70,12 +69,8 @@ describe('authorization', () => {
   });
 
   test('stops delivering to an Admin who becomes a Member', async () => {
-    const org = await createOrgFixture(server);
+    const { org, finder, threadId } = await createOrgThreadFixture(server);
     const admin = await createMemberFixture(server, org, { role: 'admin' });
-    const { finder, threadId } = await createFinderFixture(
-      server,
-      await createItemFixture(server, { org }),
-    );
     const ownerSocket = await openTestSocket(server, org.owner);
     const adminSocket = await openTestSocket(server, admin);
 
@@ -196,9 +191,9 @@ describe('limits', () => {
 });
 
 describe('with the chat client', () => {
-  function connectClient(t, { token }) {
+  function connectClient(testContext, { token }) {
     const client = createSocketClient({ serverUrl: server.url, token });
-    t.after(client.disconnect);
+    testContext.after(client.disconnect);
     client.connect();
     return client;
   }
@@ -210,21 +205,21 @@ describe('with the chat client', () => {
     return store;
   }
 
-  test('catches up on more messages than one batch holds', async (t) => {
+  test('catches up on more messages than one batch holds', async (testContext) => {
     const { owner, finder, threadId } = await createFoundThreadFixture(server);
     const emptyThread = await fetchThread(finder, threadId);
     for (let index = 0; index < 45; index++) await postMessage(owner, threadId);
 
-    const { getState } = createFollowedStore(connectClient(t, finder), emptyThread);
+    const { getState } = createFollowedStore(connectClient(testContext, finder), emptyThread);
     await waitUntil(() => getState().messages.length === 45);
 
     assert.deepEqual(getState().messages, await fetchMessages(finder, threadId));
   });
 
-  test('receives a message that was published while the event listener was disconnected', async (t) => {
+  test('receives a message that was published while the event listener was disconnected', async (testContext) => {
     const { owner, finder, threadId } = await createFoundThreadFixture(server);
     const { getState } = createFollowedStore(
-      connectClient(t, finder),
+      connectClient(testContext, finder),
       await fetchThread(finder, threadId),
     );
     await postMessage(owner, threadId);

@@ -19,7 +19,7 @@ import { setUpDeployment } from './support/setUpDeployment.ts';
 
 const PROGRESS_TIMEOUT_MS = 90_000;
 
-const { pool, smtp, startInstance, waitForJobs } = await setUpDeployment();
+const { pool, smtp, startInstance, waitForJobs, dropServerConnections } = await setUpDeployment();
 // Both migrate the empty database at the same time.
 const [firstInstance, secondInstance] = await Promise.all([startInstance(), startInstance()]);
 
@@ -99,11 +99,12 @@ describe('faults during writes', () => {
     };
   }
 
-  function connectOwner(t, instance, { owner, ownerStore }) {
+  function connectOwner(testContext, instance, { owner, ownerStore }) {
     const client = createSocketClient({ serverUrl: instance.url, token: owner.token });
-    t.after(client.disconnect);
+    testContext.after(client.disconnect);
     followThread(client, ownerStore);
     client.connect();
+    return client;
   }
 
   /** Resends each message until it is acknowledged, and never after that. */
@@ -137,33 +138,32 @@ describe('faults during writes', () => {
     assert.deepEqual(listDeliveredIds(), messageIds);
   }
 
-  test('keeps each message once when every database connection is dropped', async (t) => {
+  test('keeps each message once when every database connection is dropped', async (testContext) => {
     const workloads = await Array.fromAsync({ length: 5 }, () => createWorkload(30));
-    workloads.forEach((workload) => connectOwner(t, secondInstance, workload));
+    workloads.forEach((workload) => connectOwner(testContext, secondInstance, workload));
 
     const writes = workloads.map((workload) => sendMessages(workload, () => firstInstance));
     await waitForAcknowledgements(workloads[0], 5);
-    await pool.query(
-      `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-       WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`,
-    );
+    await dropServerConnections();
     await Promise.all(writes);
 
     await Promise.all(workloads.map(assertStoredAndDeliveredOnce));
   });
 
   // This test is last because it kills `firstInstance`.
-  test('keeps each of 1,000 messages once when an instance is killed', async (t) => {
+  test('keeps each of 1,000 messages once when an instance is killed', async (testContext) => {
     let instance = firstInstance;
     const workloads = await Array.fromAsync({ length: 10 }, () => createWorkload(100));
-    workloads.forEach((workload) => connectOwner(t, instance, workload));
+    const clients = workloads.map((workload) => connectOwner(testContext, instance, workload));
 
     const writes = workloads.map((workload) => sendMessages(workload, () => instance));
     await waitForAcknowledgements(workloads[0], 30);
     instance = secondInstance;
     await firstInstance.stop('SIGKILL');
+    // They would keep reconnecting to a port that the system can assign to another test.
+    clients.forEach((client) => client.disconnect());
     await Promise.all(writes);
-    workloads.forEach((workload) => connectOwner(t, secondInstance, workload));
+    workloads.forEach((workload) => connectOwner(testContext, secondInstance, workload));
 
     await Promise.all(workloads.map(assertStoredAndDeliveredOnce));
   });

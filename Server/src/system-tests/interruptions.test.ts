@@ -5,28 +5,18 @@ import { beforeEach, describe, test } from 'node:test';
 import { buildUploadForm, createImageFixture } from '@tapsake/dev/testing/fileFixtures';
 import { createLostItemFixture } from '@tapsake/dev/testing/finderFixtures';
 import { runDelayedJobs } from '@tapsake/dev/testing/jobHelpers';
+import { listFiles } from '@tapsake/dev/testing/listFiles';
+import { acquireLock, waitForBlockedStatements } from '@tapsake/dev/testing/lockHelpers';
 import { createOrgFixture } from '@tapsake/dev/testing/orgFixtures';
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 import { waitUntil } from '@tapsake/dev/testing/waitUntil';
 
 import { enqueueNotificationEmail } from '../features/notifications/enqueueNotification.ts';
 import { enqueueJob } from '../jobs/enqueueJob.ts';
-import { listFiles } from './support/listFiles.ts';
 import { setUpDeployment } from './support/setUpDeployment.ts';
 
-const { pool, smtp, fileStorageDirectory, startInstance, waitForJobs } = await setUpDeployment();
-
-/** Blocks the server's statements on the rows or the table that `lockSql` locks. */
-async function acquireLock(lockSql) {
-  const client = await pool.connect();
-  await client.query(`BEGIN; ${lockSql}`);
-  const blockedSql = 'SELECT pid FROM pg_stat_activity WHERE $1 = ANY (pg_blocking_pids(pid))';
-  return {
-    waitForBlockedPid: () =>
-      waitUntil(async () => (await pool.query(blockedSql, [client.processID])).rows[0]?.pid),
-    release: () => client.release(true),
-  };
-}
+const { pool, smtp, fileStorageDirectory, startInstance, waitForJobs, dropServerConnections } =
+  await setUpDeployment();
 
 function enqueueEmailTo(user) {
   return enqueueNotificationEmail(pool, {
@@ -40,9 +30,9 @@ function enqueueEmailTo(user) {
 
 /** Resolves when a job that emails `user` is running and waits for the returned lock. */
 async function startBlockedEmailJob(user) {
-  const lock = await acquireLock('LOCK TABLE notification_preferences');
+  const lock = await acquireLock(pool, 'LOCK TABLE notification_preferences');
   await enqueueEmailTo(user);
-  await lock.waitForBlockedPid();
+  await waitForBlockedStatements(lock.transaction);
   return lock;
 }
 
@@ -63,9 +53,9 @@ describe('SIGTERM', () => {
   test('finishes a request in progress', async () => {
     const instance = await startInstance();
     const { owner, item } = await createLostItemFixture(instance);
-    const lock = await acquireLock('SELECT FROM items FOR UPDATE');
+    using lock = await acquireLock(pool, 'SELECT FROM items FOR UPDATE');
     const request = owner.client.patch(`/api/items/${item.id}`, { name: 'Blue backpack' });
-    await lock.waitForBlockedPid();
+    await waitForBlockedStatements(lock.transaction);
 
     const exitCode = await terminateWhileBlocked(instance, lock);
 
@@ -76,7 +66,7 @@ describe('SIGTERM', () => {
   test('finishes a job in progress', async () => {
     const instance = await startInstance();
     const user = await createUserFixture(instance);
-    const lock = await startBlockedEmailJob(user);
+    using lock = await startBlockedEmailJob(user);
 
     const exitCode = await terminateWhileBlocked(instance, lock);
 
@@ -95,6 +85,8 @@ describe('recovery', () => {
 
   async function replaceKilledInstance(lock) {
     await instance.stop('SIGKILL');
+    // A statement that it had already sent could still record a heartbeat or lock a job.
+    await waitUntil(async () => (await dropServerConnections()) === 0);
     lock.release();
     await recoverAbandonedJobs();
     instance = await startInstance();
@@ -102,7 +94,7 @@ describe('recovery', () => {
 
   test('runs a job again that a killed instance was running', async () => {
     const user = await createUserFixture(instance);
-    const lock = await startBlockedEmailJob(user);
+    using lock = await startBlockedEmailJob(user);
 
     await replaceKilledInstance(lock);
     await waitForJobs();
@@ -112,10 +104,10 @@ describe('recovery', () => {
 
   test('deletes the files of an upload that a killed instance was storing', async () => {
     const { owner, item } = await createLostItemFixture(instance);
-    const lock = await acquireLock('LOCK TABLE files IN SHARE MODE');
+    using lock = await acquireLock(pool, 'LOCK TABLE files IN SHARE MODE');
     const form = buildUploadForm(await createImageFixture(), 'photo.jpg');
     const upload = assert.rejects(owner.client.put(`/api/items/${item.id}/photo`, form));
-    await lock.waitForBlockedPid();
+    await waitForBlockedStatements(lock.transaction);
 
     await replaceKilledInstance(lock);
     await upload;
@@ -130,7 +122,7 @@ describe('recovery', () => {
 
   test('serves other requests while more exports are stalled than the pool has connections', async () => {
     const { id, owner } = await createOrgFixture(instance);
-    const lock = await acquireLock('LOCK TABLE checkouts');
+    using lock = await acquireLock(pool, 'LOCK TABLE checkouts');
     const exports = Array.from({ length: 15 }, () =>
       owner.client.get(`/api/orgs/${id}/exports/checkouts`),
     );
@@ -147,8 +139,8 @@ describe('recovery', () => {
 
   test('keeps running jobs when a connection drops while it records a job’s result', async () => {
     const user = await createUserFixture(instance);
-    const jobLock = await startBlockedEmailJob(user);
-    const resultLock = await acquireLock('LOCK TABLE graphile_worker.jobs IN SHARE MODE');
+    using jobLock = await startBlockedEmailJob(user);
+    using resultLock = await acquireLock(pool, 'LOCK TABLE graphile_worker.jobs IN SHARE MODE');
     jobLock.release();
 
     await waitUntil(async () => {

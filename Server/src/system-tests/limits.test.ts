@@ -13,11 +13,11 @@ import {
   postMessage,
 } from '@tapsake/dev/testing/chatFixtures';
 import { buildUploadForm, PDF_FIXTURE } from '@tapsake/dev/testing/fileFixtures';
+import { listFiles } from '@tapsake/dev/testing/listFiles';
 import { openTestSocket } from '@tapsake/dev/testing/openTestSocket';
 import { createOrgFixture } from '@tapsake/dev/testing/orgFixtures';
 import { waitUntil } from '@tapsake/dev/testing/waitUntil';
 
-import { listFiles } from './support/listFiles.ts';
 import { setUpDeployment } from './support/setUpDeployment.ts';
 import { startUpload } from './support/startUpload.ts';
 
@@ -129,8 +129,9 @@ describe('a client that stops', () => {
   });
 
   test('drops a socket whose client does not read its events', async () => {
-    for (let index = 0; index < 20; index++)
+    for (let index = 0; index < 20; index++) {
       await postMessage(owner, threadId, '語'.repeat(limits.MAX_MESSAGE_LENGTH));
+    }
     const { socket, sendEvent, waitForCloseCode } = await openTestSocket(instance, owner);
 
     socket.pause();
@@ -163,7 +164,7 @@ describe('a file directory that cannot be written', () => {
   }
 
   test('leaves no record or partial file when the space runs out during a write', async () => {
-    await assertAttachmentIsRejected(await startInstance({ fileSizeLimit: 100 }));
+    await assertAttachmentIsRejected(await startInstance({ maxFileBlockCount: 100 }));
 
     assert.equal(await countFiles(), 0);
   });

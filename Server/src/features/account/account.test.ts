@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
-import { readdir } from 'node:fs/promises';
 import { describe, test } from 'node:test';
 
 import { createSubscriberFixture, listPayPalStatuses } from '@tapsake/dev/testing/billingFixtures';
 import { buildUploadForm, createImageFixture } from '@tapsake/dev/testing/fileFixtures';
 import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
+import { listFiles } from '@tapsake/dev/testing/listFiles';
+import { createLoanFixture } from '@tapsake/dev/testing/loanFixtures';
 import { createMemberFixture, createOrgFixture } from '@tapsake/dev/testing/orgFixtures';
+import { createHeldItemFixture } from '@tapsake/dev/testing/orgHelpers';
 import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
 import {
   createUserFixture,
@@ -26,9 +28,7 @@ async function hasAccount(user: UserFixture) {
 }
 
 async function countStoredFiles() {
-  const { fileStorageDirectory } = server.context.config;
-  const entries = await readdir(fileStorageDirectory, { recursive: true, withFileTypes: true });
-  return entries.filter((entry) => entry.isFile()).length;
+  return (await listFiles(server.context.config.fileStorageDirectory)).length;
 }
 
 describe('a profile change', () => {
@@ -117,15 +117,7 @@ describe('account deletion', () => {
   });
 
   test('shows "Deleted user" to the lender of an item that the user borrowed', async () => {
-    const lender = await createUserFixture(server);
-    const borrower = await createUserFixture(server);
-    const item = await createItemFixture(server, { owner: lender });
-    await executeStatement(
-      server.pool,
-      `INSERT INTO loans (id, item_id, lender_user_id, borrower_user_id, due_at, time_zone)
-       VALUES (gen_random_uuid(), $1, $2, $3, '2027-05-12', 'UTC')`,
-      [item.id, lender.id, borrower.id],
-    );
+    const { lender, borrower, item } = await createLoanFixture(server);
 
     await deleteAccount(borrower);
 
@@ -136,13 +128,7 @@ describe('account deletion', () => {
   test('closes the open checkouts of the user', async () => {
     const org = await createOrgFixture(server);
     const member = await createMemberFixture(server, org);
-    const item = await createItemFixture(server, { org });
-    await executeStatement(
-      server.pool,
-      `INSERT INTO checkouts (id, org_id, item_id, item_name, holder_user_id, checkout_method)
-       VALUES (gen_random_uuid(), $1, $2, $3, $4, 'tag')`,
-      [org.id, item.id, item.name, member.id],
-    );
+    const item = await createHeldItemFixture(server, org, member);
 
     await deleteAccount(member);
 

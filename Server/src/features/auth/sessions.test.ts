@@ -35,10 +35,6 @@ function signIn(email: string, password = FIXTURE_PASSWORD, client = createHttpC
   return client.post('/api/sessions', { email, password });
 }
 
-async function signInRepeatedly(count: number, email: string, password: string) {
-  for (let index = 0; index < count; index += 1) await signIn(email, password);
-}
-
 async function isTokenValid(token: string) {
   return (await createHttpClient(server, token).get('/api/account')).status === 200;
 }
@@ -103,7 +99,8 @@ describe('sign-in', () => {
 
   test('is rate-limited after repeated failures for one email', async () => {
     const user = await createUserFixture(server);
-    await signInRepeatedly(SIGN_IN_FAILURES_BY_EMAIL.maxCount, user.email, 'wrong-password');
+    await exhaustRateLimit(server, SIGN_IN_FAILURES_BY_EMAIL, user.email, { remainingCount: 1 });
+    await signIn(user.email, 'wrong-password');
 
     const response = await signIn(user.email);
 
@@ -112,7 +109,8 @@ describe('sign-in', () => {
 
   test('counts no success toward the rate limit', async () => {
     const user = await createUserFixture(server);
-    await signInRepeatedly(SIGN_IN_FAILURES_BY_EMAIL.maxCount, user.email, FIXTURE_PASSWORD);
+    await exhaustRateLimit(server, SIGN_IN_FAILURES_BY_EMAIL, user.email, { remainingCount: 1 });
+    await signIn(user.email);
 
     const response = await signIn(user.email);
 

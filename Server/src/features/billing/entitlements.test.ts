@@ -8,7 +8,7 @@ import {
 } from '@tapsake/dev/testing/billingFixtures';
 import { createFinderFixture, fetchMessages, postMessage } from '@tapsake/dev/testing/chatFixtures';
 import { createBrowserClient } from '@tapsake/dev/testing/finderFixtures';
-import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
+import { createItemFixture, createItemFixtures } from '@tapsake/dev/testing/itemFixtures';
 import { createOrgFixture } from '@tapsake/dev/testing/orgFixtures';
 import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
@@ -26,10 +26,6 @@ async function createLapsedUser(plan = 'pro') {
   clock.setTime(user.paidUntil);
   await subscriptions.failPayment(user.subscriptionId);
   return user;
-}
-
-function createItems(itemCount, options) {
-  return Promise.all(Array.from({ length: itemCount }, () => createItemFixture(server, options)));
 }
 
 function checkTagCapacity(user) {
@@ -56,7 +52,7 @@ test('Pro does not include Business', async () => {
 
 test('the tags of an organization use no personal quota', async () => {
   const owner = await createUserFixture(server);
-  await createItems(3, { org: await createOrgFixture(server, { owner }) });
+  await createItemFixtures(server, 3, { org: await createOrgFixture(server, { owner }) });
 
   const check = checkTagCapacity(owner);
 
@@ -136,7 +132,7 @@ describe('choosing Free', () => {
 
   test('applies the Free limit', async () => {
     const owner = await createLapsedUser();
-    await createItems(3, { owner });
+    await createItemFixtures(server, 3, { owner });
 
     await owner.client.put('/api/billing/free-plan');
 
@@ -145,7 +141,7 @@ describe('choosing Free', () => {
 
   test('deletes no item above the Free limit', async () => {
     const owner = await createLapsedUser();
-    await createItems(5, { owner });
+    await createItemFixtures(server, 5, { owner });
 
     await owner.client.put('/api/billing/free-plan');
 

@@ -4,9 +4,10 @@ import { afterEach, describe, test } from 'node:test';
 
 import { restoreFakeSubscriptions } from '@tapsake/dev/seed/restoreFakeSubscriptions';
 import {
+  assertBillingSummary,
   createSubscriberFixture,
-  fetchBillingSummary,
   listPayPalStatuses,
+  postApproval,
   purchasePlan,
   requestApproval,
 } from '@tapsake/dev/testing/billingFixtures';
@@ -19,14 +20,6 @@ const server = await setUpTestServer();
 const { payPal } = server;
 server.context.logger.level = 'silent';
 afterEach(() => payPal.setFault(null));
-
-function postApproval(user, plan, id = randomUUID()) {
-  return user.client.post('/api/billing/approvals', { id, plan });
-}
-
-async function assertBilling(user, expected) {
-  assert.partialDeepStrictEqual(await fetchBillingSummary(user), expected);
-}
 
 describe('purchase', () => {
   test('lists the prices that PayPal charges', async () => {
@@ -46,7 +39,7 @@ describe('purchase', () => {
 
     await purchasePlan(server, user, 'pro');
 
-    await assertBilling(user, {
+    await assertBillingSummary(user, {
       plan: 'pro',
       planStatus: 'active',
       paidUntil: '2027-02-28T12:00:00.000Z',
@@ -60,7 +53,7 @@ describe('purchase', () => {
     const response = await user.client.get(`${returnUrl}?subscription_id=${subscriptionId}`);
 
     assert.equal(response.status, 200);
-    await assertBilling(user, { plan: 'free' });
+    await assertBillingSummary(user, { plan: 'free' });
   });
 
   test('grants nothing while an ACTIVE subscription has no payment', async () => {
@@ -91,7 +84,7 @@ describe('purchase', () => {
     await payPal.grantApproval(approvalUrl, { isPaymentDeclined: true });
 
     assert.deepEqual(listPayPalStatuses(server, user), ['CANCELLED']);
-    await assertBilling(user, { plan: 'free', planStatus: 'active' });
+    await assertBillingSummary(user, { plan: 'free', planStatus: 'active' });
   });
 
   test('creates one subscription for a repeated request id', async () => {
@@ -112,112 +105,6 @@ describe('purchase', () => {
     const response = await otherUser.client.get(`/api/billing/subscriptions/${subscriptionId}`);
 
     assert.equal(response.status, 404);
-  });
-});
-
-describe('plan change', () => {
-  test('starts a paid Business period on an upgrade', async () => {
-    server.clock.setTime('2027-03-01T12:00:00Z');
-    const user = await createSubscriberFixture(server, 'pro');
-    server.clock.setTime('2027-03-20T12:00:00Z');
-
-    await purchasePlan(server, user, 'business');
-
-    await assertBilling(user, { plan: 'business', paidUntil: '2027-04-20T12:00:00.000Z' });
-  });
-
-  test('cancels Pro once an upgrade is paid', async () => {
-    const user = await createSubscriberFixture(server, 'pro');
-
-    await purchasePlan(server, user, 'business');
-
-    assert.deepEqual(listPayPalStatuses(server, user), ['CANCELLED', 'ACTIVE']);
-  });
-
-  test('keeps Pro when the payment of an upgrade is declined', async () => {
-    const user = await createSubscriberFixture(server, 'pro');
-    const { approvalUrl } = await requestApproval(user, 'business');
-
-    await payPal.grantApproval(approvalUrl, { isPaymentDeclined: true });
-
-    await assertBilling(user, { plan: 'pro', planStatus: 'active', paidUntil: user.paidUntil });
-    assert.deepEqual(listPayPalStatuses(server, user), ['ACTIVE', 'CANCELLED']);
-  });
-
-  test('does not defer the payment of an upgrade from a cancelled plan', async () => {
-    const user = await createSubscriberFixture(server, 'pro');
-    await user.client.delete('/api/billing/subscription');
-
-    const subscriptionId = await purchasePlan(server, user, 'business');
-
-    const { lastPayment } = payPal.subscriptions.requireSubscription(subscriptionId);
-    assert.equal(lastPayment.amount.value, '19.0');
-  });
-
-  test('does not apply an unapproved upgrade', async () => {
-    const user = await createSubscriberFixture(server, 'pro');
-    await requestApproval(user, 'business');
-
-    const response = await user.client.post('/api/billing/sync');
-
-    assert.equal(response.data.plan, 'pro');
-  });
-
-  test('keeps Business for the paid period after a downgrade', async () => {
-    const user = await createSubscriberFixture(server, 'business');
-
-    await purchasePlan(server, user, 'pro');
-
-    await assertBilling(user, { plan: 'business', scheduledPlan: 'pro' });
-  });
-
-  test('applies a downgrade with the next payment', async () => {
-    const user = await createSubscriberFixture(server, 'business');
-    await purchasePlan(server, user, 'pro');
-    server.clock.setTime(user.paidUntil);
-
-    await payPal.subscriptions.collectPayment(user.subscriptionId);
-
-    await assertBilling(user, { plan: 'pro', scheduledPlan: null });
-  });
-
-  test('withdraws a downgrade without a new payment', async () => {
-    const user = await createSubscriberFixture(server, 'business');
-    await purchasePlan(server, user, 'pro');
-
-    await purchasePlan(server, user, 'business');
-
-    await assertBilling(user, { plan: 'business', scheduledPlan: null });
-    assert.deepEqual(listPayPalStatuses(server, user), ['ACTIVE']);
-  });
-
-  test('rejects the plan that is already billed', async () => {
-    const user = await createSubscriberFixture(server, 'pro');
-
-    const response = await postApproval(user, 'pro');
-
-    assert.equal(response.data.error.code, 'PLAN_ALREADY_ACTIVE');
-    assert.deepEqual(listPayPalStatuses(server, user), ['ACTIVE']);
-  });
-
-  test('leaves one subscription billing when two approvals race', async () => {
-    const user = await createUserFixture(server);
-    const approvals = [await requestApproval(user, 'pro'), await requestApproval(user, 'business')];
-
-    await Promise.all(approvals.map(({ approvalUrl }) => payPal.grantApproval(approvalUrl)));
-
-    assert.deepEqual(listPayPalStatuses(server, user).sort(), ['ACTIVE', 'CANCELLED']);
-  });
-
-  test('replaces a past-due subscription with a new purchase', async () => {
-    const user = await createSubscriberFixture(server, 'business');
-    server.clock.setTime(user.paidUntil);
-    await payPal.subscriptions.failPayment(user.subscriptionId);
-
-    await purchasePlan(server, user, 'pro');
-
-    await assertBilling(user, { plan: 'pro', planStatus: 'active' });
-    assert.deepEqual(listPayPalStatuses(server, user), ['CANCELLED', 'ACTIVE']);
   });
 });
 
@@ -253,7 +140,7 @@ describe('cancellation', () => {
 
     const { startAt } = payPal.subscriptions.requireSubscription(subscriptionId);
     assert.equal(startAt.toISOString(), user.paidUntil);
-    await assertBilling(user, { planStatus: 'active', paidUntil: user.paidUntil });
+    await assertBillingSummary(user, { planStatus: 'active', paidUntil: user.paidUntil });
   });
 
   test('works for a seeded user', async () => {
@@ -276,7 +163,7 @@ describe('PayPal failure', () => {
     const response = await postApproval(user, 'pro');
 
     assert.match(response.data.error.message, /Please try again/);
-    await assertBilling(user, { plan: 'free' });
+    await assertBillingSummary(user, { plan: 'free' });
   });
 
   test('a rejected downgrade leaves the plan unchanged', async () => {
@@ -286,7 +173,7 @@ describe('PayPal failure', () => {
     const response = await postApproval(user, 'pro');
 
     assert.equal(response.data.error.code, 'PAYPAL_UNAVAILABLE');
-    await assertBilling(user, { plan: 'business', scheduledPlan: null });
+    await assertBillingSummary(user, { plan: 'business', scheduledPlan: null });
   });
 
   test('a rejected cancellation leaves the plan active', async () => {
@@ -296,6 +183,6 @@ describe('PayPal failure', () => {
     const response = await user.client.delete('/api/billing/subscription');
 
     assert.equal(response.data.error.code, 'PAYPAL_UNAVAILABLE');
-    await assertBilling(user, { planStatus: 'active' });
+    await assertBillingSummary(user, { planStatus: 'active' });
   });
 });

@@ -8,24 +8,22 @@ import {
   createFoundThreadFixture,
   fetchMessages,
   fetchThread,
+  PDF_ATTACHMENT,
   postAttachment,
   postMessage,
+  putReadPosition,
 } from '@tapsake/dev/testing/chatFixtures';
 import { exhaustRateLimit } from '@tapsake/dev/testing/exhaustRateLimit';
 import { createImageFixture, PDF_FIXTURE } from '@tapsake/dev/testing/fileFixtures';
 import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
-import { createMemberFixture, createOrgFixture } from '@tapsake/dev/testing/orgFixtures';
 import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
 
 import { MESSAGE_RATE_LIMIT } from './sendMessage.ts';
 
 const server = await setUpTestServer();
-const RECEIPT = { content: PDF_FIXTURE, fileName: 'Receipt.pdf' };
 
 const runConcurrently = (count, operation) => Promise.all(Array.from({ length: count }, operation));
 const listSequences = (messages) => messages.map(({ sequence }) => sequence);
-const markRead = ({ client }, threadId, sequence) =>
-  client.put(`/api/threads/${threadId}/read`, { sequence });
 
 describe('sending', () => {
   test('numbers concurrent messages without gaps', async () => {
@@ -117,7 +115,7 @@ describe('sending', () => {
 describe('attachments', () => {
   test('delivers a PDF unchanged to the other side', async () => {
     const { owner, finder, threadId } = await createFoundThreadFixture(server);
-    await postAttachment(owner, threadId, RECEIPT);
+    await postAttachment(owner, threadId, PDF_ATTACHMENT);
     const [{ attachment }] = await fetchMessages(finder, threadId);
 
     const download = await finder.client.get(attachment.url, { responseType: 'arraybuffer' });
@@ -149,24 +147,24 @@ describe('attachments', () => {
   test('stores a retried upload once', async () => {
     const { finder, threadId } = await createFoundThreadFixture(server);
     const upload = { content: PDF_FIXTURE, fileName: 'Retried.pdf', id: randomUUID() };
-    const first = await postAttachment(finder, threadId, upload);
+    const firstResponse = await postAttachment(finder, threadId, upload);
 
-    const retry = await postAttachment(finder, threadId, upload);
+    const retryResponse = await postAttachment(finder, threadId, upload);
 
-    assert.deepEqual(retry.data, first.data);
+    assert.deepEqual(retryResponse.data, firstResponse.data);
     const files = await server.pool.query(`SELECT FROM files WHERE name = 'Retried.pdf'`);
     assert.equal(files.rowCount, 1);
   });
 
   test('hides an attachment from another finder of the same item', async () => {
     const { owner, item, threadId } = await createFoundThreadFixture(server);
-    const { url } = (await postAttachment(owner, threadId, RECEIPT)).data.attachment;
+    const { url } = (await postAttachment(owner, threadId, PDF_ATTACHMENT)).data.attachment;
     const other = await createFinderFixture(server, item);
 
-    const direct = await other.finder.client.get(url);
-    const throughOwnThread = await other.finder.client.get(url.replace(threadId, other.threadId));
+    const directResponse = await other.finder.client.get(url);
+    const ownThreadResponse = await other.finder.client.get(url.replace(threadId, other.threadId));
 
-    assert.deepEqual([direct.status, throughOwnThread.status], [404, 404]);
+    assert.deepEqual([directResponse.status, ownThreadResponse.status], [404, 404]);
   });
 });
 
@@ -175,7 +173,7 @@ describe('reading', () => {
     const { owner, finder, threadId } = await createFoundThreadFixture(server);
     for (const sender of [finder, finder, owner, finder]) await postMessage(sender, threadId);
 
-    await markRead(owner, threadId, 1);
+    await putReadPosition(owner, threadId, 1);
 
     assert.equal((await fetchThread(owner, threadId)).unreadCount, 2);
     assert.deepEqual((await owner.client.get('/api/unread-messages')).data, { unreadCount: 2 });
@@ -201,101 +199,22 @@ describe('reading', () => {
     assert.equal((await fetchThread(finder, threadId)).readSequences.owner, 0);
   });
 
-  test('moves the read position neither past the last message nor back', async () => {
+  test('does not move the read position past the last message', async () => {
+    const { owner, finder, threadId } = await createFoundThreadFixture(server);
+    await postMessage(finder, threadId);
+
+    await putReadPosition(owner, threadId, 99);
+
+    assert.equal((await fetchThread(finder, threadId)).readSequences.owner, 1);
+  });
+
+  test('does not move the read position back', async () => {
     const { owner, finder, threadId } = await createFoundThreadFixture(server);
     await runConcurrently(2, () => postMessage(finder, threadId));
+    await putReadPosition(owner, threadId, 2);
 
-    await markRead(owner, threadId, 99);
-    await markRead(owner, threadId, 1);
+    await putReadPosition(owner, threadId, 1);
 
     assert.equal((await fetchThread(finder, threadId)).readSequences.owner, 2);
-  });
-});
-
-describe('notifications', () => {
-  async function createEmailedThread() {
-    const fixture = await createFoundThreadFixture(server);
-    await postMessage(fixture.finder, fixture.threadId, 'Found at café');
-    await server.waitForJobs();
-    return fixture;
-  }
-
-  test('emails the first message of a finder at once', async () => {
-    const { owner } = await createEmailedThread();
-
-    const [email] = server.smtp.listEmailsTo(owner.email);
-
-    assert.equal(email.subject, 'A finder wrote about Green backpack');
-    assert.match(email.text, /Found at café/);
-  });
-
-  test('sends a push for each message of an unread burst, and one email', async () => {
-    const { owner, finder, threadId } = await createEmailedThread();
-
-    await runConcurrently(2, () => postMessage(finder, threadId));
-    await server.runDelayedJobs();
-
-    assert.equal(server.pushSender.listPushesTo(owner.id).length, 3);
-    assert.equal(server.smtp.listEmailsTo(owner.email).length, 1);
-  });
-
-  test('emails again once the previous burst was read', async () => {
-    const { owner, finder, threadId } = await createEmailedThread();
-    await markRead(owner, threadId, 1);
-
-    await postMessage(finder, threadId, 'Are you coming?');
-    await server.runDelayedJobs();
-
-    assert.match(server.smtp.listEmailsTo(owner.email)[1].text, /Are you coming\?/);
-  });
-
-  test('emails again when a message follows more than an hour later', async () => {
-    const { owner, finder, threadId } = await createEmailedThread();
-    server.clock.setTime(new Date(Date.now() + 61 * 60_000));
-
-    await postMessage(finder, threadId);
-    await server.runDelayedJobs();
-
-    assert.equal(server.smtp.listEmailsTo(owner.email).length, 2);
-  });
-
-  test('sends no email for a message that is read at once', async () => {
-    const { owner, finder, threadId } = await createEmailedThread();
-    await markRead(owner, threadId, 1);
-
-    await postMessage(finder, threadId);
-    await markRead(owner, threadId, 2);
-    await server.runDelayedJobs();
-
-    assert.equal(server.smtp.listEmailsTo(owner.email).length, 1);
-  });
-
-  test('stores the message while SMTP is down, and emails it when SMTP returns', async () => {
-    server.smtp.setAvailable(false);
-    const { owner, threadId } = await createEmailedThread();
-
-    server.smtp.setAvailable(true);
-    await server.runDelayedJobs();
-
-    assert.equal((await fetchMessages(owner, threadId)).length, 1);
-    assert.equal(server.smtp.listEmailsTo(owner.email).length, 1);
-  });
-
-  test('notifies the managers of an organization and not its members', async () => {
-    const org = await createOrgFixture(server);
-    const admin = await createMemberFixture(server, org, { role: 'admin' });
-    const member = await createMemberFixture(server, org);
-    const { finder, threadId } = await createFinderFixture(
-      server,
-      await createItemFixture(server, { org }),
-    );
-
-    await postMessage(finder, threadId);
-    await server.waitForJobs();
-
-    const pushCounts = [org.owner, admin, member].map(
-      ({ id }) => server.pushSender.listPushesTo(id).length,
-    );
-    assert.deepEqual(pushCounts, [1, 1, 0]);
   });
 });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
-import { postAttachment, postMessage } from '@tapsake/dev/testing/chatFixtures';
+import { PDF_ATTACHMENT, postAttachment, postMessage } from '@tapsake/dev/testing/chatFixtures';
 import { createHttpClient } from '@tapsake/dev/testing/createHttpClient';
 import {
   buildUploadForm,
@@ -21,7 +21,6 @@ import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 
 const server = await setUpTestServer();
-const RECEIPT = { content: PDF_FIXTURE, fileName: 'Receipt.pdf' };
 
 /** Returns an array that collects the headers and body of each later response. */
 function recordResponses(...clients) {
@@ -68,7 +67,7 @@ async function recordConversation() {
 
   await owner.client.put(`/api/threads/${threadId}/read`, { sequence: 1 });
   await postMessage(owner, threadId, 'On my way');
-  await postAttachment(owner, threadId, RECEIPT);
+  await postAttachment(owner, threadId, PDF_ATTACHMENT);
   await server.runDelayedJobs();
   await owner.client.put(`/api/threads/${threadId}/block`);
 

@@ -2,18 +2,17 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 
-import { PAGE_SIZE } from '@tapsake/data/limits';
-import { orgPageSchema, orgSummarySchema, sitePageSchema } from '@tapsake/data/orgs/schemas';
+import { orgSummarySchema } from '@tapsake/data/orgs/schemas';
 import { insertRow } from '@tapsake/dev/seed/seedHelpers';
-import { createItemFixture, fetchItem } from '@tapsake/dev/testing/itemFixtures';
+import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
 import {
   createMemberFixture,
   createMembershipFixture,
   createOrgFixture,
-  createSiteFixture,
 } from '@tapsake/dev/testing/orgFixtures';
 import {
   createHeldItemFixture,
+  fetchOrgs,
   lapseOrgPlan,
   listActivitySentences,
 } from '@tapsake/dev/testing/orgHelpers';
@@ -21,15 +20,6 @@ import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 
 const server = await setUpTestServer();
-
-async function listOrgs(user) {
-  return orgPageSchema.parse((await user.client.get('/api/orgs')).data).orgs;
-}
-
-async function listSites(org, params = {}) {
-  const response = await org.owner.client.get(`/api/orgs/${org.id}/sites`, { params });
-  return sitePageSchema.parse(response.data).sites;
-}
 
 describe('creating an organization', () => {
   const buildRequest = () => ({ id: randomUUID(), name: 'Acme', timeZone: 'Europe/London' });
@@ -41,7 +31,7 @@ describe('creating an organization', () => {
 
     assert.equal(response.status, 201);
     assert.partialDeepStrictEqual(response.data, { name: 'Acme', role: 'owner', ownerId: user.id });
-    assert.deepEqual(await listOrgs(user), [response.data]);
+    assert.deepEqual(await fetchOrgs(user), [response.data]);
   });
 
   test('requires the Business plan', async () => {
@@ -50,7 +40,7 @@ describe('creating an organization', () => {
     const response = await user.client.post('/api/orgs', buildRequest());
 
     assert.equal(response.data.error.code, 'PLAN_REQUIRED');
-    assert.deepEqual(await listOrgs(user), []);
+    assert.deepEqual(await fetchOrgs(user), []);
   });
 
   test('stores a repeated request once', async () => {
@@ -71,7 +61,7 @@ describe('creating an organization', () => {
     const response = await user.client.post('/api/orgs', { ...buildRequest(), id: org.id });
 
     assert.equal(response.data.error.code, 'ID_ALREADY_USED');
-    assert.deepEqual(await listOrgs(user), []);
+    assert.deepEqual(await fetchOrgs(user), []);
   });
 });
 
@@ -82,7 +72,7 @@ describe('changing an organization', () => {
 
     await org.owner.client.patch(`/api/orgs/${org.id}`, changes);
 
-    assert.partialDeepStrictEqual(await listOrgs(org.owner), [changes]);
+    assert.partialDeepStrictEqual(await fetchOrgs(org.owner), [changes]);
     assert.deepEqual(await listActivitySentences(org), [
       'Olivia Owner renamed the organization to Acme and set its time zone to America/New York',
     ]);
@@ -104,13 +94,13 @@ describe('changing an organization', () => {
     test(`rejects ${method} /api/orgs/:orgId${path} from an Admin`, async () => {
       const org = await createOrgFixture(server);
       const admin = await createMemberFixture(server, org, { role: 'admin' });
-      const expectedOrgs = await listOrgs(org.owner);
+      const expectedOrgs = await fetchOrgs(org.owner);
 
       const data = { name: 'Acme', userId: admin.id, allowPlanLapse: true };
       const response = await admin.client({ method, url: `/api/orgs/${org.id}${path}`, data });
 
       assert.equal(response.status, 403);
-      assert.deepEqual(await listOrgs(org.owner), expectedOrgs);
+      assert.deepEqual(await fetchOrgs(org.owner), expectedOrgs);
     });
   }
 
@@ -120,7 +110,7 @@ describe('changing an organization', () => {
 
     await lapseOrgPlan(server, org);
 
-    assert.partialDeepStrictEqual(await listOrgs(member), [{ isPlanLapsed: true }]);
+    assert.partialDeepStrictEqual(await fetchOrgs(member), [{ isPlanLapsed: true }]);
   });
 
   test('frees the tags of a deleted organization', async () => {
@@ -132,7 +122,7 @@ describe('changing an organization', () => {
 
     const response = await member.client.post('/api/tags', { uid: item.tagUid, chip: 'ntag213' });
     assert.equal(response.status, 201);
-    assert.deepEqual(await listOrgs(member), []);
+    assert.deepEqual(await fetchOrgs(member), []);
   });
 });
 
@@ -147,7 +137,7 @@ describe('handing over', () => {
     const response = await handOver(org, { userId: newOwner.id });
 
     assert.partialDeepStrictEqual(response.data, { role: 'admin', ownerId: newOwner.id });
-    assert.partialDeepStrictEqual(await listOrgs(newOwner), [{ role: 'owner' }]);
+    assert.partialDeepStrictEqual(await fetchOrgs(newOwner), [{ role: 'owner' }]);
   });
 
   test('rejects a new Owner without Business by default', async () => {
@@ -157,7 +147,7 @@ describe('handing over', () => {
     const response = await handOver(org, { userId: member.id });
 
     assert.equal(response.data.error.code, 'HANDOVER_LAPSES_PLAN');
-    assert.partialDeepStrictEqual(await listOrgs(org.owner), [{ role: 'owner' }]);
+    assert.partialDeepStrictEqual(await fetchOrgs(org.owner), [{ role: 'owner' }]);
   });
 
   test('lapses the organization with allowPlanLapse', async () => {
@@ -176,7 +166,7 @@ describe('handing over', () => {
     const response = await handOver(org, { userId: otherUser.id });
 
     assert.equal(response.data.error.code, 'MEMBER_NOT_FOUND');
-    assert.deepEqual(await listOrgs(otherUser), []);
+    assert.deepEqual(await fetchOrgs(otherUser), []);
   });
 
   test('accepts one of two concurrent handovers', async () => {
@@ -220,95 +210,5 @@ describe('the summary', () => {
 
     assert.equal(summary.overdueInspectionCount, 1);
     assert.equal(summary.dueSoonInspectionCount, 2);
-  });
-});
-
-describe('sites', () => {
-  function createSite(user, org, fields = {}) {
-    const site = { id: randomUUID(), name: 'Van 2', kind: 'van', ...fields };
-    return user.client.post(`/api/orgs/${org.id}/sites`, site);
-  }
-
-  test('stores a repeated request once', async () => {
-    const org = await createOrgFixture(server);
-    const { data: site } = await createSite(org.owner, org);
-
-    const response = await createSite(org.owner, org, site);
-
-    assert.equal(response.status, 201);
-    assert.deepEqual(await listSites(org), [site]);
-    assert.deepEqual(await listActivitySentences(org), ['Olivia Owner added Van 2 to the sites']);
-  });
-
-  test('rejects a site from a Member', async () => {
-    const org = await createOrgFixture(server);
-
-    const response = await createSite(await createMemberFixture(server, org), org);
-
-    assert.equal(response.status, 403);
-    assert.deepEqual(await listSites(org), []);
-  });
-
-  test('rejects a name that differs from another only in case and spacing', async () => {
-    const org = await createOrgFixture(server);
-    await createSiteFixture(server, org, { name: 'Van 2' });
-
-    const response = await createSite(org.owner, org, { name: ' van  2' });
-
-    assert.equal(response.data.error.code, 'SITE_NAME_ALREADY_USED');
-    assert.equal((await listSites(org)).length, 1);
-  });
-
-  test('renames a site to another case of its own name', async () => {
-    const org = await createOrgFixture(server);
-    const site = await createSiteFixture(server, org, { name: 'yard' });
-
-    await org.owner.client.patch(`/api/orgs/${org.id}/sites/${site.id}`, { name: 'Yard' });
-
-    assert.partialDeepStrictEqual(await listSites(org), [{ ...site, name: 'Yard' }]);
-  });
-
-  test('sorts numbers by value across pages', async () => {
-    const org = await createOrgFixture(server);
-    const names = Array.from({ length: PAGE_SIZE + 2 }, (_, index) => `Van ${index + 1}`);
-    await Promise.all(names.map((name) => createSiteFixture(server, org, { name })));
-
-    const { data: firstPage } = await org.owner.client.get(`/api/orgs/${org.id}/sites`);
-    const sites = [...firstPage.sites, ...(await listSites(org, { cursor: firstPage.nextCursor }))];
-
-    assert.deepEqual(
-      sites.map(({ name }) => name),
-      names,
-    );
-  });
-
-  test('counts the items of each site on request', async () => {
-    const org = await createOrgFixture(server);
-    await createItemFixture(server, { org, site: await createSiteFixture(server, org) });
-
-    const sites = await listSites(org, { includeItemCount: true });
-
-    assert.partialDeepStrictEqual(sites, [{ itemCount: 1 }]);
-  });
-
-  test('keeps the items of a deleted site', async () => {
-    const org = await createOrgFixture(server);
-    const site = await createSiteFixture(server, org);
-    const item = await createItemFixture(server, { org, site });
-
-    await org.owner.client.delete(`/api/orgs/${org.id}/sites/${site.id}`);
-
-    assert.deepEqual(await listSites(org), []);
-    assert.equal((await fetchItem(org.owner, item)).siteId, null);
-  });
-
-  test('does not delete the site of another organization', async () => {
-    const [org, otherOrg] = [await createOrgFixture(server), await createOrgFixture(server)];
-    const site = await createSiteFixture(server, otherOrg);
-
-    const response = await org.owner.client.delete(`/api/orgs/${org.id}/sites/${site.id}`);
-
-    assert.equal(response.status, 404);
-    assert.equal((await listSites(otherOrg)).length, 1);
   });
 });

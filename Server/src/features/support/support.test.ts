@@ -7,14 +7,13 @@ import { MAX_MESSAGE_LENGTH, PAGE_SIZE } from '@tapsake/data/limits';
 import { supportQueuePageSchema } from '@tapsake/data/support/schemas';
 import {
   createFoundThreadFixture,
-  createThreadFixture,
+  createSupportThreadFixture,
   fetchMessages,
   postMessage,
 } from '@tapsake/dev/testing/chatFixtures';
 import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 
-import { getReplyDeadline } from './getReplyDeadline.ts';
 import { SUPPORT_THREAD_RATE_LIMIT } from './supportThreads.ts';
 
 const server = await setUpTestServer();
@@ -211,8 +210,7 @@ describe('the support queue', () => {
     const free = await createRequest({}, '2027-01-04T10:00:00Z');
     const { user } = await createRequest({ plan: 'pro' });
     for (let index = 1; index < PAGE_SIZE; index += 1) {
-      const thread = { id: randomUUID(), kind: 'support', userId: user.id, subject: 'Question' };
-      await postMessage(user, await createThreadFixture(server, thread));
+      await postMessage(user, await createSupportThreadFixture(server, user));
     }
 
     const secondPage = await fetchQueue({ cursor: (await fetchQueue()).nextCursor });
@@ -239,19 +237,4 @@ describe('the support queue', () => {
     assert.equal(response.status, 403);
     assert.deepEqual(await fetchQueuedIds(), [threadId]);
   });
-});
-
-describe('the reply deadline', () => {
-  for (const [title, sentAt, timeZone, expectedDeadline] of [
-    ['is the next day', '2027-01-05T10:30Z', 'UTC', '2027-01-06T10:30Z'],
-    ['skips the weekend after a Friday', '2027-01-08T16:00Z', 'UTC', '2027-01-11T16:00Z'],
-    ['is the end of Monday after a Saturday', '2027-01-09T02:00Z', 'UTC', '2027-01-11T23:59Z'],
-    ['is the end of Monday after a Sunday', '2027-01-10T02:00Z', 'UTC', '2027-01-11T23:59Z'],
-    ['uses the local weekday', '2027-01-08T08:00+09:00', 'Asia/Tokyo', '2027-01-11T08:00+09:00'],
-    ['follows a clock change', '2027-03-26T09:00Z', 'Europe/London', '2027-03-29T09:00+01:00'],
-  ]) {
-    test(title, () => {
-      assert.equal(getReplyDeadline(sentAt, timeZone), new Date(expectedDeadline).toISOString());
-    });
-  }
 });

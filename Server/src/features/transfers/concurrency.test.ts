@@ -1,16 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { countBlockedStatements } from '@tapsake/dev/testing/countBlockedStatements';
 import { fetchItem } from '@tapsake/dev/testing/itemFixtures';
 import { postLoan } from '@tapsake/dev/testing/loanFixtures';
+import { acquireLock, waitForBlockedStatements } from '@tapsake/dev/testing/lockHelpers';
 import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
 import {
   createTransferFixture,
   postTransferAction,
   readTransferState,
 } from '@tapsake/dev/testing/transferFixtures';
-import { waitUntil } from '@tapsake/dev/testing/waitUntil';
 
 const server = await setUpTestServer();
 
@@ -22,19 +21,14 @@ const REQUESTS_BY_ACTION = {
 
 /** Queues the requests in order behind a lock on the item, releases it and returns the statuses. */
 async function raceRequests(fixture, actions) {
-  const lockHolder = await server.pool.connect();
-  await lockHolder.query('BEGIN');
-  await lockHolder.query('SELECT FROM items WHERE id = $1 FOR UPDATE', [fixture.item.id]);
+  const lockSql = 'SELECT FROM items WHERE id = $1 FOR UPDATE';
+  using lock = await acquireLock(server.pool, lockSql, [fixture.item.id]);
   const requests = [];
-  try {
-    for (const action of actions) {
-      requests.push(REQUESTS_BY_ACTION[action](fixture));
-      await waitUntil(async () => (await countBlockedStatements(server)) >= requests.length);
-    }
-  } finally {
-    await lockHolder.query('COMMIT');
-    lockHolder.release();
+  for (const action of actions) {
+    requests.push(REQUESTS_BY_ACTION[action](fixture));
+    await waitForBlockedStatements(lock.transaction, requests.length);
   }
+  lock.release();
   return (await Promise.all(requests)).map(({ status }) => status);
 }
 

@@ -27,6 +27,13 @@ function applyToAllUsers(status: 'ok' | 403): Access {
 
 export const PUBLIC: Access = { anonymous: 'ok' };
 export const ANY_USER = applyToAllUsers('ok');
+/** For a route that reads no membership and concerns only the caller's account. */
+export const OWN_ACCOUNT: Access = {
+  owner: 'ok',
+  removedMember: 'ok',
+  finder: 401,
+  anonymous: 401,
+};
 export const STAFF: Access = { ...applyToAllUsers(403), staff: 'ok' };
 export const BUSINESS_USERS: Access = { ...applyToAllUsers(403), owner: 'ok', otherOrgOwner: 'ok' };
 
@@ -35,7 +42,7 @@ export const MANAGERS: Access = { ...MEMBERS, member: 403 };
 export const OWNER: Access = { ...MANAGERS, admin: 403 };
 export const RECIPIENT: Access = { ...NO_ACCESS, recipient: 'ok' };
 /** For a record that is private to the Owner's account. */
-export const OWNER_ACCOUNT: Access = { ...NO_ACCESS, owner: 'ok' };
+export const PRIVATE_TO_OWNER: Access = { ...NO_ACCESS, owner: 'ok' };
 
 export const FINDER: Access = { ...NO_ACCESS, finder: 'ok' };
 export const THREAD_PARTICIPANTS: Access = { ...FINDER, owner: 'ok', admin: 'ok' };

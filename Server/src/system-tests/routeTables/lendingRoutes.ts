@@ -4,7 +4,7 @@ import { lendItem, putReturn } from '@tapsake/dev/testing/loanFixtures';
 import { requestTransfer } from '@tapsake/dev/testing/transferFixtures';
 
 import type { Scenario } from '../support/scenario.ts';
-import { ANY_USER, MANAGERS, MEMBERS, OWNER_ACCOUNT, RECIPIENT } from './access.ts';
+import { ANY_USER, MANAGERS, MEMBERS, PRIVATE_TO_OWNER, RECIPIENT } from './access.ts';
 import type { RouteTable } from './RouteTable.ts';
 
 const dueAt = '2020-01-01';
@@ -75,7 +75,7 @@ export const LENDING_ROUTES: RouteTable = {
     body: { id: ':newId', durationDays: 7, orgId: ':orgId', borrowerName: 'Rosa' },
   },
   'DELETE /api/loan-templates/:loanTemplateId': {
-    access: OWNER_ACCOUNT,
+    access: PRIVATE_TO_OWNER,
     setUp: createLoanTemplate,
   },
   'GET /api/loan-export': { access: MANAGERS, setUp: lendToRecipient, query: { orgId: ':orgId' } },

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import type { Item } from '@tapsake/data/items/schemas';
 import { createFinderFixture } from '@tapsake/dev/testing/chatFixtures';
@@ -12,6 +12,7 @@ import {
   createSiteFixture,
 } from '@tapsake/dev/testing/orgFixtures';
 import type { TestServer } from '@tapsake/dev/testing/startTestServer';
+import { generateTagUid } from '@tapsake/dev/testing/tagFixtures';
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 
 export const IMAGE_FILE = await createImageFixture();
@@ -38,7 +39,7 @@ async function insertRecords(server: TestServer) {
     ownerEmail: org.owner.email,
     recipientId: recipient.id,
     unusedEmail: `${randomUUID()}@example.com`,
-    unusedTagUid: `04${randomBytes(6).toString('hex')}`,
+    unusedTagUid: generateTagUid(),
     variant: 'original',
     category: 'chat',
     kind: 'items',

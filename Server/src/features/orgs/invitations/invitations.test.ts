@@ -4,7 +4,7 @@ import { describe, test } from 'node:test';
 
 import { invitationPageSchema, receivedInvitationPageSchema } from '@tapsake/data/orgs/invitations';
 import { createMemberFixture, createOrgFixture } from '@tapsake/dev/testing/orgFixtures';
-import { lapseOrgPlan, listActivitySentences } from '@tapsake/dev/testing/orgHelpers';
+import { fetchOrgs, lapseOrgPlan, listActivitySentences } from '@tapsake/dev/testing/orgHelpers';
 import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 
@@ -32,10 +32,6 @@ async function listSentInvitations(org) {
 async function listReceivedInvitations(user) {
   const response = await user.client.get('/api/invitations');
   return receivedInvitationPageSchema.parse(response.data).invitations;
-}
-
-async function listOrgs(user) {
-  return (await user.client.get('/api/orgs')).data.orgs;
 }
 
 describe('inviting', () => {
@@ -127,7 +123,7 @@ describe('answering', () => {
 
     await acceptInvitation(user, invitation);
 
-    assert.partialDeepStrictEqual(await listOrgs(user), [{ id: org.id, role: 'admin' }]);
+    assert.partialDeepStrictEqual(await fetchOrgs(user), [{ id: org.id, role: 'admin' }]);
     assert.deepEqual(await listReceivedInvitations(user), []);
   });
 
@@ -146,7 +142,7 @@ describe('answering', () => {
     await user.client.post(`/api/invitations/${invitation.id}/decline`);
 
     assert.deepEqual(await listSentInvitations(org), []);
-    assert.deepEqual(await listOrgs(user), []);
+    assert.deepEqual(await fetchOrgs(user), []);
   });
 
   test('an unverified address does not learn who sent the invitation', async () => {
@@ -173,7 +169,7 @@ describe('answering', () => {
     const response = await acceptInvitation(otherUser, invitation);
 
     assert.equal(response.status, 404);
-    assert.deepEqual(await listOrgs(otherUser), []);
+    assert.deepEqual(await fetchOrgs(otherUser), []);
   });
 
   test('an expired invitation cannot be accepted', async () => {
@@ -183,7 +179,7 @@ describe('answering', () => {
     const response = await acceptInvitation(user, invitation);
 
     assert.equal(response.data.error.code, 'INVITATION_NOT_FOUND');
-    assert.deepEqual(await listOrgs(user), []);
+    assert.deepEqual(await fetchOrgs(user), []);
   });
 
   test('an invitation to a lapsed organization stays open', async () => {

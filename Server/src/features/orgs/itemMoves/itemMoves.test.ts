@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 
-import { insertRow } from '@tapsake/dev/seed/seedHelpers';
 import { createItemFixture, fetchItem } from '@tapsake/dev/testing/itemFixtures';
+import { lendItem } from '@tapsake/dev/testing/loanFixtures';
 import {
   createMemberFixture,
   createOrgFixture,
@@ -11,6 +10,7 @@ import {
 } from '@tapsake/dev/testing/orgFixtures';
 import { lapseOrgPlan, listActivitySentences } from '@tapsake/dev/testing/orgHelpers';
 import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
+import { requestTransfer } from '@tapsake/dev/testing/transferFixtures';
 
 const server = await setUpTestServer();
 
@@ -138,22 +138,8 @@ describe('moving a personal item in', () => {
   const SETUP_BY_ERROR_CODE = {
     ORG_PLAN_LAPSED: (org) => lapseOrgPlan(server, org),
     ITEM_LOST: (org, item) => org.owner.client.put(`/api/items/${item.id}/lost`),
-    ITEM_LENT: (_org, item) =>
-      insertRow(server, 'loans', {
-        id: randomUUID(),
-        item_id: item.id,
-        borrower_name: 'Leo',
-        due_at: '2999-01-01',
-        time_zone: 'UTC',
-      }),
-    ITEM_HAS_PENDING_TRANSFER: (org, item) =>
-      insertRow(server, 'transfers', {
-        id: randomUUID(),
-        item_id: item.id,
-        from_user_id: org.owner.id,
-        to_email: 'leo@example.com',
-        expires_at: '2999-01-01',
-      }),
+    ITEM_LENT: (org, item) => lendItem(org.owner, item),
+    ITEM_HAS_PENDING_TRANSFER: (org, item) => requestTransfer(org.owner, item, 'leo@example.com'),
   };
 
   for (const [expectedCode, setUpState] of Object.entries(SETUP_BY_ERROR_CODE)) {

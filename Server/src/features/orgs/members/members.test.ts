@@ -2,12 +2,11 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
 import { memberDetailSchema, memberPageSchema } from '@tapsake/data/orgs/schemas';
-import { countBlockedStatements } from '@tapsake/dev/testing/countBlockedStatements';
 import { createItemFixture, fetchItem } from '@tapsake/dev/testing/itemFixtures';
+import { waitForBlockedStatements } from '@tapsake/dev/testing/lockHelpers';
 import { createMemberFixture, createOrgFixture } from '@tapsake/dev/testing/orgFixtures';
 import { createHeldItemFixture, listActivitySentences } from '@tapsake/dev/testing/orgHelpers';
 import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
-import { waitUntil } from '@tapsake/dev/testing/waitUntil';
 
 import { runTransaction } from '../../../database/runTransaction.ts';
 import { requireMember } from '../access.ts';
@@ -170,7 +169,7 @@ describe('removing a member', () => {
     const { pendingRemoval } = await runTransaction(server.pool, async (transaction) => {
       await requireMember(transaction, org.id, member.id);
       const request = removeMember(admin, org, member, { action: 'return' });
-      await waitUntil(async () => (await countBlockedStatements(server)) > 0);
+      await waitForBlockedStatements(transaction);
       await openCheckouts(transaction, [item.id], member.id, new Date());
       return { pendingRemoval: request };
     });
