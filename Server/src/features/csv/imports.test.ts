@@ -4,9 +4,9 @@ import { test } from 'node:test';
 
 import { importReportSchema } from '@tapsake/data/csv/schemas';
 import { MAX_CSV_BYTES } from '@tapsake/data/limits';
-import { countBlockedStatements } from '@tapsake/dev/testing/countBlockedStatements';
 import { buildUploadForm } from '@tapsake/dev/testing/fileFixtures';
 import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
+import { waitForBlockedStatements } from '@tapsake/dev/testing/lockHelpers';
 import {
   createMemberFixture,
   createOrgFixture,
@@ -58,11 +58,12 @@ async function startBlockedImport(org) {
   await lockHolder.query('SELECT FROM items WHERE id = $1 FOR UPDATE', [item.id]);
   const pendingResponse = postImport(org, 'Name,Site,Asset number\nDrill,Van 1,A1\nSaw,Van 1,A2\n');
   await waitUntil(() => getProgress(org));
-  return async function finishImport() {
+  async function finishImport() {
     await lockHolder.query('ROLLBACK');
     lockHolder.release();
     return pendingResponse;
-  };
+  }
+  return { lockHolder, finishImport };
 }
 
 test('keeps the items of two Inventory collections that share a reference number', async () => {
@@ -224,7 +225,7 @@ test('rejects an import when the Owner is not on Business', async () => {
 
 test('reports the number of saved rows before the commit', async () => {
   const org = await createOrgFixture(server);
-  const finishImport = await startBlockedImport(org);
+  const { finishImport } = await startBlockedImport(org);
 
   const progress = await getProgress(org);
   await finishImport();
@@ -242,11 +243,11 @@ test('reports no progress after the commit', async () => {
 
 test('rejects a new site whose name a running import has just used', async () => {
   const org = await createOrgFixture(server);
-  const finishImport = await startBlockedImport(org);
+  const { lockHolder, finishImport } = await startBlockedImport(org);
   const site = { id: randomUUID(), name: 'Van 1', kind: 'van' };
 
   const pendingResponse = org.owner.client.post(`/api/orgs/${org.id}/sites`, site);
-  await waitUntil(async () => (await countBlockedStatements(server)) === 2);
+  await waitForBlockedStatements(lockHolder, 2);
   await finishImport();
 
   assert.equal((await pendingResponse).data.error.code, 'SITE_NAME_ALREADY_USED');
@@ -255,7 +256,7 @@ test('rejects a new site whose name a running import has just used', async () =>
 
 test('rejects a second import while one is running', async () => {
   const org = await createOrgFixture(server);
-  const finishImport = await startBlockedImport(org);
+  const { finishImport } = await startBlockedImport(org);
 
   const response = await postImport(org, 'Name\nLevel\n');
   await finishImport();
@@ -267,7 +268,7 @@ test('rejects a second import while one is running', async () => {
 test('rolls back the saved rows when a later statement fails', async (context) => {
   context.mock.method(server.context.logger, 'error', () => undefined);
   const org = await createOrgFixture(server);
-  const finishImport = await startBlockedImport(org);
+  const { finishImport } = await startBlockedImport(org);
 
   await server.pool.query(
     'SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE application_name ~ $1',
