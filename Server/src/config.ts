@@ -2,28 +2,28 @@ import path from 'node:path';
 
 import { z } from 'zod';
 
-const requiredText = z.string().min(1);
-const httpUrl = z.url({ protocol: /^https?$/ });
+const requiredTextSchema = z.string().min(1);
+const httpUrlSchema = z.url({ protocol: /^https?$/ });
 
 const environmentSchema = z.object({
-  DATABASE_URL: requiredText,
-  PUBLIC_URL: httpUrl,
-  HOST: requiredText.default('127.0.0.1'),
+  DATABASE_URL: requiredTextSchema,
+  PUBLIC_URL: httpUrlSchema,
+  HOST: requiredTextSchema.default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   TRUSTED_PROXY_COUNT: z.string().regex(/^\d+$/, 'must be a whole number').transform(Number),
   SECRET_KEY: z.string().min(32),
-  FILE_STORAGE_DIRECTORY: requiredText,
+  FILE_STORAGE_DIRECTORY: requiredTextSchema,
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
-  EMAIL_FROM: requiredText,
+  EMAIL_FROM: requiredTextSchema,
   MODERATION_EMAIL: z.email(),
-  APPLE_TEAM_ID: requiredText,
-  ANDROID_CERT_FINGERPRINTS: requiredText,
-  PAYPAL_API_URL: httpUrl,
-  PAYPAL_CLIENT_ID: requiredText,
-  PAYPAL_CLIENT_SECRET: requiredText,
-  PAYPAL_WEBHOOK_ID: requiredText,
-  PAYPAL_PRO_PLAN_ID: requiredText,
-  PAYPAL_BUSINESS_PLAN_ID: requiredText,
+  APPLE_TEAM_ID: requiredTextSchema,
+  ANDROID_CERT_FINGERPRINTS: requiredTextSchema,
+  PAYPAL_API_URL: httpUrlSchema,
+  PAYPAL_CLIENT_ID: requiredTextSchema,
+  PAYPAL_CLIENT_SECRET: requiredTextSchema,
+  PAYPAL_WEBHOOK_ID: requiredTextSchema,
+  PAYPAL_PRO_PLAN_ID: requiredTextSchema,
+  PAYPAL_BUSINESS_PLAN_ID: requiredTextSchema,
 });
 
 /** An error in the server's environment. Its message alone tells the operator what to change. */
@@ -36,10 +36,10 @@ export function parseConfig(environment: Record<string, string | undefined>) {
     error: (issue) => (issue.input === undefined ? 'is not set' : undefined),
   });
   if (!result.success) {
-    const problems = result.error.issues.map(
+    const errorLines = result.error.issues.map(
       (issue) => `${issue.path.join('.')}: ${issue.message}`,
     );
-    throw new ConfigError(problems.join('\n'));
+    throw new ConfigError(errorLines.join('\n'));
   }
   const variables = result.data;
   return {

@@ -7,9 +7,12 @@ const SHUTDOWN_TIMEOUT_MS = 25_000;
 /** Stops accepting connections, and gives requests in progress SHUTDOWN_TIMEOUT_MS to finish. */
 export async function closeHttpServer(httpServer: http.Server): Promise<void> {
   // close() drops only the connections that are idle at the time of the call.
-  const idleCheck = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
-  const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  const idleCheckTimer = setInterval(
+    () => httpServer.closeIdleConnections(),
+    IDLE_CHECK_INTERVAL_MS,
+  );
+  const shutdownTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
   await once(httpServer.close(), 'close');
-  clearInterval(idleCheck);
-  clearTimeout(timeout);
+  clearInterval(idleCheckTimer);
+  clearTimeout(shutdownTimer);
 }

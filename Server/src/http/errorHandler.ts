@@ -12,8 +12,9 @@ function describeValidationError({ issues: [issue] }: ZodError): string | undefi
 
 /** Maps any thrown value to the error that the client receives, and logs server faults. */
 export function convertToRequestError(error: unknown, logger: Logger): RequestError {
-  if (error instanceof ZodError)
+  if (error instanceof ZodError) {
     return new RequestError('INVALID_REQUEST', describeValidationError(error));
+  }
 
   // Express and its body parsers also give their errors a `status`.
   const status = error instanceof Error && 'status' in error ? Number(error.status) : 500;

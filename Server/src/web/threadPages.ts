@@ -7,7 +7,8 @@ import { messageDraftSchema, sequenceSchema } from '@tapsake/data/chat/schemas';
 
 import type { ServerContext } from '../context.ts';
 import { markThreadRead } from '../features/chat/markThreadRead.ts';
-import { receiveAttachment, sendMessage } from '../features/chat/sendMessage.ts';
+import { receiveAttachment } from '../features/chat/receiveAttachment.ts';
+import { sendMessage } from '../features/chat/sendMessage.ts';
 import { setThreadBlocked } from '../features/chat/setThreadBlocked.ts';
 import { describeFormError } from './describeFormError.ts';
 import { createNotFoundHandler } from './errorPages.ts';

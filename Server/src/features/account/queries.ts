@@ -1,6 +1,14 @@
 import type { ProfileChanges } from '@tapsake/data/account/schemas';
 
-import { type Database, executeStatement } from '../../database/query.ts';
+import { type Database, executeStatement, queryOptionalRow } from '../../database/query.ts';
+
+export function findUserByEmail(database: Database, email: string) {
+  return queryOptionalRow<{ id: string; email: string; isEmailVerified: boolean }>(
+    database,
+    'SELECT id, email, email_verified_at IS NOT NULL AS "isEmailVerified" FROM users WHERE email = $1',
+    [email],
+  );
+}
 
 export async function updateProfileFields(
   database: Database,

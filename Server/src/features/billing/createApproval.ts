@@ -16,14 +16,14 @@ async function createSubscription(
   request: PayPalApprovalRequest,
   startAt?: string,
 ) {
-  const created = await payPalClient.createSubscription({ ...request, userId, startAt });
+  const approvalLink = await payPalClient.createSubscription({ ...request, userId, startAt });
   await insertSubscription(pool, {
-    id: created.subscriptionId,
+    id: approvalLink.subscriptionId,
     userId,
     plan: request.plan,
     isStartDeferred: startAt !== undefined,
   });
-  return created;
+  return approvalLink;
 }
 
 async function reviseSubscription(
@@ -41,8 +41,9 @@ async function requestApprovalLink(
   userId: string,
   request: PayPalApprovalRequest,
 ) {
-  const billable = (await listOpenSubscriptions(context.pool, userId)).filter(isBillable);
-  if (billable.some(({ stage }) => stage === 'pending')) {
+  const openSubscriptions = await listOpenSubscriptions(context.pool, userId);
+  const billableSubscriptions = openSubscriptions.filter(isBillable);
+  if (billableSubscriptions.some(({ stage }) => stage === 'pending')) {
     throw new RequestError('PAYMENT_IN_PROGRESS');
   }
 
@@ -50,9 +51,9 @@ async function requestApprovalLink(
   const { paidUntil, ...entitlement } = await getBillingSummary(context, userId);
   if (!includesPlan(entitlement, request.plan)) return createSubscription(context, userId, request);
 
-  const current = billable.find(({ stage }) => stage === 'current');
-  if (current && derivePlanStatus(current) === 'active') {
-    return reviseSubscription(context, current, request);
+  const currentSubscription = billableSubscriptions.find(({ stage }) => stage === 'current');
+  if (currentSubscription && derivePlanStatus(currentSubscription) === 'active') {
+    return reviseSubscription(context, currentSubscription, request);
   }
 
   // A user who subscribes again after cancelling does not pay twice for the remaining days.
@@ -70,11 +71,11 @@ export async function createApproval(
   const returnUrl = `${context.config.publicUrl}/api/billing/approved`;
   const cancelUrl = `${context.config.publicUrl}/api/billing/cancelled`;
   const requestId = `${userId}-${plan}-${id}`;
-  const link = await requestApprovalLink(context, userId, {
+  const approvalLink = await requestApprovalLink(context, userId, {
     plan,
     returnUrl,
     cancelUrl,
     requestId,
   });
-  return { ...link, plan, returnUrl, cancelUrl };
+  return { ...approvalLink, plan, returnUrl, cancelUrl };
 }

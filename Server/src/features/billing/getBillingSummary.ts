@@ -9,8 +9,8 @@ export async function getBillingSummary(
   userId: string,
 ): Promise<BillingSummary> {
   const planState = await getPlanState(pool, userId);
-  const current = await findCurrentSubscription(pool, userId);
-  const renewalPlan = current && planState.planStatus === 'active' ? current.plan : null;
+  const subscription = await findCurrentSubscription(pool, userId);
+  const renewalPlan = subscription && planState.planStatus === 'active' ? subscription.plan : null;
   return {
     ...planState,
     isPlanLapsed: hasPlanLapsed(planState, clock.getCurrentTime()),

@@ -16,38 +16,38 @@ export function derivePlanStatus({
   return status === 'SUSPENDED' || hasFailedPayment ? 'past_due' : 'active';
 }
 
-function deriveStage(
-  stored: SubscriptionRow,
-  fetched: PayPalSubscription,
-): SubscriptionRow['stage'] {
-  if (stored.userId === null) return 'discarded';
-  if (stored.stage !== 'pending') return stored.stage;
-  if (fetched.lastPaymentAt) return 'current';
-  if (derivePlanStatus(fetched) !== 'active') return 'discarded';
+function deriveStage(subscription: SubscriptionRow): SubscriptionRow['stage'] {
+  if (subscription.userId === null) return 'discarded';
+  if (subscription.stage !== 'pending') return subscription.stage;
+  if (subscription.lastPaymentAt) return 'current';
+  if (derivePlanStatus(subscription) !== 'active') return 'discarded';
   // PayPal reports ACTIVE before the first payment, so it counts only within a paid period.
-  return fetched.status === 'ACTIVE' && stored.isStartDeferred ? 'current' : 'pending';
+  return subscription.status === 'ACTIVE' && subscription.isStartDeferred ? 'current' : 'pending';
 }
 
 export function mergeSubscription(
-  stored: SubscriptionRow,
-  fetched: PayPalSubscription,
+  storedRow: SubscriptionRow,
+  payPalState: Partial<PayPalSubscription>,
 ): SubscriptionRow {
-  const hasNewPayment = fetched.lastPaymentAt !== stored.lastPaymentAt;
+  const mergedRow = { ...storedRow, ...payPalState };
+  const hasNewPayment = mergedRow.lastPaymentAt !== storedRow.lastPaymentAt;
   return {
-    ...stored,
-    ...fetched,
-    stage: deriveStage(stored, fetched),
-    paidPlan: hasNewPayment ? fetched.plan : stored.paidPlan,
+    ...mergedRow,
+    stage: deriveStage(mergedRow),
+    paidPlan: hasNewPayment ? mergedRow.plan : storedRow.paidPlan,
   };
 }
 
 /** The user has the plan of their last payment, so a downgrade applies with the next one. */
-export function derivePlanState(current: SubscriptionRow, previousState: PlanState): PlanState {
+export function derivePlanState(
+  subscription: SubscriptionRow,
+  previousState: PlanState,
+): PlanState {
   return {
-    plan: current.paidPlan ?? previousState.plan,
-    planStatus: derivePlanStatus(current),
-    paidUntil: current.lastPaymentAt
-      ? getPeriodEnd(current.lastPaymentAt)
+    plan: subscription.paidPlan ?? previousState.plan,
+    planStatus: derivePlanStatus(subscription),
+    paidUntil: subscription.lastPaymentAt
+      ? getPeriodEnd(subscription.lastPaymentAt)
       : previousState.paidUntil,
   };
 }

@@ -24,17 +24,17 @@ function savePayPalState(
 ): Promise<SubscriptionRow | null> {
   return runTransaction(pool, async (transaction) => {
     if (userId) await lockUser(transaction, userId);
-    const stored = await findSubscription(transaction, id);
-    if (!stored || stored.syncVersion > syncVersion) return stored;
+    const storedRow = await findSubscription(transaction, id);
+    if (!storedRow || storedRow.syncVersion > syncVersion) return storedRow;
 
-    const merged = { ...mergeSubscription(stored, { ...stored, ...payPalState }), syncVersion };
-    if (merged.userId && merged.stage === 'current') {
-      if (stored.stage === 'pending') await discardCurrentSubscription(transaction, merged.userId);
-      const previousState = await getPlanState(transaction, merged.userId);
-      await updatePlanState(transaction, merged.userId, derivePlanState(merged, previousState));
+    const mergedRow = mergeSubscription({ ...storedRow, syncVersion }, payPalState);
+    if (userId && mergedRow.stage === 'current') {
+      if (storedRow.stage === 'pending') await discardCurrentSubscription(transaction, userId);
+      const previousState = await getPlanState(transaction, userId);
+      await updatePlanState(transaction, userId, derivePlanState(mergedRow, previousState));
     }
-    await updateSubscription(transaction, merged);
-    return merged;
+    await updateSubscription(transaction, mergedRow);
+    return mergedRow;
   });
 }
 
@@ -72,19 +72,19 @@ export async function syncSubscription(
   context: ServerContext,
   subscriptionId: string,
 ): Promise<void> {
-  const stored = await findSubscription(context.pool, subscriptionId);
-  if (!stored) return;
+  const storedRow = await findSubscription(context.pool, subscriptionId);
+  if (!storedRow) return;
 
   const syncVersion = await generateSyncVersion(context.pool);
-  const payPalState = await fetchPayPalState(context, stored);
-  const saved = await savePayPalState(context, stored, payPalState, syncVersion);
-  if (!saved) return;
+  const payPalState = await fetchPayPalState(context, storedRow);
+  const savedRow = await savePayPalState(context, storedRow, payPalState, syncVersion);
+  if (!savedRow) return;
 
-  const subscriptions = saved.userId
-    ? await listOpenSubscriptions(context.pool, saved.userId)
-    : [saved];
-  const discarded = subscriptions.filter(({ stage }) => stage === 'discarded');
-  await cancelBillableSubscriptions(context, discarded, 'No longer used by Tapsake');
+  const subscriptions = savedRow.userId
+    ? await listOpenSubscriptions(context.pool, savedRow.userId)
+    : [savedRow];
+  const discardedRows = subscriptions.filter(({ stage }) => stage === 'discarded');
+  await cancelBillableSubscriptions(context, discardedRows, 'No longer used by Tapsake');
 }
 
 /** Applies any change whose webhook has not arrived yet. */

@@ -2,7 +2,12 @@ import type { PoolClient } from 'pg';
 
 import type { Thread, ThreadSide } from '@tapsake/data/chat/schemas';
 
-import { type Database, queryOptionalRow, queryRows } from '../../database/query.ts';
+import {
+  type Database,
+  executeStatement,
+  queryOptionalRow,
+  queryRows,
+} from '../../database/query.ts';
 import { RequestError } from '../../http/RequestError.ts';
 import { type ChatCaller, getCallerValues } from './caller.ts';
 
@@ -81,7 +86,9 @@ export async function lockThread(
   caller: ChatCaller,
   threadId: string,
 ): Promise<ThreadAccess> {
-  await queryRows(transaction, 'SELECT FROM threads WHERE id = $1 FOR NO KEY UPDATE', [threadId]);
+  await executeStatement(transaction, 'SELECT FROM threads WHERE id = $1 FOR NO KEY UPDATE', [
+    threadId,
+  ]);
   return requireThreadParticipant(transaction, caller, threadId);
 }
 

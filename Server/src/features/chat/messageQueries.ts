@@ -47,7 +47,8 @@ export function insertMessage(
     `WITH thread AS (
        UPDATE threads
        SET last_sequence = last_sequence + 1, last_message_at = $3,
-           ${readColumn} = ${readColumn} + (${readColumn} = last_sequence)::integer
+           ${readColumn} =
+             CASE WHEN ${readColumn} = last_sequence THEN last_sequence + 1 ELSE ${readColumn} END
        WHERE id = $2 RETURNING last_sequence)
      INSERT INTO messages (id, thread_id, created_at, sequence, side, sender_user_id, body,
                            lat, lng, accuracy_m, attachment_file_id)

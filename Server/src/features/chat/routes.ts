@@ -20,8 +20,9 @@ import { getThread } from './getThread.ts';
 import { countUnreadMessages, listThreads } from './listThreads.ts';
 import { markThreadRead } from './markThreadRead.ts';
 import { listMessages } from './messageQueries.ts';
+import { receiveAttachment } from './receiveAttachment.ts';
 import { reportThread } from './reportThread.ts';
-import { receiveAttachment, sendMessage } from './sendMessage.ts';
+import { sendMessage } from './sendMessage.ts';
 import { setThreadBlocked } from './setThreadBlocked.ts';
 import { requireAttachment, requireItemPhoto } from './threadFiles.ts';
 

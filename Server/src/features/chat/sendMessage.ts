@@ -1,12 +1,6 @@
-import type { Request, Response } from 'express';
 import type { PoolClient } from 'pg';
 
-import {
-  attachmentFieldsSchema,
-  type Message,
-  type MessageDraft,
-} from '@tapsake/data/chat/schemas';
-import { MAX_PDF_BYTES } from '@tapsake/data/limits';
+import type { Message, MessageDraft } from '@tapsake/data/chat/schemas';
 
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/query.ts';
@@ -14,15 +8,8 @@ import { runTransaction } from '../../database/runTransaction.ts';
 import { consumeRateLimit, type RateLimit } from '../../http/rateLimit.ts';
 import { RequestError } from '../../http/RequestError.ts';
 import { publishEvent } from '../../realtime/publishEvent.ts';
-import { receiveUpload, type Upload } from '../files/receiveUpload.ts';
-import { storeUpload } from '../files/storeUpload.ts';
 import { storePinIfLost } from '../scans/queries.ts';
-import {
-  lockThread,
-  requireThreadParticipant,
-  requireThreadWritable,
-  type ThreadAccess,
-} from './access.ts';
+import { lockThread, requireThreadWritable, type ThreadAccess } from './access.ts';
 import { type ChatCaller, getCallerKey, getCallerUserId } from './caller.ts';
 import { notifyRecipients } from './messageNotifications.ts';
 import { findMessage, insertMessage, type NewMessage } from './messageQueries.ts';
@@ -30,12 +17,13 @@ import { findMessage, insertMessage, type NewMessage } from './messageQueries.ts
 export const MESSAGE_RATE_LIMIT: RateLimit = { name: 'message', maxCount: 300, windowSeconds: 600 };
 
 /** The message that the caller's side has already sent to the thread under `messageId`. */
-async function findSentMessage(database: Database, thread: ThreadAccess, messageId: string) {
+export async function findSentMessage(database: Database, thread: ThreadAccess, messageId: string) {
   const message = await findMessage(database, messageId);
   return message?.threadId === thread.id && message.side === thread.side ? message : null;
 }
 
-async function storeMessage(
+/** `thread` must be locked. */
+export async function storeMessage(
   transaction: PoolClient,
   caller: ChatCaller,
   thread: ThreadAccess,
@@ -86,39 +74,4 @@ export async function sendMessage(
   return runTransaction(context.pool, (transaction) =>
     appendMessage(transaction, caller, draft, context.clock.getCurrentTime()),
   );
-}
-
-interface AttachmentRequest {
-  request: Request;
-  response: Response;
-  /** Maps the request's `id` to the id of the message. By default they are equal. */
-  deriveMessageId?: (requestId: string, upload: Upload) => Promise<string>;
-}
-
-/** Sends the image or PDF of a multipart request as a message. A repeated `id` stores no file. */
-export async function receiveAttachment(
-  context: ServerContext,
-  caller: ChatCaller,
-  threadId: string,
-  { request, response, deriveMessageId }: AttachmentRequest,
-): Promise<Message> {
-  const { pool, clock } = context;
-  const thread = await requireThreadParticipant(pool, caller, threadId);
-  requireThreadWritable(thread);
-  await consumeRateLimit(context, MESSAGE_RATE_LIMIT, getCallerKey(caller));
-
-  const options = { request, response, maxByteCount: MAX_PDF_BYTES };
-  return receiveUpload(context, options, async (upload) => {
-    const fields = attachmentFieldsSchema.parse(request.body);
-    const id = deriveMessageId ? await deriveMessageId(fields.id, upload) : fields.id;
-    const sentMessage = await findSentMessage(pool, thread, id);
-    if (sentMessage) return sentMessage;
-
-    return storeUpload(context, upload, ['image', 'pdf'], async (transaction, file) => {
-      // The thread may have been blocked or closed during the upload.
-      const lockedThread = await lockThread(transaction, caller, threadId);
-      const draft = { id, body: fields.body, threadId, attachmentFileId: file.id };
-      return storeMessage(transaction, caller, lockedThread, draft, clock.getCurrentTime());
-    });
-  });
 }

@@ -21,7 +21,8 @@ export async function deleteAbandonedUploads(context: ServerContext): Promise<vo
     const filePath = path.join(directory, fileName);
     // A request may have deleted its upload since the directory was read.
     const stats = statSync(filePath, { throwIfNoEntry: false });
-    if (stats && Date.now() - stats.mtimeMs > MAX_UPLOAD_AGE_MS)
+    if (stats && Date.now() - stats.mtimeMs > MAX_UPLOAD_AGE_MS) {
       await rm(filePath, { force: true });
+    }
   }
 }

@@ -9,9 +9,9 @@ import { consumeRateLimit, type RateLimit } from '../../http/rateLimit.ts';
 import { RequestError } from '../../http/RequestError.ts';
 
 const MAX_MATCH_COUNT = 5;
-const NAME_SEARCH_LIMIT: RateLimit = { name: 'nameSearch', maxCount: 300, windowSeconds: 600 };
+const NAME_SEARCH_RATE_LIMIT: RateLimit = { name: 'nameSearch', maxCount: 300, windowSeconds: 600 };
 /** Lower, because the result reveals whether an address has an account. */
-export const EMAIL_SEARCH_LIMIT: RateLimit = {
+export const EMAIL_SEARCH_RATE_LIMIT: RateLimit = {
   name: 'emailSearch',
   maxCount: 30,
   windowSeconds: 600,
@@ -41,7 +41,7 @@ export async function searchBorrowers(
   search: string,
 ): Promise<BorrowerMatch[]> {
   const email = emailSchema.safeParse(search).data;
-  await consumeRateLimit(context, email ? EMAIL_SEARCH_LIMIT : NAME_SEARCH_LIMIT, userId);
+  await consumeRateLimit(context, email ? EMAIL_SEARCH_RATE_LIMIT : NAME_SEARCH_RATE_LIMIT, userId);
   return queryRows(context.pool, SEARCH_SQL, [userId, search, email]);
 }
 

@@ -15,7 +15,7 @@ import { lapseOrgPlan, listActivitySentences } from '@tapsake/dev/testing/orgHel
 import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 
-import { EMAIL_SEARCH_LIMIT } from './borrowers.ts';
+import { EMAIL_SEARCH_RATE_LIMIT } from './borrowers.ts';
 
 const server = await setUpTestServer();
 
@@ -96,7 +96,7 @@ describe('user search', () => {
   test('is rate-limited', async () => {
     const lender = await createUserFixture(server);
     await Promise.all(
-      Array.from({ length: EMAIL_SEARCH_LIMIT.maxCount }, () =>
+      Array.from({ length: EMAIL_SEARCH_RATE_LIMIT.maxCount }, () =>
         getBorrowers(lender, 'a@example.com'),
       ),
     );

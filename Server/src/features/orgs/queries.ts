@@ -100,14 +100,3 @@ export async function deleteOrgRow(database: Database, orgId: string): Promise<v
   await executeStatement(database, 'SELECT FROM items WHERE org_id = $1 FOR UPDATE', [orgId]);
   await executeStatement(database, 'DELETE FROM orgs WHERE id = $1', [orgId]);
 }
-
-/** UTC and the `Area/City` names that PostgreSQL can convert to. */
-export async function listTimeZones(database: Database): Promise<string[]> {
-  const timeZones = await queryRows<{ name: string }>(
-    database,
-    `SELECT name FROM pg_timezone_names
-     WHERE name ~ '^(UTC$|(Africa|America|Antarctica|Asia|Atlantic|Australia|Europe|Indian|Pacific)/)'
-     ORDER BY name`,
-  );
-  return timeZones.map(({ name }) => name);
-}

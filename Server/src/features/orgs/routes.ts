@@ -13,8 +13,9 @@ import { authenticateOrgRequest } from './authenticateOrgRequest.ts';
 import { getOrgSummary } from './getOrgSummary.ts';
 import { registerInvitationRoutes } from './invitations/routes.ts';
 import { registerItemMoveRoutes } from './itemMoves/routes.ts';
+import { listTimeZones } from './listTimeZones.ts';
 import { registerMemberRoutes } from './members/routes.ts';
-import { getOrg, listOrgs, listTimeZones } from './queries.ts';
+import { getOrg, listOrgs } from './queries.ts';
 import { createOrg, deleteOrg, handOverOrg, updateOrg } from './service.ts';
 import { registerSiteRoutes } from './sites/routes.ts';
 
@@ -25,9 +26,12 @@ export function registerOrgRoutes(router: Router, context: ServerContext): void 
   registerMemberRoutes(router, context);
   registerSiteRoutes(router, context);
 
+  // PostgreSQL reads every time zone file for this list, so it is queried once.
+  let timeZones: string[] | undefined;
   router.get('/time-zones', async (request, response) => {
     await authenticateUser(context, request);
-    response.json({ timeZones: await listTimeZones(pool) });
+    timeZones ??= await listTimeZones(pool);
+    response.json({ timeZones });
   });
 
   router.get('/orgs', async (request, response) => {

@@ -3,17 +3,14 @@ import { emailSchema } from '@tapsake/data/fields';
 import type { CommandDefinition } from '../../CommandDefinition.ts';
 import { ConfigError } from '../../config.ts';
 import type { ServerContext } from '../../context.ts';
-import { type Database, executeStatement, queryOptionalRow } from '../../database/query.ts';
+import { type Database, executeStatement } from '../../database/query.ts';
+import { findUserByEmail } from '../account/queries.ts';
 
 async function requireUserByEmail(database: Database, emailArgument: string) {
   const { data: email } = emailSchema.safeParse(emailArgument);
   if (!email) throw new ConfigError(`EMAIL must be an email address, received "${emailArgument}".`);
 
-  const user = await queryOptionalRow<{ id: string; email: string; isEmailVerified: boolean }>(
-    database,
-    'SELECT id, email, email_verified_at IS NOT NULL AS "isEmailVerified" FROM users WHERE email = $1',
-    [email],
-  );
+  const user = await findUserByEmail(database, email);
   if (!user) throw new ConfigError(`No account has the address ${email}.`);
   return user;
 }

@@ -1,3 +1,4 @@
+import { NIL as NIL_UUID } from 'uuid';
 import { z } from 'zod';
 
 import { hasPlanLapsed, type PlanState } from '@tapsake/data/billing/planRules';
@@ -18,7 +19,7 @@ const EFFECTIVE_PLAN_SQL = `CASE WHEN users.id = ANY ($2) THEN plan ELSE 'free' 
 
 const SORT_KEY_SQL = `${EFFECTIVE_PLAN_SQL} = 'free', awaiting_reply_since, threads.id`;
 const sortKeySchema = z.tuple([z.boolean(), timestampSchema, idSchema]);
-const MIN_SORT_KEY = [false, '-infinity', '00000000-0000-0000-0000-000000000000'];
+const MIN_SORT_KEY = [false, '-infinity', NIL_UUID];
 const getSortKey = (row: EntryRow) => [row.plan === 'free', row.awaitingReplySince, row.id];
 
 const QUEUE_PAGE_SQL = `

@@ -20,7 +20,7 @@ import {
 } from '@tapsake/dev/testing/tagFixtures';
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 
-import { deleteExpiredReservations } from './queries.ts';
+import { deleteExpiredReservations } from './reservationQueries.ts';
 
 const server = await setUpTestServer();
 

@@ -1,5 +1,5 @@
 import type { JobDefinition } from '../../jobs/JobDefinition.ts';
-import { deleteExpiredReservations } from './queries.ts';
+import { deleteExpiredReservations } from './reservationQueries.ts';
 
 export const TAG_JOBS: JobDefinition[] = [
   {

@@ -10,13 +10,8 @@ import { requireOrgPlan, requirePersonalTagCapacity } from '../billing/entitleme
 import { requireItemPermission } from '../items/access.ts';
 import { requireOrgPermission } from '../orgs/access.ts';
 import { generateTagCode } from './generateTagCode.ts';
-import {
-  deleteReservation,
-  findTagByCode,
-  findTagByItemId,
-  findTagByUid,
-  upsertReservation,
-} from './queries.ts';
+import { findTagByCode, findTagByItemId, findTagByUid } from './queries.ts';
+import { deleteReservation, upsertReservation } from './reservationQueries.ts';
 
 /** Throws unless the plan of `orgId`, or else of `userId`, allows one more tag. */
 export function requireTagCapacity(

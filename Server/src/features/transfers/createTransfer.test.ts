@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { patchEquipmentDates } from '@tapsake/dev/testing/equipmentFixtures';
 import { createLoanFixture } from '@tapsake/dev/testing/loanFixtures';
 import { listPushTitles } from '@tapsake/dev/testing/notificationHelpers';
 import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
@@ -21,6 +22,16 @@ test('previews what moves with the item', async () => {
   const response = await sender.client.get(`/api/items/${item.id}/transfer-preview`);
 
   assert.deepEqual(response.data, { scanCount: 1, loanCount: 1, hasEquipmentRecord: false });
+});
+
+test('previews no equipment record once its dates are cleared', async () => {
+  const { sender, item } = await createTransferPartiesFixture(server);
+  await patchEquipmentDates(sender, item, { installDate: '2026-01-01' });
+  await patchEquipmentDates(sender, item, { installDate: null });
+
+  const response = await sender.client.get(`/api/items/${item.id}/transfer-preview`);
+
+  assert.equal(response.data.hasEquipmentRecord, false);
 });
 
 test('reaches an address that is typed in another case', async () => {

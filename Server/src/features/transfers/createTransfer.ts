@@ -19,7 +19,7 @@ import { notifyRecipientOfRequest } from './notifications.ts';
 import { findPendingTransfer, findTransfer, insertTransfer } from './queries.ts';
 
 /** Each request emails an address of the sender's choice. */
-const TRANSFER_LIMIT: RateLimit = { name: 'transfer', maxCount: 60, windowSeconds: 60 * 60 };
+const TRANSFER_RATE_LIMIT: RateLimit = { name: 'transfer', maxCount: 60, windowSeconds: 60 * 60 };
 
 /** A repeated request returns the stored transfer and notifies nobody again. */
 export async function createTransfer(
@@ -28,7 +28,7 @@ export async function createTransfer(
   itemId: string,
   { id, toEmail }: CreateTransferRequest,
 ): Promise<Transfer> {
-  await consumeRateLimit(context, TRANSFER_LIMIT, sender.id);
+  await consumeRateLimit(context, TRANSFER_RATE_LIMIT, sender.id);
   const now = context.clock.getCurrentTime();
   // Counted in hours, so that a daylight-saving change in the server's time zone has no effect.
   const expiresAt = dayjs(now)

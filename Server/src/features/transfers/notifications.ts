@@ -1,10 +1,10 @@
 import { type Transfer, TRANSFER_LIFETIME_DAYS } from '@tapsake/data/transfers/schemas';
 
 import type { Database } from '../../database/query.ts';
+import { findUserByEmail } from '../account/queries.ts';
 import { listItemManagerIds } from '../items/access.ts';
 import { enqueueEmail } from '../notifications/enqueueEmail.ts';
 import { enqueueNotification } from '../notifications/enqueueNotification.ts';
-import { findRecipient } from './queries.ts';
 
 /** The target is the item list, because either side may have no access to the item by then. */
 function notifyUser(database: Database, userId: string, title: string, body: string) {
@@ -35,7 +35,7 @@ export async function notifyRecipientOfRequest(
 ): Promise<void> {
   const title = `Transfer request from ${fromUserName}`;
   const offer = `${fromUserName} wants to make you the owner of ${itemName}.`;
-  const recipient = await findRecipient(database, toEmail);
+  const recipient = await findUserByEmail(database, toEmail);
   if (recipient?.isEmailVerified === false) {
     const body = 'Verify your email address in Tapsake to see it.';
     await notifyUser(database, recipient.id, 'You have a transfer request', body);
@@ -61,7 +61,7 @@ export async function notifyRecipientOfCancellation(
   database: Database,
   { toEmail, itemName }: Transfer,
 ): Promise<void> {
-  const recipient = await findRecipient(database, toEmail);
+  const recipient = await findUserByEmail(database, toEmail);
   if (!recipient?.isEmailVerified) return;
   await notifyUser(
     database,

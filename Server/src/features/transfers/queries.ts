@@ -76,18 +76,11 @@ export function getTransferPreview(database: Database, itemId: string): Promise<
     database,
     `SELECT (SELECT count(*) FROM scans WHERE item_id = $1) AS "scanCount",
             (SELECT count(*) FROM loans WHERE item_id = $1) AS "loanCount",
-            EXISTS (SELECT FROM equipment_records WHERE item_id = $1)
+            EXISTS (SELECT FROM equipment_records
+                    WHERE item_id = $1 AND num_nonnulls(install_date, warranty_end, next_inspection) > 0)
               OR EXISTS (SELECT FROM service_entries WHERE item_id = $1)
               OR EXISTS (SELECT FROM manuals WHERE item_id = $1) AS "hasEquipmentRecord"`,
     [itemId],
-  );
-}
-
-export function findRecipient(database: Database, email: string) {
-  return queryOptionalRow<{ id: string; isEmailVerified: boolean }>(
-    database,
-    'SELECT id, email_verified_at IS NOT NULL AS "isEmailVerified" FROM users WHERE email = $1',
-    [email],
   );
 }
 

@@ -56,7 +56,7 @@ export function createPayPalClient(settings: PayPalSettings) {
   }
 
   /** Billing starts on approval, or at `startAt` when it is given. */
-  async function createSubscription(
+  function createSubscription(
     request: PayPalApprovalRequest & { userId: string; startAt?: string },
   ) {
     const body = JSON.stringify({
@@ -64,22 +64,20 @@ export function createPayPalClient(settings: PayPalSettings) {
       custom_id: request.userId,
       start_time: request.startAt,
     });
-    const created = await sendRequest(
+    return sendRequest(
       { method: 'POST', path: SUBSCRIPTIONS_PATH, body, requestId: request.requestId },
       createResponseSchema,
     );
-    return { subscriptionId: created.id, approvalUrl: created.links };
   }
 
   /** Once approved, the new price applies from the next billing cycle, without proration. */
-  async function reviseSubscription(subscriptionId: string, request: PayPalApprovalRequest) {
+  function reviseSubscription(subscriptionId: string, request: PayPalApprovalRequest) {
     const path = `${SUBSCRIPTIONS_PATH}/${subscriptionId}/revise`;
     const body = JSON.stringify(buildApprovalFields(request));
-    const revised = await sendRequest(
+    return sendRequest(
       { method: 'POST', path, body, requestId: request.requestId },
       reviseResponseSchema,
     );
-    return { approvalUrl: revised.links };
   }
 
   async function getSubscription(subscriptionId: string): Promise<PayPalSubscription> {

@@ -17,9 +17,13 @@ export const errorResponseSchema = z.object({
   details: z.array(z.object({ issue: z.string() })).optional(),
 });
 
-export const createResponseSchema = z.object({ id: z.string(), links: approvalUrlSchema });
+export const createResponseSchema = z
+  .object({ id: z.string(), links: approvalUrlSchema })
+  .transform(({ id, links }) => ({ subscriptionId: id, approvalUrl: links }));
 
-export const reviseResponseSchema = z.object({ links: approvalUrlSchema });
+export const reviseResponseSchema = z
+  .object({ links: approvalUrlSchema })
+  .transform(({ links }) => ({ approvalUrl: links }));
 
 export const subscriptionResponseSchema = z.object({
   plan_id: z.string(),

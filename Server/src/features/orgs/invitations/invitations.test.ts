@@ -3,7 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 
 import { invitationPageSchema, receivedInvitationPageSchema } from '@tapsake/data/orgs/invitations';
-import { createMemberFixture, createOrgFixture } from '@tapsake/dev/testing/orgFixtures';
+import {
+  createMemberFixture,
+  createMembershipFixture,
+  createOrgFixture,
+} from '@tapsake/dev/testing/orgFixtures';
 import { fetchOrgs, lapseOrgPlan, listActivitySentences } from '@tapsake/dev/testing/orgHelpers';
 import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
@@ -24,12 +28,12 @@ async function createInvitedUser({ role = 'member', isEmailVerified = true } = {
 
 const acceptInvitation = (user, { id }) => user.client.post(`/api/invitations/${id}/accept`);
 
-async function listSentInvitations(org) {
+async function fetchSentInvitations(org) {
   const response = await org.owner.client.get(`/api/orgs/${org.id}/invitations`);
   return invitationPageSchema.parse(response.data).invitations;
 }
 
-async function listReceivedInvitations(user) {
+async function fetchReceivedInvitations(user) {
   const response = await user.client.get('/api/invitations');
   return receivedInvitationPageSchema.parse(response.data).invitations;
 }
@@ -53,7 +57,7 @@ describe('inviting', () => {
 
     const user = await createUserFixture(server, { email: 'new.hire@example.com' });
 
-    assert.partialDeepStrictEqual(await listReceivedInvitations(user), [
+    assert.partialDeepStrictEqual(await fetchReceivedInvitations(user), [
       { sender: { orgName: 'Example Builders', inviterName: 'Olivia Owner' } },
     ]);
   });
@@ -64,7 +68,7 @@ describe('inviting', () => {
 
     const response = await sendInvitation(admin, org);
 
-    assert.deepEqual(await listSentInvitations(org), [response.data]);
+    assert.deepEqual(await fetchSentInvitations(org), [response.data]);
   });
 
   for (const role of ['admin', 'member'] as const) {
@@ -75,7 +79,7 @@ describe('inviting', () => {
       const response = await sendInvitation(inviter, org, { role });
 
       assert.equal(response.status, 403);
-      assert.deepEqual(await listSentInvitations(org), []);
+      assert.deepEqual(await fetchSentInvitations(org), []);
     });
   }
 
@@ -85,7 +89,7 @@ describe('inviting', () => {
     const response = await sendInvitation(org.owner, org, { email: org.owner.email });
 
     assert.equal(response.data.error.code, 'ALREADY_MEMBER');
-    assert.deepEqual(await listSentInvitations(org), []);
+    assert.deepEqual(await fetchSentInvitations(org), []);
   });
 
   test('rejects an address with an open invitation', async () => {
@@ -94,7 +98,7 @@ describe('inviting', () => {
     const response = await sendInvitation(org.owner, org, { email: user.email });
 
     assert.equal(response.data.error.code, 'ALREADY_INVITED');
-    assert.deepEqual(await listSentInvitations(org), [invitation]);
+    assert.deepEqual(await fetchSentInvitations(org), [invitation]);
   });
 
   test('accepts an address whose invitation has expired', async () => {
@@ -113,7 +117,7 @@ describe('inviting', () => {
     const response = await sendInvitation(org.owner, org);
 
     assert.equal(response.data.error.code, 'ORG_PLAN_LAPSED');
-    assert.deepEqual(await listSentInvitations(org), []);
+    assert.deepEqual(await fetchSentInvitations(org), []);
   });
 });
 
@@ -124,7 +128,7 @@ describe('answering', () => {
     await acceptInvitation(user, invitation);
 
     assert.partialDeepStrictEqual(await fetchOrgs(user), [{ id: org.id, role: 'admin' }]);
-    assert.deepEqual(await listReceivedInvitations(user), []);
+    assert.deepEqual(await fetchReceivedInvitations(user), []);
   });
 
   test('accepting twice at once writes one Activity entry', async () => {
@@ -141,14 +145,14 @@ describe('answering', () => {
 
     await user.client.post(`/api/invitations/${invitation.id}/decline`);
 
-    assert.deepEqual(await listSentInvitations(org), []);
+    assert.deepEqual(await fetchSentInvitations(org), []);
     assert.deepEqual(await fetchOrgs(user), []);
   });
 
   test('an unverified address does not learn who sent the invitation', async () => {
     const { user } = await createInvitedUser({ isEmailVerified: false });
 
-    assert.partialDeepStrictEqual(await listReceivedInvitations(user), [{ sender: null }]);
+    assert.partialDeepStrictEqual(await fetchReceivedInvitations(user), [{ sender: null }]);
   });
 
   for (const action of ['accept', 'decline']) {
@@ -158,9 +162,19 @@ describe('answering', () => {
       const response = await user.client.post(`/api/invitations/${invitation.id}/${action}`);
 
       assert.equal(response.data.error.code, 'EMAIL_NOT_VERIFIED');
-      assert.deepEqual(await listSentInvitations(org), [invitation]);
+      assert.deepEqual(await fetchSentInvitations(org), [invitation]);
     });
   }
+
+  test('a member who took over the invited address cannot join again', async () => {
+    const { org, user, invitation } = await createInvitedUser({ role: 'admin' });
+    await createMembershipFixture(server, org, user, 'member');
+
+    const response = await acceptInvitation(user, invitation);
+
+    assert.equal(response.data.error.code, 'ALREADY_MEMBER');
+    assert.deepEqual(await listActivitySentences(org, { userId: user.id }), []);
+  });
 
   test('another user cannot accept', async () => {
     const { invitation } = await createInvitedUser();
@@ -189,7 +203,7 @@ describe('answering', () => {
     const response = await acceptInvitation(user, invitation);
 
     assert.equal(response.data.error.code, 'ORG_PLAN_LAPSED');
-    assert.deepEqual(await listSentInvitations(org), [invitation]);
+    assert.deepEqual(await fetchSentInvitations(org), [invitation]);
   });
 });
 
@@ -209,6 +223,6 @@ describe('revoking', () => {
     const response = await admin.client.delete(`/api/orgs/${org.id}/invitations/${invitation.id}`);
 
     assert.equal(response.status, 403);
-    assert.deepEqual(await listSentInvitations(org), [invitation]);
+    assert.deepEqual(await fetchSentInvitations(org), [invitation]);
   });
 });

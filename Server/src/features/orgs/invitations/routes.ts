@@ -17,7 +17,11 @@ import {
   revokeInvitation,
 } from './service.ts';
 
-const INVITATION_LIMIT: RateLimit = { name: 'invitation', maxCount: 100, windowSeconds: 60 * 60 };
+const INVITATION_RATE_LIMIT: RateLimit = {
+  name: 'invitation',
+  maxCount: 100,
+  windowSeconds: 60 * 60,
+};
 
 export function registerInvitationRoutes(router: Router, context: ServerContext): void {
   const { pool, clock } = context;
@@ -32,7 +36,7 @@ export function registerInvitationRoutes(router: Router, context: ServerContext)
   router.post('/orgs/:orgId/invitations', async (request, response) => {
     const caller = await authenticateOrgRequest(context, request);
     const invitation = createInvitationRequestSchema.parse(request.body);
-    await consumeRateLimit(context, INVITATION_LIMIT, caller.userId);
+    await consumeRateLimit(context, INVITATION_RATE_LIMIT, caller.userId);
     response.status(201).json(await createInvitation(context, caller, invitation));
   });
 

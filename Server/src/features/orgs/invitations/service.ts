@@ -114,6 +114,10 @@ export function acceptInvitation(
     const action = 'invitation.accepted';
     const { orgId, role } = await consumeInvitation(transaction, user, invitationId, action, now);
     await requireOrgPlan(transaction, orgId, now);
+    // A member can change their address to one that has an open invitation.
+    if (await hasMemberWithEmail(transaction, orgId, user.email)) {
+      throw new RequestError('ALREADY_MEMBER', 'You’re already in this organization.');
+    }
     await insertMembership(transaction, orgId, user.id, role);
     return getOrg(transaction, { userId: user.id, orgId }, now);
   });
