@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import pg from 'pg';
 import { pino } from 'pino';
 
@@ -12,7 +14,7 @@ export function buildDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-function getDatabaseName(databaseUrl: string): string {
+export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
@@ -25,17 +27,27 @@ async function queryMaintenanceDatabase(sql: string, values: unknown[] = []) {
   }
 }
 
+async function createDatabase(databaseName: string, templateName = 'template0'): Promise<void> {
+  await queryMaintenanceDatabase(
+    `CREATE DATABASE ${pg.escapeIdentifier(databaseName)}
+     TEMPLATE ${pg.escapeIdentifier(templateName)} ENCODING 'UTF8'`,
+  );
+}
+
 export async function createDatabaseIfAbsent(databaseUrl: string): Promise<void> {
   const databaseName = getDatabaseName(databaseUrl);
   const { rowCount } = await queryMaintenanceDatabase(
     'SELECT FROM pg_database WHERE datname = $1',
     [databaseName],
   );
-  if (rowCount === 0) {
-    await queryMaintenanceDatabase(
-      `CREATE DATABASE ${pg.escapeIdentifier(databaseName)} TEMPLATE template0 ENCODING 'UTF8'`,
-    );
-  }
+  if (rowCount === 0) await createDatabase(databaseName);
+}
+
+/** Creates a randomly named database, empty or a clone of `templateName`, and returns its URL. */
+export async function createTestDatabase(templateName?: string): Promise<string> {
+  const databaseName = `tapsake_test_${randomBytes(6).toString('hex')}`;
+  await createDatabase(databaseName, templateName);
+  return buildDatabaseUrl(databaseName);
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {

@@ -6,7 +6,7 @@ import path from 'node:path';
 import { waitUntil } from './waitUntil.ts';
 
 const MAIN_PATH = path.join(import.meta.dirname, '../../Server/src/main.ts');
-const COMPILE_CACHE_DIRECTORY = path.join(os.tmpdir(), 'node-compile-cache');
+export const COMPILE_CACHE_DIRECTORY = path.join(os.tmpdir(), 'node-compile-cache');
 const STARTUP_TIMEOUT_MS = 90_000;
 
 export interface ProcessOptions {

@@ -5,7 +5,9 @@ import { runDelayedJobs, waitForJobs } from './jobHelpers.ts';
 
 /** Starts the real server on its own empty database, without the job schedule. */
 export async function startTestServer() {
-  const { databaseUrl, fileStorageDirectory, deleteStorage } = await createTestStorage();
+  const { databaseUrl, fileStorageDirectory, deleteStorage } = await createTestStorage(
+    process.env.TEMPLATE_DATABASE_NAME,
+  );
   const smtp = await startFakeSmtpServer();
   const server = await startDevServer({
     databaseUrl,

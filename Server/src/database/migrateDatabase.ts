@@ -8,7 +8,10 @@ import { createJobLogger } from '../jobs/createJobLogger.ts';
 
 const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, '../../migrations');
 
-export async function migrateDatabase({ pool, logger }: ServerContext): Promise<void> {
+export async function migrateDatabase({
+  pool,
+  logger,
+}: Pick<ServerContext, 'pool' | 'logger'>): Promise<void> {
   const client = await pool.connect();
   try {
     // Instances that start together migrate one after the other.
