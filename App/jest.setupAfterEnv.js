@@ -8,6 +8,28 @@ configure({ asyncUtilTimeout: 15_000 });
 // React captures a stack for each element, which is slow at Jest's limit of 100 frames.
 Error.stackTraceLimit = 10;
 
+// Date starts at noon, so that no test crosses midnight. Timers stay real.
+jest.useFakeTimers({
+  now: new Date('2027-03-10T12:00'),
+  advanceTimers: true,
+  doNotFake: [
+    'setTimeout',
+    'setInterval',
+    'setImmediate',
+    'requestAnimationFrame',
+    'requestIdleCallback',
+    'clearTimeout',
+    'clearInterval',
+    'clearImmediate',
+    'cancelAnimationFrame',
+    'cancelIdleCallback',
+    'hrtime',
+    'nextTick',
+    'performance',
+    'queueMicrotask',
+  ],
+});
+
 /**
  * React Query, FlashList and the tab bar set state from timers. During `waitFor`, which clears
  * IS_REACT_ACT_ENVIRONMENT, React would defer that render into the test's next step.

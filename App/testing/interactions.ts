@@ -9,7 +9,7 @@ export function spyOnIosDialogs(): void {
 }
 
 export async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', { name }));
+  await fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 /** Presses a button of the open confirmation. */

@@ -11,6 +11,7 @@ import { startStubApiServer, type StubApiServer } from '@tapsake/dev/fakes/start
 
 import { SESSION_STORAGE_KEY } from '@app/api/SessionProvider';
 import { App } from '@app/App';
+import * as responseTimeModule from '@app/features/offline/limitResponseTime';
 import type { RouteParams } from '@app/navigation/RootStack';
 
 import { buildUser } from './builders';
@@ -66,6 +67,8 @@ export function setUpApp(): AppHarness {
     app.stubItems();
     app.stubOrgs();
     spyOnIosDialogs();
+    // On a slow machine, the timeout could precede the response of the stub server.
+    jest.spyOn(responseTimeModule, 'limitResponseTime').mockImplementation((response) => response);
   });
   afterEach(() => app.api.stop());
   return app;

@@ -3,6 +3,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { scanPageSchema, scanResultSchema } from '@tapsake/data/scans/schemas';
 import { SimulatedTag } from '@tapsake/dev/fakes/nfc/SimulatedTag';
 
+import { limitResponseTime } from '@app/features/offline/limitResponseTime';
+
 import { buildItem, TEST_USER_ID } from '../../../testing/builders';
 import { buildErrorResponse } from '../../../testing/forms';
 import { pressButton } from '../../../testing/interactions';
@@ -38,6 +40,7 @@ describe('the scan sheet', () => {
   });
 
   test('asks the server when the item cache is slow to load', async () => {
+    jest.mocked(limitResponseTime).mockRestore();
     app.services.storage.getAllKeys = () => new Promise(() => undefined);
     await startScan({ outcome: 'item', item });
 
