@@ -1,8 +1,38 @@
 import { expect, test } from '../support/fixtures.ts';
 import { scanItem } from '../support/offlineSteps.ts';
 import { captureScreen } from './captureScreen.ts';
+import { getSkeletons, pressControls, type ScreenPath } from './screenPaths.ts';
 
 const settings = { textSize: '200%' } as const;
+
+/** Screens with rows, tiles or buttons side by side, which stack or wrap at large sizes. */
+const SCREENS: Record<string, ScreenPath> = {
+  lend: ['pro', 'House keys', 'Lend$'],
+  loan: ['pro', 'Film camera', '.*Aunt Rosa'],
+  'finder-view': ['pro', 'Green backpack', 'Preview public page'],
+  plans: ['free', 'More', 'Plans'],
+  notifications: ['pro', 'More', 'Notifications'],
+  privacy: ['pro', 'More', 'Privacy'],
+  'lending-tools': ['free', 'More', 'Lending tools'],
+  'support-queue': ['staff', 'More', 'Support queue'],
+  report: ['staff', 'More', 'Reports', 'Brown wallet'],
+  holders: ['admin', 'Organization', 'Who has what'],
+  members: ['admin', 'Organization', 'Members'],
+  sites: ['admin', 'Organization', 'Sites'],
+  activity: ['admin', 'Organization', 'Activity'],
+  import: ['admin', 'Organization', 'Import'],
+  labels: ['admin', 'Organization', 'Print'],
+  'equipment-form': ['admin', 'Air compressor', 'Edit, Equipment record'],
+};
+
+for (const [name, [login, ...controls]] of Object.entries(SCREENS)) {
+  test(`${name} at 200% font size`, async ({ seed, openPhone }) => {
+    const phone = await openPhone({ user: seed.users[login], settings });
+    await pressControls(phone, controls);
+    await expect(getSkeletons(phone)).toHaveCount(0);
+    await captureScreen(phone.page, `large-text/${name}`);
+  });
+}
 
 test('personal screens at 200% font size', async ({ seed, openPhone }) => {
   const phone = await openPhone({ user: seed.users.pro, settings });

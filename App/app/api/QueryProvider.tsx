@@ -14,6 +14,9 @@ import { hasErrorCode } from './ApiError';
 /** How long the data of an unused query stays readable offline, in memory and in storage. */
 export const QUERY_RETENTION_MS = 21 * 24 * 60 * 60_000;
 
+/** React Query polls a pending mutation without observers at this interval, so it must not be 0. */
+const MUTATION_GC_TIME_MS = 500;
+
 function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
@@ -24,7 +27,7 @@ function createQueryClient(): QueryClient {
         retryDelay: 300,
       },
       // A change that needs the server fails at once while offline, and says so.
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: MUTATION_GC_TIME_MS },
     },
   });
 }

@@ -23,31 +23,34 @@ interface Props {
 
 /** Put several in a ButtonRow. */
 export function CountTile({ count, label, icon, tone, onPress }: Props) {
-  return (
-    <PressableArea
-      role={onPress ? 'button' : 'group'}
-      aria-label={`${formatInteger(count)} ${label}`}
-      pointerEvents={onPress ? 'auto' : 'none'}
-      onPress={onPress}
-      style={styles.tile}
-    >
-      <SurfaceCard style={styles.card}>
-        <View style={styles.countRow}>
-          <AppText
-            variant={count > MAX_COUNT_IN_LARGE_TYPE ? 'sectionTitle' : 'title'}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            style={styles.count}
-          >
-            {formatInteger(count)}
-          </AppText>
-          {count <= MAX_COUNT_WITH_ICON && <ToneIcon icon={icon} tone={tone} size={30} />}
-        </View>
-        <AppText variant="label" color="textSecondary">
-          {label}
+  const accessibilityLabel = `${formatInteger(count)} ${label}`;
+  const card = (
+    <SurfaceCard style={styles.card}>
+      <View style={styles.countRow}>
+        <AppText
+          variant={count > MAX_COUNT_IN_LARGE_TYPE ? 'sectionTitle' : 'title'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.count}
+        >
+          {formatInteger(count)}
         </AppText>
-      </SurfaceCard>
+        {count <= MAX_COUNT_WITH_ICON && <ToneIcon icon={icon} tone={tone} size={30} />}
+      </View>
+      <AppText variant="label" color="textSecondary">
+        {label}
+      </AppText>
+    </SurfaceCard>
+  );
+
+  return onPress ? (
+    <PressableArea aria-label={accessibilityLabel} onPress={onPress} style={styles.tile}>
+      {card}
     </PressableArea>
+  ) : (
+    <View accessible role="group" aria-label={accessibilityLabel} style={styles.tile}>
+      {card}
+    </View>
   );
 }
 

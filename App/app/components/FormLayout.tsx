@@ -10,7 +10,7 @@ interface Props {
   title: string;
   saveLabel?: string;
   hasUnsavedChanges: boolean;
-  /** While true, the form may close without the discard question, as it does after a save. */
+  /** While true, the user cannot close the form, and it closes itself without a question. */
   isSaving: boolean;
   onSave: () => void;
   children: ReactNode;
@@ -26,7 +26,7 @@ export function FormLayout({
   children,
 }: Props) {
   const navigation = useNavigation();
-  useDiscardGuard(hasUnsavedChanges && !isSaving);
+  useDiscardGuard({ hasUnsavedChanges, isSaving });
 
   return (
     <ScreenLayout

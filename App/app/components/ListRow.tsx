@@ -18,6 +18,7 @@ interface Props {
   value?: string;
   isValueMonospaced?: boolean;
   leading?: ReactNode;
+  /** With `onPress`, a screen reader cannot reach a control in here: see RemovableRow. */
   trailing?: ReactNode;
   /** A `primary` or `error` title marks an action, which has no chevron. */
   titleColor?: 'text' | 'primary' | 'error';
@@ -92,7 +93,14 @@ export function ListRow({
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) {
+    // A screen reader reads the title with its value, unless that would hide a trailing control.
+    return (
+      <View accessible={!trailing} style={styles.row}>
+        {content}
+      </View>
+    );
+  }
   return (
     <Pressable
       role={selection?.role ?? 'button'}
@@ -100,7 +108,7 @@ export function ListRow({
       aria-busy={isPending}
       disabled={isPending}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.row, pressed && { backgroundColor: colors.surfaceVariant }]}
+      style={({ pressed }) => [styles.row, pressed && { backgroundColor: colors.highlight }]}
     >
       {content}
     </Pressable>

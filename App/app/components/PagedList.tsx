@@ -10,6 +10,7 @@ import { useTheme } from '@app/theme/useTheme';
 import { AppButton } from './AppButton';
 import { QueryPlaceholder, type QueryStatus } from './QueryPlaceholder';
 import { RowSeparator } from './RowSeparator';
+import { ListSkeleton } from './Skeleton';
 
 /** The result of `usePagedQuery`, or of any query whose data is an array. */
 export interface RowQuery<Row> extends QueryStatus {
@@ -42,6 +43,9 @@ export function PagedList<Row extends { id: string | number }>({
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(query.refetch);
   const rows = query.data ?? [];
+  const placeholder = (
+    <QueryPlaceholder query={query} skeleton={<ListSkeleton leadingWidth={leadingWidth} />} />
+  );
 
   function fetchNextPage() {
     if (query.hasNextPage) void query.fetchNextPage?.({ cancelRefetch: false });
@@ -73,7 +77,7 @@ export function PagedList<Row extends { id: string | number }>({
         </View>
       )}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
-      ListEmptyComponent={query.data ? emptyState : <QueryPlaceholder query={query} />}
+      ListEmptyComponent={query.data ? emptyState : placeholder}
       ListFooterComponent={<View style={styles.footer}>{renderFooter()}</View>}
       onEndReached={fetchNextPage}
       onEndReachedThreshold={1}

@@ -4,7 +4,7 @@ import { getErrorMessage, hasErrorCode } from '@app/api/ApiError';
 
 import { AppButton } from './AppButton';
 import { EmptyState } from './EmptyState';
-import { ListSkeleton } from './Skeleton';
+import { ListSkeleton, SkeletonGroup } from './Skeleton';
 
 export interface QueryStatus {
   error: Error | null;
@@ -51,5 +51,5 @@ export function QueryPlaceholder({ query, skeleton = <ListSkeleton /> }: Props) 
       </EmptyState>
     );
   }
-  return skeleton;
+  return <SkeletonGroup>{skeleton}</SkeletonGroup>;
 }

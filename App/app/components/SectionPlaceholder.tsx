@@ -2,7 +2,7 @@ import { getErrorMessage } from '@app/api/ApiError';
 
 import { ListRow } from './ListRow';
 import type { QueryStatus } from './QueryPlaceholder';
-import { ListSkeleton } from './Skeleton';
+import { ListSkeleton, SkeletonGroup } from './Skeleton';
 
 /** The one-row form of QueryPlaceholder, for a ListSection with a query of its own. */
 export function SectionPlaceholder({ query }: { query: QueryStatus }) {
@@ -18,5 +18,9 @@ export function SectionPlaceholder({ query }: { query: QueryStatus }) {
       />
     );
   }
-  return <ListSkeleton rowCount={1} />;
+  return (
+    <SkeletonGroup>
+      <ListSkeleton rowCount={1} leadingWidth={30} />
+    </SkeletonGroup>
+  );
 }

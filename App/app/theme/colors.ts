@@ -4,6 +4,8 @@ export const lightColors = {
   surfaceVariant: '#E7E7EC',
   /** A card on a sheet, whose own background is `surface`. */
   sheetCard: '#F2F2F6',
+  /** Translucent, so that a pressed row or a skeleton shows on any background. */
+  highlight: 'rgba(118, 118, 140, 0.17)',
   text: '#111114',
   textSecondary: '#66666B',
   textDisabled: '#A3A3A8',
@@ -33,6 +35,7 @@ export const darkColors: ThemeColors = {
   surface: '#1C1C1E',
   surfaceVariant: '#2C2C2E',
   sheetCard: '#2C2C2E',
+  highlight: 'rgba(118, 118, 128, 0.26)',
   text: '#FFFFFF',
   textSecondary: '#A1A1A8',
   textDisabled: '#66666B',

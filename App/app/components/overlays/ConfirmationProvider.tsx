@@ -16,6 +16,7 @@ interface Confirmation {
 }
 
 interface OpenConfirmation extends Confirmation {
+  cancelLabel: string;
   resolve: (isConfirmed: boolean) => void;
 }
 
@@ -27,7 +28,7 @@ function showIosAlert({
   title,
   message,
   confirmLabel,
-  cancelLabel = 'Cancel',
+  cancelLabel,
   isDestructive,
   resolve,
 }: OpenConfirmation) {
@@ -45,7 +46,7 @@ function AndroidDialog({
   title,
   message,
   confirmLabel,
-  cancelLabel = 'Cancel',
+  cancelLabel,
   isDestructive,
   resolve,
 }: OpenConfirmation) {
@@ -84,7 +85,7 @@ export function ConfirmationProvider({ children }: { children: ReactNode }) {
     Keyboard.dismiss();
     const showConfirmation = Platform.OS === 'ios' ? showIosAlert : setOpenConfirmation;
     const isConfirmed = await new Promise<boolean>((resolve) =>
-      showConfirmation({ ...confirmation, resolve }),
+      showConfirmation({ cancelLabel: 'Cancel', ...confirmation, resolve }),
     );
     setOpenConfirmation(null);
     return isConfirmed;

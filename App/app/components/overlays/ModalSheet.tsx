@@ -1,13 +1,15 @@
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
-import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBackButton } from '@app/hooks/useBackButton';
 import { radii, spacing } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
 
@@ -29,8 +31,22 @@ function SheetBackdrop(props: BottomSheetBackdropProps) {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       accessibilityLabel="Close"
+      accessibilityHint="Closes this sheet"
     />
   );
+}
+
+// Screen readers announce the library's background and handle as adjustable, but neither adjusts.
+function SheetBackground({ style, pointerEvents }: BottomSheetBackgroundProps) {
+  const { colors } = useTheme();
+  return (
+    <View style={[style, styles.background, { backgroundColor: colors.surface, pointerEvents }]} />
+  );
+}
+
+function SheetHandle() {
+  const { colors } = useTheme();
+  return <View style={[styles.handle, { backgroundColor: colors.separator }]} />;
 }
 
 /** A bottom sheet as tall as its content. It renders at the root, outside the screen's contexts. */
@@ -40,29 +56,25 @@ export function ModalSheet({ isOpen, onClose, children }: Props) {
   const sheetRef = useRef<BottomSheetModal>(null);
   const { onChange, onDismiss } = useSheetPresentation(sheetRef, isOpen, onClose);
 
-  const handleBackPress = useEffectEvent(() => {
+  useBackButton(isOpen, () => {
     onClose();
     return true;
   });
-
-  useEffect(() => {
-    if (!isOpen || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
-    return () => subscription.remove();
-  }, [isOpen]);
 
   return (
     <BottomSheetModal
       ref={sheetRef}
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       stackBehavior="push"
       topInset={insets.top + spacing.lg}
       onChange={onChange}
       onDismiss={onDismiss}
       backdropComponent={SheetBackdrop}
       containerComponent={WindowOverlay}
-      backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
-      handleIndicatorStyle={{ backgroundColor: colors.separator }}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
     >
       <BottomSheetScrollView
         onAccessibilityEscape={onClose}
@@ -76,5 +88,12 @@ export function ModalSheet({ isOpen, onClose, children }: Props) {
 
 const styles = StyleSheet.create({
   background: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    marginVertical: 10,
+    borderRadius: radii.pill,
+  },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

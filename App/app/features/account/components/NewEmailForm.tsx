@@ -33,7 +33,7 @@ export function NewEmailForm({ defaultValues, sendCode, onCodeSent }: Props) {
       { code: 'INCORRECT_PASSWORD', name: 'password' },
     ],
   });
-  useDiscardGuard(form.isDirty);
+  useDiscardGuard({ hasUnsavedChanges: form.isDirty });
 
   return (
     <>

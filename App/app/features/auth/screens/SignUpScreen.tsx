@@ -27,7 +27,7 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>) {
     onSuccess: (session) => setSession(session),
     fieldErrors: [{ code: 'EMAIL_ALREADY_USED', name: 'email' }],
   });
-  useDiscardGuard(form.isDirty && !form.isPending);
+  useDiscardGuard({ hasUnsavedChanges: form.isDirty, isSaving: form.isPending });
 
   return (
     <ScreenLayout title="">

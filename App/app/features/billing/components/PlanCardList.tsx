@@ -33,7 +33,7 @@ export function PlanCardList({ summary, selectedPlan, onSelect }: Props) {
 
 export function PlanCardListSkeleton() {
   return (
-    <View accessible role="progressbar" aria-label="Loading" style={styles.list}>
+    <View style={styles.list}>
       <SkeletonBlock height={84} />
       <SkeletonBlock height={130} />
       <SkeletonBlock height={130} />

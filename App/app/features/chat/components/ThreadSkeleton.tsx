@@ -5,7 +5,7 @@ import { spacing } from '@app/theme/metrics';
 
 export function ThreadSkeleton() {
   return (
-    <View accessible role="progressbar" aria-label="Loading" style={styles.column}>
+    <View style={styles.column}>
       <SkeletonBlock height={56} />
       <SkeletonBlock width="45%" height={38} />
       <SkeletonBlock width="65%" height={140} />

@@ -10,9 +10,6 @@ import { useApi } from '@app/api/useApi';
 
 import { type MessageContent, type UnsentMessage, useUnsentMessages } from './useUnsentMessages';
 
-/** React Query polls a pending mutation without observers at this interval, so it must not be 0. */
-const MUTATION_GC_TIME_MS = 500;
-
 export interface OutboxEntry extends UnsentMessage {
   isSending: boolean;
   uploadedFraction: number;
@@ -48,7 +45,6 @@ export function useOutbox(
   const mutationKey = ['sendMessage', threadId];
   const { mutate } = useMutation({
     mutationKey,
-    gcTime: MUTATION_GC_TIME_MS,
     mutationFn: transmitMessage,
     onMutate: saveMessage,
     onSuccess(message) {

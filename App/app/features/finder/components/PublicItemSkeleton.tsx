@@ -6,7 +6,7 @@ import { spacing } from '@app/theme/metrics';
 
 export function PublicItemSkeleton() {
   return (
-    <SurfaceCard accessible role="progressbar" aria-label="Loading" isPadded style={styles.card}>
+    <SurfaceCard isPadded style={styles.card}>
       <SkeletonBlock height={260} />
       <SkeletonBlock width="60%" height={28} />
       <SkeletonBlock width="80%" height={16} />

@@ -27,7 +27,7 @@ export function FinderComposerScreen({ route, navigation }: ScreenProps<'FinderC
     resolver: zodResolver(finderMessageFieldsSchema),
     defaultValues: { body: '', email: '' },
   });
-  useDiscardGuard(formState.isDirty && !sendMutation.isPending);
+  useDiscardGuard({ hasUnsavedChanges: formState.isDirty, isSaving: sendMutation.isPending });
 
   /** Replaces this screen and the Finder view under it. */
   function openThread(params: FinderThreadAccess) {

@@ -1,10 +1,8 @@
-import { View } from 'react-native';
-
 import { ButtonRow } from '@app/components/ButtonRow';
 import { CountTile } from '@app/components/CountTile';
 import { ListSection } from '@app/components/ListSection';
 import { SectionPlaceholder } from '@app/components/SectionPlaceholder';
-import { SkeletonBlock } from '@app/components/Skeleton';
+import { SkeletonBlock, SkeletonGroup } from '@app/components/Skeleton';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 
 import { useOrgSummaryQuery } from '../hooks/useOrgSummaryQuery';
@@ -54,12 +52,12 @@ export function OrgCountTiles({ orgId }: { orgId: string }) {
     );
   }
   return (
-    <View accessible role="progressbar" aria-label="Loading">
+    <SkeletonGroup>
       <ButtonRow>
         {TILES.map(({ field }) => (
           <SkeletonBlock key={field} height={TILE_HEIGHT} />
         ))}
       </ButtonRow>
-    </View>
+    </SkeletonGroup>
   );
 }

@@ -37,7 +37,7 @@ export function TransferConfirmation({ item, toEmail, onBack }: Props) {
     onSuccess: () => showToast({ tone: 'success', title: 'Transfer request sent' }),
   });
   const isSending = sendMutation.isPending;
-  useDiscardGuard(!isSending);
+  useDiscardGuard({ hasUnsavedChanges: true, isSaving: isSending });
 
   const expiryDay = formatDay(getLocalCalendarDate(TRANSFER_LIFETIME_DAYS));
   const closeScreen = () => navigation.goBack();
