@@ -1,4 +1,10 @@
-import { useMutation, type UseMutationOptions, useQueryClient } from '@tanstack/react-query';
+import {
+  hashKey,
+  useMutation,
+  type UseMutationOptions,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useCallback, useId } from 'react';
 
 import { useToast } from '@app/hooks/useToast';
 
@@ -9,13 +15,31 @@ import { getErrorMessage } from './ApiError';
  * its rejection can outdate any list. Without `onError`, the error is shown in a toast.
  */
 export function useApiMutation<Result, Variables = void>(
-  options: Omit<UseMutationOptions<Result, Error, Variables>, 'onSettled'>,
+  options: Omit<UseMutationOptions<Result, Error, Variables>, 'mutationKey' | 'onSettled'>,
 ) {
   const queryClient = useQueryClient();
   const showToast = useToast();
-  return useMutation({
+  const hookId = useId();
+  const { mutate, ...mutation } = useMutation({
     onError: (error) => showToast({ tone: 'danger', title: getErrorMessage(error) }),
     ...options,
+    mutationKey: [hookId],
     onSettled: () => void queryClient.invalidateQueries(),
   });
+
+  // The second press of a double tap can arrive before `isPending` has disabled the button.
+  const mutateUnlessDuplicate = useCallback<typeof mutate>(
+    (...args) => {
+      const [variables] = args;
+      const mutations = queryClient.getMutationCache().findAll({ mutationKey: [hookId] });
+      const latestState = mutations.at(-1)?.state;
+      const isDuplicate =
+        latestState?.status === 'pending' &&
+        hashKey([latestState.variables]) === hashKey([variables]);
+      if (!isDuplicate) mutate(...args);
+    },
+    [queryClient, hookId, mutate],
+  );
+
+  return { ...mutation, mutate: mutateUnlessDuplicate };
 }
