@@ -16,7 +16,7 @@ export function createNetworkError(cause: unknown): ApiError {
   return new ApiError(
     'NETWORK_ERROR',
     null,
-    'This needs a connection. Check yours and try again.',
+    'This needs a connection. Check your Wi-Fi or mobile data.',
     { cause },
   );
 }

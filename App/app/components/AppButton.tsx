@@ -1,5 +1,6 @@
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { useHasLargeText } from '@app/hooks/useHasLargeText';
 import type { ThemeColors } from '@app/theme/colors';
 import { MIN_TARGET_SIZE, radii, ROW_MIN_HEIGHT, spacing } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
@@ -14,6 +15,7 @@ interface Props {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
+  /** Omitted at large font sizes, where the label needs the width. */
   icon?: GlyphName;
   /** Shows progress and ignores presses. */
   isPending?: boolean;
@@ -49,6 +51,7 @@ export function AppButton({
   style,
 }: Props) {
   const { text, fill } = getButtonColors(useTheme().colors, variant, isDisabled);
+  const hasLargeText = useHasLargeText();
   return (
     <PressableArea
       aria-label={label}
@@ -58,7 +61,7 @@ export function AppButton({
       style={[styles.button, isCompact && styles.compact, { backgroundColor: fill }, style]}
     >
       {isPending && <ActivityIndicator color={text} />}
-      {icon && !isPending && <Glyph name={icon} size={20} color={text} />}
+      {icon && !isPending && !hasLargeText && <Glyph name={icon} size={20} color={text} />}
       <AppText variant="button" isCentered style={[styles.label, { color: text }]}>
         {label}
       </AppText>

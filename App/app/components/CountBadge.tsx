@@ -1,6 +1,6 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { radii } from '@app/theme/metrics';
+import { MAX_COMPACT_FONT_SCALE, radii } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
 import { formatBadgeCount } from '@app/utils/formatCounts';
 
@@ -20,7 +20,7 @@ export function CountBadge({ count, color = 'error', style }: Props) {
       <AppText
         variant="label"
         color={color === 'error' ? 'onError' : 'onPrimary'}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         isCentered
       >
         {formatBadgeCount(count)}

@@ -11,7 +11,7 @@ import { SurfaceCard } from './SurfaceCard';
 import { ToneIcon } from './ToneIcon';
 
 const MAX_COUNT_WITH_ICON = 99;
-const MAX_COUNT_IN_LARGE_TYPE = 999;
+const MAX_COUNT_IN_LARGE_TYPE = 9_999;
 
 interface Props {
   count: number;
@@ -37,7 +37,7 @@ export function CountTile({ count, label, icon, tone, onPress }: Props) {
         </AppText>
         {count <= MAX_COUNT_WITH_ICON && <ToneIcon icon={icon} tone={tone} size={30} />}
       </View>
-      <AppText variant="label" color="textSecondary">
+      <AppText variant="label" color="textSecondary" style={styles.label}>
         {label}
       </AppText>
     </SurfaceCard>
@@ -57,6 +57,8 @@ export function CountTile({ count, label, icon, tone, onPress }: Props) {
 const styles = StyleSheet.create({
   tile: { flexGrow: 1 },
   card: { flexGrow: 1, gap: 2, padding: spacing.md },
-  countRow: { flexDirection: 'row', alignItems: 'center', minHeight: 34 },
+  // The negative margins fit "1,796" and "Checked out" on one line at a screen width of 320.
+  countRow: { flexDirection: 'row', alignItems: 'center', minHeight: 34, marginRight: -spacing.xs },
+  label: { marginRight: -spacing.sm },
   count: { flex: 1, fontVariant: ['tabular-nums'] },
 });

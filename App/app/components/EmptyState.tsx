@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import type { Tone } from '@app/theme/colors';
@@ -9,6 +9,9 @@ import { AppText } from './AppText';
 import type { GlyphName } from './Glyph';
 import { ILLUSTRATIONS } from './illustrations';
 import { ToneIcon } from './ToneIcon';
+
+/** In a shorter window the picture and padding shrink, so that the action stays on screen. */
+const MIN_REGULAR_WINDOW_HEIGHT = 700;
 
 interface Props {
   /** Pass either `illustration` or `icon`. */
@@ -29,11 +32,15 @@ export function EmptyState({
   message,
   children,
 }: Props) {
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const scale = isCompact ? 0.75 : 1;
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCompact && styles.compact]}>
       <View aria-hidden style={styles.picture}>
-        {illustration && <SvgXml xml={ILLUSTRATIONS[illustration]} width={238} height={187} />}
-        {icon && <ToneIcon icon={icon} tone={tone} size={96} />}
+        {illustration && (
+          <SvgXml xml={ILLUSTRATIONS[illustration]} width={238 * scale} height={187 * scale} />
+        )}
+        {icon && <ToneIcon icon={icon} tone={tone} size={96 * scale} />}
       </View>
       <AppText role="heading" variant="sectionTitle" isCentered>
         {title}
@@ -54,6 +61,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.xxl,
   },
+  compact: { paddingTop: spacing.lg },
   picture: { marginBottom: spacing.md },
   message: { maxWidth: 300 },
   actions: { marginTop: spacing.md, gap: spacing.sm, maxWidth: '100%' },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { MIN_TARGET_SIZE, radii, spacing } from '@app/theme/metrics';
+import { MAX_COMPACT_FONT_SCALE, MIN_TARGET_SIZE, radii, spacing } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
 
 import { AppText } from './AppText';
@@ -21,7 +21,13 @@ export function FilterChip({ label, isActive, onPress }: Props) {
   return (
     <PressableArea aria-label={label} onPress={onPress} style={styles.target}>
       <View style={[styles.chip, { backgroundColor: isActive ? colors.text : colors.surface }]}>
-        <AppText variant="detail" color={textColor} numberOfLines={1} style={styles.label}>
+        <AppText
+          variant="detail"
+          color={textColor}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.label}
+        >
           {label}
         </AppText>
         <Glyph name="chevron-down" size={18} color={colors[textColor]} />

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@app/theme/metrics';
+import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE, spacing } from '@app/theme/metrics';
 
 import { AppText } from './AppText';
 import { Glyph, type GlyphName } from './Glyph';
@@ -8,6 +8,7 @@ import { Glyph, type GlyphName } from './Glyph';
 interface Props {
   icon: GlyphName;
   text: string;
+  /** The compact form, for the end of a list or a BottomBar. */
   isCentered?: boolean;
 }
 
@@ -16,7 +17,12 @@ export function Footnote({ icon, text, isCentered }: Props) {
   return (
     <View style={[styles.row, isCentered && styles.centered]}>
       <Glyph name={icon} size={isCentered ? 16 : 20} />
-      <AppText variant="detail" color="textSecondary" style={styles.text}>
+      <AppText
+        variant="detail"
+        color="textSecondary"
+        maxFontSizeMultiplier={isCentered ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+        style={styles.text}
+      >
         {text}
       </AppText>
     </View>

@@ -25,7 +25,7 @@ export function QueryPlaceholder({ query, skeleton = <ListSkeleton /> }: Props) 
         icon="cloud-off-outline"
         tone="neutral"
         title="You’re offline"
-        message="This will load as soon as you’re connected again."
+        message="This loads once you’re connected."
       />
     );
   }

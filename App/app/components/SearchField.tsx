@@ -3,7 +3,13 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { MAX_NAME_LENGTH } from '@tapsake/data/limits';
 
-import { MAX_FONT_SCALE, MIN_TARGET_SIZE, radii, spacing, typography } from '@app/theme/metrics';
+import {
+  MAX_COMPACT_FONT_SCALE,
+  MIN_TARGET_SIZE,
+  radii,
+  spacing,
+  typography,
+} from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
 
 import { Glyph } from './Glyph';
@@ -38,7 +44,7 @@ export function SearchField({ placeholder, onChangeText }: SearchFieldProps) {
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_NAME_LENGTH}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={[styles.input, { color: colors.text }]}
       />
       {text !== '' && (

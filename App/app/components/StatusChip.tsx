@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@app/theme/colors';
-import { radii } from '@app/theme/metrics';
+import { MAX_COMPACT_FONT_SCALE, radii } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
 
 import { AppText } from './AppText';
@@ -10,7 +10,12 @@ export function StatusChip({ label, tone }: { label: string; tone: Tone }) {
   const { colors } = useTheme();
   return (
     <View style={[styles.chip, { backgroundColor: colors.tones[tone].fill }]}>
-      <AppText variant="label" tone={tone} maxFontSizeMultiplier={1.4} style={styles.label}>
+      <AppText
+        variant="label"
+        tone={tone}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { radii, spacing } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
 
-/** A sheet is `surface` itself, so it gives its cards another colour. */
+/** A sheet or BottomBar is `surface` itself, so it gives its cards another colour. */
 export const CardColorContext = createContext<'surface' | 'sheetCard'>('surface');
 
 interface Props extends ViewProps {

@@ -51,7 +51,6 @@ function SheetHandle() {
 
 /** A bottom sheet as tall as its content. It renders at the root, outside the screen's contexts. */
 export function ModalSheet({ isOpen, onClose, children }: Props) {
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
   const { onChange, onDismiss } = useSheetPresentation(sheetRef, isOpen, onClose);

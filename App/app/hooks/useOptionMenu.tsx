@@ -1,14 +1,22 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Glyph } from '@app/components/Glyph';
 import { radii, spacing } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
 
 export interface MenuOption {
   label: string;
+  /** Marks the current value of a filter. */
+  isSelected?: boolean;
   isDestructive?: boolean;
   onPress: () => void;
+}
+
+/** iOS's action sheet shows no icons, so its check mark is part of the label. */
+function formatOptionLabel({ label, isSelected }: MenuOption): string {
+  return isSelected && Platform.OS === 'ios' ? `${label} ✓` : label;
 }
 
 /** Returns `showMenu`, which offers `options` and Cancel in an action sheet. */
@@ -17,12 +25,17 @@ export function useOptionMenu() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
 
+  function renderIcon({ isSelected }: MenuOption) {
+    return isSelected ? <Glyph name="check" color={colors.primary} /> : <View />;
+  }
+
   return function showMenu(title: string, options: MenuOption[]) {
     Keyboard.dismiss();
     showActionSheetWithOptions(
       {
         title,
-        options: [...options.map(({ label }) => label), 'Cancel'],
+        options: [...options.map(formatOptionLabel), 'Cancel'],
+        icons: options.some(({ isSelected }) => isSelected) ? options.map(renderIcon) : undefined,
         cancelButtonIndex: options.length,
         destructiveButtonIndex: options.flatMap(({ isDestructive }, index) =>
           isDestructive ? [index] : [],
