@@ -1,19 +1,28 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
 import { DeviceEventEmitter, Platform, Text, View } from 'react-native';
 
+import { pressButton } from '../../testing/interactions';
+import { AppButton } from './AppButton';
 import { FormLayout } from './FormLayout';
 import { ConfirmationContext } from './overlays/ConfirmationProvider';
+import { ModalSheet } from './overlays/ModalSheet';
 import { ScreenBannerContext } from './ScreenLayout';
 
 const Stack = createNativeStackNavigator();
 const navigationRef = createNavigationContainerRef();
 
 function FormScreen({ route }) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <FormLayout title="Edit" hasUnsavedChanges onSave={jest.fn()} {...route.params}>
       <Text>Fields</Text>
+      <AppButton label="Open sheet" onPress={() => setIsSheetOpen(true)} />
+      <ModalSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
+        <Text>Sheet content</Text>
+      </ModalSheet>
     </FormLayout>
   );
 }
@@ -67,6 +76,15 @@ if (Platform.OS === 'android') {
     await pressBackButton();
 
     expect(requestConfirmation).toHaveBeenCalledTimes(1);
+  });
+
+  test('passes the back button to a sheet that opens during a save', async () => {
+    await openForm({ isSaving: true });
+    await pressButton('Open sheet');
+
+    await pressBackButton();
+
+    expect(screen.queryByText('Sheet content')).not.toBeOnTheScreen();
   });
 
   test('ignores the back button during a save', async () => {

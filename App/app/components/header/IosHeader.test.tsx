@@ -1,4 +1,4 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
@@ -10,6 +10,8 @@ import { pressButton } from '../../../testing/interactions';
 import { IosHeader } from './IosHeader';
 
 const Stack = createNativeStackNavigator();
+const navigationRef = createNavigationContainerRef();
+const SEARCH = { placeholder: 'Search members', onChangeText: jest.fn() };
 
 function TextScreen({ route }) {
   return <Text>{route.name} content</Text>;
@@ -19,13 +21,21 @@ function DetailScreen() {
   return <IosHeader title="Detail" />;
 }
 
+function SearchScreen() {
+  return <IosHeader title="Members" search={SEARCH} />;
+}
+
 function renderRoutes(...names) {
   return render(
-    <NavigationContainer initialState={{ routes: names.map((name) => ({ name })) }}>
+    <NavigationContainer
+      ref={navigationRef}
+      initialState={{ routes: names.map((name) => ({ name })) }}
+    >
       <Stack.Navigator layout={provideModalRoutes}>
         <Stack.Screen name="List" component={TextScreen} />
         <Stack.Screen name="Form" component={TextScreen} options={MODAL_OPTIONS} />
         <Stack.Screen name="Detail" component={DetailScreen} />
+        <Stack.Screen name="Search" component={SearchScreen} />
       </Stack.Navigator>
     </NavigationContainer>,
   );
@@ -43,4 +53,12 @@ test('keeps the native back button on any other pushed screen', async () => {
   await renderRoutes('List', 'Detail');
 
   expect(screen.queryByRole('button', { name: 'Close' })).not.toBeOnTheScreen();
+});
+
+test('keeps the bar and its buttons during a search under a small title', async () => {
+  await renderRoutes('List', 'Search');
+
+  expect(navigationRef.getCurrentOptions()).toMatchObject({
+    headerSearchBarOptions: { hideNavigationBar: false },
+  });
 });
