@@ -1,6 +1,7 @@
+import { MAX as MAX_UUID, NIL as NIL_UUID } from 'uuid';
 import { z } from 'zod';
 
-import { idSchema, timestampSchema } from '@tapsake/data/fields';
+import { calendarDateSchema, idSchema, timestampSchema } from '@tapsake/data/fields';
 import { PAGE_SIZE } from '@tapsake/data/limits';
 
 import { RequestError } from '../http/RequestError.ts';
@@ -9,6 +10,7 @@ import { RequestError } from '../http/RequestError.ts';
 export const PAGE_QUERY_LIMIT = PAGE_SIZE + 1;
 
 const timestampCursorSchema = z.tuple([timestampSchema, idSchema]);
+const dateCursorSchema = z.tuple([calendarDateSchema, idSchema]);
 export const textCursorSchema = z.tuple([
   z.string().refine((text) => !text.includes('\0')),
   idSchema,
@@ -21,6 +23,10 @@ export const textCursorSchema = z.tuple([
  */
 export function buildIndexScanLimitSql(rowCount: number): string {
   return `LIMIT (SELECT ${rowCount})`;
+}
+
+export function encodeCursor(sortKey: unknown): string {
+  return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
 }
 
 /** Returns the sort key that `cursor` holds, or null for the first page. */
@@ -38,12 +44,12 @@ export function decodeCursor<SortKey>(
 
 /** The upper bound for `(timestamp, id) < ($1, $2)` in a list that is sorted newest first. */
 export function decodeNewestFirstCursor(cursor: string | undefined): [string, string] {
-  return (
-    decodeCursor(cursor, timestampCursorSchema) ?? [
-      'infinity',
-      'ffffffff-ffff-ffff-ffff-ffffffffffff',
-    ]
-  );
+  return decodeCursor(cursor, timestampCursorSchema) ?? ['infinity', MAX_UUID];
+}
+
+/** The lower bound for `(date, id) > ($1, $2)` in a list that is sorted earliest first. */
+export function decodeEarliestDateFirstCursor(cursor: string | undefined): [string, string] {
+  return decodeCursor(cursor, dateCursorSchema) ?? ['-infinity', NIL_UUID];
 }
 
 /** Splits the rows of a query limited to `pageSize + 1` into one page and its cursor. */
@@ -55,8 +61,6 @@ export function buildPage<Row>(
   const lastRow = rows.length > pageSize ? rows[pageSize - 1] : undefined;
   return {
     rows: rows.slice(0, pageSize),
-    nextCursor: lastRow
-      ? Buffer.from(JSON.stringify(getSortKey(lastRow))).toString('base64url')
-      : null,
+    nextCursor: lastRow ? encodeCursor(getSortKey(lastRow)) : null,
   };
 }

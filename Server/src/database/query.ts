@@ -44,6 +44,14 @@ export async function queryOneRow<Row extends QueryResultRow>(
   return row;
 }
 
+export async function queryRowExists(
+  database: Database,
+  sql: string,
+  values: unknown[] = [],
+): Promise<boolean> {
+  return (await queryOptionalRow(database, sql, values)) !== null;
+}
+
 /** Returns the number of affected rows. */
 export async function executeStatement(
   database: Database,

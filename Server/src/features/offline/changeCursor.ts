@@ -2,13 +2,11 @@ import { z } from 'zod';
 
 import { idSchema } from '@tapsake/data/fields';
 
-import { decodeCursor } from '../../database/pagination.ts';
-
 /** A PostgreSQL snapshot: every transaction below `nextId` had ended, except `runningIds`. */
 const horizonSchema = z.object({ nextId: z.int(), runningIds: z.array(z.int()) });
 export type TransactionHorizon = z.infer<typeof horizonSchema>;
 
-const changeCursorSchema = z.object({
+export const changeCursorSchema = z.object({
   scopeVersion: z.string(),
   /** The client has the changes of every transaction that had ended here. Null at the start. */
   horizon: horizonSchema.nullable(),
@@ -22,11 +20,3 @@ const changeCursorSchema = z.object({
     .nullable(),
 });
 export type ChangeCursor = z.infer<typeof changeCursorSchema>;
-
-export function decodeChangeCursor(cursor: string | undefined): ChangeCursor | null {
-  return decodeCursor(cursor, changeCursorSchema);
-}
-
-export function encodeChangeCursor(cursor: ChangeCursor): string {
-  return Buffer.from(JSON.stringify(cursor)).toString('base64url');
-}

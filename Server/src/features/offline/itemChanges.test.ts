@@ -7,8 +7,9 @@ import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
 import { createSiteFixture } from '@tapsake/dev/testing/orgFixtures';
 import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
 
+import { decodeCursor, encodeCursor } from '../../database/pagination.ts';
 import { runTransaction } from '../../database/runTransaction.ts';
-import { decodeChangeCursor, encodeChangeCursor } from './changeCursor.ts';
+import { changeCursorSchema } from './changeCursor.ts';
 import { CHANGE_PAGE_SIZE } from './queries.ts';
 
 const server = await setUpTestServer();
@@ -275,11 +276,12 @@ describe('after a restore of the database', () => {
 
   test('starts over from a cursor that is ahead of the database', async () => {
     const { ben } = await createCrewFixture(server);
-    const cursor = decodeChangeCursor((await followScope(ben, ben)()).cursor);
+    const fetchChanges = followScope(ben, ben);
+    const cursor = decodeCursor((await fetchChanges()).cursor, changeCursorSchema);
     cursor.horizon.nextId += TRANSACTION_ID_OFFSET;
 
     const response = await ben.client.post('/api/item-changes', {
-      cursorsByScopeId: { [ben.id]: encodeChangeCursor(cursor) },
+      cursorsByScopeId: { [ben.id]: encodeCursor(cursor) },
     });
 
     assert.equal(response.data.scopes[0].isReset, true);

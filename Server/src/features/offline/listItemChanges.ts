@@ -1,12 +1,8 @@
 import type { ItemChanges, ItemChangesRequest, ScopeChanges } from '@tapsake/data/offline/schemas';
 
 import type { ServerContext } from '../../context.ts';
-import {
-  type ChangeCursor,
-  decodeChangeCursor,
-  encodeChangeCursor,
-  type TransactionHorizon,
-} from './changeCursor.ts';
+import { decodeCursor, encodeCursor } from '../../database/pagination.ts';
+import { type ChangeCursor, changeCursorSchema, type TransactionHorizon } from './changeCursor.ts';
 import { listItemSnapshots } from './itemSnapshots.ts';
 import {
   CHANGE_PAGE_SIZE,
@@ -44,7 +40,7 @@ async function listScopeChanges(
   const items = itemIds.size > 0 ? await listItemSnapshots(context, userId, [...itemIds]) : [];
 
   const lastChange = changes[CHANGE_PAGE_SIZE - 1];
-  const nextCursor = lastChange
+  const nextCursor: ChangeCursor = lastChange
     ? { ...cursor, paging: { nextHorizon, lastChange } }
     : { ...cursor, horizon: nextHorizon, paging: null };
   return {
@@ -52,7 +48,7 @@ async function listScopeChanges(
     isReset: !resumableCursor,
     items,
     removedItemIds: [...itemIds.difference(new Set(items.map(({ id }) => id)))],
-    cursor: encodeChangeCursor(nextCursor),
+    cursor: encodeCursor(nextCursor),
     hasMore: lastChange !== undefined,
   };
 }
@@ -67,7 +63,7 @@ export async function listItemChanges(
   const currentHorizon = await getTransactionHorizon(context.pool);
   const scopes: ScopeChanges[] = [];
   for (const scope of await listScopes(context.pool, userId)) {
-    const clientCursor = decodeChangeCursor(cursorsByScopeId[scope.id]);
+    const clientCursor = decodeCursor(cursorsByScopeId[scope.id], changeCursorSchema);
     scopes.push(await listScopeChanges(context, userId, { scope, clientCursor, currentHorizon }));
   }
   return { scopes };

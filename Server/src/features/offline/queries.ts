@@ -1,8 +1,9 @@
+import { NIL as NIL_UUID } from 'uuid';
+
 import { type Database, queryOneRow, queryRows } from '../../database/query.ts';
 import type { ChangeCursor, TransactionHorizon } from './changeCursor.ts';
 
 export const CHANGE_PAGE_SIZE = 500;
-const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
 /** Changes with a restore: a dump gets a new table or cluster, and a recovery a new timeline. */
 const DATABASE_IDENTITY_SQL = `
