@@ -1,4 +1,3 @@
-CREATE EXTENSION pg_trgm;
 CREATE EXTENSION unaccent;
 
 -- The form in which text is searched and sorted: lower case, without accents.

@@ -25,7 +25,7 @@ CREATE TABLE sites (
   org_id uuid NOT NULL REFERENCES orgs ON DELETE CASCADE,
   name text NOT NULL,
   kind text NOT NULL CHECK (kind IN ('site', 'van', 'warehouse')),
-  UNIQUE (org_id, id)
+  UNIQUE (org_id, id, kind)
 );
 CREATE UNIQUE INDEX sites_unique_name ON sites (org_id, lower(name));
 

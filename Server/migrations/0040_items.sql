@@ -3,6 +3,8 @@ CREATE TABLE items (
   owner_user_id uuid REFERENCES users ON DELETE CASCADE,
   org_id uuid REFERENCES orgs ON DELETE CASCADE,
   site_id uuid,
+  -- A trigger copies it from the site, and the foreign key keeps it current.
+  site_kind text,
   name text NOT NULL,
   category text NOT NULL,
   public_note text NOT NULL DEFAULT '',
@@ -34,24 +36,35 @@ CREATE TABLE items (
   CONSTRAINT items_one_owner CHECK (num_nonnulls(owner_user_id, org_id) = 1),
   CONSTRAINT items_site_needs_org CHECK (site_id IS NULL OR org_id IS NOT NULL),
   CONSTRAINT items_lent_or_checked_out CHECK (open_loan_id IS NULL OR holder_user_id IS NULL),
-  CONSTRAINT items_site_in_org FOREIGN KEY (org_id, site_id) REFERENCES sites (org_id, id)
-    ON DELETE SET NULL (site_id)
+  CONSTRAINT items_site_in_org FOREIGN KEY (org_id, site_id, site_kind)
+    REFERENCES sites (org_id, id, kind) ON UPDATE CASCADE ON DELETE SET NULL (site_id)
 ) WITH (fillfactor = 85);
 
--- Each of these returns a filtered list in name order.
+-- Each of these returns a list in name order. The columns after id let a filter skip an item without
+-- reading its row. The values that are usually rare have an index of their own.
 CREATE INDEX ON items (owner_user_id, sort_name, id) WHERE owner_user_id IS NOT NULL;
-CREATE INDEX ON items (org_id, sort_name, id);
-CREATE INDEX ON items (org_id, status, sort_name, id);
-CREATE INDEX ON items (org_id, has_tag, sort_name, id);
-CREATE INDEX ON items (site_id, sort_name, id) WHERE site_id IS NOT NULL;
-CREATE INDEX ON items (site_id, status, sort_name, id) WHERE site_id IS NOT NULL;
-CREATE INDEX ON items (site_id, has_tag, sort_name, id) WHERE site_id IS NOT NULL;
+CREATE INDEX ON items (org_id, sort_name, id, has_tag, status, site_kind);
+CREATE INDEX ON items (org_id, status, sort_name, id, site_kind) WHERE status <> 'active';
+CREATE INDEX ON items (org_id, sort_name, id) WHERE NOT has_tag;
+CREATE INDEX ON items (site_id, sort_name, id, has_tag, status) WHERE site_id IS NOT NULL;
 CREATE INDEX ON items (holder_user_id, org_id, sort_name, id) WHERE holder_user_id IS NOT NULL;
 CREATE INDEX ON items (holder_user_id, site_id, sort_name, id) WHERE holder_user_id IS NOT NULL;
 
+-- For counts. Its few distinct keys make it small, and it lists the rows of each in table order.
+CREATE INDEX ON items (org_id, has_tag);
 CREATE INDEX ON items (photo_file_id) WHERE photo_file_id IS NOT NULL;
--- Every search reads the whole pending list, so it is limited to 1 MB instead of 4 MB.
-CREATE INDEX ON items USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 1024);
+
+CREATE FUNCTION set_item_site_kind() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  SELECT kind INTO NEW.site_kind FROM sites WHERE id = NEW.site_id;
+  RETURN NEW;
+END $$;
+
+CREATE TRIGGER set_initial_site_kind BEFORE INSERT ON items
+  FOR EACH ROW WHEN (NEW.site_id IS NOT NULL AND NEW.site_kind IS NULL)
+  EXECUTE FUNCTION set_item_site_kind();
+CREATE TRIGGER set_changed_site_kind BEFORE UPDATE OF site_id ON items
+  FOR EACH ROW EXECUTE FUNCTION set_item_site_kind();
 
 CREATE TRIGGER delete_photo AFTER DELETE OR UPDATE OF photo_file_id ON items
   FOR EACH ROW WHEN (OLD.photo_file_id IS NOT NULL)

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { PoolClient } from 'pg';
 
 import type { Item, ItemFields } from '@tapsake/data/items/schemas';
@@ -23,7 +25,10 @@ export function updateItem(
     const { orgId } = await lockItem(transaction, userId, itemId, 'manageItems');
     if (changes.siteId) await requireSite(transaction, orgId, changes.siteId);
 
-    const item = { ...(await getItem(transaction, userId, itemId, now)), ...changes };
+    const previousItem = await getItem(transaction, userId, itemId, now);
+    const item = { ...previousItem, ...changes };
+    if (isDeepStrictEqual(item, previousItem)) return item;
+
     await updateItemFields(transaction, itemId, item);
     await recordActivity(transaction, { orgId, userId, action: 'item.updated', item });
     return getItem(transaction, userId, itemId, now);
