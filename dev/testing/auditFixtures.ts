@@ -11,6 +11,7 @@ import {
 import { queryRows } from '@tapsake/server/database/query';
 
 import type { DevServer } from '../startDevServer.ts';
+import { buildUploadForm, PDF_FIXTURE } from './fileFixtures.ts';
 import { createItemFixture } from './itemFixtures.ts';
 import { createMemberFixture, createOrgFixture, createSiteFixture } from './orgFixtures.ts';
 import type { UserFixture } from './userFixtures.ts';
@@ -58,6 +59,22 @@ export async function finishAuditFixture(
 ): Promise<Audit> {
   const response = await user.client.put(`/api/audits/${audit.id}/finish`, { finishedAt });
   return auditSchema.parse(response.data);
+}
+
+/** Inserts the warehouse, and finishes an audit of it without a scan. */
+export async function createFinishedAuditFixture(server: DevServer) {
+  const warehouse = await createWarehouseFixture(server);
+  const audit = await finishAuditFixture(warehouse.owner, await startAuditFixture(warehouse));
+  return { ...warehouse, audit };
+}
+
+export function uploadAuditPdf(
+  user: UserFixture,
+  audit: Audit,
+  content: Buffer | string = PDF_FIXTURE,
+) {
+  const form = buildUploadForm(content, 'Audit.pdf', { revision: String(audit.revision) });
+  return user.client.put(`/api/audits/${audit.id}/pdf`, form);
 }
 
 /** A scan of `item` at the current time, unless `overrides` say otherwise. */

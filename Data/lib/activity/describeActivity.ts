@@ -10,7 +10,7 @@ export interface ActivityRecord {
   details: ActivityDetails;
 }
 
-function formatItemCount(itemCount = 0): string {
+function formatItemCount(itemCount: number): string {
   return `${itemCount.toLocaleString('en')} ${itemCount === 1 ? 'item' : 'items'}`;
 }
 
@@ -22,7 +22,9 @@ function describeHeldItems({ heldItemsAction, itemCount }: ActivityDetails): str
 
 function buildPhrases({ targetUserName, details }: ActivityRecord) {
   return {
-    item: details.itemName ?? formatItemCount(details.itemCount),
+    item:
+      details.itemName ??
+      (details.itemCount ? formatItemCount(details.itemCount) : 'an unknown item'),
     site: details.siteName,
     org: details.orgName ?? 'the organization',
     person: targetUserName ?? details.borrowerName ?? details.email ?? DELETED_USER_NAME,
@@ -82,7 +84,13 @@ const TEMPLATES: Record<ActivityAction, (phrases: ReturnType<typeof buildPhrases
   'manual.added': ({ item }) => `added a manual to ${item}`,
   'manual.deleted': ({ item }) => `deleted a manual from ${item}`,
   'audit.started': ({ site = 'a site' }) => `started an audit of ${site}`,
-  'audit.updated': ({ item, site = 'a site' }) => `audited ${item} at ${site}`,
+  'audit.joined': ({ site = 'a site' }) => `joined the audit of ${site}`,
+  'audit.marked_present': ({ item, site = 'a site' }) =>
+    `marked ${item} present in the audit of ${site}`,
+  'audit.mark_undone': ({ item, site = 'a site' }) => `unmarked ${item} in the audit of ${site}`,
+  'audit.flagged': ({ item, site = 'a site' }) => `flagged ${item} in the audit of ${site}`,
+  'audit.unflagged': ({ item, site = 'a site' }) =>
+    `removed the flag from ${item} in the audit of ${site}`,
   'audit.finished': ({ site = 'a site' }) => `finished the audit of ${site}`,
   'audit.discarded': ({ site = 'a site' }) => `discarded the audit of ${site}`,
   'audit.exported': ({ site = 'a site' }) => `exported the audit of ${site}`,

@@ -12,7 +12,7 @@ import {
   startAuditFixture,
   uploadAuditEvents,
 } from '@tapsake/dev/testing/auditFixtures';
-import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
+import { createItemFixture, fetchItem } from '@tapsake/dev/testing/itemFixtures';
 import { createOrgFixture, createSiteFixture } from '@tapsake/dev/testing/orgFixtures';
 import { createHeldItemFixture, listActivitySentences } from '@tapsake/dev/testing/orgHelpers';
 import { setUpTestServer } from '@tapsake/dev/testing/setUpTestServer';
@@ -34,7 +34,7 @@ async function createOpenAudit() {
 const buildUndo = (item, mark) => buildAuditEvent(item, { type: 'undo', markIds: [mark.id] });
 
 describe('merging', () => {
-  test('merges concurrent scans of two phones, and counts a repeated scan once', async () => {
+  test('counts each item once when two phones upload concurrently', async () => {
     const { owner, ben, audit, drill, saw, ladder, fetchTally } = await createOpenAudit();
 
     await Promise.all([
@@ -226,14 +226,16 @@ describe('effects outside the audit', () => {
   test('changes no holder, site or lost status', async () => {
     const { org, owner, ben, audit } = await createOpenAudit();
     const item = await createHeldItemFixture(server, org, ben, { isLost: true });
-    const fetchItem = async () => (await owner.client.get(`/api/items/${item.id}`)).data;
-    const previousItem = await fetchItem();
+    const previousItem = await fetchItem(owner, item);
     const scan = buildAuditEvent(item);
 
     await uploadAuditEvents(owner, audit, scan);
     await finishAuditFixture(owner, audit);
 
-    assert.deepEqual(await fetchItem(), { ...previousItem, lastScannedAt: scan.occurredAt });
+    assert.deepEqual(await fetchItem(owner, item), {
+      ...previousItem,
+      lastScannedAt: scan.occurredAt,
+    });
   });
 
   test('logs a scan, but not a manual mark, in the history of the item', async () => {
@@ -261,35 +263,32 @@ describe('effects outside the audit', () => {
 });
 
 describe('Activity', () => {
-  test('names the item of a single scan', async () => {
-    const { org, ben, audit, drill } = await createOpenAudit();
-
-    await uploadAuditEvents(ben, audit, buildAuditEvent(drill));
-
-    assert.deepEqual(await listActivitySentences(org, { userId: ben.id }), [
-      'Ben audited Drill at Warehouse',
-    ]);
-  });
-
-  test('counts each item of several uploads once in one entry', async () => {
+  test('writes one entry for joining the audit, and none for a scan', async () => {
     const { org, ben, audit, drill, saw } = await createOpenAudit();
 
-    for (const item of [drill, saw, drill])
-      await uploadAuditEvents(ben, audit, buildAuditEvent(item));
+    await uploadAuditEvents(ben, audit, buildAuditEvent(drill));
+    await uploadAuditEvents(ben, audit, buildAuditEvent(saw));
 
     assert.deepEqual(await listActivitySentences(org, { userId: ben.id }), [
-      'Ben audited 2 items at Warehouse',
+      'Ben joined the audit of Warehouse',
     ]);
   });
 
-  test('starts another entry after an hour', async () => {
-    const { org, site, owner, ben, drill, saw } = await createWarehouseFixture(server);
-    const audit = await startAuditFixture({ org, site, owner }, getPastTime(3, 'hours'));
-    const occurredAt = getPastTime(2, 'hours');
-    await uploadAuditEvents(ben, audit, buildAuditEvent(drill, { occurredAt }));
+  for (const [fields, expectedPhrase] of [
+    [{ type: 'manual' }, 'marked Drill present'],
+    [{ type: 'undo', markIds: [] }, 'unmarked Drill'],
+    [{ type: 'flag', note: '' }, 'flagged Drill'],
+    [{ type: 'unflag' }, 'removed the flag from Drill'],
+  ]) {
+    test(`writes one entry for a repeated ${fields.type} event`, async () => {
+      const { org, ben, audit, drill } = await createOpenAudit();
+      const event = buildAuditEvent(drill, fields);
 
-    await uploadAuditEvents(ben, audit, buildAuditEvent(saw));
+      await uploadAuditEvents(ben, audit, event, event);
 
-    assert.equal((await listActivitySentences(org, { userId: ben.id })).length, 2);
-  });
+      assert.deepEqual(await listActivitySentences(org, { itemId: drill.id }), [
+        `Ben ${expectedPhrase} in the audit of Warehouse`,
+      ]);
+    });
+  }
 });

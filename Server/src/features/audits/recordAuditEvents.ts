@@ -25,7 +25,7 @@ import {
   lockAuditedItems,
 } from './eventQueries.ts';
 import { insertUnexpectedLines, listLinesById, upsertLines } from './lineQueries.ts';
-import { recordEventActivity } from './recordEventActivity.ts';
+import { recordEventActivities } from './recordEventActivities.ts';
 
 /** The stored lines of `lineIds` and `items`. An item without a line gets an unexpected one. */
 async function listOrInsertLines(
@@ -76,11 +76,10 @@ function applyEventsToLines(
 async function logItemScans(
   transaction: PoolClient,
   { userId, role }: AuditAccess,
-  items: AuditedItem[],
   events: AuditEvent[],
+  itemsById: Map<string, AuditedItem>,
   now: Date,
 ): Promise<void> {
-  const itemsById = new Map(items.map((item) => [item.id, item]));
   const scans = events.filter(({ type, lineId }) => type === 'scan' && itemsById.has(lineId));
   await insertItemScans(transaction, userId, scans);
   if (hasPermission(role, 'manageItems')) return;
@@ -106,9 +105,9 @@ async function saveEvents(
   await upsertLines(transaction, audit, newLines);
   await saveAuditRevision(transaction, audit.id, userId, tally);
 
-  await logItemScans(transaction, access, items, resolvedEvents, now);
-  const at = events.at(-1)?.occurredAt ?? now.toISOString();
-  await recordEventActivity(transaction, access, { items, lineCount: lineIds.length, at });
+  const itemsById = new Map(items.map((item) => [item.id, item]));
+  await logItemScans(transaction, access, resolvedEvents, itemsById, now);
+  await recordEventActivities(transaction, access, resolvedEvents, itemsById);
 }
 
 /** Applies, in order, the events that are new and were not made after the finish. */
