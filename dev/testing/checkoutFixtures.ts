@@ -5,10 +5,11 @@ import {
   type Checkout,
   checkoutPageSchema,
   type CheckoutRequest,
+  type ReturnRequest,
 } from '@tapsake/data/checkouts/schemas';
 
 import type { DevServer } from '../startDevServer.ts';
-import { createItemFixture } from './itemFixtures.ts';
+import { createItemFixture, fetchItem } from './itemFixtures.ts';
 import { createMemberFixture, createOrgFixture } from './orgFixtures.ts';
 import type { UserFixture } from './userFixtures.ts';
 
@@ -23,6 +24,14 @@ export async function createCrewFixture(server: DevServer) {
   return { org, ben, cara, drill };
 }
 
+export function postCheckout(user: UserFixture, item: { id: string }, body = {}) {
+  return user.client.post(`/api/items/${item.id}/checkouts`, { id: randomUUID(), ...body });
+}
+
+export function postReturn(user: UserFixture, item: { id: string }, body: Partial<ReturnRequest>) {
+  return user.client.post(`/api/items/${item.id}/returns`, { id: randomUUID(), ...body });
+}
+
 /** Checks the item out to `holder`, and returns the id of the checkout. */
 export async function createCheckoutFixture(
   holder: UserFixture,
@@ -30,7 +39,7 @@ export async function createCheckoutFixture(
   request: Partial<CheckoutRequest> = {},
 ): Promise<string> {
   const id = randomUUID();
-  const response = await holder.client.post(`/api/items/${item.id}/checkouts`, { id, ...request });
+  const response = await postCheckout(holder, item, { id, ...request });
   assert.equal(response.status, 201);
   return id;
 }
@@ -39,4 +48,8 @@ export async function createCheckoutFixture(
 export async function fetchCheckouts(user: UserFixture, item: { id: string }): Promise<Checkout[]> {
   const response = await user.client.get(`/api/items/${item.id}/checkouts`);
   return checkoutPageSchema.parse(response.data).checkouts;
+}
+
+export async function fetchHolderName(org: { owner: UserFixture }, item: { id: string }) {
+  return (await fetchItem(org.owner, item)).checkout?.holderName ?? null;
 }

@@ -44,9 +44,7 @@ export async function changeHolder(
       const { orgId, ...item } = await lockItem(transaction, userId, itemId, 'checkOut');
       if (!orgId) throw new RequestError('ITEM_NOT_IN_ORG');
       await applyChange({ transaction, userId, item: { ...item, orgId }, occurredAt });
-      if (!scan) return;
-      const scannedAt = new Date(scan.scannedAt);
-      await insertScan(transaction, { id: scan.id, itemId, byUserId: userId, scannedAt });
+      if (scan) await insertScan(transaction, { ...scan, itemId, byUserId: userId });
     });
   } catch (error) {
     // The tag was read even though the change is rejected.

@@ -7,6 +7,7 @@ import {
   type Database,
   executeStatement,
   queryOptionalRow,
+  queryRowExists,
   queryRows,
 } from '../../database/query.ts';
 import { ITEM_ROLE_SQL } from '../items/access.ts';
@@ -17,37 +18,47 @@ export interface NewScan {
   itemId: string;
   /** Null makes the scan anonymous. */
   byUserId: string | null;
-  scannedAt: Date;
+  scannedAt: string;
 }
 
-/** Searches only the items that the user can see. The UID wins, because a URL can be rewritten. */
-export function findVisibleItemByTag(
+/** WITH queries that lock the item `itemIdSql` and log the scan $3 of the user $1 at the time $4. */
+function buildInsertScanSql(itemIdSql: string): string {
+  return `
+    scanned_item AS (
+      UPDATE items SET last_scanned_at = greatest(last_scanned_at, $4)
+      WHERE id = ${itemIdSql} AND NOT EXISTS (SELECT FROM scans WHERE id = $3) RETURNING id
+    ), new_scan AS (
+      INSERT INTO scans (id, item_id, by_user_id, anonymous, scanned_at)
+      SELECT $3, id, $1, $1::uuid IS NULL, $4 FROM scanned_item
+      ON CONFLICT (id) DO NOTHING RETURNING id)`;
+}
+
+/** Returns false if `scan.id` is already stored or the item no longer exists. Locks the item row. */
+export function insertScan(database: Database, scan: NewScan): Promise<boolean> {
+  const sql = `WITH ${buildInsertScanSql('$2')} SELECT FROM new_scan`;
+  return queryRowExists(database, sql, [scan.byUserId, scan.itemId, scan.id, scan.scannedAt]);
+}
+
+/**
+ * Finds the tag's item among those that the user can see, and logs the scan unless the item is lost.
+ * The UID takes precedence over the code, because a tag's URL can be rewritten.
+ */
+export function scanVisibleItem(
   database: Database,
   userId: string,
-  { tagUid, tagCode }: ScanRequest,
+  { id, scannedAt, tagUid, tagCode }: ScanRequest & { scannedAt: string },
   now: Date,
 ): Promise<Item | null> {
   return queryOptionalRow(
     database,
-    `SELECT ${ITEM_COLUMNS} FROM tags AS scanned JOIN items ON items.id = scanned.item_id
-     WHERE (scanned.uid = $3 OR scanned.code = $4) AND ${ITEM_ROLE_SQL} IS NOT NULL
-     ORDER BY scanned.uid = $3 DESC LIMIT 1`,
-    [userId, now, tagUid, tagCode],
+    `WITH item AS (
+       SELECT ${ITEM_COLUMNS} FROM tags AS scanned JOIN items ON items.id = scanned.item_id
+       WHERE (scanned.uid = $5 OR scanned.code = $6) AND ${ITEM_ROLE_SQL} IS NOT NULL
+       ORDER BY scanned.uid = $5 DESC LIMIT 1
+     ), ${buildInsertScanSql(`(SELECT id FROM item WHERE status <> 'lost')`)}
+     SELECT * FROM item`,
+    [userId, now, id, scannedAt, tagUid, tagCode],
   );
-}
-
-/** Returns false if `scan.id` is already stored or the item no longer exists. Locks the item row. */
-export async function insertScan(database: Database, scan: NewScan): Promise<boolean> {
-  const rowCount = await executeStatement(
-    database,
-    `WITH scanned_item AS (
-       UPDATE items SET last_scanned_at = greatest(last_scanned_at, $4)
-       WHERE id = $2 AND NOT EXISTS (SELECT FROM scans WHERE id = $1) RETURNING id)
-     INSERT INTO scans (id, item_id, by_user_id, anonymous, scanned_at)
-     SELECT $1, id, $3, $3::uuid IS NULL, $4 FROM scanned_item ON CONFLICT (id) DO NOTHING`,
-    [scan.id, scan.itemId, scan.byUserId, scan.scannedAt],
-  );
-  return rowCount === 1;
 }
 
 /**

@@ -6,9 +6,10 @@ import type { ScanRequest, ScanResult } from '@tapsake/data/scans/schemas';
 import type { ServerContext } from '../../context.ts';
 import { runTransaction } from '../../database/runTransaction.ts';
 import { consumeRateLimit, type RateLimit } from '../../http/rateLimit.ts';
+import { correctClientTime } from '../offline/correctClientTime.ts';
 import { findTagByCode } from '../tags/queries.ts';
 import { alertIfLost } from './lostAlerts.ts';
-import { findVisibleItemByTag, insertScan, type NewScan } from './queries.ts';
+import { insertScan, type NewScan, scanVisibleItem } from './queries.ts';
 
 /** High enough for a user who links a box of reused tags, which hold revoked codes. */
 export const UNKNOWN_CODES_BY_USER: RateLimit = {
@@ -21,7 +22,7 @@ interface AnonymousScan {
   id: string;
   itemId: string;
   /** Defaults to `now`. */
-  scannedAt?: Date;
+  scannedAt?: string;
 }
 
 async function recordScanWithAlert(transaction: PoolClient, scan: NewScan, now: Date) {
@@ -34,7 +35,7 @@ export function recordAnonymousScan(
   { id, itemId, scannedAt }: AnonymousScan,
   now: Date,
 ): Promise<void> {
-  const scan = { id, itemId, byUserId: null, scannedAt: scannedAt ?? now };
+  const scan = { id, itemId, byUserId: null, scannedAt: scannedAt ?? now.toISOString() };
   return recordScanWithAlert(transaction, scan, now);
 }
 
@@ -46,20 +47,15 @@ export async function resolveScan(
 ): Promise<ScanResult> {
   const { pool, clock } = context;
   const now = clock.getCurrentTime();
-  // A phone whose clock is ahead must not put a scan in the future.
-  const reportedAt = new Date(request.scannedAt ?? now);
-  const scannedAt = reportedAt < now ? reportedAt : now;
+  const scannedAt = correctClientTime(request.scannedAt, undefined, now);
 
-  const item = await findVisibleItemByTag(pool, userId, request, now);
-  if (item) {
+  const item = await scanVisibleItem(pool, userId, { ...request, scannedAt }, now);
+  if (item?.status === 'lost') {
     const scan = { id: request.id, itemId: item.id, byUserId: userId, scannedAt };
-    if (item.status === 'lost' && !hasPermission(item.role, 'manageItems')) {
-      await runTransaction(pool, (transaction) => recordScanWithAlert(transaction, scan, now));
-    } else {
-      await insertScan(pool, scan);
-    }
-    return { outcome: 'item', item };
+    if (hasPermission(item.role, 'manageItems')) await insertScan(pool, scan);
+    else await runTransaction(pool, (transaction) => recordScanWithAlert(transaction, scan, now));
   }
+  if (item) return { outcome: 'item', item };
 
   if (!request.tagCode) return { outcome: 'unlinked' };
   const tag = await findTagByCode(pool, request.tagCode);
