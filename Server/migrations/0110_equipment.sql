@@ -16,7 +16,7 @@ BEGIN
 END $$;
 
 CREATE TRIGGER set_scope BEFORE INSERT ON equipment_records
-  FOR EACH ROW EXECUTE FUNCTION set_equipment_record_scope();
+  FOR EACH ROW WHEN (NEW.scope_id IS NULL) EXECUTE FUNCTION set_equipment_record_scope();
 
 CREATE FUNCTION copy_scope_to_equipment_record() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

@@ -15,9 +15,9 @@ import {
   type ItemWrite,
   updateItems,
   upsertEquipmentDates,
-} from './queries.ts';
+} from './writeQueries.ts';
 
-/** Above this size, a search needs planner statistics, which autovacuum may refresh much later. */
+/** Above this size, lists need planner statistics, which autovacuum may refresh much later. */
 const MAX_UNANALYZED_ROW_COUNT = 10_000;
 
 function resolveValues(row: ImportRow, sitePlan: SitePlan): ItemValues {
@@ -25,15 +25,15 @@ function resolveValues(row: ImportRow, sitePlan: SitePlan): ItemValues {
   return { ...row.values, category, site: sitePlan.resolveSiteName(row) };
 }
 
-function buildInsert(orgId: string, { row }: ItemCreation, sitePlan: SitePlan): ItemWrite {
+function buildInsert({ row }: ItemCreation, sitePlan: SitePlan): ItemWrite {
   const importHash = hashValues(row.values);
   // Consecutive ids share index pages, whereas each random id would touch a page of its own.
-  return { id: generateTimeOrderedId(), orgId, importHash, ...resolveValues(row, sitePlan) };
+  return { id: generateTimeOrderedId(), importHash, ...resolveValues(row, sitePlan) };
 }
 
-function buildUpdate(orgId: string, update: ItemUpdate, sitePlan: SitePlan): ItemWrite {
+function buildUpdate(update: ItemUpdate, sitePlan: SitePlan): ItemWrite {
   const values = resolveValues(update.row, sitePlan);
-  const write: ItemWrite = { id: update.item.id, orgId };
+  const write: ItemWrite = { id: update.item.id };
   for (const field of update.changedFields) write[field] = values[field];
   return write;
 }
@@ -47,7 +47,7 @@ export async function saveImportPlan(
 ): Promise<void> {
   const progress = { savedRowCount: 0, totalRowCount: creations.length + updates.length };
   async function finishBatch(writes: ItemWrite[]) {
-    await upsertEquipmentDates(transaction, writes);
+    await upsertEquipmentDates(transaction, orgId, writes);
     progress.savedRowCount += writes.length;
     await publishImportProgress(transaction, orgId, progress);
   }
@@ -57,8 +57,8 @@ export async function saveImportPlan(
   await insertSites(transaction, orgId, sitePlan.newSites);
 
   for await (const batch of iterateBatches(creations)) {
-    const writes = batch.map((creation) => buildInsert(orgId, creation, sitePlan));
-    await insertItems(transaction, writes);
+    const writes = batch.map((creation) => buildInsert(creation, sitePlan));
+    await insertItems(transaction, orgId, writes);
     await finishBatch(writes);
   }
   if (creations.length > MAX_UNANALYZED_ROW_COUNT) {
@@ -66,8 +66,7 @@ export async function saveImportPlan(
   }
   // Updates come last because they lock rows that other requests may need.
   for await (const batch of iterateBatches(updates)) {
-    const writes = batch.map((update) => buildUpdate(orgId, update, sitePlan));
-    await updateItems(transaction, writes);
-    await finishBatch(writes);
+    const writes = batch.map((update) => buildUpdate(update, sitePlan));
+    await finishBatch(await updateItems(transaction, orgId, writes));
   }
 }

@@ -26,13 +26,12 @@ const ITEM_EXPORT_SQL = `
          serial_number AS "serialNumber", asset_number AS "assetNumber",
          install_date AS "installDate", warranty_end AS "warrantyEnd",
          next_inspection AS "nextInspection", public_note AS "publicNote", items.status,
-         users.display_name AS "holderName", tags.code AS "tagCode",
+         users.display_name AS "holderName", tag_code AS "tagCode",
          items.last_scanned_at AS "lastScannedAt"
   FROM items
   LEFT JOIN sites ON sites.id = items.site_id
   LEFT JOIN equipment_records ON equipment_records.item_id = items.id
   LEFT JOIN users ON users.id = items.holder_user_id
-  LEFT JOIN tags ON tags.item_id = items.id
   WHERE items.org_id = $1
   ORDER BY items.sort_name, items.id`;
 

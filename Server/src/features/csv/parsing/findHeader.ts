@@ -4,7 +4,7 @@ import { normalizeHeader } from '@tapsake/data/csv/importFields';
 
 import { RequestError } from '../../../http/RequestError.ts';
 import { matchColumns } from './matchColumns.ts';
-import { countFilledCells } from './parseRecords.ts';
+import { countFilledCells, isCodeFence } from './rowKinds.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 64 * 1024;
@@ -35,7 +35,7 @@ function findHeaderIndex(rows: string[][]): number {
   const minKnownCount = maxWidth > 1 ? 2 : 1;
   if (maxKnownCount >= minKnownCount) return knownCounts.indexOf(maxKnownCount);
   if (rows.some(hasNameHeader)) return rows.findIndex(hasNameHeader);
-  return rows.findIndex((row) => countFilledCells(row) > maxWidth / 2);
+  return rows.findIndex((row) => countFilledCells(row) > maxWidth / 2 && !isCodeFence(row));
 }
 
 function findCandidate(sample: string, delimiter: string): CsvHeader {

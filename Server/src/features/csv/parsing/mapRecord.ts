@@ -4,8 +4,9 @@ import {
   type ImportField,
 } from '@tapsake/data/csv/importFields';
 
-import { countFilledCells, type CsvRecord } from './parseRecords.ts';
+import type { CsvRecord } from './parseRecords.ts';
 import { readFieldValue } from './readCell.ts';
+import { countFilledCells } from './rowKinds.ts';
 
 export interface MappedRecord {
   rowNumber: number;

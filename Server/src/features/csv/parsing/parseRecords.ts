@@ -4,6 +4,7 @@ import { setImmediate } from 'node:timers/promises';
 import Papa from 'papaparse';
 
 import { RequestError } from '../../../http/RequestError.ts';
+import { countFilledCells } from './rowKinds.ts';
 
 const CHUNK_LENGTH = 64 * 1024;
 /** Papa Parse reparses an incomplete row with every chunk, so its length needs a bound. */
@@ -12,10 +13,6 @@ const MAX_ROW_LENGTH = 4 * CHUNK_LENGTH;
 export interface CsvRecord {
   rowNumber: number;
   cells: string[];
-}
-
-export function countFilledCells(cells: string[]): number {
-  return cells.filter((cell) => /[^\s\p{Cc}]/u.test(cell)).length;
 }
 
 async function* iterateChunks(text: string): AsyncGenerator<string> {

@@ -35,6 +35,9 @@ describe('file formats', () => {
     'empty rows': cleanFile.replaceAll('\n', '\n,,\n\n'),
     'a title above the header': `Tools, March\n\n${cleanFile.replaceAll(',', ';')}`,
     'a repeated header': `${cleanFile}Name,Site,Serial number\n`,
+    'a Markdown code fence': ['```csv', cleanFile, '```'].join('\n'),
+    'text around a code block': ['Here it is:', '```', cleanFile, '```', 'Good luck!'].join('\n'),
+    'a Markdown table': cleanFile.replace('\n', '\n---,:-:,---\n').replaceAll(',', ' | '),
     'padded cells': cleanFile.replaceAll(',', '\u00a0, '),
     'a DOS end-of-file character': `${cleanFile}\x1a`,
     'decomposed accents': cleanFile.normalize('NFD'),
@@ -58,6 +61,12 @@ describe('file formats', () => {
     const values = await readValues('Tool list,March 2025,\nName,Cost,Notes\nDrill,120,Old\n');
 
     assert.deepEqual(values, [{ name: 'Drill' }]);
+  });
+
+  test('reads the rows after a cell that holds a code block', async () => {
+    const values = await readValues('Name,Notes\nDrill,"Run:\n```\nreset\n```\n"\nSaw,\n');
+
+    assert.deepEqual(values, [{ name: 'Drill' }, { name: 'Saw' }]);
   });
 
   test('reads quoted cells that span parser chunks', async () => {

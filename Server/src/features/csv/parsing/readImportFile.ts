@@ -11,18 +11,16 @@ import type {
   ImportOptions,
   RowError,
 } from '@tapsake/data/csv/schemas';
-import { MAX_CSV_ROWS } from '@tapsake/data/limits';
 
 import { RequestError } from '../../../http/RequestError.ts';
 import { visitInBatches } from '../batches.ts';
 import { decodeFile } from './decodeFile.ts';
 import { type CsvHeader, findHeader } from './findHeader.ts';
 import { inferDateOrder } from './inferDateOrder.ts';
-import { type MappedRecord, mapRecord } from './mapRecord.ts';
 import { findExportLayout, matchColumns } from './matchColumns.ts';
 import { createDateParser } from './parseDate.ts';
-import { parseRecords } from './parseRecords.ts';
 import { readCell } from './readCell.ts';
+import { readRecords } from './readRecords.ts';
 import { type ImportRow, validateRecord } from './validateRecord.ts';
 
 interface ImportFileOptions extends ImportOptions {
@@ -63,29 +61,6 @@ function assertValidMapping(columnMapping: ColumnMapping, columns: ImportColumn[
       );
     }
   }
-}
-
-async function readRecords(
-  text: string,
-  header: CsvHeader,
-  columnMapping: ColumnMapping,
-): Promise<MappedRecord[]> {
-  const records: MappedRecord[] = [];
-  await parseRecords(text, header.delimiter, (record) => {
-    const isRepeatedHeader = header.cells.every((cell, index) => cell === record.cells[index]);
-    if (record.rowNumber <= header.rowNumber || isRepeatedHeader) return;
-    if (records.length === MAX_CSV_ROWS) {
-      const limit = MAX_CSV_ROWS.toLocaleString('en-US');
-      throw new RequestError(
-        'INVALID_CSV_FILE',
-        `This file has more than ${limit} rows. Split it into smaller files.`,
-      );
-    }
-    records.push(mapRecord(record, columnMapping, header.cells.length));
-  });
-  if (records.length === 0)
-    throw new RequestError('INVALID_CSV_FILE', 'This file has no rows below its column titles.');
-  return records;
 }
 
 /** Turns an uploaded file into rows and row errors. Throws when the whole file is unusable. */
