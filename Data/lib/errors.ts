@@ -24,7 +24,7 @@ export const ERROR_DEFINITIONS = {
   PAYLOAD_TOO_LARGE: { status: 413, message: 'This is too large to send.' },
   UNSUPPORTED_FILE: { status: 415, message: 'This kind of file isn’t supported.' },
   RATE_LIMITED: { status: 429, message: 'Too many attempts. Try again later.' },
-  INTERNAL_ERROR: { status: 500, message: 'Something went wrong on our side. Try again.' },
+  INTERNAL_ERROR: { status: 500, message: 'Something went wrong on our side.' },
   STORAGE_UNAVAILABLE: { status: 507, message: 'We can’t store files right now. Try again later.' },
   ...ACCOUNT_ERRORS,
   ...AUDIT_ERRORS,

@@ -1,6 +1,11 @@
 import type { ProfileChanges } from '@tapsake/data/account/schemas';
 
-import { type Database, executeStatement, queryOptionalRow } from '../../database/query.ts';
+import {
+  type Database,
+  executeStatement,
+  queryOptionalRow,
+  queryRowExists,
+} from '../../database/query.ts';
 
 export function findUserByEmail(database: Database, email: string) {
   return queryOptionalRow<{ id: string; email: string; isEmailVerified: boolean }>(
@@ -32,8 +37,8 @@ export async function markSuspended(database: Database, userId: string, now: Dat
   );
 }
 
-export async function isOrgOwner(database: Database, userId: string): Promise<boolean> {
-  return (await executeStatement(database, 'SELECT FROM orgs WHERE owner_id = $1', [userId])) > 0;
+export function isOrgOwner(database: Database, userId: string): Promise<boolean> {
+  return queryRowExists(database, 'SELECT FROM orgs WHERE owner_id = $1', [userId]);
 }
 
 /** Every change locks item rows before the user row, which prevents a deadlock. */

@@ -1,4 +1,4 @@
-import { type Database, executeStatement } from '../../database/query.ts';
+import { type Database, executeStatement, queryRowExists } from '../../database/query.ts';
 
 export type CodePurpose = 'verify_email' | 'change_email' | 'reset_password';
 
@@ -25,14 +25,14 @@ export async function replaceCode(
   );
 }
 
-export async function hasUsableCode(
+export function hasUsableCode(
   database: Database,
   userId: string,
   purpose: CodePurpose,
   now: Date,
 ): Promise<boolean> {
   const sql = `SELECT FROM email_codes WHERE ${IS_USABLE_CODE}`;
-  return (await executeStatement(database, sql, [userId, purpose, now])) > 0;
+  return queryRowExists(database, sql, [userId, purpose, now]);
 }
 
 /** Returns false when the code is absent, expired or out of attempts. */

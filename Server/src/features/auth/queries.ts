@@ -1,6 +1,11 @@
 import { DatabaseError } from 'pg';
 
-import { type Database, executeStatement, queryOptionalRow } from '../../database/query.ts';
+import {
+  type Database,
+  executeStatement,
+  queryOptionalRow,
+  queryRowExists,
+} from '../../database/query.ts';
 import { RequestError } from '../../http/RequestError.ts';
 
 export interface SessionUser {
@@ -68,12 +73,12 @@ export function findCredentials(database: Database, email: string): Promise<Cred
 }
 
 /** Returns false when the password changed after `credentials` were read. */
-export async function lockUnchangedCredentials(
+export function lockUnchangedCredentials(
   database: Database,
   credentials: Credentials,
 ): Promise<boolean> {
   const sql = 'SELECT FROM users WHERE id = $1 AND password_hash = $2 FOR SHARE';
-  return (await executeStatement(database, sql, [credentials.id, credentials.passwordHash])) > 0;
+  return queryRowExists(database, sql, [credentials.id, credentials.passwordHash]);
 }
 
 export async function updatePasswordHash(

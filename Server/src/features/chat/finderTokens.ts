@@ -1,5 +1,5 @@
 import type { ServerContext } from '../../context.ts';
-import { type Database, executeStatement, queryOptionalRow } from '../../database/query.ts';
+import { type Database, executeStatement, queryRowExists } from '../../database/query.ts';
 import { runTransaction } from '../../database/runTransaction.ts';
 import { publishEvent } from '../../realtime/publishEvent.ts';
 import { hashToken } from '../auth/tokens.ts';
@@ -18,13 +18,9 @@ export async function insertFinderToken(
   );
 }
 
-export async function isFinderToken(database: Database, token: string): Promise<boolean> {
-  const row = await queryOptionalRow(
-    database,
-    'SELECT FROM finder_tokens WHERE token_hash = $1 LIMIT 1',
-    [hashToken(token)],
-  );
-  return row !== null;
+export function isFinderToken(database: Database, token: string): Promise<boolean> {
+  const sql = 'SELECT FROM finder_tokens WHERE token_hash = $1 LIMIT 1';
+  return queryRowExists(database, sql, [hashToken(token)]);
 }
 
 /** Ends the token's access to all of its threads and closes its sockets. */

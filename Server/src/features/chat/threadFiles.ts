@@ -1,4 +1,4 @@
-import { type Database, queryOptionalRow } from '../../database/query.ts';
+import { type Database, queryRowExists } from '../../database/query.ts';
 import { RequestError } from '../../http/RequestError.ts';
 
 /** Throws NOT_FOUND unless the file is attached to a message of the thread. */
@@ -7,12 +7,12 @@ export async function requireAttachment(
   threadId: string,
   fileId: string,
 ): Promise<void> {
-  const message = await queryOptionalRow(
+  const isAttached = await queryRowExists(
     database,
     'SELECT FROM messages WHERE thread_id = $1 AND attachment_file_id = $2',
     [threadId, fileId],
   );
-  if (!message) throw new RequestError('NOT_FOUND');
+  if (!isAttached) throw new RequestError('NOT_FOUND');
 }
 
 /** Throws NOT_FOUND unless the file is the current photo of the thread's item. */
@@ -21,11 +21,11 @@ export async function requireItemPhoto(
   threadId: string,
   fileId: string,
 ): Promise<void> {
-  const item = await queryOptionalRow(
+  const isItemPhoto = await queryRowExists(
     database,
     `SELECT FROM threads JOIN items ON items.id = threads.item_id
      WHERE threads.id = $1 AND items.photo_file_id = $2`,
     [threadId, fileId],
   );
-  if (!item) throw new RequestError('NOT_FOUND');
+  if (!isItemPhoto) throw new RequestError('NOT_FOUND');
 }

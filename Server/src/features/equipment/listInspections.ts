@@ -1,21 +1,19 @@
-import { z } from 'zod';
-
 import {
   INSPECTION_DUE_SOON_DAYS,
   type InspectionItem,
   type InspectionListQuery,
   type InspectionPage,
 } from '@tapsake/data/equipment/schemas';
-import { calendarDateSchema, idSchema } from '@tapsake/data/fields';
 
 import type { ServerContext } from '../../context.ts';
-import { buildPage, decodeCursor, PAGE_QUERY_LIMIT } from '../../database/pagination.ts';
+import {
+  buildPage,
+  decodeEarliestDateFirstCursor,
+  PAGE_QUERY_LIMIT,
+} from '../../database/pagination.ts';
 import { queryRows } from '../../database/query.ts';
 import { ITEM_SUMMARY_COLUMNS } from '../items/itemColumns.ts';
 import { requireOrgPermission } from '../orgs/access.ts';
-
-const cursorSchema = z.tuple([calendarDateSchema, idSchema]);
-const FIRST_PAGE_SORT_KEY = ['-infinity', '00000000-0000-0000-0000-000000000000'];
 
 /** $1 is the id of the items' owner, $2 the current time, and $3 and $4 the cursor's sort key. */
 function buildListSql(ownerTable: 'orgs' | 'users') {
@@ -44,7 +42,7 @@ export async function listInspections(
   const items = await queryRows<InspectionItem>(pool, orgId ? ORG_LIST_SQL : PERSONAL_LIST_SQL, [
     orgId ?? userId,
     clock.getCurrentTime(),
-    ...(decodeCursor(cursor, cursorSchema) ?? FIRST_PAGE_SORT_KEY),
+    ...decodeEarliestDateFirstCursor(cursor),
   ]);
   const page = buildPage(items, (item) => [item.nextInspection, item.id]);
   return { items: page.rows, nextCursor: page.nextCursor };

@@ -2,7 +2,12 @@ import type { PoolClient } from 'pg';
 
 import type { PublicTag } from '@tapsake/data/finder/schemas';
 
-import { type Database, executeStatement, queryOptionalRow } from '../../database/query.ts';
+import {
+  type Database,
+  executeStatement,
+  queryOptionalRow,
+  queryRowExists,
+} from '../../database/query.ts';
 import { hashToken } from '../auth/tokens.ts';
 
 /** Only the fields of `PublicTag` may leave the server. */
@@ -41,9 +46,9 @@ export function findPublicTag(
 }
 
 /** Returns false if the item no longer exists. */
-export async function lockPublicItem(transaction: PoolClient, itemId: string): Promise<boolean> {
+export function lockPublicItem(transaction: PoolClient, itemId: string): Promise<boolean> {
   const sql = 'SELECT FROM items WHERE id = $1 FOR NO KEY UPDATE';
-  return (await executeStatement(transaction, sql, [itemId])) === 1;
+  return queryRowExists(transaction, sql, [itemId]);
 }
 
 export function findFinderRequest(database: Database, requestHash: Buffer) {

@@ -4,7 +4,7 @@ import { emailSchema } from '@tapsake/data/fields';
 import type { BorrowerMatch } from '@tapsake/data/loans/borrowers';
 
 import type { ServerContext } from '../../context.ts';
-import { queryOptionalRow, queryRows } from '../../database/query.ts';
+import { queryRowExists, queryRows } from '../../database/query.ts';
 import { consumeRateLimit, type RateLimit } from '../../http/rateLimit.ts';
 import { RequestError } from '../../http/RequestError.ts';
 
@@ -54,7 +54,7 @@ export async function requireAvailableBorrower(
   lender: { userId: string; orgId?: string | null },
   borrowerUserId: string,
 ): Promise<void> {
-  const borrower = await queryOptionalRow(
+  const isAvailable = await queryRowExists(
     transaction,
     `SELECT FROM users
      WHERE id = $1 AND id <> $2 AND suspended_at IS NULL AND NOT EXISTS (
@@ -63,5 +63,5 @@ export async function requireAvailableBorrower(
      FOR KEY SHARE`,
     [borrowerUserId, lender.userId, lender.orgId],
   );
-  if (!borrower) throw new RequestError('BORROWER_UNAVAILABLE');
+  if (!isAvailable) throw new RequestError('BORROWER_UNAVAILABLE');
 }

@@ -1,12 +1,9 @@
-import { z } from 'zod';
-
-import { calendarDateSchema, idSchema } from '@tapsake/data/fields';
 import type { BorrowedLoanQuery, Loan, LoanPage } from '@tapsake/data/loans/schemas';
 
 import type { ServerContext } from '../../context.ts';
 import {
   buildPage,
-  decodeCursor,
+  decodeEarliestDateFirstCursor,
   decodeNewestFirstCursor,
   PAGE_QUERY_LIMIT,
 } from '../../database/pagination.ts';
@@ -14,9 +11,6 @@ import { queryRows } from '../../database/query.ts';
 import { MANAGED_ORG_IDS_SQL } from '../chat/access.ts';
 import { requireItemPermission } from '../items/access.ts';
 import { SELECT_VISIBLE_LOANS_SQL } from './loanColumns.ts';
-
-const dueDateCursorSchema = z.tuple([calendarDateSchema, idSchema]);
-const FIRST_DUE_DATE_KEY = ['-infinity', '00000000-0000-0000-0000-000000000000'];
 
 const DUE_DATE_PAGE_SQL = `
   (loans.due_at, loans.id) > ($3, $4) ORDER BY loans.due_at, loans.id LIMIT ${PAGE_QUERY_LIMIT}`;
@@ -28,10 +22,6 @@ const MANAGED_LOAN_IDS_SQL = `
   SELECT open_loan_id FROM items
   WHERE status IN ('lent', 'lost')
     AND (owner_user_id = $1 OR org_id = ANY (ARRAY(${MANAGED_ORG_IDS_SQL})))`;
-
-function decodeDueDateCursor(cursor: string | undefined): string[] {
-  return decodeCursor(cursor, dueDateCursorSchema) ?? FIRST_DUE_DATE_KEY;
-}
 
 function buildLoanPage(loans: Loan[], sortField: 'startAt' | 'dueAt'): LoanPage {
   const { rows, nextCursor } = buildPage(loans, (loan) => [loan[sortField], loan.id]);
@@ -65,7 +55,7 @@ export async function listBorrowedLoans(
     pool,
     `${SELECT_VISIBLE_LOANS_SQL} AND loans.id IN (${BORROWED_LOAN_IDS_SQL})
      AND items.sort_name LIKE build_search_pattern($5) AND ${DUE_DATE_PAGE_SQL}`,
-    [userId, clock.getCurrentTime(), ...decodeDueDateCursor(cursor), search],
+    [userId, clock.getCurrentTime(), ...decodeEarliestDateFirstCursor(cursor), search],
   );
   return buildLoanPage(loans, 'dueAt');
 }
@@ -82,7 +72,7 @@ export async function listOverdueLoans(
      AND loans.id = ANY (ARRAY(${BORROWED_LOAN_IDS_SQL} UNION ${MANAGED_LOAN_IDS_SQL}))
      AND loans.due_at < ($2::timestamptz AT TIME ZONE loans.time_zone)::date
      AND ${DUE_DATE_PAGE_SQL}`,
-    [userId, clock.getCurrentTime(), ...decodeDueDateCursor(cursor)],
+    [userId, clock.getCurrentTime(), ...decodeEarliestDateFirstCursor(cursor)],
   );
   return buildLoanPage(loans, 'dueAt');
 }

@@ -7,6 +7,7 @@ import {
   executeStatement,
   queryOneRow,
   queryOptionalRow,
+  queryRowExists,
 } from '../../database/query.ts';
 import { RequestError } from '../../http/RequestError.ts';
 import type { ItemAccess } from '../items/access.ts';
@@ -76,13 +77,9 @@ export async function insertLoan(database: Database, loan: NewLoan, now: Date): 
   return rowCount === 1;
 }
 
-export async function isLoanOfItem(
-  database: Database,
-  loanId: string,
-  itemId: string,
-): Promise<boolean> {
+export function isLoanOfItem(database: Database, loanId: string, itemId: string): Promise<boolean> {
   const sql = 'SELECT FROM loans WHERE id = $1 AND item_id = $2';
-  return (await executeStatement(database, sql, [loanId, itemId])) === 1;
+  return queryRowExists(database, sql, [loanId, itemId]);
 }
 
 export async function updateDueAt(

@@ -50,8 +50,8 @@ export async function notifyRecipientOfRequest(
     to: toEmail,
     subject: title,
     paragraphs: [
-      `${offer} It has a Tapsake record, which lets a finder reach you if you ever lose it.`,
-      `To accept, install the Tapsake app and create a free account with ${toEmail}. The request waits there for ${TRANSFER_LIFETIME_DAYS} days.`,
+      `${offer} Tapsake is an app that lets a finder reach you if you ever lose it.`,
+      `To accept, install the Tapsake app and create a free account with ${toEmail}. The request is in the Items tab for ${TRANSFER_LIFETIME_DAYS} days.`,
     ],
     footer: 'If you weren’t expecting this request, you can ignore it.',
   });

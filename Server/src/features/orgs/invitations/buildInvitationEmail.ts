@@ -13,7 +13,7 @@ export function buildInvitationEmail(
     heading: `Join ${orgName}`,
     paragraphs: [
       `${inviterName} invited you to join ${orgName} as ${ROLE_PHRASES[role]}. With Tapsake, you check tools out and in by tapping your phone on their tags. Joining is free.`,
-      `Open the Tapsake app and sign in, or create an account, with ${email}. The invitation waits there for ${INVITATION_LIFETIME_DAYS} days.`,
+      `Open the Tapsake app and sign in, or create an account, with ${email}. The invitation is in the Organization tab for ${INVITATION_LIFETIME_DAYS} days.`,
     ],
     footer: 'If you weren’t expecting this invitation, you can ignore it.',
   };

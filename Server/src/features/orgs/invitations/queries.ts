@@ -15,6 +15,7 @@ import {
   type Database,
   executeStatement,
   queryOptionalRow,
+  queryRowExists,
   queryRows,
 } from '../../../database/query.ts';
 import type { SessionUser } from '../../auth/queries.ts';
@@ -72,17 +73,16 @@ export function findInvitationByEmail(
   return queryOptionalRow<Invitation>(database, sql, [orgId, email]);
 }
 
-export async function hasMemberWithEmail(
+export function hasMemberWithEmail(
   database: Database,
   orgId: string,
   email: string,
 ): Promise<boolean> {
-  const rowCount = await executeStatement(
+  return queryRowExists(
     database,
     'SELECT FROM memberships JOIN users ON users.id = user_id WHERE org_id = $1 AND email = $2',
     [orgId, email],
   );
-  return rowCount > 0;
 }
 
 /** Returns false when the id is already used. */
