@@ -2,6 +2,8 @@ import type { ItemCategory } from '@tapsake/data/items/categories';
 
 import type { LoginName } from './logins.ts';
 
+export const SEED_ORG_NAME = 'Example Builders';
+
 export const SEED_SITES = {
   warehouse: { name: 'Warehouse', kind: 'warehouse' },
   van: { name: 'Van 2', kind: 'van' },
@@ -48,16 +50,36 @@ export const ORG_ITEMS = {
     pictureName: 'drill',
     serialNumber: 'CD18-204417',
   },
-  level: { site: 'van', name: 'Laser level', category: 'Tool' },
+  level: { site: 'van', name: 'Laser level', category: 'Tool', serialNumber: 'LL360-88102' },
   ladder: { site: 'van', name: 'Extension ladder', category: 'Equipment' },
   grinder: { site: 'warehouse', name: 'Angle grinder', category: 'Tool' },
-  compressor: { site: 'warehouse', name: 'Air compressor', category: 'Equipment' },
-  generator: { site: 'warehouse', name: 'Generator', category: 'Equipment' },
+  compressor: {
+    site: 'warehouse',
+    name: 'Air compressor',
+    category: 'Equipment',
+    serialNumber: 'AC50-31977',
+  },
+  generator: {
+    site: 'warehouse',
+    name: 'Generator',
+    category: 'Equipment',
+    serialNumber: 'GX3000-5126',
+  },
   tileCutter: { site: 'warehouse', name: 'Tile cutter', category: 'Tool' },
-  stockLaptop: { site: 'warehouse', name: 'Stock laptop', category: 'Electronics' },
+  stockLaptop: {
+    site: 'warehouse',
+    name: 'Stock laptop',
+    category: 'Electronics',
+    serialNumber: '5CD3147KQ2',
+  },
   saw: { site: 'school', name: 'Circular saw', category: 'Tool' },
   mixer: { site: 'school', name: 'Cement mixer', category: 'Equipment' },
-  thermalCamera: { site: 'school', name: 'Thermal camera', category: 'Camera' },
+  thermalCamera: {
+    site: 'school',
+    name: 'Thermal camera',
+    category: 'Camera',
+    serialNumber: 'TC160-70453',
+  },
 } satisfies Record<string, SeedItem & { site: keyof typeof SEED_SITES }>;
 
 const ALL_ITEMS: SeedItem[] = [...Object.values(PERSONAL_ITEMS), ...Object.values(ORG_ITEMS)];

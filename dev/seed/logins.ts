@@ -1,31 +1,41 @@
 export const SEED_PASSWORD = 'tapsake-dev';
 
 export const SEED_LOGINS = {
-  free: { email: 'free@example.com', displayName: 'Leo Martin', plan: 'free', description: 'Free' },
-  pro: { email: 'pro@example.com', displayName: 'Maya Chen', plan: 'pro', description: 'Pro' },
+  pro: {
+    email: 'pro@example.com',
+    displayName: 'Maya Chen',
+    plan: 'pro',
+    description: 'Pro, with a lost backpack',
+  },
+  free: {
+    email: 'free@example.com',
+    displayName: 'Leo Martin',
+    plan: 'free',
+    description: 'Free, borrowing Maya’s camera',
+  },
   business: {
     email: 'business@example.com',
     displayName: 'Priya Nair',
     plan: 'business',
-    description: 'Business, Owner',
+    description: 'Business, organization Owner',
   },
   admin: {
     email: 'admin@example.com',
     displayName: 'Carla Diaz',
     plan: 'free',
-    description: 'Admin',
+    description: 'Admin, with an audit to finish',
   },
   member: {
     email: 'member@example.com',
     displayName: 'Ben Okafor',
     plan: 'free',
-    description: 'Member',
+    description: 'Member, holding the drill',
   },
   staff: {
     email: 'staff@example.com',
     displayName: 'Sam Rivera',
     plan: 'free',
-    description: 'Support staff',
+    description: 'Support and moderation staff',
   },
 } as const;
 

@@ -5,15 +5,7 @@ import { syncSubscription } from '@tapsake/server/features/billing/syncSubscript
 import { FAKE_PLANS } from '../fakes/paypal/merchantAccount.ts';
 import type { DevServer } from '../startDevServer.ts';
 
-/**
- * Gives each seeded user with a paid plan a subscription, then copies the current subscriptions
- * into the fake PayPal, whose memory is empty after a restart.
- */
-export async function restoreFakeSubscriptions({
-  context,
-  pool,
-  payPal,
-}: DevServer): Promise<void> {
+async function insertMissingSubscriptions({ pool }: DevServer): Promise<void> {
   await executeStatement(
     pool,
     `INSERT INTO subscriptions (id, user_id, stage, plan, paid_plan, status, last_payment_at)
@@ -22,7 +14,19 @@ export async function restoreFakeSubscriptions({
      FROM users WHERE plan <> 'free' AND plan_status = 'active'
      ON CONFLICT DO NOTHING`,
   );
+}
 
+/** The fake PayPal has no billing schedule, so a paid plan would otherwise lapse after a month. */
+async function renewDueSubscriptions({ pool }: DevServer): Promise<void> {
+  await executeStatement(
+    pool,
+    `UPDATE subscriptions SET last_payment_at = now()
+     WHERE status = 'ACTIVE' AND NOT has_failed_payment
+       AND last_payment_at < now() - interval '1 month'`,
+  );
+}
+
+async function copySubscriptionsToPayPal({ context, pool, payPal }: DevServer): Promise<void> {
   const users = await queryRows<{ id: string }>(pool, `SELECT id FROM users WHERE plan <> 'free'`);
   for (const user of users) {
     const subscription = await findCurrentSubscription(pool, user.id);
@@ -42,4 +46,11 @@ export async function restoreFakeSubscriptions({
     });
     await syncSubscription(context, id);
   }
+}
+
+/** Gives each paid plan a subscription in the fake PayPal, whose memory is empty after a restart. */
+export async function restoreFakeSubscriptions(server: DevServer): Promise<void> {
+  await insertMissingSubscriptions(server);
+  await renewDueSubscriptions(server);
+  await copySubscriptionsToPayPal(server);
 }

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import dayjs from 'dayjs';
+
 import { recordActivity } from '@tapsake/server/features/activity/recordActivity';
 
 import type { DevServer } from '../startDevServer.ts';
@@ -7,12 +9,13 @@ import type { Seed } from './seedCoreRecords.ts';
 import { getPastTime, insertRow } from './seedHelpers.ts';
 
 export async function seedCheckouts(server: DevServer, { users, org, items }: Seed): Promise<void> {
+  const earlierDay = dayjs().subtract(4, 'days');
   const checkouts = [
     {
       item: items.drill,
       holder: users.admin,
-      at: getPastTime(102, 'hours'),
-      returnedAt: getPastTime(95, 'hours'),
+      at: earlierDay.hour(7).minute(42).toISOString(),
+      returnedAt: earlierDay.hour(16).minute(10).toISOString(),
     },
     { item: items.saw, holder: users.admin, at: getPastTime(27, 'hours') },
     { item: items.level, holder: users.member, at: getPastTime(184, 'minutes') },

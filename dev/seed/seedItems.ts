@@ -39,9 +39,12 @@ export async function seedItems(server: DevServer, users: SeedUsers, org: SeedOr
   const linkedAt = getPastTime(80, 'days');
   await server.pool.query('UPDATE items SET created_at = $1', [linkedAt]);
   await server.pool.query('UPDATE tags SET created_at = $1', [linkedAt]);
+  // uploadPicture records an activity entry at the current time.
+  await server.pool.query('UPDATE activities SET at = $1', [getPastTime(79, 'days')]);
 
   const markLostSql = 'UPDATE items SET lost_since = $2 WHERE id = $1';
   await server.pool.query(markLostSql, [items.backpack.id, getPastTime(16, 'hours')]);
+  await server.pool.query(markLostSql, [items.wallet.id, getPastTime(1, 'day')]);
   await server.pool.query(markLostSql, [items.thermalCamera.id, getPastTime(2, 'days')]);
   return items;
 }

@@ -10,14 +10,14 @@ import {
   createOrgFixture,
   createSiteFixture,
 } from '../testing/orgFixtures.ts';
-import { SEED_SITES } from './itemCatalog.ts';
+import { SEED_ORG_NAME, SEED_SITES } from './itemCatalog.ts';
 import { createRecords, getPastTime, insertRow, LOCAL_TIME_ZONE } from './seedHelpers.ts';
 import type { SeedUsers } from './seedUsers.ts';
 
 export async function seedOrg(server: DevServer, users: SeedUsers) {
   const org = await createOrgFixture(server, {
     owner: users.business,
-    name: 'Example Builders',
+    name: SEED_ORG_NAME,
     timeZone: LOCAL_TIME_ZONE,
   });
   await createMembershipFixture(server, org, users.admin, 'admin');

@@ -13,6 +13,7 @@ export async function seedScans(server: DevServer, { users, items }: Seed): Prom
     { item_id: items.dog.id, scanned_at: getPastTime(26, 'hours') },
     { item_id: items.dog.id, scanned_at: getPastTime(20, 'days'), ...PARK_PIN_COLUMNS },
     { item_id: items.keys.id, scanned_at: getPastTime(8, 'days'), by_user_id: users.pro.id },
+    { item_id: items.wallet.id, scanned_at: getPastTime(3, 'hours') },
     { item_id: items.wallet.id, scanned_at: getPastTime(3, 'days'), by_user_id: users.free.id },
     { item_id: items.drill.id, scanned_at: getPastTime(3, 'hours'), by_user_id: users.member.id },
   ];

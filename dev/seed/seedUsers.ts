@@ -11,7 +11,7 @@ export function seedUsers(server: DevServer) {
       ...login,
       timeZone: LOCAL_TIME_ZONE,
       isStaff: login === SEED_LOGINS.staff,
-      paidUntil: login.plan === 'free' ? null : dayjs().add(1, 'year').toISOString(),
+      paidUntil: login.plan === 'free' ? null : dayjs().add(3, 'weeks').toISOString(),
     }),
   );
 }
