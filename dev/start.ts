@@ -5,8 +5,9 @@ import { createServer as createViteServer } from 'vite';
 
 import { runProcess, waitForTerminationSignal } from '@tapsake/server/runProcess';
 
+import { createReminderPlugin } from './createReminderPlugin.ts';
 import { printStartupSummary } from './printStartupSummary.ts';
-import { startSeededServer } from './startSeededServer.ts';
+import { type SeededServer, startSeededServer } from './startSeededServer.ts';
 
 const METRO_PORT = process.env.RCT_METRO_PORT ?? '8081';
 
@@ -20,20 +21,25 @@ function startMetro() {
   return metro;
 }
 
-async function startPreview(serverUrl: string, inboxUrl: string) {
-  process.env.VITE_SERVER_URL = serverUrl;
+async function startPreview({ url, inboxUrl, context }: SeededServer) {
+  process.env.VITE_SERVER_URL = url;
   process.env.VITE_INBOX_URL = inboxUrl;
   const configFile = path.join(import.meta.dirname, 'preview/vite.config.ts');
-  const preview = await createViteServer({ configFile, logLevel: 'warn', clearScreen: false });
+  const preview = await createViteServer({
+    configFile,
+    plugins: [createReminderPlugin(context)],
+    logLevel: 'warn',
+    clearScreen: false,
+  });
   return preview.listen();
 }
 
 await runProcess(async () => {
   const server = await startSeededServer();
-  const preview = await startPreview(server.url, server.inboxUrl);
+  const preview = await startPreview(server);
   const metro = startMetro();
   printStartupSummary({
-    'App preview': preview.resolvedUrls?.local.join(' ') ?? '',
+    'App preview (open this)': preview.resolvedUrls?.local.join(' ') ?? '',
     Server: server.url,
     'Email inbox': server.inboxUrl,
     'Metro, for a phone': `http://localhost:${METRO_PORT}`,

@@ -47,6 +47,7 @@ export async function startSeededServer() {
 
   return {
     url: server.url,
+    context: server.context,
     inboxUrl: `http://${LOOPBACK_ADDRESS}:${String(api?.getPort())}`,
     async stop(): Promise<void> {
       await server.stop();
@@ -54,3 +55,5 @@ export async function startSeededServer() {
     },
   };
 }
+
+export type SeededServer = Awaited<ReturnType<typeof startSeededServer>>;

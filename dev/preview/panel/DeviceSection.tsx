@@ -10,8 +10,8 @@ const PERMISSION_LABELS = { granted: 'Allow', denied: 'Deny', unavailable: 'None
 
 export function DeviceSection() {
   return (
-    <section>
-      <h2>Device</h2>
+    <section id="settings">
+      <h2>Phone settings</h2>
       <div className="card">
         <SettingRow
           name="nfc"

@@ -25,8 +25,9 @@ export function LoginSection({ onSessionChange }: { onSessionChange: () => void 
   }
 
   return (
-    <section>
-      <h2>Test logins</h2>
+    <section id="logins">
+      <h2>1. Sign in</h2>
+      <p>Press a person. Every password is “{SEED_PASSWORD}”.</p>
       <div className="card">
         {Object.values(SEED_LOGINS).map(({ email, displayName, description }) => (
           <button
@@ -37,13 +38,13 @@ export function LoginSection({ onSessionChange }: { onSessionChange: () => void 
           >
             <span>
               {displayName}
-              <small>{email}</small>
+              <small>{description}</small>
             </span>
-            <span className="badge">{description}</span>
+            <small>{email}</small>
           </button>
         ))}
       </div>
-      <p role="status">{errorMessage ?? `Password: ${SEED_PASSWORD}`}</p>
+      {errorMessage && <p role="alert">{errorMessage}</p>}
     </section>
   );
 }

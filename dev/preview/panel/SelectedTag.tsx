@@ -10,25 +10,35 @@ import { useStoredValue } from './useStoredValue.ts';
 interface Props {
   catalogTag: CatalogTag;
   getPhone: () => PhoneControls | undefined;
+  onTap: () => void;
 }
 
-export function SelectedTag({ catalogTag, getPhone }: Props) {
+export function SelectedTag({ catalogTag, getPhone, onTap }: Props) {
   const [storedMemory, setStoredMemory] = useStoredValue(TAG_KEY_PREFIX + catalogTag.uid);
   const [hint, setHint] = useState<string | null>(null);
   const url = new PersistentTag(catalogTag).getUrl();
 
-  // Outside a scan, a phone opens the tag's URL instead of passing the tag to the app.
   function tapTag() {
     const phone = getPhone();
-    setHint(null);
-    if (loadDeviceSettings().nfc !== 'available') setHint('Turn NFC on first.');
-    else if (phone?.hasOpenNfcSession()) void phone.tapTag(catalogTag);
+    const isScanning = phone?.hasOpenNfcSession();
+    if (loadDeviceSettings().nfc !== 'available') {
+      setHint('Turn NFC on first.');
+      return;
+    }
+    if (!isScanning && !url) {
+      setHint('This tag holds no link. Press Scan in the app first.');
+      return;
+    }
+
+    // Outside a scan, a phone opens the tag's URL instead of passing the tag to the app.
+    if (isScanning) void phone?.tapTag(catalogTag);
     else if (url) phone?.openLink(url);
-    else setHint('This tag holds no link. Press Scan in the app first.');
+    setHint(null);
+    onTap();
   }
 
   return (
-    <div className="card selected-tag">
+    <div className="card controls selected-tag">
       <div>
         <strong>{catalogTag.label}</strong>
         <code>{url ?? 'No link written'}</code>
@@ -41,15 +51,12 @@ export function SelectedTag({ catalogTag, getPhone }: Props) {
         disabled={!url}
         onClick={() => url && window.open(url, '_blank', 'width=390,height=844')}
       >
-        Open as a stranger
-      </button>
-      <button className="action" disabled={!url} onClick={() => url && getPhone()?.openLink(url)}>
-        Open as app link
+        Open as a finder without the app
       </button>
       <button className="action" disabled={!storedMemory} onClick={() => setStoredMemory(null)}>
-        Reset
+        Reset tag
       </button>
-      {hint && <p role="status">{hint}</p>}
+      {hint && <p role="alert">{hint}</p>}
     </div>
   );
 }

@@ -1,28 +1,32 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 
 import type { PhoneControls } from '../state/PhoneControls.ts';
 import { ADDED_TAG_COUNT_KEY } from '../state/storageKeys.ts';
 import { SelectedTag } from './SelectedTag.tsx';
 import {
   BLANK_TAGS,
-  buildNewTag,
+  buildSticker,
   type CatalogTag,
-  EDGE_CASE_TAGS,
-  ORG_TAGS,
-  PERSONAL_TAGS,
+  INITIAL_TAG,
+  TAG_GROUPS,
 } from './tagCatalog.ts';
 import { useStoredValue } from './useStoredValue.ts';
 
-export function TagSection({ getPhone }: { getPhone: () => PhoneControls | undefined }) {
+interface Props {
+  getPhone: () => PhoneControls | undefined;
+  onTap: () => void;
+}
+
+export function TagSection({ getPhone, onTap }: Props) {
   const [addedTagCount, setAddedTagCount] = useStoredValue(ADDED_TAG_COUNT_KEY);
-  const [selectedTag, setSelectedTag] = useState(() => buildNewTag(0));
-  const newTags = Array.from({ length: 1 + Number(addedTagCount) }, (_, index) =>
-    buildNewTag(index),
+  const [selectedTag, setSelectedTag] = useState(INITIAL_TAG);
+  const stickers = Array.from({ length: 1 + Number(addedTagCount) }, (_, index) =>
+    buildSticker(index),
   );
 
-  function addNewTag() {
-    setAddedTagCount(String(newTags.length));
-    setSelectedTag(buildNewTag(newTags.length));
+  function addSticker() {
+    setAddedTagCount(String(stickers.length));
+    setSelectedTag(buildSticker(stickers.length));
   }
 
   function renderChip(tag: CatalogTag) {
@@ -38,19 +42,25 @@ export function TagSection({ getPhone }: { getPhone: () => PhoneControls | undef
   }
 
   return (
-    <section>
-      <h2>Tags</h2>
-      <SelectedTag key={selectedTag.uid} catalogTag={selectedTag} getPhone={getPhone} />
-      <div className="card chips">
-        <h3>New</h3>
-        {[...newTags, ...BLANK_TAGS].map(renderChip)}
-        <button onClick={addNewTag}>+ Add a sticker</button>
-        <h3>Unusual</h3>
-        {EDGE_CASE_TAGS.map(renderChip)}
-        <h3>On personal items</h3>
-        {PERSONAL_TAGS.map(renderChip)}
-        <h3>On the organization’s items</h3>
-        {ORG_TAGS.map(renderChip)}
+    <section id="tags">
+      <h2>2. Tap a tag</h2>
+      <p>Press Scan in the app, choose a tag below, and tap it.</p>
+      <SelectedTag
+        key={selectedTag.uid}
+        catalogTag={selectedTag}
+        getPhone={getPhone}
+        onTap={onTap}
+      />
+      <div className="card controls chips">
+        <h3>Ready to link</h3>
+        {[...stickers, ...BLANK_TAGS].map(renderChip)}
+        <button onClick={addSticker}>+ Add a sticker</button>
+        {TAG_GROUPS.map(({ title, tags }) => (
+          <Fragment key={title}>
+            <h3>{title}</h3>
+            {tags.map(renderChip)}
+          </Fragment>
+        ))}
       </div>
     </section>
   );

@@ -7,12 +7,6 @@ main {
   gap: 40px;
   padding: 20px 24px;
   font-size: 14px;
-
-  @media (width < 860px) {
-    flex-direction: column;
-    align-items: center;
-    padding-inline: 0;
-  }
 }
 
 button {
@@ -41,37 +35,40 @@ p {
 
 p,
 h3,
-small,
-code {
+small {
   display: block;
   color: var(--text-secondary);
   font-size: 13px;
   font-weight: 400;
 }
 
+[role='alert'] {
+  color: light-dark(#b3261e, #ff8f85);
+}
+
+nav {
+  display: none;
+}
+
 .phone {
+  position: sticky;
+  top: 20px;
   flex: none;
-  width: min(390px, 100vw - 16px);
+  width: 390px;
   height: clamp(568px, 100vh - 56px, 844px);
   border: 8px solid light-dark(#17171a, #3e3e40);
   border-radius: 52px;
   box-shadow: 0 20px 50px #0003;
-
-  @media (width >= 860px) {
-    position: sticky;
-    top: 20px;
-  }
 }
 
 .panel {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(340px, 1fr));
-  gap: 4px 24px;
+  grid-template-columns: repeat(auto-fit, minmax(min(340px, 100%), 1fr));
+  column-gap: 24px;
   width: min(780px, 100% - 24px);
 
   header {
     display: flex;
-    flex-wrap: wrap;
     grid-column: 1 / -1;
     align-items: center;
     gap: 12px;
@@ -81,7 +78,7 @@ code {
     }
 
     div {
-      flex: 1 0 auto;
+      flex: 1;
     }
   }
 
@@ -95,7 +92,7 @@ code {
   }
 
   section > p {
-    margin: 8px 16px 0;
+    margin-block: 8px;
   }
 }
 
@@ -110,6 +107,7 @@ code {
   box-sizing: border-box;
   align-items: center;
   justify-content: space-between;
+  gap: 8px;
   width: 100%;
   padding: 9px 16px;
   font-weight: 500;
@@ -124,7 +122,6 @@ code {
   }
 }
 
-.badge,
 .chips button {
   padding: 6px 10px;
   border-radius: 14px;
@@ -132,7 +129,6 @@ code {
   font-size: 13px;
 }
 
-[aria-pressed='true'] .badge,
 .chips [aria-pressed='true'] {
   background: var(--primary);
   color: var(--on-primary);
@@ -148,33 +144,52 @@ code {
   text-decoration: none;
 }
 
-.selected-tag,
-.chips {
+.controls {
   display: flex;
   flex-wrap: wrap;
   gap: 6px;
-  padding: 16px;
+  padding: 12px 16px;
+
+  div,
+  h3,
+  p {
+    width: 100%;
+  }
+
+  .action {
+    flex: auto;
+    text-align: center;
+  }
+
+  form {
+    display: grid;
+    flex: 1 1 340px;
+    grid-template-columns: minmax(0, 1fr) auto;
+    gap: 6px;
+  }
+
+  input {
+    padding-inline: 10px;
+    border: 1px solid var(--separator);
+    border-radius: 10px;
+    background: none;
+    font: inherit;
+  }
 }
 
 .selected-tag {
   margin-bottom: 12px;
-
-  div,
-  p {
-    width: 100%;
-  }
 
   strong {
     font-size: 17px;
   }
 
   code {
-    margin: 4px 0 8px;
+    display: block;
+    margin-block: 4px;
+    color: var(--text-secondary);
+    font-size: 13px;
     overflow-wrap: anywhere;
-  }
-
-  .action {
-    flex: auto;
   }
 
   .tap {
@@ -188,11 +203,10 @@ code {
 }
 
 .chips h3 {
-  width: 100%;
   font-weight: 500;
 
   &:not(:first-child) {
-    margin-top: 10px;
+    margin-top: 4px;
   }
 }
 
@@ -213,5 +227,51 @@ code {
   [aria-pressed='true'] {
     background: light-dark(#ffffff, #5b5b60);
     box-shadow: 0 1px 3px #0002;
+  }
+}
+
+/* In a narrow window the app fills the first screen, and a bar links to the panel below it. */
+@media (width < 860px) {
+  main {
+    flex-direction: column;
+    align-items: center;
+    gap: 64px;
+    padding: 0 0 64px;
+  }
+
+  .phone {
+    position: static;
+    width: min(430px, 100%);
+    height: calc(100dvh - 44px);
+    border: 0;
+    border-radius: 0;
+    box-shadow: none;
+  }
+
+  section {
+    scroll-margin-top: 12px;
+  }
+
+  nav {
+    position: fixed;
+    inset: auto 0 0;
+    z-index: 1;
+    display: flex;
+    background: #2c2c2e;
+
+    a {
+      flex: auto;
+      color: #ffffff;
+      font-weight: 600;
+      line-height: 44px;
+      text-align: center;
+      text-decoration: none;
+    }
+  }
+
+  .selected-tag {
+    position: sticky;
+    top: 0;
+    box-shadow: 0 2px 8px #0002;
   }
 }
