@@ -21,6 +21,7 @@ test('a request reaches the open queue, and the reply reaches the user', async (
   await userPhone.getButton(/^Tag replacement/).click();
   await fillFields(userPhone, { 'Your message': 'My tag cracked.' });
   await userPhone.getButton('Send').click();
+  await expect(userPhone.page.getByTestId('thread-banner')).toBeVisible();
 
   await staffPhone.getButton(/^Nora Quinn · Pro · Tag replacement · Reply by/).click();
   await getComposer(staffPhone).fill('Your new tag is on its way.');

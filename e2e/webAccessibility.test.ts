@@ -6,6 +6,7 @@ import {
   createWebFinderFixture,
   readEmailedThreadUrl,
 } from '@tapsake/dev/testing/finderFixtures';
+import { createLenderFixture, lendItem, openBorrowerLink } from '@tapsake/dev/testing/loanFixtures';
 
 import {
   getWebButton,
@@ -69,7 +70,15 @@ test('has no axe violation on the tag and thread pages', async ({ server, openBr
   await expectNoAxeViolations(page);
 
   const threadId = await startWebThread(page, { hasPin: true });
-  await postMessage(owner, threadId);
+  await postMessage(owner, threadId, 'On my way');
+  await expect(page.getByText('On my way')).toBeVisible();
   await page.getByLabel('Attach').click();
   await expectNoAxeViolations(page);
+});
+
+test('has no axe violation on the borrower’s page', async ({ server, openBrowser }) => {
+  const { lender, item } = await createLenderFixture(server);
+  const { url } = await openBorrowerLink(server, lender, await lendItem(lender, item));
+
+  await expectNoAxeViolations(await openBrowser(url));
 });

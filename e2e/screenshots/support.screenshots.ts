@@ -1,47 +1,94 @@
+import { randomUUID } from 'node:crypto';
+
 import { createReportedLoanFixture } from '@tapsake/dev/testing/supportFixtures';
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 
-import { expect, test } from '../support/fixtures.ts';
-import { captureScreen } from './captureScreen.ts';
+import { test } from '../support/fixtures.ts';
+import { fillFields } from '../support/forms.ts';
+import { captureScreen, captureWithText } from './captureScreen.ts';
+import { disableAutoDismissal } from './disableAutoDismissal.ts';
+import { holdRequests } from './holdRequests.ts';
+import { LONG_ITEM_NAME, LONG_USER_NAME } from './longNames.ts';
 
-test('support and a new request', async ({ seed, openPhone }) => {
+test('support with a request', async ({ seed, openPhone }) => {
   const phone = await openPhone({ user: seed.users.pro });
   await phone.openTab('More');
   await phone.getButton('Support').click();
-  await expect(phone.getText('Your requests')).toBeVisible();
-  await captureScreen(phone.page, 'support/support');
+  await captureWithText(phone, 'Tapsake Support', 'support/support');
 
-  await phone.getButton(/^Tag replacement/).click();
-  await expect(phone.getButton('Send')).toBeVisible();
-  await captureScreen(phone.page, 'support/request');
+  await phone.getText('Tapsake Support').click();
+  await captureWithText(phone, 'We reply within one business day', 'support/thread');
 });
 
-test('queue and reports', async ({ server, seed, openPhone }) => {
-  await createReportedLoanFixture(server, {
-    itemName: 'Grandfather’s medium-format film camera with the leather case',
-    borrowerName: 'Maximilian Featherstonehaugh-Cholmondeley',
-  });
+test('first request on Free', async ({ server, openPhone }) => {
+  const phone = await openPhone({ user: await createUserFixture(server) });
+  await phone.openTab('More');
+  await phone.getButton('Support').click();
+  await captureWithText(phone, 'No requests yet', 'support/support-empty');
+
+  await phone.getButton(/^Tag replacement/).click();
+  await captureWithText(phone, 'Send', 'support/request');
+
+  await phone.getButton('Send').click();
+  await captureWithText(phone, 'Write a message.', 'support/request-field-error');
+
+  const failRequest = await holdRequests(phone.page, 'POST', '**/support-threads');
+  await fillFields(phone, { 'Your message': 'My tag came off in the wash.' });
+  await phone.getButton('Send').click();
+  await captureScreen(phone.page, 'support/request-pending');
+
+  await disableAutoDismissal(phone.page);
+  await failRequest();
+  await captureWithText(phone, /needs a connection/, 'support/request-failed');
+});
+
+test('queue', async ({ server, seed, openPhone }) => {
+  const user = await createUserFixture(server, { displayName: LONG_USER_NAME, plan: 'pro' });
+  await user.client.post('/api/support-threads', { id: randomUUID(), topic: 'question', body: `Can I put two tags on ${LONG_ITEM_NAME}?` });
   const phone = await openPhone({ user: seed.users.staff });
   await phone.openTab('More');
   await phone.getButton('Support queue').click();
-  await expect(phone.getText('Business onboarding')).toBeVisible();
-  await captureScreen(phone.page, 'support/queue');
+  await captureWithText(phone, 'Business onboarding', 'support/queue');
 
-  await phone.getButton('Back').click();
+  await phone.getButton(/^No reply needed/).first().click();
+  await captureWithText(phone, 'No reply needed?', 'support/queue-confirmation');
+
+  const failRequest = await holdRequests(phone.page, 'DELETE', '**/support-queue/*');
+  await phone.getButton('Remove').click();
+  await captureScreen(phone.page, 'support/queue-pending');
+  await failRequest();
+});
+
+test('reports', async ({ server, seed, openPhone }) => {
+  await createReportedLoanFixture(server, { itemName: LONG_ITEM_NAME, borrowerName: LONG_USER_NAME });
+  const phone = await openPhone({ user: seed.users.staff });
+  await phone.openTab('More');
   await phone.getButton('Reports').click();
-  await expect(phone.getText(seed.items.wallet.name)).toBeVisible();
-  await captureScreen(phone.page, 'support/reports');
+  await captureWithText(phone, seed.items.wallet.name, 'support/reports');
 
   await phone.getText(seed.items.wallet.name).click();
-  await expect(phone.getButton('Dismiss report')).toBeVisible();
-  await captureScreen(phone.page, 'support/report');
+  await captureWithText(phone, 'Dismiss report', 'support/report');
+
+  await phone.getButton('Read conversation').click();
+  await captureWithText(phone, /because it was reported/, 'support/reported-thread');
 
   await phone.getButton('Back').click();
-  await phone.getButton(/^Grandfather/).click();
+  await phone.getText('Dismiss report').waitFor();
+  await phone.getButton('Back').click();
+  await phone.getText(LONG_ITEM_NAME).click();
   await phone.getButton('Suspend account').click();
+  await captureWithText(phone, 'Suspend account?', 'support/report-confirmation');
+
   await phone.getButton('Suspend').click();
-  await expect(phone.getText('Account suspended')).toBeVisible();
+  await phone.getText('Account suspended').scrollIntoViewIfNeeded();
   await captureScreen(phone.page, 'support/report-resolved');
+
+  await phone.getButton('Back').click();
+  await phone.getButton('Open').click();
+  await captureWithText(phone, 'Resolved', 'support/reports-menu');
+
+  await phone.getButton('Resolved').click();
+  await captureWithText(phone, /^Account suspended/, 'support/reports-resolved');
 });
 
 test('empty lists', async ({ server, openPhone }) => {
@@ -49,11 +96,13 @@ test('empty lists', async ({ server, openPhone }) => {
   const phone = await openPhone({ user: await createUserFixture(server, { isStaff: true }) });
   await phone.openTab('More');
   await phone.getButton('Support queue').click();
-  await expect(phone.getText('All caught up')).toBeVisible();
-  await captureScreen(phone.page, 'support/queue-empty');
+  await captureWithText(phone, 'All caught up', 'support/queue-empty');
 
   await phone.getButton('Back').click();
   await phone.getButton('Reports').click();
-  await expect(phone.getText('No open reports')).toBeVisible();
-  await captureScreen(phone.page, 'support/reports-empty');
+  await captureWithText(phone, 'No open reports', 'support/reports-empty');
+
+  await phone.getButton('Open').click();
+  await phone.getButton('Resolved').click();
+  await captureWithText(phone, 'No resolved reports', 'support/reports-no-results');
 });

@@ -1,5 +1,6 @@
 import { type BrowserContextOptions, expect, type Page } from '@playwright/test';
 
+import { PDF_FIXTURE } from '@tapsake/dev/testing/fileFixtures';
 import { createLostItemFixture } from '@tapsake/dev/testing/finderFixtures';
 import type { TestServer } from '@tapsake/dev/testing/startTestServer';
 
@@ -8,6 +9,8 @@ export const LOCATED_BROWSER = {
   permissions: ['geolocation'],
   geolocation: { latitude: 51.5072178, longitude: -0.1275862, accuracy: 12 },
 };
+
+export const PDF_FILE = { name: 'Receipt.pdf', mimeType: 'application/pdf', buffer: PDF_FIXTURE };
 
 export const STATIC_PAGE_PATHS = {
   home: '/',
@@ -47,5 +50,5 @@ export async function openWebThread(
 ) {
   const { owner, item } = await createLostItemFixture(server);
   const page = await openBrowser(item.tagUrl, browserOptions);
-  return { owner, page, threadId: await startWebThread(page) };
+  return { owner, item, page, threadId: await startWebThread(page) };
 }

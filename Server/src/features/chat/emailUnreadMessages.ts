@@ -54,8 +54,8 @@ export function emailUnreadMessages(
 
     const envelope = await getMessageEnvelope(transaction, message);
     const isFoundThread = envelope.kind === 'found';
+    const title = `${isFoundThread ? 'A finder' : envelope.senderName} wrote about ${envelope.subject}`;
     for (const notification of buildNotifications(envelope, message)) {
-      const title = isFoundThread ? `A finder wrote about ${envelope.subject}` : notification.title;
       await enqueueNotificationEmail(transaction, { ...notification, title });
     }
     if (isFoundThread && message.side === 'owner') {

@@ -34,7 +34,8 @@ ol:not(:empty) ~ .empty-history {
   margin: 24px auto 0;
 }
 
-#messages:has(.message:not(.own)) ~ .reply-hint {
+/* The hint applies until the first reply, and only while one is possible. */
+main:has(.message:not(.own), #read-only-reason:not(:empty)) .reply-hint {
   display: none;
 }
 

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 
 import { PLAN_NAMES } from '@tapsake/data/billing/planRules';
 import type { SupportQueueEntry } from '@tapsake/data/support/schemas';
@@ -10,17 +10,18 @@ import { StatusChip } from '@app/components/StatusChip';
 import { UserAvatar } from '@app/components/UserAvatar';
 import { formatMessagePreview } from '@app/features/chat/describeThread';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
-import { spacing } from '@app/theme/metrics';
+import { MIN_TARGET_SIZE, spacing } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
 import { formatDayAndTime } from '@app/utils/formatDates';
 import { joinDetails } from '@app/utils/formatText';
 
 interface Props {
   entry: SupportQueueEntry;
+  isRemoving: boolean;
   onRemove: () => void;
 }
 
-export function SupportQueueRow({ entry, onRemove }: Props) {
+export function SupportQueueRow({ entry, isRemoving, onRemove }: Props) {
   const navigation = useAppNavigation();
   const { colors } = useTheme();
   const { requesterName, plan, subject, replyDueAt } = entry;
@@ -56,12 +57,12 @@ export function SupportQueueRow({ entry, onRemove }: Props) {
           </AppText>
         </View>
       </Pressable>
-      <GlyphButton
+{isRemoving ? <ActivityIndicator aria-label="Removing" color={colors.textSecondary} style={styles.progress} /> : <GlyphButton
         icon="check-circle-outline"
         label={`No reply needed for ${requesterName}`}
         color={colors.textSecondary}
         onPress={onRemove}
-      />
+      />}
     </View>
   );
 }
@@ -78,5 +79,6 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flexShrink: 1 },
+  progress: { width: MIN_TARGET_SIZE },
   deadline: { marginTop: spacing.xs },
 });
