@@ -44,7 +44,9 @@ test('shows a reply in the Inbox of a signed-in finder until they read it', asyn
   await expect.poll(async () => (await fetchInbox(owner)).threads[0].readSequences.other).toBe(2);
   await phone.getButton('Back').click();
 
-  await expect(phone.getButton(/^Green backpack · Owner · .*On my way/)).not.toHaveAccessibleName(/unread/);
+  await expect(phone.getButton(/^Green backpack · Owner · .*On my way/)).not.toHaveAccessibleName(
+    /unread/,
+  );
 });
 
 test('resumes the thread when the tag is opened again', async ({ server, openPhone }) => {

@@ -10,7 +10,6 @@ import { getComposer, openThread } from '../support/chatSteps.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { fillFields } from '../support/forms.ts';
 import { captureScreen, captureWithText } from './captureScreen.ts';
-import { disableAutoDismissal } from './disableAutoDismissal.ts';
 import { holdRequests } from './holdRequests.ts';
 import { LONG_ITEM_NAME, LONG_USER_NAME } from './longNames.ts';
 
@@ -64,7 +63,6 @@ test('blocking and reporting', async ({ seed, openPhone }) => {
   await phone.getButton('Submit').click();
   await captureScreen(phone.page, 'chat/report-pending');
 
-  await disableAutoDismissal(phone.page);
   await failRequest();
   await captureWithText(phone, /needs a connection/, 'chat/report-failed');
 });
@@ -106,13 +104,23 @@ test('empty states and long names', async ({ server, openPhone }) => {
   await phone.getButton(/^Chat/).click();
   await captureWithText(phone, 'No conversations yet', 'chat/item-threads-empty');
 
-  const loan = await lendItem(owner, item, { borrowerUserId: borrower.id, dueAt: getDateFromToday(-12) });
+  const loan = await lendItem(owner, item, {
+    borrowerUserId: borrower.id,
+    dueAt: getDateFromToday(-12),
+  });
   const threadId = String(loan.threadId);
   await phone.openLink(`${server.url}/open/thread/${threadId}`);
   await captureWithText(phone, /^Your messages with/, 'chat/thread-empty');
 
-  await postAttachment(owner, threadId, { content: PDF_FIXTURE, fileName: `${LONG_ITEM_NAME}.pdf` });
-  await postMessage(borrower, threadId, `It’s in the post: https://example.com/${'7K3M9QXA'.repeat(8)}`);
+  await postAttachment(owner, threadId, {
+    content: PDF_FIXTURE,
+    fileName: `${LONG_ITEM_NAME}.pdf`,
+  });
+  await postMessage(
+    borrower,
+    threadId,
+    `It’s in the post: https://example.com/${'7K3M9QXA'.repeat(8)}`,
+  );
   await server.waitForJobs();
   await captureWithText(phone, /^It’s in the post/, 'chat/thread-long-text');
 

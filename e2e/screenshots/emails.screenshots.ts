@@ -2,14 +2,27 @@ import { randomUUID } from 'node:crypto';
 
 import { getDateFromToday } from '@tapsake/dev/seed/seedHelpers';
 import { postMessage } from '@tapsake/dev/testing/chatFixtures';
-import { createLostItemFixture, createWebFinderFixture, readEmailedThreadUrl } from '@tapsake/dev/testing/finderFixtures';
+import {
+  createLostItemFixture,
+  createWebFinderFixture,
+  readEmailedThreadUrl,
+} from '@tapsake/dev/testing/finderFixtures';
 import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
-import { createLoanFixture, deleteReturn, patchDueDate, putReturn } from '@tapsake/dev/testing/loanFixtures';
+import {
+  createLoanFixture,
+  deleteReturn,
+  patchDueDate,
+  putReturn,
+} from '@tapsake/dev/testing/loanFixtures';
 import { listDeliveredEmails } from '@tapsake/dev/testing/notificationHelpers';
 import { createOrgFixture } from '@tapsake/dev/testing/orgFixtures';
 import { readEmailedCode } from '@tapsake/dev/testing/readEmailedCode';
 import { createReportedLoanFixture } from '@tapsake/dev/testing/supportFixtures';
-import { createTransferFixture, postTransferAction, requestTransfer } from '@tapsake/dev/testing/transferFixtures';
+import {
+  createTransferFixture,
+  postTransferAction,
+  requestTransfer,
+} from '@tapsake/dev/testing/transferFixtures';
 import { createUserFixture, FIXTURE_PASSWORD } from '@tapsake/dev/testing/userFixtures';
 import { runTransaction } from '@tapsake/server/database/runTransaction';
 import { sendLoanReminders } from '@tapsake/server/features/loans/reminders';
@@ -34,16 +47,22 @@ const test = base.extend<EmailFixtures>({
     }),
 });
 
-test('account', async ({ server, captureEmail }) => {
+test('verification and reset', async ({ server, captureEmail }) => {
   const { email, client } = await createUserFixture(server, { isEmailVerified: false });
   await client.post('/api/account/verification-code');
   await captureEmail(email, 'verification-code');
 
   await client.post('/api/password-reset-codes', { email });
   await captureEmail(email, 'reset-code');
+});
 
+test('email change', async ({ server, captureEmail }) => {
+  const { email, client } = await createUserFixture(server);
   const newEmail = 'maya.new@example.com';
-  await client.post('/api/account/email-change-code', { email: newEmail, password: FIXTURE_PASSWORD });
+  await client.post('/api/account/email-change-code', {
+    email: newEmail,
+    password: FIXTURE_PASSWORD,
+  });
   await captureEmail(newEmail, 'email-change-code');
 
   const code = await readEmailedCode(server, newEmail);
@@ -60,7 +79,12 @@ test('lost item', async ({ server, captureEmail }) => {
   const email = 'finder@example.com';
   const pin = JSON.stringify({ lat: 51.50722, lng: -0.1275, accuracyM: 12 });
   const body = 'Found at café.\nI left it with the barista.';
-  const { browser, threadId } = await createWebFinderFixture(server, item, { scanId, body, email, pin });
+  const { browser, threadId } = await createWebFinderFixture(server, item, {
+    scanId,
+    body,
+    email,
+    pin,
+  });
   await captureEmail(owner.email, 'finder-message');
   await captureEmail(email, 'finder-confirmation');
 
@@ -78,7 +102,9 @@ test('message to an unverified address', async ({ server, captureEmail }) => {
 });
 
 test('loan', async ({ server, captureEmail }) => {
-  const { lender, borrower, loan } = await createLoanFixture(server, { dueAt: getDateFromToday(7) });
+  const { lender, borrower, loan } = await createLoanFixture(server, {
+    dueAt: getDateFromToday(7),
+  });
   await captureEmail(borrower.email, 'loan-started');
 
   await patchDueDate(lender, loan, getDateFromToday(-2));
@@ -98,20 +124,32 @@ test('loan', async ({ server, captureEmail }) => {
 });
 
 test('transfer', async ({ server, captureEmail }) => {
-  const { sender, recipient, item, transfer } = await createTransferFixture(server);
+  const { sender, recipient, item, transfer } = await createTransferFixture(server, {
+    email: 'sam.recipient@example.com',
+  });
   await captureEmail(recipient.email, 'transfer-request');
 
   await postTransferAction(sender, transfer, 'cancel');
   await captureEmail(recipient.email, 'transfer-cancelled');
 
-  await postTransferAction(recipient, await requestTransfer(sender, item, recipient.email), 'decline');
+  await postTransferAction(
+    recipient,
+    await requestTransfer(sender, item, recipient.email),
+    'decline',
+  );
   await captureEmail(sender.email, 'transfer-declined');
 
   const { expiresAt } = await requestTransfer(sender, item, recipient.email);
-  await runTransaction(server.pool, (transaction) => expireTransfers(transaction, new Date(expiresAt), item.id));
+  await runTransaction(server.pool, (transaction) =>
+    expireTransfers(transaction, new Date(expiresAt), item.id),
+  );
   await captureEmail(sender.email, 'transfer-expired');
 
-  await postTransferAction(recipient, await requestTransfer(sender, item, recipient.email), 'accept');
+  await postTransferAction(
+    recipient,
+    await requestTransfer(sender, item, recipient.email),
+    'accept',
+  );
   await captureEmail(sender.email, 'transfer-accepted');
 });
 
@@ -127,7 +165,11 @@ test('transfer invitation with long names', async ({ server, captureEmail }) => 
 test('organization invitation', async ({ server, captureEmail }) => {
   const org = await createOrgFixture(server);
   const email = 'new.member@example.com';
-  await org.owner.client.post(`/api/orgs/${org.id}/invitations`, { id: randomUUID(), email, role: 'member' });
+  await org.owner.client.post(`/api/orgs/${org.id}/invitations`, {
+    id: randomUUID(),
+    email,
+    role: 'member',
+  });
 
   await captureEmail(email, 'org-invitation');
 });
@@ -136,7 +178,11 @@ test('support request', async ({ server, captureEmail }) => {
   const staff = await createUserFixture(server, { isStaff: true });
   const user = await createUserFixture(server);
   const id = randomUUID();
-  await user.client.post('/api/support-threads', { id, topic: 'tag_replacement', body: 'My tag came off in the wash.' });
+  await user.client.post('/api/support-threads', {
+    id,
+    topic: 'tag_replacement',
+    body: 'My tag came off in the wash.',
+  });
   await captureEmail(staff.email, 'support-request');
 
   await postMessage(staff, id, 'Your new tag is on its way.');

@@ -1,4 +1,8 @@
-import { createFoundThreadFixture, postAttachment } from '@tapsake/dev/testing/chatFixtures';
+import {
+  createFoundThreadFixture,
+  postAttachment,
+  postMessage,
+} from '@tapsake/dev/testing/chatFixtures';
 import { createImageFixture } from '@tapsake/dev/testing/fileFixtures';
 
 import { openThread } from '../support/chatSteps.ts';
@@ -17,7 +21,10 @@ test('photo viewer', async ({ seed, openPhone }) => {
 
 test('photo that fails to load', async ({ server, openPhone }) => {
   const { owner, item, threadId } = await createFoundThreadFixture(server);
-  await postAttachment(owner, threadId, { content: await createImageFixture(), fileName: 'Bag.jpg' });
+  await postAttachment(owner, threadId, {
+    content: await createImageFixture(),
+    fileName: 'Bag.jpg',
+  });
   const phone = await openPhone({ user: owner });
   const failDownloads = await holdRequests(phone.page, 'GET', '**/attachments/**');
   await openThread(phone, item.name);
@@ -34,7 +41,10 @@ test('PDF viewer', async ({ server, page, openPhone }) => {
   const { owner, item, threadId } = await createFoundThreadFixture(server);
   await page.setContent('<h1>Receipt</h1><p>1 green backpack, paid by card</p>');
   await postAttachment(owner, threadId, { content: await page.pdf(), fileName: 'Receipt.pdf' });
-  await postAttachment(owner, threadId, { content: Buffer.from('%PDF-1.4 damaged'), fileName: `${LONG_ITEM_NAME}.pdf` });
+  await postAttachment(owner, threadId, {
+    content: Buffer.from('%PDF-1.4 damaged'),
+    fileName: `${LONG_ITEM_NAME}.pdf`,
+  });
   const phone = await openPhone({ user: owner });
   await openThread(phone, item.name);
   await phone.getText('Receipt.pdf').click();
@@ -53,7 +63,8 @@ const EXPECTED_TEXTS_BY_CAMERA_SETTING = [
 
 for (const [camera, expectedText] of EXPECTED_TEXTS_BY_CAMERA_SETTING) {
   test(`camera ${camera}`, async ({ server, openPhone }) => {
-    const { owner, item } = await createFoundThreadFixture(server);
+    const { owner, item, threadId } = await createFoundThreadFixture(server);
+    await postMessage(owner, threadId);
     const phone = await openPhone({ user: owner, settings: { camera } });
     await openThread(phone, item.name);
     await phone.getButton('Attach').click();

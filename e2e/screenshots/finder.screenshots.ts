@@ -25,7 +25,9 @@ test('finder view, composer and threads', async ({ seed, server, openPhone }) =>
   await phone.getButton('Share my location').click();
   await captureWithText(phone, 'Location access is off', 'finder/thread-location-denied');
 
-  await phone.restartApp();
+  await phone.getButton('Cancel').click();
+  await phone.getButton('Back').click();
+  await expect(phone.page.getByTestId('thread-banner')).toHaveCount(0);
   const [thread] = (await fetchInbox(seed.users.pro)).threads;
   await postMessage(seed.users.pro, String(thread?.id), 'Thank you! I’m on my way.');
   await phone.restartApp();

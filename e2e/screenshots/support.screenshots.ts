@@ -44,13 +44,20 @@ test('first request on Free', async ({ server, openPhone }) => {
 
 test('queue', async ({ server, seed, openPhone }) => {
   const user = await createUserFixture(server, { displayName: LONG_USER_NAME, plan: 'pro' });
-  await user.client.post('/api/support-threads', { id: randomUUID(), topic: 'question', body: `Can I put two tags on ${LONG_ITEM_NAME}?` });
+  await user.client.post('/api/support-threads', {
+    id: randomUUID(),
+    topic: 'question',
+    body: `Can I put two tags on ${LONG_ITEM_NAME}?`,
+  });
   const phone = await openPhone({ user: seed.users.staff });
   await phone.openTab('More');
   await phone.getButton('Support queue').click();
   await captureWithText(phone, 'Business onboarding', 'support/queue');
 
-  await phone.getButton(/^No reply needed/).first().click();
+  await phone
+    .getButton(/^No reply needed/)
+    .first()
+    .click();
   await captureWithText(phone, 'No reply needed?', 'support/queue-confirmation');
 
   const failRequest = await holdRequests(phone.page, 'DELETE', '**/support-queue/*');
@@ -60,7 +67,10 @@ test('queue', async ({ server, seed, openPhone }) => {
 });
 
 test('reports', async ({ server, seed, openPhone }) => {
-  await createReportedLoanFixture(server, { itemName: LONG_ITEM_NAME, borrowerName: LONG_USER_NAME });
+  await createReportedLoanFixture(server, {
+    itemName: LONG_ITEM_NAME,
+    borrowerName: LONG_USER_NAME,
+  });
   const phone = await openPhone({ user: seed.users.staff });
   await phone.openTab('More');
   await phone.getButton('Reports').click();

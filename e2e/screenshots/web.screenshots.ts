@@ -1,9 +1,21 @@
-import { createLostItemFixture, createWebFinderFixture, readEmailedThreadUrl } from '@tapsake/dev/testing/finderFixtures';
 import { exhaustRateLimit } from '@tapsake/dev/testing/exhaustRateLimit';
-import { THREADS_BY_ITEM, UNKNOWN_CODES_BY_CLIENT } from '@tapsake/server/features/finder/rateLimits';
+import {
+  createLostItemFixture,
+  createWebFinderFixture,
+  readEmailedThreadUrl,
+} from '@tapsake/dev/testing/finderFixtures';
+import {
+  THREADS_BY_ITEM,
+  UNKNOWN_CODES_BY_CLIENT,
+} from '@tapsake/server/features/finder/rateLimits';
 import { BORROWER_LINK_PATH } from '@tapsake/server/features/loans/createBorrowerLink';
 
-import { getWebButton, LOCATED_BROWSER, sendWebMessage, STATIC_PAGE_PATHS } from '../support/finderPages.ts';
+import {
+  getWebButton,
+  LOCATED_BROWSER,
+  sendWebMessage,
+  STATIC_PAGE_PATHS,
+} from '../support/finderPages.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { captureScreen } from './captureScreen.ts';
 import { disableAutoDismissal } from './disableAutoDismissal.ts';
@@ -26,7 +38,9 @@ for (const [name, path] of Object.entries(PAGE_PATHS)) {
 
 test('error page', async ({ server, openBrowser }) => {
   const page = await openBrowser(server.url + STATIC_PAGE_PATHS['unknown-tag']);
-  await Promise.all(Array.from({ length: UNKNOWN_CODES_BY_CLIENT.maxCount }, () => page.request.get(page.url())));
+  await Promise.all(
+    Array.from({ length: UNKNOWN_CODES_BY_CLIENT.maxCount }, () => page.request.get(page.url())),
+  );
   await page.reload();
 
   await expect(page.getByRole('link', { name: 'Try again' })).toBeVisible();

@@ -5,7 +5,14 @@ import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
 import { lendItem, openBorrowerLink } from '@tapsake/dev/testing/loanFixtures';
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 
-import { getWebButton, LOCATED_BROWSER, openWebThread, PDF_FILE, sendWebMessage, startWebThread } from '../support/finderPages.ts';
+import {
+  getWebButton,
+  LOCATED_BROWSER,
+  openWebThread,
+  PDF_FILE,
+  sendWebMessage,
+  startWebThread,
+} from '../support/finderPages.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { captureScreen } from './captureScreen.ts';
 import { holdRequests } from './holdRequests.ts';
@@ -20,7 +27,9 @@ test('messages and attachments', async ({ seed, openBrowser }) => {
   await owner.client.put(`/api/threads/${threadId}/read`, { sequence: 1 });
   await postMessage(owner, threadId, 'Thank you! Here’s the receipt to show it’s mine.');
   await postAttachment(owner, threadId, { content: PDF_FIXTURE, fileName: 'Receipt.pdf' });
-  const photoUrl = await page.locator('img.thumbnail').evaluate((image: HTMLImageElement) => image.src);
+  const photoUrl = await page
+    .locator('img.thumbnail')
+    .evaluate((image: HTMLImageElement) => image.src);
   const buffer = await (await page.request.get(photoUrl)).body();
   await page.locator('#file').setInputFiles({ name: 'Bag.jpg', mimeType: 'image/jpeg', buffer });
   await expect(page.getByRole('link', { name: 'Bag.jpg' })).toBeVisible();
@@ -113,7 +122,10 @@ test('overdue borrower with long names', async ({ server, openBrowser }) => {
   const { url, threadPath } = await openBorrowerLink(server, lender, loan);
   const threadId = threadPath.replace('/borrowed/', '');
   await postMessage(lender, threadId, 'Could you bring it back before Saturday’s concert?');
-  await postAttachment(lender, threadId, { content: PDF_FIXTURE, fileName: `${LONG_ITEM_NAME}.pdf` });
+  await postAttachment(lender, threadId, {
+    content: PDF_FIXTURE,
+    fileName: `${LONG_ITEM_NAME}.pdf`,
+  });
 
   await captureScreen(await openBrowser(url), 'web-thread/borrower-overdue');
 });

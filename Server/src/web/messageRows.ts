@@ -14,12 +14,16 @@ function renderIcon(name: WebIconName): SafeHtml {
   return { markup: renderWebIcon(name) };
 }
 
-function renderTileRow(icon: WebIconName, title: string, detail: string | null): SafeHtml {
+export function renderTileRow(icon: WebIconName, title: string, detail: string | null): SafeHtml {
   return html`<span class="tile">${renderIcon(icon)}</span
     ><span><strong>${title}</strong><small>${detail}</small></span>`;
 }
 
-function renderPin(pin: Pin): SafeHtml {
+export function renderTextBubble(body: string): SafeHtml {
+  return html`<p class="bubble text" dir="auto">${body}</p>`;
+}
+
+export function renderPinBubble(pin: Pin): SafeHtml {
   return html`<p class="bubble row">
     ${renderTileRow('pin', 'Shared location', describePinAccuracy(pin))}
   </p>`;
@@ -64,7 +68,7 @@ export function renderMessageRows({ thread, messages }: ThreadState, now: Date, 
     return html`<li id="message-${message.sequence}" class="message ${isOwn && 'own'}">
       ${newDay ? html`<p class="day">${dayNames.get(newDay) ?? newDay}</p>` : null}
       <span class="visually-hidden">${isOwn ? 'You' : thread.counterpartName}:</span>
-      ${body && html`<p class="bubble text" dir="auto">${body}</p>`} ${pin && renderPin(pin)}
+      ${body && renderTextBubble(body)} ${pin && renderPinBubble(pin)}
       ${attachment && renderAttachment(attachment)}
       <p class="time">${time}${isOwn && renderReceipt(thread, message)}</p>
     </li>`;

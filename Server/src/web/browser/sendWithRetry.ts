@@ -5,15 +5,14 @@ import { FileRejectedError } from './uploadAttachment.ts';
 /** `send` rejects with an Error whose message is written for the user. */
 type SendOperation = (onProgress: (fraction: number) => void) => Promise<void>;
 
-/** Shows `label` as an outgoing bubble, with progress or a retry button, until `send` resolves. */
-export function sendWithRetry(label: string, send: SendOperation): void {
+/** Shows `content` as an outgoing message, with progress or a retry button, until `send` resolves. */
+export function sendWithRetry(content: SafeHtml, send: SendOperation): void {
   const row = document.createElement('li');
   row.className = 'message own';
   getElement('outbox', HTMLOListElement).append(row);
 
   function renderStatus(status: SafeHtml): void {
-    row.innerHTML = html`<p class="bubble text" dir="auto">${label}</p>
-      ${status}`.markup;
+    row.innerHTML = html`${content}${status}`.markup;
   }
 
   function renderProgress(fraction: number): void {

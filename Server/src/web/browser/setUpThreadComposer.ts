@@ -3,8 +3,10 @@ import { v4 as generateUuid } from 'uuid';
 import type { SocketClient } from '@tapsake/chat-client';
 import { getReadOnlyReason } from '@tapsake/data/chat/messageRules';
 import type { Thread } from '@tapsake/data/chat/schemas';
-import { MAX_MESSAGE_LENGTH } from '@tapsake/data/limits';
+import { formatByteCount, MAX_MESSAGE_LENGTH } from '@tapsake/data/limits';
 
+import { html } from '../html.ts';
+import { renderPinBubble, renderTextBubble, renderTileRow } from '../messageRows.ts';
 import { getElement, setFormError } from './dom.ts';
 import { sendWithRetry } from './sendWithRetry.ts';
 import { setUpPinOption } from './setUpPinOption.ts';
@@ -39,8 +41,10 @@ export function setUpThreadComposer(client: SocketClient, getThread: () => Threa
       setFormError(`Use at most ${MAX_MESSAGE_LENGTH} characters.`);
       return;
     }
-    const draft = { id: generateUuid(), threadId, body, pin: pinOption.getPin() };
-    sendWithRetry(body || 'Shared location', async () => {
+    const pin = pinOption.getPin();
+    const draft = { id: generateUuid(), threadId, body, pin };
+    const bubbles = html`${body && renderTextBubble(body)}${pin && renderPinBubble(pin)}`;
+    sendWithRetry(bubbles, async () => {
       await client.sendMessage(draft);
     });
     setFormError(null);
@@ -53,7 +57,9 @@ export function setUpThreadComposer(client: SocketClient, getThread: () => Threa
     const file = fileInput.files?.[0];
     if (!file) return;
     const id = generateUuid();
-    sendWithRetry(file.name, (onProgress) => uploadAttachment({ id, threadId, file, onProgress }));
+    const tileRow = renderTileRow('document', file.name, formatByteCount(file.size));
+    const bubble = html`<p class="bubble row">${tileRow}</p>`;
+    sendWithRetry(bubble, (onProgress) => uploadAttachment({ id, threadId, file, onProgress }));
     fileInput.value = '';
     attachMenu.open = false;
   }

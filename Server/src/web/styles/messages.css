@@ -23,6 +23,7 @@
   gap: 8px;
   padding: 12vh 16px 16px;
   text-align: center;
+  text-wrap: balance;
 }
 
 ol:not(:empty) ~ .empty-history {
@@ -88,6 +89,7 @@ main:has(.message:not(.own), #read-only-reason:not(:empty)) .reply-hint {
   &.error {
     color: var(--error);
     text-align: right;
+    text-wrap: balance;
   }
 }
 

@@ -45,6 +45,7 @@ main,
   gap: 8px;
   padding: 16px;
   text-align: center;
+  text-wrap: balance;
 }
 
 .illustration {

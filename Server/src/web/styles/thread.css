@@ -162,6 +162,11 @@ h1 {
   border-top: 1px solid var(--separator);
   background: var(--surface);
 
+  & .footnote {
+    padding: 6px 0;
+    text-wrap: balance;
+  }
+
   & .footnote:empty {
     display: none;
   }

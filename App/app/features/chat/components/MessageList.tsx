@@ -2,8 +2,10 @@ import { useEffect, useMemo, useRef } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
 
 import type { ThreadState } from '@tapsake/chat-client';
+import { getReadOnlyReason } from '@tapsake/data/chat/messageRules';
 
 import { AppButton } from '@app/components/AppButton';
+import { AppText } from '@app/components/AppText';
 import { spacing } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
 
@@ -30,6 +32,18 @@ function OlderMessagesIndicator({ hasPage, isError, fetchPage }: OlderMessages) 
     <AppButton label="Load older messages" variant="text" onPress={fetchPage} />
   ) : (
     <ActivityIndicator aria-label="Loading older messages" color={colors.textSecondary} />
+  );
+}
+
+/** A finder gets no push, so until the first reply this says where to look for it. */
+function FinderReplyHint({ thread, messages }: ThreadState) {
+  const isFinder = thread.kind === 'found' && thread.side === 'other';
+  const hasReply = messages.some(({ side }) => side === 'owner');
+  if (!isFinder || hasReply || getReadOnlyReason(thread)) return null;
+  return (
+    <AppText variant="detail" color="textSecondary" isCentered style={styles.hint}>
+      The owner’s reply will appear here. To come back, open “Things you found”.
+    </AppText>
   );
 }
 
@@ -62,6 +76,7 @@ export function MessageList({ state, olderMessages, outbox, canSend }: Props) {
           />
         )
       }
+      ListHeaderComponent={<FinderReplyHint {...state} />}
       ListFooterComponent={<OlderMessagesIndicator {...olderMessages} />}
       onEndReached={olderMessages.fetchPage}
       onEndReachedThreshold={0.5}
@@ -79,4 +94,5 @@ export function MessageList({ state, olderMessages, outbox, canSend }: Props) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  hint: { alignSelf: 'center', maxWidth: 280, paddingVertical: spacing.md },
 });

@@ -9,11 +9,13 @@ import {
   reportRequestSchema,
 } from '@tapsake/data/chat/schemas';
 
+import { getErrorMessage } from '@app/api/ApiError';
 import { useApiMutation } from '@app/api/useApiMutation';
 import { Footnote } from '@app/components/Footnote';
 import { FormField } from '@app/components/FormField';
 import { FormLayout } from '@app/components/FormLayout';
 import { ListSection } from '@app/components/ListSection';
+import { NoticeCard } from '@app/components/NoticeCard';
 import { useToast } from '@app/hooks/useToast';
 import type { ScreenProps } from '@app/navigation/RootStack';
 
@@ -32,6 +34,8 @@ export function ThreadReportScreen({ route, navigation }: ScreenProps<'ThreadRep
   const reportMutation = useApiMutation({
     mutationFn: (report: ReportRequest) => api.post(`/api/threads/${threadId}/reports`, report),
     onSuccess: () => showToast({ tone: 'success', title: 'Report sent. Thank you.' }),
+    // The form shows the error, because a toast would cover the typed text.
+    onError: () => undefined,
   });
   const sendReport = handleSubmit((report) =>
     reportMutation.mutate(report, { onSuccess: () => navigation.goBack() }),
@@ -45,6 +49,9 @@ export function ThreadReportScreen({ route, navigation }: ScreenProps<'ThreadRep
       isSaving={reportMutation.isPending}
       onSave={() => void sendReport()}
     >
+      {reportMutation.error && (
+        <NoticeCard tone="danger" title={getErrorMessage(reportMutation.error)} />
+      )}
       <ListSection>
         <FormField
           control={control}

@@ -57,12 +57,20 @@ export function SupportQueueRow({ entry, isRemoving, onRemove }: Props) {
           </AppText>
         </View>
       </Pressable>
-{isRemoving ? <ActivityIndicator aria-label="Removing" color={colors.textSecondary} style={styles.progress} /> : <GlyphButton
-        icon="check-circle-outline"
-        label={`No reply needed for ${requesterName}`}
-        color={colors.textSecondary}
-        onPress={onRemove}
-      />}
+      {isRemoving ? (
+        <ActivityIndicator
+          aria-label="Removing"
+          color={colors.textSecondary}
+          style={styles.progress}
+        />
+      ) : (
+        <GlyphButton
+          icon="check-circle-outline"
+          label={`No reply needed for ${requesterName}`}
+          color={colors.textSecondary}
+          onPress={onRemove}
+        />
+      )}
     </View>
   );
 }

@@ -38,7 +38,11 @@ export function SupportQueueScreen() {
       <PagedList
         query={queueQuery}
         renderRow={(entry) => (
-          <SupportQueueRow entry={entry} isRemoving={removalMutation.isPending && removalMutation.variables.id === entry.id} onRemove={() => void confirmRemoval(entry)} />
+          <SupportQueueRow
+            entry={entry}
+            isRemoving={removalMutation.isPending && removalMutation.variables.id === entry.id}
+            onRemove={() => void confirmRemoval(entry)}
+          />
         )}
         emptyState={
           <EmptyState
