@@ -42,6 +42,15 @@ test('finder view, composer and threads', async ({ seed, server, openPhone }) =>
 
   await phone.getButton('Back').click();
   await captureWithText(phone, 'No conversations', 'finder/threads-empty');
+
+  const failure = Promise.withResolvers<undefined>();
+  await phone.page.route('**/api/threads/*', (route) => failure.promise.then(() => route.abort()));
+  await phone.restartApp();
+  await phone.getButton(/Things you found/).click();
+  await captureWithText(phone, 'Things You Found', 'finder/threads-loading');
+
+  failure.resolve(undefined);
+  await captureWithText(phone, 'Try again', 'finder/threads-error');
 });
 
 test('long name and failures', async ({ server, openPhone }) => {

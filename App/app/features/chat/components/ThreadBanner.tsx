@@ -8,7 +8,7 @@ import { StatusChip } from '@app/components/StatusChip';
 import { describeDueDate } from '@app/features/items/describeItem';
 import { useHasLargeText } from '@app/hooks/useHasLargeText';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
-import { spacing } from '@app/theme/metrics';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
 import { formatDay, formatTimeOrDay } from '@app/utils/formatDates';
 
@@ -38,7 +38,7 @@ function BannerContent({ thread }: { thread: Thread }) {
         <AppText
           variant="rowTitle"
           numberOfLines={hasLargeText ? 2 : 1}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
           {thread.subject}
         </AppText>

@@ -11,7 +11,7 @@ import { IconTile } from '@app/components/IconTile';
 import { ListRow } from '@app/components/ListRow';
 import { ListSection } from '@app/components/ListSection';
 import { ToggleSwitch } from '@app/components/ToggleSwitch';
-import { spacing } from '@app/theme/metrics';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
 
 import { usePreferenceMutation } from '../hooks/usePreferenceMutation';
@@ -42,7 +42,7 @@ function ChannelSwitch({ preference, channel }: ChannelSwitchProps) {
   const mutation = usePreferenceMutation(preference.category, channel);
   return (
     <View style={styles.channel}>
-      <AppText aria-hidden maxFontSizeMultiplier={1.4}>
+      <AppText aria-hidden maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {CHANNEL_NAMES[channel]}
       </AppText>
       <ToggleSwitch

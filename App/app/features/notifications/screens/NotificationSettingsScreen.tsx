@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
+import { notificationCategorySchema } from '@tapsake/data/notifications/schemas';
+
 import { useCurrentUser } from '@app/api/useCurrentUser';
 import { Footnote } from '@app/components/Footnote';
 import { QueryPlaceholder } from '@app/components/QueryPlaceholder';
@@ -11,6 +13,12 @@ import { spacing } from '@app/theme/metrics';
 import { PermissionCard } from '../components/PermissionCard';
 import { PreferenceCard } from '../components/PreferenceCard';
 import { usePreferencesQuery } from '../hooks/usePreferencesQuery';
+
+function PreferencesSkeleton() {
+  return notificationCategorySchema.options.map((category) => (
+    <ListSkeleton key={category} rowCount={1} />
+  ));
+}
 
 export function NotificationSettingsScreen() {
   const { email } = useCurrentUser();
@@ -38,7 +46,7 @@ export function NotificationSettingsScreen() {
             </View>
           </>
         ) : (
-          <QueryPlaceholder query={preferencesQuery} skeleton={<ListSkeleton rowCount={4} />} />
+          <QueryPlaceholder query={preferencesQuery} skeleton={<PreferencesSkeleton />} />
         )}
       </ScrollContent>
     </ScreenLayout>

@@ -1,6 +1,7 @@
 import { QueryPlaceholder } from '@app/components/QueryPlaceholder';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScrollContent } from '@app/components/ScrollContent';
+import { DetailSkeleton } from '@app/components/Skeleton';
 import type { ScreenProps } from '@app/navigation/RootStack';
 
 import { ReportActions } from '../components/ReportActions';
@@ -22,7 +23,7 @@ export function ReportDetailScreen({ route }: ScreenProps<'ReportDetail'>) {
             {!report.outcome && <ReportActions report={report} />}
           </>
         ) : (
-          <QueryPlaceholder query={reportQuery} />
+          <QueryPlaceholder query={reportQuery} skeleton={<DetailSkeleton />} />
         )}
       </ScrollContent>
     </ScreenLayout>

@@ -33,8 +33,16 @@ export function ReportListScreen() {
 
   const showStatusMenu = () =>
     showMenu('Show reports', [
-      { label: STATUS_LABELS.open, onPress: () => setStatus('open') },
-      { label: STATUS_LABELS.resolved, onPress: () => setStatus('resolved') },
+      {
+        label: STATUS_LABELS.open,
+        isSelected: status === 'open',
+        onPress: () => setStatus('open'),
+      },
+      {
+        label: STATUS_LABELS.resolved,
+        isSelected: status === 'resolved',
+        onPress: () => setStatus('resolved'),
+      },
     ]);
 
   return (
