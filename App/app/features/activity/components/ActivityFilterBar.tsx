@@ -17,9 +17,10 @@ function UserFilterChip({ filter: { orgId, userId }, onChange }: Props) {
   const { data: members = [] } = useMembersQuery(orgId);
   const memberName = members.find(({ id }) => id === userId)?.displayName ?? 'One person';
   const options = [
-    { label: 'Everyone', onPress: () => onChange({ userId: undefined }) },
+    { label: 'Everyone', isSelected: !userId, onPress: () => onChange({ userId: undefined }) },
     ...members.map(({ id, displayName }) => ({
       label: displayName,
+      isSelected: id === userId,
       onPress: () => onChange({ userId: id }),
     })),
   ];

@@ -14,7 +14,7 @@ import { capitalizeFirstLetter } from '@app/utils/formatText';
 
 export const ACTIVITY_AVATAR_SIZE = 36;
 
-/** Shows the whole sentence, which a ListRow would cut after two lines, and opens its item. */
+/** Shows the whole sentence, which a ListRow would truncate after two lines, and opens its item. */
 export function ActivityRow({ activity }: { activity: Activity }) {
   const { userName, description, itemId, at } = activity;
   const navigation = useAppNavigation();

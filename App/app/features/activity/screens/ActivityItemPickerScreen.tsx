@@ -1,7 +1,9 @@
+import { describeItemIdentity } from '@app/features/tags/describeItemIdentity';
 import { EmptyState } from '@app/components/EmptyState';
 import { PagedList } from '@app/components/PagedList';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ItemRow } from '@app/features/items/components/ItemRow';
+import { NoMatchesState } from '@app/features/items/components/NoMatchesState';
 import { useItemListQuery } from '@app/features/items/hooks/useItemListQuery';
 import { useSearchText } from '@app/hooks/useSearchText';
 import type { ScreenProps } from '@app/navigation/RootStack';
@@ -24,13 +26,25 @@ export function ActivityItemPickerScreen({ route, navigation }: ScreenProps<'Act
     >
       <PagedList
         query={itemsQuery}
-        renderRow={(item) => <ItemRow item={item} onPress={() => selectItem(item.id)} />}
-        emptyState={
-          <EmptyState
-            icon="magnify"
-            title={search ? 'No results' : 'No items'}
-            message={search ? 'Try another name or number.' : 'This organization has no items yet.'}
+        renderRow={(item) => (
+          <ItemRow
+            item={item}
+            detail={describeItemIdentity(item)}
+            trailing={null}
+            onPress={() => selectItem(item.id)}
           />
+        )}
+        emptyState={
+          search ? (
+            <NoMatchesState />
+          ) : (
+            <EmptyState
+              icon="package-variant"
+              tone="neutral"
+              title="No items"
+              message="This organization has no items yet."
+            />
+          )
         }
       />
     </ScreenLayout>

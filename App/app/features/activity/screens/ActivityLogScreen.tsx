@@ -29,7 +29,12 @@ function ActivityList({ route, navigation, canViewAll }: Props) {
   const isFiltered = userId !== undefined || itemId !== undefined;
   const clearFilters = () => navigation.setParams({ userId: undefined, itemId: undefined });
   const emptyState = isFiltered ? (
-    <EmptyState icon="magnify" title="No results" message="No activity matches these filters.">
+    <EmptyState
+      icon="magnify"
+      tone="neutral"
+      title="No results"
+      message="No activity matches these filters."
+    >
       <AppButton label="Clear filters" variant="tonal" onPress={clearFilters} />
     </EmptyState>
   ) : (

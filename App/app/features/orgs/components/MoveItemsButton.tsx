@@ -5,6 +5,7 @@ import { useApiMutation } from '@app/api/useApiMutation';
 import { AppButton } from '@app/components/AppButton';
 import { ListSection } from '@app/components/ListSection';
 import { SectionPlaceholder } from '@app/components/SectionPlaceholder';
+import { useDiscardGuard } from '@app/hooks/useDiscardGuard';
 import { useOptionMenu } from '@app/hooks/useOptionMenu';
 import { useToast } from '@app/hooks/useToast';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
@@ -12,7 +13,7 @@ import { formatQuantity } from '@app/utils/formatCounts';
 
 import { useSitesQuery } from '../hooks/useSitesQuery';
 
-/** Asks for the destination, moves the items and closes the screen. */
+/** Moves the items to a chosen site and closes the screen. Closing it otherwise asks first. */
 export function MoveItemsButton({ orgId, itemIds }: { orgId: string; itemIds: string[] }) {
   const api = useApi();
   const navigation = useAppNavigation();
@@ -31,6 +32,8 @@ export function MoveItemsButton({ orgId, itemIds }: { orgId: string; itemIds: st
     },
   });
 
+  useDiscardGuard({ hasUnsavedChanges: itemIds.length > 0, isSaving: moveMutation.isPending });
+
   function moveItems(site: Site | null) {
     moveMutation.mutate(site, { onSuccess: () => navigation.goBack() });
   }
@@ -43,7 +46,7 @@ export function MoveItemsButton({ orgId, itemIds }: { orgId: string; itemIds: st
     ]);
   }
 
-  if (!sites && sitesQuery.isError) {
+  if (!sites && (sitesQuery.isError || sitesQuery.isPaused)) {
     return (
       <ListSection>
         <SectionPlaceholder query={sitesQuery} />
@@ -52,7 +55,7 @@ export function MoveItemsButton({ orgId, itemIds }: { orgId: string; itemIds: st
   }
   return (
     <AppButton
-      label={itemIds.length > 0 ? `Move ${quantity} to…` : 'Select items to move'}
+      label={itemIds.length > 0 ? `Move ${quantity} to…` : 'Choose items to move'}
       isDisabled={itemIds.length === 0 || !sites}
       isPending={moveMutation.isPending}
       onPress={showDestinationMenu}

@@ -6,19 +6,18 @@ import { useAllRowsQuery } from '@app/api/useAllRowsQuery';
 import { useApi } from '@app/api/useApi';
 import { useApiMutation } from '@app/api/useApiMutation';
 import { Footnote } from '@app/components/Footnote';
-import { GlyphButton } from '@app/components/GlyphButton';
 import { ListRow } from '@app/components/ListRow';
 import { ListSection } from '@app/components/ListSection';
+import { RemovableRow } from '@app/components/RemovableRow';
 import { SectionPlaceholder } from '@app/components/SectionPlaceholder';
+import { ToneIcon } from '@app/components/ToneIcon';
 import { useConfirmation } from '@app/hooks/useConfirmation';
-import { useTheme } from '@app/theme/useTheme';
 import { formatDay } from '@app/utils/formatDates';
 import { joinDetails } from '@app/utils/formatText';
 
 function SentInvitationRow({ org, invitation }: { org: Org; invitation: Invitation }) {
   const { id, email, role, createdAt } = invitation;
   const api = useApi();
-  const { colors } = useTheme();
   const requestConfirmation = useConfirmation();
   const revokeMutation = useApiMutation({
     mutationFn: () => api.delete(`/api/orgs/${org.id}/invitations/${id}`),
@@ -35,23 +34,23 @@ function SentInvitationRow({ org, invitation }: { org: Org; invitation: Invitati
     if (isConfirmed) revokeMutation.mutate();
   }
 
-  return (
+  const row = (
     <ListRow
       title={email}
       detail={joinDetails(ROLE_NAMES[role], `Invited ${formatDay(createdAt)}`)}
+      leading={<ToneIcon icon="email-outline" tone="neutral" />}
       isPending={isRevoking}
-      trailing={
-        canManageRole(org.role, role) &&
-        !isRevoking && (
-          <GlyphButton
-            icon="close"
-            label={`Revoke the invitation to ${email}`}
-            color={colors.textSecondary}
-            onPress={() => void confirmRevocation()}
-          />
-        )
-      }
     />
+  );
+  if (isRevoking || !canManageRole(org.role, role)) return row;
+  return (
+    <RemovableRow
+      icon="close"
+      label={`Revoke the invitation to ${email}`}
+      onRemove={() => void confirmRevocation()}
+    >
+      {row}
+    </RemovableRow>
   );
 }
 
@@ -64,7 +63,7 @@ export function SentInvitationsSection({ org }: { org: Org }) {
     return <Footnote icon="email-outline" text="Invite your team by email. They join for free." />;
   }
   return (
-    <ListSection label="Invited">
+    <ListSection label="Invited" leadingWidth={44}>
       {query.data?.map((invitation) => (
         <SentInvitationRow key={invitation.id} org={org} invitation={invitation} />
       )) ?? <SectionPlaceholder query={query} />}

@@ -36,8 +36,8 @@ export function ManagerSections({ org }: { org: Org }) {
             onPress={() => navigation.navigate('BatchLink', { orgId })}
           />
           <ListRow
-            title="Print labels"
-            leading={<IconTile icon="printer" color="brown" />}
+            title="Print QR labels"
+            leading={<IconTile icon="qrcode" color="indigo" />}
             onPress={() => navigation.navigate('LabelSheet', { orgId })}
           />
         </ListSection>

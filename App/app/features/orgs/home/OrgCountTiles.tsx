@@ -10,15 +10,30 @@ import { useOrgSummaryQuery } from '../hooks/useOrgSummaryQuery';
 const TILE_HEIGHT = 78;
 
 const TILES = [
-  { label: 'Items', field: 'itemCount', status: undefined, icon: 'tag-multiple', tone: 'primary' },
+  {
+    label: 'Items',
+    title: 'Items',
+    field: 'itemCount',
+    status: undefined,
+    icon: 'tag-multiple',
+    tone: 'primary',
+  },
   {
     label: 'Checked out',
+    title: 'Checked Out',
     field: 'checkedOutCount',
     status: 'checked_out',
     icon: 'account-arrow-right',
     tone: 'info',
   },
-  { label: 'Lost', field: 'lostCount', status: 'lost', icon: 'alert-circle', tone: 'danger' },
+  {
+    label: 'Lost',
+    title: 'Lost Items',
+    field: 'lostCount',
+    status: 'lost',
+    icon: 'alert-circle',
+    tone: 'danger',
+  },
 ] as const;
 
 export function OrgCountTiles({ orgId }: { orgId: string }) {
@@ -29,7 +44,7 @@ export function OrgCountTiles({ orgId }: { orgId: string }) {
   if (summary) {
     return (
       <ButtonRow>
-        {TILES.map(({ label, field, status, icon, tone }) => (
+        {TILES.map(({ label, title, field, status, icon, tone }) => (
           <CountTile
             key={field}
             count={summary[field]}
@@ -37,7 +52,7 @@ export function OrgCountTiles({ orgId }: { orgId: string }) {
             icon={icon}
             tone={tone}
             onPress={() =>
-              navigation.navigate('FilteredItemList', { title: label, filter: { orgId, status } })
+              navigation.navigate('FilteredItemList', { title, filter: { orgId, status } })
             }
           />
         ))}

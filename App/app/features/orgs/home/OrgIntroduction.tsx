@@ -6,9 +6,9 @@ import { AppText } from '@app/components/AppText';
 import { IconTile } from '@app/components/IconTile';
 import { ListRow } from '@app/components/ListRow';
 import { ListSection } from '@app/components/ListSection';
-import { ToneIcon } from '@app/components/ToneIcon';
 import { spacing } from '@app/theme/metrics';
 
+import { TeamIllustration } from './TeamIllustration';
 import { useOrgCreation } from './useOrgCreation';
 
 const BENEFITS = [
@@ -45,7 +45,7 @@ export function OrgIntroduction() {
   return (
     <>
       <View style={styles.heading}>
-        <ToneIcon icon="office-building" tone="primary" size={72} />
+        <TeamIllustration />
         <AppText role="heading" variant="sectionTitle" isCentered>
           Know who has every tool
         </AppText>

@@ -6,7 +6,7 @@ import type { Org } from '@tapsake/data/orgs/schemas';
 import { AppText } from '@app/components/AppText';
 import { FilterChip } from '@app/components/FilterChip';
 import { useOptionMenu } from '@app/hooks/useOptionMenu';
-import { spacing } from '@app/theme/metrics';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '@app/theme/metrics';
 
 import { useOrgSelection } from '../hooks/useOrgSelection';
 import { useOrgsQuery } from '../hooks/useOrgsQuery';
@@ -20,7 +20,11 @@ export function OrgSwitcher({ selectedOrg }: { selectedOrg: Org }) {
 
   function showOrgMenu() {
     showMenu('Organizations', [
-      ...orgs.map((org) => ({ label: org.name, onPress: () => void selectOrg(org) })),
+      ...orgs.map((org) => ({
+        label: org.name,
+        isSelected: org.id === selectedOrg.id,
+        onPress: () => void selectOrg(org),
+      })),
       { label: 'New organization…', onPress: startOrgCreation },
     ]);
   }
@@ -28,7 +32,11 @@ export function OrgSwitcher({ selectedOrg }: { selectedOrg: Org }) {
   return (
     <View style={styles.row}>
       <FilterChip label={selectedOrg.name} isActive onPress={showOrgMenu} />
-      <AppText variant="detail" color="textSecondary" maxFontSizeMultiplier={1.3}>
+      <AppText
+        variant="detail"
+        color="textSecondary"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         You’re {ROLE_PHRASES[selectedOrg.role]}
       </AppText>
     </View>

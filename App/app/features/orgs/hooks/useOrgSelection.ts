@@ -7,7 +7,7 @@ import { useServices } from '@app/services/ServicesContext';
 
 import { ORGS_PATH } from './useOrgsQuery';
 
-/** The organization that the Organization tab shows. The choice survives a restart. */
+/** The organization that the Organization tab shows. The selection is persisted. */
 export function useOrgSelection() {
   const { storage } = useServices();
   const queryClient = useQueryClient();

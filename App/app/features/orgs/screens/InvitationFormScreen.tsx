@@ -67,7 +67,12 @@ function InvitationForm({ org }: { org: Org }) {
       <ListSection
         footer={`They don’t need an account yet. The invitation is open for ${INVITATION_LIFETIME_DAYS} days.`}
       >
-        <FormField control={control} name="email" autoFocus {...RECIPIENT_EMAIL_FIELD_PROPS} />
+        <FormField
+          control={control}
+          name="email"
+          autoFocus={!org.isPlanLapsed}
+          {...RECIPIENT_EMAIL_FIELD_PROPS}
+        />
       </ListSection>
       <ListSection label="Role">
         {ROLE_OPTIONS.filter((role) => canManageRole(org.role, role)).map((role) => (

@@ -12,6 +12,7 @@ import { ListSection } from '@app/components/ListSection';
 import { QueryPlaceholder } from '@app/components/QueryPlaceholder';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScrollContent } from '@app/components/ScrollContent';
+import { DetailSkeleton } from '@app/components/Skeleton';
 import { UserAvatar } from '@app/components/UserAvatar';
 import type { ScreenProps } from '@app/navigation/RootStack';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
@@ -89,7 +90,7 @@ export function MemberDetailScreen({ route }: ScreenProps<'MemberDetail'>) {
             {member ? (
               <MemberSections org={org} member={member} />
             ) : (
-              <QueryPlaceholder query={memberQuery} />
+              <QueryPlaceholder query={memberQuery} skeleton={<DetailSkeleton />} />
             )}
           </ScrollContent>
         </ScreenLayout>

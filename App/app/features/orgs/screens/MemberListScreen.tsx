@@ -40,7 +40,7 @@ function MemberList({ org }: { org: Org }) {
         query={{
           ...membersQuery,
           data: membersQuery.data?.filter(({ displayName }) => matchesSearch(displayName, search)),
-          // A pull also refreshes the invitations in the footer.
+          // Pull to refresh also refetches the invitations in the footer.
           refetch: () => queryClient.invalidateQueries(),
         }}
         renderRow={(member) => (
@@ -52,7 +52,14 @@ function MemberList({ org }: { org: Org }) {
           />
         )}
         footer={canInvite && !search && <SentInvitationsSection org={org} />}
-        emptyState={<EmptyState icon="magnify" title="No results" message="Try another name." />}
+        emptyState={
+          <EmptyState
+            icon="magnify"
+            tone="neutral"
+            title="No results"
+            message="Try another name."
+          />
+        }
       />
     </ScreenLayout>
   );

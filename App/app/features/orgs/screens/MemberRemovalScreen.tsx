@@ -1,3 +1,5 @@
+import { useItemListQuery } from '@app/features/items/hooks/useItemListQuery';
+import { ItemRow } from '@app/features/items/components/ItemRow';
 import { useState } from 'react';
 
 import { hasPermission } from '@tapsake/data/orgs/permissions';
@@ -52,37 +54,53 @@ function NewHolderSection({ orgId, removedUserId, holderUserId, onChange }: NewH
   );
 }
 
+function HeldItemsSection({ orgId, holderUserId }: { orgId: string; holderUserId: string }) {
+  const itemsQuery = useItemListQuery({ orgId, holderUserId });
+  return (
+    <ListSection leadingWidth={44}>
+      {itemsQuery.data?.map((item) => (
+        <ItemRow key={item.id} item={item} trailing={null} onPress={undefined} />
+      )) ?? <SectionPlaceholder query={itemsQuery} />}
+    </ListSection>
+  );
+}
+
 function MemberRemovalForm({ org, member }: { org: Org; member: MemberDetail }) {
   const { isLeaving, isPending, removeMember } = useMemberRemoval(org, member);
   const [holderUserId, setHolderUserId] = useState<string | null>(null);
   const quantity = formatQuantity(member.heldItemCount, 'item');
-  const notice = isLeaving
-    ? { title: `You still hold ${quantity}`, message: 'Choose what happens when you leave.' }
-    : {
-        title: `${member.displayName} still holds ${quantity}`,
-        message: 'Choose what happens when they lose access.',
-      };
+  const canReassign = hasPermission(org.role, 'manageCheckouts');
+  const title = isLeaving
+    ? `You still hold ${quantity}`
+    : `${member.displayName} still holds ${quantity}`;
+  const message = canReassign
+    ? `Choose what happens when ${isLeaving ? 'you leave' : 'they lose access'}.`
+    : 'When you leave, everything you hold is marked as returned.';
 
   return (
     <>
       <ScrollContent>
-        <NoticeCard tone="warning" {...notice} />
-        <ListSection>
-          <ListRow
-            title="Mark as returned"
-            detail="Available for others to check out"
-            leading={<ToneIcon icon="keyboard-return" tone="success" />}
-            selection={{ role: 'radio', isSelected: holderUserId === null }}
-            onPress={() => setHolderUserId(null)}
-          />
-        </ListSection>
-        {hasPermission(org.role, 'manageCheckouts') && (
-          <NewHolderSection
-            orgId={org.id}
-            removedUserId={member.id}
-            holderUserId={holderUserId}
-            onChange={setHolderUserId}
-          />
+        <NoticeCard tone="warning" title={title} message={message} />
+        {canReassign ? (
+          <>
+            <ListSection>
+              <ListRow
+                title="Mark as returned"
+                detail="Available for others to check out"
+                leading={<ToneIcon icon="keyboard-return" tone="success" />}
+                selection={{ role: 'radio', isSelected: holderUserId === null }}
+                onPress={() => setHolderUserId(null)}
+              />
+            </ListSection>
+            <NewHolderSection
+              orgId={org.id}
+              removedUserId={member.id}
+              holderUserId={holderUserId}
+              onChange={setHolderUserId}
+            />
+          </>
+        ) : (
+          <HeldItemsSection orgId={org.id} holderUserId={member.id} />
         )}
       </ScrollContent>
       <BottomBar>

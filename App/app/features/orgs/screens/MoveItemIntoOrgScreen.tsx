@@ -1,12 +1,13 @@
 import { useState } from 'react';
 
 import type { Item } from '@tapsake/data/items/schemas';
+import type { MoveItemIntoOrgRequest } from '@tapsake/data/orgs/itemMoves';
 import { hasPermission } from '@tapsake/data/orgs/permissions';
 
 import { useApi } from '@app/api/useApi';
 import { useApiMutation } from '@app/api/useApiMutation';
 import { FormLayout } from '@app/components/FormLayout';
-import { Glyph } from '@app/components/Glyph';
+import { IconTile } from '@app/components/IconTile';
 import { ListRow } from '@app/components/ListRow';
 import { ListSection } from '@app/components/ListSection';
 import { ItemLoader } from '@app/features/items/components/ItemLoader';
@@ -24,21 +25,21 @@ const TITLE = 'Move Item';
 
 function MoveEffectsSection() {
   return (
-    <ListSection label="What changes" leadingWidth={22}>
+    <ListSection label="What changes" leadingWidth={30}>
       <ListRow
         title="The organization owns it"
         detail="Its tag keeps working. Getting it back takes a transfer."
-        leading={<Glyph name="office-building-outline" />}
+        leading={<IconTile icon="office-building" color="blue" />}
       />
       <ListRow
         title="Your team sees its history"
         detail="Scans with their pins, loans and the equipment record."
-        leading={<Glyph name="history" />}
+        leading={<IconTile icon="history" color="slate" />}
       />
       <ListRow
         title="Its chats close"
         detail="You can still read them. Your team can’t."
-        leading={<Glyph name="message-lock-outline" />}
+        leading={<IconTile icon="message-lock" color="green" />}
       />
     </ListSection>
   );
@@ -57,9 +58,14 @@ function MoveItemForm({ item }: { item: Item }) {
   const org = managedOrgs.find(({ id }) => id === orgId) ?? managedOrgs[0];
 
   const moveMutation = useApiMutation({
-    mutationFn: () => api.put(`/api/items/${item.id}/org`, { orgId: org?.id, siteId }),
+    mutationFn: (request: MoveItemIntoOrgRequest) => api.put(`/api/items/${item.id}/org`, request),
     onSuccess: () => showToast({ tone: 'success', title: `${item.name} was moved` }),
   });
+
+  function moveItem() {
+    if (!org) return;
+    moveMutation.mutate({ orgId: org.id, siteId }, { onSuccess: () => navigation.goBack() });
+  }
 
   function changeOrg(newOrgId: string) {
     setOrgId(newOrgId);
@@ -69,6 +75,7 @@ function MoveItemForm({ item }: { item: Item }) {
   function showOrgMenu() {
     const options = managedOrgs.map(({ id, name }) => ({
       label: name,
+      isSelected: id === org?.id,
       onPress: () => changeOrg(id),
     }));
     showMenu('Organization', options);
@@ -80,7 +87,7 @@ function MoveItemForm({ item }: { item: Item }) {
       saveLabel="Move"
       hasUnsavedChanges={false}
       isSaving={moveMutation.isPending}
-      onSave={() => org && moveMutation.mutate(undefined, { onSuccess: () => navigation.goBack() })}
+      onSave={moveItem}
     >
       {org && <LapsedPlanCard org={org} />}
       <ListSection>

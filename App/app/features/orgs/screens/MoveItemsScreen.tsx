@@ -4,38 +4,30 @@ import { StyleSheet, View } from 'react-native';
 import { AppButton } from '@app/components/AppButton';
 import { BottomBar } from '@app/components/BottomBar';
 import { EmptyState } from '@app/components/EmptyState';
-import { FilterChip } from '@app/components/FilterChip';
 import { PagedList } from '@app/components/PagedList';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ItemRow } from '@app/features/items/components/ItemRow';
+import { NoMatchesState } from '@app/features/items/components/NoMatchesState';
 import { useItemListQuery } from '@app/features/items/hooks/useItemListQuery';
-import { useOptionMenu } from '@app/hooks/useOptionMenu';
+import { SiteFilterChip } from '@app/features/tags/components/SiteFilterChip';
 import { useSearchText } from '@app/hooks/useSearchText';
 import type { ScreenProps } from '@app/navigation/RootStack';
 import { formatInteger } from '@app/utils/formatCounts';
 import { joinDetails } from '@app/utils/formatText';
 
 import { MoveItemsButton } from '../components/MoveItemsButton';
-import { useSitesQuery } from '../hooks/useSitesQuery';
 
-interface SourceSiteProps {
-  orgId: string;
-  siteId: string | undefined;
-  onChange: (siteId: string | undefined) => void;
-}
-
-function SourceSiteChip({ orgId, siteId, onChange }: SourceSiteProps) {
-  const showMenu = useOptionMenu();
-  const { data: sites = [] } = useSitesQuery(orgId);
-  const options = [
-    { label: 'All sites', onPress: () => onChange(undefined) },
-    ...sites.map(({ id, name }) => ({ label: name, onPress: () => onChange(id) })),
-  ];
+function NoItemsState({ hasSiteFilter }: { hasSiteFilter: boolean }) {
   return (
-    <FilterChip
-      label={siteId ? (sites.find(({ id }) => id === siteId)?.name ?? 'Site') : 'All sites'}
-      isActive={siteId !== undefined}
-      onPress={() => showMenu('Show items at', options)}
+    <EmptyState
+      icon="package-variant"
+      tone="neutral"
+      title="No items to move"
+      message={
+        hasSiteFilter
+          ? 'This site is empty. Choose another.'
+          : 'This organization has no items yet.'
+      }
     />
   );
 }
@@ -55,7 +47,8 @@ export function MoveItemsScreen({ route, navigation }: ScreenProps<'MoveItems'>)
 
   function toggleItem(itemId: string) {
     const newIds = new Set(selectedIds);
-    if (!newIds.delete(itemId)) newIds.add(itemId);
+    if (selectedIds.has(itemId)) newIds.delete(itemId);
+    else newIds.add(itemId);
     setSelectedIds(newIds);
   }
 
@@ -65,7 +58,7 @@ export function MoveItemsScreen({ route, navigation }: ScreenProps<'MoveItems'>)
 
   const header = (
     <View style={styles.header}>
-      <SourceSiteChip
+      <SiteFilterChip
         orgId={orgId}
         siteId={siteId}
         onChange={(newSiteId) => navigation.setParams({ siteId: newSiteId })}
@@ -76,6 +69,7 @@ export function MoveItemsScreen({ route, navigation }: ScreenProps<'MoveItems'>)
           variant="text"
           isCompact
           onPress={toggleAllItems}
+          style={styles.selectAllButton}
         />
       )}
     </View>
@@ -93,14 +87,14 @@ export function MoveItemsScreen({ route, navigation }: ScreenProps<'MoveItems'>)
         renderRow={(item) => (
           <ItemRow
             item={item}
-            detail={joinDetails(item.siteName ?? 'No site', item.assetNumber)}
+            detail={joinDetails(item.assetNumber, item.siteName ?? 'No site')}
             trailing={null}
             selection={{ role: 'checkbox', isSelected: selectedIds.has(item.id) }}
             onPress={() => toggleItem(item.id)}
           />
         )}
         emptyState={
-          <EmptyState icon="magnify" title="No items" message="Try another site or search." />
+          search ? <NoMatchesState /> : <NoItemsState hasSiteFilter={siteId !== undefined} />
         }
       />
       <BottomBar>
@@ -112,4 +106,6 @@ export function MoveItemsScreen({ route, navigation }: ScreenProps<'MoveItems'>)
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  // Aligns the label with the edge of the list.
+  selectAllButton: { paddingRight: 0 },
 });

@@ -45,7 +45,7 @@ function OrgDeletionForm({ org }: { org: Org }) {
         <ListSection>
           <FieldRow
             label={`Type ${CONFIRMATION_WORD} to confirm`}
-            placeholder={CONFIRMATION_WORD}
+
             value={confirmationText}
             onChangeText={setConfirmationText}
             autoCapitalize="characters"

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { v4 as generateUuid } from 'uuid';
+import { z } from 'zod';
 
 import { type Org, type OrgFields, orgFieldsSchema } from '@tapsake/data/orgs/schemas';
 
@@ -16,6 +17,9 @@ import { getLocalTimeZone } from '@app/utils/formatDates';
 import { TimeZoneSection } from '../components/TimeZoneSection';
 import { useOrgSelection } from '../hooks/useOrgSelection';
 
+// Only the server validates `timeZone`, because Hermes on iOS rejects some valid names.
+const orgFormSchema = orgFieldsSchema.extend({ timeZone: z.string() });
+
 /** Edits `org`, or creates an organization without it. */
 export function OrgFormScreen({ route, navigation }: ScreenProps<'OrgForm'>) {
   const { org } = route.params;
@@ -23,7 +27,7 @@ export function OrgFormScreen({ route, navigation }: ScreenProps<'OrgForm'>) {
   const { selectOrg } = useOrgSelection();
   const [newOrgId] = useState(() => generateUuid());
   const { control, handleSubmit, formState } = useForm<OrgFields>({
-    resolver: zodResolver(orgFieldsSchema),
+    resolver: zodResolver(orgFormSchema),
     defaultValues: { name: org?.name ?? '', timeZone: org?.timeZone ?? getLocalTimeZone() },
   });
 

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { AppButton } from '@app/components/AppButton';
 import { BottomBar } from '@app/components/BottomBar';
 import { EmptyState } from '@app/components/EmptyState';
+import { ListHeader } from '@app/components/ListHeader';
 import { NoticeCard } from '@app/components/NoticeCard';
 import { PagedList } from '@app/components/PagedList';
 import { ScreenLayout } from '@app/components/ScreenLayout';
@@ -20,6 +21,7 @@ export function OrgHandoverScreen({ route, navigation }: ScreenProps<'OrgHandove
 
   const candidates = membersQuery.data?.filter(({ role }) => role !== 'owner');
   const newOwner = candidates?.find(({ id }) => id === newOwnerId);
+  const hasCandidates = Boolean(candidates?.length);
 
   return (
     <ScreenLayout
@@ -29,11 +31,15 @@ export function OrgHandoverScreen({ route, navigation }: ScreenProps<'OrgHandove
       <PagedList
         query={{ ...membersQuery, data: candidates }}
         header={
-          <NoticeCard
-            tone="primary"
-            title="The new Owner’s plan applies"
-            message="They need Business to keep every feature. Your own subscription continues until you cancel it."
-          />
+          hasCandidates && (
+            <ListHeader>
+              <NoticeCard
+                tone="primary"
+                title="The new Owner’s plan applies"
+                message="They need Business to keep every feature. Your own subscription continues until you cancel it."
+              />
+            </ListHeader>
+          )
         }
         renderRow={(member) => (
           <MemberRow
@@ -50,20 +56,21 @@ export function OrgHandoverScreen({ route, navigation }: ScreenProps<'OrgHandove
           >
             <AppButton
               label="Invite someone"
-              variant="tonal"
               onPress={() => navigation.replace('InvitationForm', { orgId })}
             />
           </EmptyState>
         }
       />
-      <BottomBar>
-        <AppButton
-          label="Hand over"
-          isDisabled={!newOwner}
-          isPending={isPending}
-          onPress={() => newOwner && void handOverOrg(newOwner)}
-        />
-      </BottomBar>
+      {hasCandidates && (
+        <BottomBar>
+          <AppButton
+            label="Hand over"
+            isDisabled={!newOwner}
+            isPending={isPending}
+            onPress={() => newOwner && void handOverOrg(newOwner)}
+          />
+        </BottomBar>
+      )}
     </ScreenLayout>
   );
 }

@@ -2,6 +2,7 @@ import { hasPermission, ROLE_NAMES } from '@tapsake/data/orgs/permissions';
 import type { Org } from '@tapsake/data/orgs/schemas';
 
 import { useCurrentUser } from '@app/api/useCurrentUser';
+import { IconTile } from '@app/components/IconTile';
 import { ListRow } from '@app/components/ListRow';
 import { ListSection } from '@app/components/ListSection';
 import { ScreenLayout } from '@app/components/ScreenLayout';
@@ -60,14 +61,32 @@ function OrgSettings({ org }: { org: Org }) {
   return (
     <ScreenLayout title={TITLE}>
       <ScrollContent>
-        <ListSection>
-          <ListRow title="Name" value={org.name} onPress={openForm} />
-          <ListRow title="Time zone" value={formatTimeZone(org.timeZone)} onPress={openForm} />
+        <ListSection leadingWidth={30}>
+          <ListRow
+            title="Name"
+            leading={<IconTile icon="office-building" color="blue" />}
+            detail={org.name}
+            onPress={openForm}
+          />
+          <ListRow
+            title="Time zone"
+            leading={<IconTile icon="earth" color="teal" />}
+            detail={formatTimeZone(org.timeZone)}
+            onPress={openForm}
+          />
         </ListSection>
-        <ListSection footer="The organization uses its Owner’s plan. Members need none.">
-          <ListRow title="Your role" value={ROLE_NAMES[org.role]} />
+        <ListSection
+          leadingWidth={30}
+          footer="The organization uses its Owner’s plan. Members need none."
+        >
+          <ListRow
+            title="Your role"
+            leading={<IconTile icon="account" color="indigo" />}
+            value={ROLE_NAMES[org.role]}
+          />
           <ListRow
             title="Plan"
+            leading={<IconTile icon="star" color="purple" />}
             value={org.isPlanLapsed ? 'Ended' : 'Business'}
             onPress={openPlans}
           />
