@@ -1,9 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { importProgressResponseSchema, importReportSchema } from '@tapsake/data/csv/schemas';
 import { MAX_CSV_BYTES } from '@tapsake/data/limits';
+import { scanResultSchema } from '@tapsake/data/scans/schemas';
+import { buildTagUrl } from '@tapsake/data/tags/tagUrl';
 
-import { buildOrg } from '../../../testing/builders';
+import { buildItem, buildOrg } from '../../../testing/builders';
 import { chooseMenuOption, pressButton } from '../../../testing/interactions';
 import { setUpApp } from '../../../testing/setUpApp';
 
@@ -57,6 +60,18 @@ async function openColumns(overrides) {
 async function openPreview(overrides) {
   await openColumns(overrides);
   await pressButton('Show preview');
+}
+
+/** Starts an import whose upload is complete. Returns the function that sends its response. */
+async function startPendingImport() {
+  await openPreview();
+  const response = Promise.withResolvers();
+  app.services.files.uploadFile = ({ onProgress }) => {
+    onProgress(1);
+    return response.promise;
+  };
+  await pressButton('Import 1 item');
+  return () => response.resolve({ status: 200, body: JSON.stringify(buildReportResponse().body) });
 }
 
 function getLastUploadFields() {
@@ -130,15 +145,18 @@ describe('Import', () => {
     expect(screen.getByText('Name is empty.')).toBeVisible();
   });
 
-  test('shows the new values of an updated item', async () => {
-    const changes = [{ field: 'warrantyEnd', value: '2028-05-14' }];
+  test.each([
+    ['warrantyEnd', 'Warranty end: 14 May 2028'],
+    ['serialNumber', 'Serial number: 2028-05-14'],
+  ])('shows the new %s of an updated item as “%s”', async (field, expectedText) => {
+    const changes = [{ field, value: '2028-05-14' }];
 
     await openPreview({
       updatedCount: 1,
       updatedRows: [{ rowNumber: 3, name: 'Saw', category: 'Tool', changes }],
     });
 
-    expect(await screen.findByText('Warranty end: 14 May 2028')).toBeVisible();
+    expect(await screen.findByText(expectedText)).toBeVisible();
   });
 
   test('lists the ignored columns', async () => {
@@ -170,23 +188,46 @@ describe('Import', () => {
     expect(getLastUploadFields()).toMatchObject({ dryRun: 'false', dateOrder: 'monthFirst' });
   });
 
-  test('shows the number of saved rows until the import finishes', async () => {
-    await openPreview();
-    const importResponse = Promise.withResolvers();
+  test('shows the number of saved rows during the import', async () => {
     app.api.setResponse('GET', `${IMPORT_PATH}/progress`, {
       schema: importProgressResponseSchema,
       body: { progress: { savedRowCount: 1000, totalRowCount: 1800 } },
     });
-    app.services.files.uploadFile = ({ onProgress }) => {
-      onProgress(1);
-      return importResponse.promise;
-    };
 
-    await pressButton('Import 1 item');
+    await startPendingImport();
 
     expect(await screen.findByText('1,000 of 1,800 saved')).toBeVisible();
-    importResponse.resolve({ status: 200, body: JSON.stringify(buildReportResponse().body) });
-    expect(await screen.findByRole('button', { name: 'Tag items' })).toBeVisible();
+  });
+
+  test('announces the result', async () => {
+    const finishImport = await startPendingImport();
+
+    finishImport();
+
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+        '1 item imported',
+      ),
+    );
+  });
+
+  test('shows the result under a screen that a tag opened during the import', async () => {
+    const item = buildItem();
+    app.stubItems(item);
+    app.api.setResponse('POST', '/api/scans', {
+      schema: scanResultSchema,
+      body: { outcome: 'item', item },
+    });
+    const finishImport = await startPendingImport();
+    await act(() => app.services.links.emitUrl(buildTagUrl(app.api.url, item.tagCode)));
+    await screen.findByRole('heading', { name: item.name });
+
+    finishImport();
+
+    expect(
+      await screen.findByText('1 item imported', { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: item.name })).toBeVisible();
   });
 
   test('keeps the preview when the import fails', async () => {

@@ -25,7 +25,11 @@ export function ColumnRow({ column, columnIndex, field, onChange }: Props) {
 
   function showFieldMenu() {
     const fieldOptions = IMPORT_FIELDS.filter((option) => canMapColumn(option, column.header)).map(
-      (option) => ({ label: IMPORT_FIELD_LABELS[option], onPress: () => onChange(option) }),
+      (option) => ({
+        label: IMPORT_FIELD_LABELS[option],
+        isSelected: option === field,
+        onPress: () => onChange(option),
+      }),
     );
     showMenu(`Import “${title}” as`, [
       ...(field ? [{ label: 'Ignore this column', onPress: () => onChange(null) }] : []),

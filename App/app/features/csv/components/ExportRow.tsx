@@ -1,10 +1,11 @@
 import { buildExportFileName } from '@tapsake/data/csv/buildExportFileName';
 import type { ExportKind } from '@tapsake/data/csv/schemas';
 
-import type { GlyphName } from '@app/components/Glyph';
+import { Glyph, type GlyphName } from '@app/components/Glyph';
 import { IconTile } from '@app/components/IconTile';
 import { ListRow } from '@app/components/ListRow';
 import type { TileColor } from '@app/theme/colors';
+import { useTheme } from '@app/theme/useTheme';
 import { getLocalCalendarDate } from '@app/utils/formatDates';
 
 import { useExportMutation } from '../hooks/useExportMutation';
@@ -34,6 +35,7 @@ const EXPORTS: Record<
 };
 
 export function ExportRow({ orgId, kind }: { orgId: string; kind: ExportKind }) {
+  const { colors } = useTheme();
   const exportMutation = useExportMutation(
     `/api/orgs/${orgId}/exports/${kind}`,
     buildExportFileName(kind, getLocalCalendarDate()),
@@ -44,6 +46,8 @@ export function ExportRow({ orgId, kind }: { orgId: string; kind: ExportKind }) 
       leading={<IconTile icon={icon} color={color} size={44} />}
       title={title}
       detail={detail}
+      trailing={!exportMutation.isPending && <Glyph name="tray-arrow-up" color={colors.primary} />}
+      hasChevron={false}
       isPending={exportMutation.isPending}
       onPress={exportMutation.mutate}
     />

@@ -40,8 +40,8 @@ export function ImportIntroduction() {
           detail="Nothing changes until you confirm"
         />
         <ListRow
-          leading={<IconTile icon="tag" color="orange" />}
-          title="Tag your items"
+          leading={<IconTile icon="tag-plus" color="pink" />}
+          title="Tag items"
           detail="One tap for each sticker"
         />
       </ListSection>

@@ -1,6 +1,6 @@
 import { IMPORT_FIELD_LABELS } from '@tapsake/data/csv/importFields';
 import type { FieldChange, ImportReport } from '@tapsake/data/csv/schemas';
-import { calendarDateSchema } from '@tapsake/data/fields';
+import { equipmentDatesSchema } from '@tapsake/data/equipment/schemas';
 
 import { IconTile } from '@app/components/IconTile';
 import { ListRow } from '@app/components/ListRow';
@@ -11,8 +11,10 @@ import { joinDetails } from '@app/utils/formatText';
 
 import { ExpandableSection } from './ExpandableSection';
 
+const DATE_FIELDS: string[] = equipmentDatesSchema.keyof().options;
+
 function describeChange({ field, value }: FieldChange): string {
-  const isDate = calendarDateSchema.safeParse(value).success;
+  const isDate = DATE_FIELDS.includes(field);
   return `${IMPORT_FIELD_LABELS[field]}: ${isDate ? formatCalendarDate(value) : value}`;
 }
 
@@ -35,17 +37,18 @@ export function PlannedChanges({ report }: { report: ImportReport }) {
             key={rowNumber}
             leading={<IconTile {...getCategoryStyle(category)} size={44} />}
             title={name}
-            detail={joinDetails(...changes.map(describeChange))}
+            detail={changes.map(describeChange).join('\n')}
+            isDetailExpanded
           />
         ))}
       </ExpandableSection>
-      <ExpandableSection title="New sites" totalCount={report.createdSiteCount} leadingWidth={30}>
+      <ExpandableSection title="New sites" totalCount={report.createdSiteCount} leadingWidth={44}>
         {report.createdSites.map(({ name, kind }) => (
           <ListRow
             key={name}
-            leading={<IconTile {...SITE_KIND_STYLES[kind]} />}
+            leading={<IconTile {...SITE_KIND_STYLES[kind]} size={44} />}
             title={name}
-            value={SITE_KIND_STYLES[kind].label}
+            detail={SITE_KIND_STYLES[kind].label}
           />
         ))}
       </ExpandableSection>

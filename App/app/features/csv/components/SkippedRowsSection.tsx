@@ -14,6 +14,7 @@ export function SkippedRowsSection({ report }: { report: ImportReport }) {
           leading={<ToneIcon icon="alert" tone="warning" size={30} />}
           title={`Row ${rowNumber}`}
           detail={message}
+          isDetailExpanded
         />
       ))}
     </ExpandableSection>

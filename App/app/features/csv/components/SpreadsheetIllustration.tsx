@@ -10,7 +10,7 @@ const ROWS = [
 ];
 const { surface, separator, scanAccent, onScanAccent } = lightColors;
 
-/** A sheet of items with a sticker on its corner. Its colours suit both colour schemes. */
+/** A sheet of items with a tag on its corner. Its colours suit both colour schemes. */
 export function SpreadsheetIllustration() {
   return (
     <Svg width={216} height={171} viewBox="0 0 240 190">

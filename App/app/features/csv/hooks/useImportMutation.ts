@@ -4,36 +4,45 @@ import { useState } from 'react';
 import { useApi } from '@app/api/useApi';
 import { useApiMutation } from '@app/api/useApiMutation';
 import { useToast } from '@app/hooks/useToast';
+import type { RouteParams } from '@app/navigation/RootStack';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 
 import { type ImportInput, uploadImport } from '../api';
 
-const STEP_ROUTE_NAMES = ['CsvImport', 'CsvColumns', 'CsvPreview'];
-
-function removeImportSteps(state: NavigationState) {
-  const routes = state.routes.filter((route) => !STEP_ROUTE_NAMES.includes(route.name));
+/** Keeps a screen that a tag or a notification opened above the import. */
+function replaceStepsWithResult(state: NavigationState, params: RouteParams['CsvResult']) {
+  const routes = state.routes
+    .filter(({ name }) => name !== 'CsvImport' && name !== 'CsvColumns')
+    .map((route) =>
+      route.name === 'CsvPreview'
+        ? { key: `${route.key}-result`, name: 'CsvResult', params }
+        : route,
+    );
   return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
 }
 
-/** Runs the import, then replaces the screens that led to it with its result. */
+/** `startImport` runs the import, then replaces the screens that led to it with its result. */
 export function useImportMutation(orgId: string) {
   const api = useApi();
   const navigation = useAppNavigation();
   const showToast = useToast();
   const [uploadedFraction, setUploadedFraction] = useState(0);
 
-  const mutation = useApiMutation({
+  const { mutate, isPending, isSuccess } = useApiMutation({
     mutationFn: (input: ImportInput) =>
       uploadImport(api, orgId, { ...input, dryRun: false, onProgress: setUploadedFraction }),
-    onMutate: () => setUploadedFraction(0),
-    onSuccess: (report) => {
-      if (!navigation.isFocused()) {
-        showToast({ tone: 'success', title: 'Import finished' });
-        return;
-      }
-      navigation.navigate('CsvResult', { orgId, report });
-      navigation.dispatch(removeImportSteps);
+    onSuccess() {
+      if (!navigation.isFocused()) showToast({ tone: 'success', title: 'Import finished' });
     },
   });
-  return { ...mutation, uploadedFraction };
+
+  function startImport(input: ImportInput) {
+    setUploadedFraction(0);
+    mutate(input, {
+      onSuccess: (report) =>
+        navigation.dispatch((state) => replaceStepsWithResult(state, { orgId, report })),
+    });
+  }
+
+  return { startImport, isImporting: isPending || isSuccess, uploadedFraction };
 }

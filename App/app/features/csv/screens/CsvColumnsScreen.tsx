@@ -37,7 +37,8 @@ export function CsvColumnsScreen({ route, navigation }: ScreenProps<'CsvColumns'
   }
 
   function submitMapping() {
-    if (columnMapping === report.columnMapping) openPreview(report);
+    const isMappingUnchanged = columnMapping === report.columnMapping;
+    if (isMappingUnchanged) openPreview(report);
     else previewMutation.mutate({ file, columnMapping }, { onSuccess: openPreview });
   }
 
@@ -53,7 +54,7 @@ export function CsvColumnsScreen({ route, navigation }: ScreenProps<'CsvColumns'
         </ListSection>
         <ListSection
           label="Tap a column to change where it goes"
-          footer="A backup name, such as the model, is used for rows that have no name."
+          footer="For rows without a name, you can set another column, such as the model, to Backup name."
         >
           {report.columns.map((column, columnIndex) => (
             <ColumnRow

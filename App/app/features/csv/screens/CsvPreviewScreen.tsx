@@ -20,16 +20,16 @@ import { SkippedRowsSection } from '../components/SkippedRowsSection';
 import { useImportMutation } from '../hooks/useImportMutation';
 import { usePreviewMutation } from '../hooks/usePreviewMutation';
 
-export function CsvPreviewScreen({ route }: ScreenProps<'CsvPreview'>) {
+export function CsvPreviewScreen({ route, navigation }: ScreenProps<'CsvPreview'>) {
   const { orgId, file } = route.params;
   const [report, setReport] = useState(route.params.report);
   const previewMutation = usePreviewMutation(orgId);
-  const importMutation = useImportMutation(orgId);
+  const { startImport, isImporting, uploadedFraction } = useImportMutation(orgId);
 
-  if (importMutation.isPending || importMutation.isSuccess) {
+  if (isImporting) {
     return (
       <ScreenLayout title="Importing">
-        <ImportProgressView orgId={orgId} uploadedFraction={importMutation.uploadedFraction} />
+        <ImportProgressView orgId={orgId} uploadedFraction={uploadedFraction} />
       </ScreenLayout>
     );
   }
@@ -76,8 +76,15 @@ export function CsvPreviewScreen({ route }: ScreenProps<'CsvPreview'>) {
           }
           isDisabled={needsDateOrder || changeCount === 0}
           isPending={previewMutation.isPending}
-          onPress={() => importMutation.mutate(input)}
+          onPress={() => startImport(input)}
         />
+        {changeCount === 0 && (
+          <AppButton
+            label="Choose another file"
+            variant="text"
+            onPress={() => navigation.popTo('CsvImport', { orgId })}
+          />
+        )}
       </BottomBar>
     </ScreenLayout>
   );

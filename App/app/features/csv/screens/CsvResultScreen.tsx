@@ -6,6 +6,7 @@ import { BottomBar } from '@app/components/BottomBar';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScrollContent } from '@app/components/ScrollContent';
 import { ToneIcon } from '@app/components/ToneIcon';
+import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import type { ScreenProps } from '@app/navigation/RootStack';
 import { spacing } from '@app/theme/metrics';
 import { formatQuantity } from '@app/utils/formatCounts';
@@ -16,13 +17,15 @@ import { SkippedRowsSection } from '../components/SkippedRowsSection';
 export function CsvResultScreen({ route, navigation }: ScreenProps<'CsvResult'>) {
   const { orgId, report } = route.params;
   const hasNewItems = report.createdCount > 0;
+  const title = `${formatQuantity(report.createdCount + report.updatedCount, 'item')} imported`;
+  useAnnouncement(title);
   return (
     <ScreenLayout title="Import">
       <ScrollContent>
         <View style={styles.heading}>
           <ToneIcon icon="check" tone="success" size={88} />
           <AppText role="heading" variant="title" isCentered style={styles.title}>
-            {formatQuantity(report.createdCount + report.updatedCount, 'item')} imported
+            {title}
           </AppText>
           <AppText color="textSecondary" isCentered>
             {hasNewItems
