@@ -145,7 +145,8 @@ describe('entry points', () => {
   });
 
   test('shows on Item Detail when the item was last audited', async () => {
-    const lastAudit = { audit: { ...audit, finishedAt: '2025-05-14T12:00:00Z' }, line: drill };
+    const finishedAt = new Date('2025-05-14T12:00').toISOString();
+    const lastAudit = { audit: { ...audit, finishedAt }, line: drill };
     app.api.setResponse('GET', `/api/items/${drill.id}/last-audit`, {
       schema: lastAuditResultSchema,
       body: { lastAudit },

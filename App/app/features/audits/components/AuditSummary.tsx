@@ -46,6 +46,11 @@ function ProgressCard({ audit: { tally, startedAt, finishedAt, auditors } }: { a
 
 export function AuditSummary({ audit }: { audit: Audit }) {
   const { presentCount, missingCount, flaggedCount, unexpectedCount } = audit.tally;
+  const footnotes = [
+    flaggedCount > 0 && 'Flagged items also count as present or missing.',
+    unexpectedCount > 0 && `Also scanned: ${formatQuantity(unexpectedCount, 'unexpected tag')}.`,
+  ].filter(Boolean);
+
   return (
     <>
       <ProgressCard audit={audit} />
@@ -54,11 +59,11 @@ export function AuditSummary({ audit }: { audit: Audit }) {
         <CountTile count={missingCount} label="Missing" icon="help" tone="danger" />
         <CountTile count={flaggedCount} label="Flagged" icon="flag" tone="warning" />
       </ButtonRow>
-      <AppText variant="detail" color="textSecondary" style={styles.footnote}>
-        Flagged items also count as present or missing.
-        {unexpectedCount > 0 &&
-          ` Also scanned: ${formatQuantity(unexpectedCount, 'unexpected tag')}.`}
-      </AppText>
+      {footnotes.length > 0 && (
+        <AppText variant="detail" color="textSecondary" style={styles.footnote}>
+          {footnotes.join('\n')}
+        </AppText>
+      )}
     </>
   );
 }

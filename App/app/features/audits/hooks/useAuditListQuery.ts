@@ -14,7 +14,7 @@ import { useAuditContext } from './useAuditContext';
 
 const LOCAL_AUDITS_KEY = 'localAudits';
 
-const getAudits = (page: AuditPage) => page.audits;
+const getAuditRows = (page: AuditPage) => page.audits;
 
 /** As on the server: in progress first, then the newest. */
 function compareAudits(first: Audit, second: Audit): number {
@@ -24,7 +24,7 @@ function compareAudits(first: Audit, second: Audit): number {
   );
 }
 
-/** The phone's version of an audit wins unless the server's has a later revision. */
+/** The local version of an audit takes precedence unless the server's has a later revision. */
 function mergeAudits(serverAudits: Audit[], localAudits: Audit[], isServerListCurrent: boolean) {
   const auditsById = mapById(serverAudits);
   for (const audit of localAudits) {
@@ -42,7 +42,7 @@ export function useAuditListQuery(orgId: string, siteId?: string) {
   const isOnline = useIsOnline();
   const pendingDiscards = usePendingPayloads(auditDiscardKind);
   const path = `/api/orgs/${orgId}/audits`;
-  const serverQuery = usePagedQuery({ path, params: { siteId }, getRows: getAudits });
+  const serverQuery = usePagedQuery({ path, params: { siteId }, getRows: getAuditRows });
   const { data: localAudits = [] } = useQuery({
     queryKey: [LOCAL_AUDITS_KEY, orgId],
     queryFn: () => listLocalAudits(context, orgId),

@@ -138,10 +138,7 @@ test('reports only the scan of a batch that was made after the finish', async ()
 });
 
 test('deletes the cached audit but not the queue at a sign-out', async () => {
-  app.api.setResponse('POST', `${AUDIT_PATH}/events`, {
-    status: 401,
-    error: { code: 'UNAUTHENTICATED', message: 'Please sign in again.' },
-  });
+  app.api.setResponse('POST', `${AUDIT_PATH}/events`, buildErrorResponse('UNAUTHENTICATED'));
   await openAudit(app);
 
   await scanTags(app, drill);

@@ -4,6 +4,7 @@ import escapeHtml from 'escape-html';
 import type { Audit, AuditTally } from '@tapsake/data/audits/schemas';
 import type { LineGroup } from '@tapsake/data/audits/tally';
 
+import { BRAND_MARK_SVG } from '@app/components/brandMarkSvg';
 import { formatInteger } from '@app/utils/formatCounts';
 import { capitalizeFirstLetter, joinDetails } from '@app/utils/formatText';
 
@@ -73,7 +74,7 @@ export function buildReportHtml(state: AuditState): string {
   const pageElements = pages.map(
     (fragments, index) => `
       <section>
-        <header><strong>Tapsake</strong><span>${title}</span>Page ${index + 1} of ${pages.length}</header>
+        <header>${BRAND_MARK_SVG}<strong>Tapsake</strong><span>${title}</span>Page ${index + 1} of ${pages.length}</header>
         ${index === 0 ? renderSummary(state) : ''}
         ${fragments.map((fragment) => renderFragment(audit, fragment)).join('')}
       </section>`,

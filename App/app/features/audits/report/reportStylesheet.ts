@@ -15,6 +15,7 @@ export const REPORT_STYLESHEET = `
   section + section { page-break-before: always; }
   header { display: flex; padding-bottom: 8px; border-bottom: 2px solid ${scanAccent};
            color: ${textSecondary}; white-space: nowrap; }
+  .mark { flex: none; width: 20px; height: 20px; margin: -3px 6px -3px 0; }
   header strong { color: ${text}; font-size: 12px; }
   header span { flex: 1; margin: 0 12px; overflow: hidden; text-overflow: ellipsis; }
   h1 { margin: 26px 0 16px; font-size: 26px; line-height: 30px; letter-spacing: -0.4px; }

@@ -7,7 +7,8 @@ import { useConfirmation } from '@app/hooks/useConfirmation';
 import { useHasLargeText } from '@app/hooks/useHasLargeText';
 import { useServices } from '@app/services/ServicesContext';
 import { radii, spacing } from '@app/theme/metrics';
-import { formatQuantity } from '@app/utils/formatCounts';
+import { formatInteger, formatQuantity } from '@app/utils/formatCounts';
+import { joinDetails } from '@app/utils/formatText';
 
 import { useLineChangeMutation } from '../hooks/useLineChangeMutation';
 import type { AuditReplica } from '../replica/AuditReplica';
@@ -23,13 +24,22 @@ function describeFinish(missingCount: number): string {
   return `${result} Finishing ends the audit for everyone.`;
 }
 
-export function ScanControls({
-  replica,
-  canFinish,
-}: {
+/** The tally scrolls out of view with the list, so a confirmed scan repeats what remains. */
+function buildFeedbackMessage({ outcome, message }: ScanFeedback, missingCount: number): string {
+  if (outcome !== 'present') return message;
+  return joinDetails(
+    message,
+    missingCount > 0 ? `${formatInteger(missingCount)} to go` : 'All scanned',
+  );
+}
+
+interface Props {
   replica: AuditReplica;
+  missingCount: number;
   canFinish: boolean;
-}) {
+}
+
+export function ScanControls({ replica, missingCount, canFinish }: Props) {
   const { nfc } = useServices();
   const hasLargeText = useHasLargeText();
   const requestConfirmation = useConfirmation();
@@ -38,7 +48,8 @@ export function ScanControls({
   const changeMutation = useLineChangeMutation(replica);
   const finishMutation = useApiMutation({ mutationFn: () => replica.finishAudit() });
   const mainButtonStyle = !hasLargeText && styles.mainButton;
-  const hasRoomForFinish = !(hasLargeText && isScanning);
+  // With large text, two stacked buttons and the feedback card would cover the list.
+  const isFinishVisible = canFinish && !(hasLargeText && isScanning);
 
   function buildAction({ undoChange, isNfcDisabled }: ScanFeedback) {
     if (isNfcDisabled) return { label: 'Open Settings', onPress: () => void nfc.openSettings() };
@@ -53,7 +64,7 @@ export function ScanControls({
     stopScanning();
     const isConfirmed = await requestConfirmation({
       title: 'Finish this audit?',
-      message: describeFinish(replica.getState().audit.tally.missingCount),
+      message: describeFinish(missingCount),
       confirmLabel: 'Finish audit',
     });
     if (isConfirmed) finishMutation.mutate();
@@ -61,7 +72,13 @@ export function ScanControls({
 
   return (
     <>
-      {feedback && <ScanFeedbackCard {...feedback} action={buildAction(feedback)} />}
+      {feedback && (
+        <ScanFeedbackCard
+          {...feedback}
+          message={buildFeedbackMessage(feedback, missingCount)}
+          action={buildAction(feedback)}
+        />
+      )}
       {isScanning && !feedback && (
         <ScanFeedbackCard
           outcome="waiting"
@@ -81,7 +98,7 @@ export function ScanControls({
         ) : (
           <ScanButton label="Scan tags" onPress={startScanning} style={mainButtonStyle} />
         )}
-        {canFinish && hasRoomForFinish && (
+        {isFinishVisible && (
           <AppButton
             label="Finish"
             variant="tonal"

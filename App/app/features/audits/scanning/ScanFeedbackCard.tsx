@@ -4,7 +4,7 @@ import { AppText } from '@app/components/AppText';
 import { Glyph, type GlyphName } from '@app/components/Glyph';
 import { PressableArea } from '@app/components/PressableArea';
 import type { Tone } from '@app/theme/colors';
-import { MIN_TARGET_SIZE, radii, spacing } from '@app/theme/metrics';
+import { MAX_COMPACT_FONT_SCALE, MIN_TARGET_SIZE, radii, spacing } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
 
 import type { ScanFeedback } from './recordTagScan';
@@ -28,7 +28,7 @@ export function ScanFeedbackCard({ outcome, title, message, action }: Props) {
   const { icon, tone } = STYLES_BY_OUTCOME[outcome];
   const { text, fill } = useTheme().colors.tones[tone];
   // The card does not scroll, so larger text would cover the list.
-  const textProps = { tone, maxFontSizeMultiplier: 1.3 };
+  const textProps = { tone, maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE };
   return (
     <View style={[styles.card, { backgroundColor: fill }]}>
       <Glyph name={icon} size={26} color={text} />

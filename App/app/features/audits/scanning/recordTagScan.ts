@@ -40,7 +40,7 @@ export async function recordTagScan(
     title: line.name,
     message: 'Already scanned',
   };
-  // A repeat of a colleague's scan is recorded, because the colleague may be undoing theirs.
+  // A repeat of another member's scan is recorded, because that member may be undoing theirs.
   if (earlierScans.some((scan) => scan.userId === userId)) return repeatFeedback;
 
   const event = await replica.recordChange({ type: 'scan', lineId: line.id }).catch(() => null);

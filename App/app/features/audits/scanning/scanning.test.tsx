@@ -6,6 +6,7 @@ import { chooseMenuOption, pressButton } from '../../../../testing/interactions'
 import { setUpApp } from '../../../../testing/setUpApp';
 
 const app = setUpApp();
+const UNKNOWN_TAG = { tagUid: '04FFEEDDCCBBAA' };
 
 beforeEach(() => {
   app.stubOrgs(org);
@@ -16,10 +17,25 @@ beforeEach(() => {
 test('gives present, repeated and unexpected tags different haptics', async () => {
   await openAudit(app);
 
-  await scanTags(app, drill, drill, { tagUid: '04FFEEDDCCBBAA' });
+  await scanTags(app, drill, drill, UNKNOWN_TAG);
 
   expect(app.services.haptics.triggeredKinds).toEqual(['success', 'impact', 'warning']);
+});
+
+test('counts neither a repeated nor an unexpected tag', async () => {
+  await openAudit(app);
+
+  await scanTags(app, drill, drill, UNKNOWN_TAG);
+
   expect(screen.getByText('1 of 3')).toBeVisible();
+});
+
+test('confirms a scan with the number of remaining items', async () => {
+  await openAudit(app);
+
+  await scanTags(app, drill);
+
+  expect(screen.getByText('Present · 2 to go')).toBeVisible();
 });
 
 test('announces each result with the count', async () => {
@@ -71,7 +87,7 @@ test('offers the settings while NFC is off', async () => {
   expect(app.services.nfc.openedSettingsCount).toBe(1);
 });
 
-test('labels a line that was marked present by hand', async () => {
+test('labels a line that was marked present manually', async () => {
   await openAudit(app);
 
   await pressButton(/Ladder.*Missing/);

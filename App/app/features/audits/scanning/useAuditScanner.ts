@@ -24,11 +24,17 @@ const HAPTICS_BY_OUTCOME: Record<ScanFeedback['outcome'], HapticKind> = {
 
 function describeReaderError(error: unknown): ScanFeedback {
   const { title, message } = describeScanError(error);
-  const isNfcDisabled = error instanceof NfcSessionError && error.code === 'disabled';
-  return { outcome: 'failed', title, message, isNfcDisabled };
+  const code = error instanceof NfcSessionError ? error.code : null;
+  if (code === 'disabled') {
+    return { outcome: 'failed', title, message: 'Turn it on to scan.', isNfcDisabled: true };
+  }
+  if (code === 'unsupported') {
+    return { outcome: 'failed', title, message: 'Tap an item to mark it present.' };
+  }
+  return { outcome: 'failed', title, message };
 }
 
-/** While `isScanning` and on screen, records every tag that the phone touches. */
+/** While `isScanning` and on screen, records every tag that the reader detects. */
 export function useAuditScanner(replica: AuditReplica) {
   const { nfc, haptics } = useServices();
   const user = useCurrentUser();

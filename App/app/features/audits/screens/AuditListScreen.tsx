@@ -1,3 +1,4 @@
+import { ListHeader } from '@app/components/ListHeader';
 import { useState } from 'react';
 
 import { hasPermission } from '@tapsake/data/orgs/permissions';
@@ -34,7 +35,11 @@ function AuditList({ org }: { org: Org }) {
         renderRow={(audit) => <AuditRow audit={audit} />}
         header={
           <>
-            <LapsedPlanCard org={org} />
+            {org.isPlanLapsed && (
+              <ListHeader>
+                <LapsedPlanCard org={org} />
+              </ListHeader>
+            )}
             {hasFilter && (
               <FilterChipRow>
                 <SiteFilterChip orgId={org.id} siteId={siteId} onChange={setSiteId} />

@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { hasPermission } from '@tapsake/data/orgs/permissions';
 
 import { hasErrorCode } from '@app/api/ApiError';
+import { BottomBar } from '@app/components/BottomBar';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { OrgLoader } from '@app/features/orgs/components/OrgLoader';
 import { useSearchText } from '@app/hooks/useSearchText';
 import type { ScreenProps } from '@app/navigation/RootStack';
 import { spacing } from '@app/theme/metrics';
 
-import { AuditActionBar } from '../components/AuditActionBar';
 import { AuditLineList } from '../components/AuditLineList';
 import { AuditSummary } from '../components/AuditSummary';
 import { RejectedAuditCard } from '../components/RejectedAuditCard';
@@ -65,13 +65,17 @@ function AuditContent({ title, replica, canManage }: Props) {
     >
       <AuditLineList replica={replica} state={state} search={search} header={header} />
       {(isOpen || canManage) && (
-        <AuditActionBar>
+        <BottomBar>
           {isOpen ? (
-            <ScanControls replica={replica} canFinish={canManage} />
+            <ScanControls
+              replica={replica}
+              missingCount={audit.tally.missingCount}
+              canFinish={canManage}
+            />
           ) : (
             <OpenReportButton replica={replica} />
           )}
-        </AuditActionBar>
+        </BottomBar>
       )}
     </ScreenLayout>
   );

@@ -26,12 +26,13 @@ import { startAudit } from '../replica/localAudits';
 
 const TITLE = 'Choose a Site';
 
-function SiteChooser({ org, initialSiteId }: { org: Org; initialSiteId: string | undefined }) {
+function SitePicker({ org, initialSiteId }: { org: Org; initialSiteId: string | undefined }) {
   const navigation = useAppNavigation();
   const context = useAuditContext(org.id);
   const sitesQuery = useAuditableSitesQuery(org.id);
   const { data: audits = [] } = useAuditListQuery(org.id);
   const [siteId, setSiteId] = useState(initialSiteId);
+  const hasSites = Boolean(sitesQuery.data?.length);
   const selectedSite = sitesQuery.data?.find(({ id }) => id === siteId);
   const startMutation = useApiMutation({
     mutationFn: (site: Site) => startAudit(context, org.name, site),
@@ -87,14 +88,16 @@ function SiteChooser({ org, initialSiteId }: { org: Org; initialSiteId: string |
           </EmptyState>
         }
       />
-      <BottomBar>
-        <AppButton
-          label={selectedSite && findOpenAudit(selectedSite) ? 'Continue audit' : 'Start audit'}
-          isDisabled={!selectedSite}
-          isPending={startMutation.isPending}
-          onPress={() => selectedSite && startOrContinueAudit(selectedSite)}
-        />
-      </BottomBar>
+      {hasSites && (
+        <BottomBar>
+          <AppButton
+            label={selectedSite && findOpenAudit(selectedSite) ? 'Continue audit' : 'Start audit'}
+            isDisabled={!selectedSite}
+            isPending={startMutation.isPending}
+            onPress={() => selectedSite && startOrContinueAudit(selectedSite)}
+          />
+        </BottomBar>
+      )}
     </ScreenLayout>
   );
 }
@@ -103,7 +106,7 @@ export function AuditStartScreen({ route }: ScreenProps<'AuditStart'>) {
   const { orgId, siteId } = route.params;
   return (
     <OrgLoader orgId={orgId} title={TITLE}>
-      {(org) => <SiteChooser org={org} initialSiteId={siteId} />}
+      {(org) => <SitePicker org={org} initialSiteId={siteId} />}
     </OrgLoader>
   );
 }

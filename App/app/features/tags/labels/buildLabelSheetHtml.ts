@@ -5,7 +5,7 @@ import type { ItemSummary } from '@tapsake/data/items/schemas';
 import { formatTagCode } from '@tapsake/data/tags/tagCode';
 import { buildTagUrl } from '@tapsake/data/tags/tagUrl';
 
-import { BRAND_TAG_PATH, BRAND_WAVES_PATH } from '@app/components/BrandMark';
+import { BRAND_MARK_SVG } from '@app/components/brandMarkSvg';
 import { lightColors } from '@app/theme/colors';
 import { joinDetails } from '@app/utils/formatText';
 
@@ -13,15 +13,7 @@ import { type PaperSize, SHEET_LAYOUTS } from './sheetLayouts';
 
 type LabelItem = Pick<ItemSummary, 'name' | 'assetNumber' | 'tagCode'>;
 
-const { scanAccent, onScanAccent, text, textSecondary, separator } = lightColors;
-
-const MARK_SVG = `<svg class="mark" viewBox="0 0 96 96">
-  <rect width="96" height="96" rx="22" fill="${scanAccent}"/>
-  <g transform="translate(49.2 46.8) rotate(45) scale(.85)">
-    <path d="${BRAND_TAG_PATH}" fill="${onScanAccent}" fill-rule="evenodd"/>
-    <path d="${BRAND_WAVES_PATH}" fill="none" stroke="${onScanAccent}" stroke-width="6.2" stroke-linecap="round"/>
-  </g>
-</svg>`;
+const { text, textSecondary, separator } = lightColors;
 
 function buildStylesheet(paperSize: PaperSize): string {
   const { paperName, labelWidthMm, columnGapMm, topMarginMm } = SHEET_LAYOUTS[paperSize];
@@ -52,7 +44,7 @@ async function buildLabel(serverUrl: string, { name, assetNumber, tagCode }: Lab
     color: { light: '#0000' },
   });
   return `<article>${qrSvg}<div>
-    <h1>${MARK_SVG}Found me? Tap or scan</h1>
+    <h1>${BRAND_MARK_SVG}Found me? Tap or scan</h1>
     <p class="item">${escapeHtml(joinDetails(assetNumber, name))}</p>
     <p class="hint">Or go to ${escapeHtml(serverUrl.replace(/^https?:\/\//, ''))} and enter</p>
     <p class="code">${formatTagCode(tagCode)}</p>
