@@ -30,9 +30,10 @@ export function describeInspection(
       advice: 'Have it checked before it’s used.',
     };
   }
+  const deadline = dayCount === 0 ? 'today' : `by ${dayjs(date).format('dddd D MMMM')}`;
   return {
     tone: 'warning',
     summary: `due ${formatRelativeDay(dayCount)}`,
-    advice: `Have it checked by ${dayjs(date).format('dddd D MMMM')}.`,
+    advice: `Have it checked ${deadline}.`,
   };
 }

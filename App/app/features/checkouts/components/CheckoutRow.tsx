@@ -3,8 +3,8 @@ import dayjs from 'dayjs';
 import type { Checkout } from '@tapsake/data/checkouts/schemas';
 
 import { ListRow } from '@app/components/ListRow';
-import { StatusChip } from '@app/components/StatusChip';
 import { UserAvatar } from '@app/components/UserAvatar';
+import { ItemStatusChip } from '@app/features/items/components/ItemStatusChip';
 import { formatDayAndTime, formatTimeOfDay } from '@app/utils/formatDates';
 import { capitalizeFirstLetter, joinDetails } from '@app/utils/formatText';
 
@@ -28,7 +28,7 @@ export function CheckoutRow({ checkout }: { checkout: Checkout }) {
       title={checkout.holderName}
       detail={joinDetails(describePeriod(checkout), describeMethods(checkout))}
       leading={<UserAvatar name={checkout.holderName} size={30} />}
-      trailing={checkout.returnedAt === null && <StatusChip label="Has it" tone="info" />}
+      trailing={checkout.returnedAt === null && <ItemStatusChip status="checked_out" />}
     />
   );
 }

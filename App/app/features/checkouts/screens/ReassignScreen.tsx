@@ -3,16 +3,17 @@ import { v4 as generateUuid } from 'uuid';
 
 import type { ReassignmentRequest } from '@tapsake/data/checkouts/schemas';
 import type { ItemSnapshot } from '@tapsake/data/offline/schemas';
-import { ROLE_NAMES } from '@tapsake/data/orgs/permissions';
 
 import { useApiMutation } from '@app/api/useApiMutation';
+import { AppButton } from '@app/components/AppButton';
 import { EmptyState } from '@app/components/EmptyState';
-import { Footnote } from '@app/components/Footnote';
-import { ListRow } from '@app/components/ListRow';
+import { ListHeader } from '@app/components/ListHeader';
 import { PagedList } from '@app/components/PagedList';
 import { ScreenLayout } from '@app/components/ScreenLayout';
-import { UserAvatar } from '@app/components/UserAvatar';
+import { ItemIdentityCard } from '@app/features/equipment/components/ItemIdentityCard';
+import { useItemQuery } from '@app/features/items/hooks/useItemQuery';
 import { useOfflineStore } from '@app/features/offline/hooks/useOfflineStore';
+import { MemberRow } from '@app/features/orgs/components/MemberRow';
 import { useMembersQuery } from '@app/features/orgs/hooks/useMembersQuery';
 import { useToast } from '@app/hooks/useToast';
 import type { ScreenProps } from '@app/navigation/RootStack';
@@ -21,8 +22,9 @@ export function ReassignScreen({ route, navigation }: ScreenProps<'Reassign'>) {
   const { orgId, itemId, checkout } = route.params;
   const { api, saveItem } = useOfflineStore();
   const showToast = useToast();
-  const { data: members, error, isPaused, refetch } = useMembersQuery(orgId);
-  const otherMembers = members?.filter(({ id }) => id !== checkout.holderUserId);
+  const item = useItemQuery(itemId).data;
+  const membersQuery = useMembersQuery(orgId);
+  const otherMembers = membersQuery.data?.filter(({ id }) => id !== checkout.holderUserId);
   // Each choice has its own request id, so that saving it again is a retry.
   const [request, setRequest] = useState<ReassignmentRequest>();
 
@@ -35,7 +37,11 @@ export function ReassignScreen({ route, navigation }: ScreenProps<'Reassign'>) {
   return (
     <ScreenLayout
       title="Reassign"
-      leftAction={{ label: 'Cancel', onPress: () => navigation.goBack() }}
+      leftAction={{
+        label: 'Cancel',
+        isDisabled: reassignMutation.isPending,
+        onPress: () => navigation.goBack(),
+      }}
       rightAction={{
         label: 'Save',
         isEmphasized: true,
@@ -45,21 +51,20 @@ export function ReassignScreen({ route, navigation }: ScreenProps<'Reassign'>) {
       }}
     >
       <PagedList
-        query={{ data: otherMembers, error, isPaused, refetch }}
+        query={{ ...membersQuery, data: otherMembers }}
         header={
-          <Footnote
-            icon="account-arrow-right-outline"
-            text={`Choose who takes it over from ${checkout.holderName}.`}
-          />
+          <ListHeader
+            label={otherMembers?.length ? `Who takes it from ${checkout.holderName}?` : undefined}
+          >
+            {item && <ItemIdentityCard item={item} />}
+          </ListHeader>
         }
-        renderRow={({ id: holderUserId, displayName, role }) => (
-          <ListRow
-            title={displayName}
-            detail={ROLE_NAMES[role]}
-            leading={<UserAvatar name={displayName} />}
-            selection={{ role: 'radio', isSelected: request?.holderUserId === holderUserId }}
+        renderRow={(member) => (
+          <MemberRow
+            member={member}
+            selection={{ role: 'radio', isSelected: request?.holderUserId === member.id }}
             onPress={() =>
-              setRequest({ id: generateUuid(), checkoutId: checkout.id, holderUserId })
+              setRequest({ id: generateUuid(), checkoutId: checkout.id, holderUserId: member.id })
             }
           />
         )}
@@ -67,8 +72,13 @@ export function ReassignScreen({ route, navigation }: ScreenProps<'Reassign'>) {
           <EmptyState
             icon="account-multiple-outline"
             title="No one else is here yet"
-            message="Invite your team from the Organization tab."
-          />
+            message="You can reassign tools once someone has joined."
+          >
+            <AppButton
+              label="Invite someone"
+              onPress={() => navigation.replace('InvitationForm', { orgId })}
+            />
+          </EmptyState>
         }
       />
     </ScreenLayout>

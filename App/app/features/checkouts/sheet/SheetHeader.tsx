@@ -15,7 +15,9 @@ import { joinDetails } from '@app/utils/formatText';
 
 import type { SheetDescription } from './describeSheet';
 
-/** Shows the result in large type, and reports it by touch and to a screen reader. */
+const NO_BREAK_SPACE = '\u00a0';
+
+/** Shows the result in large type, and reports it with a haptic and an announcement. */
 export function SheetHeader({ item, description }: { item: Item; description: SheetDescription }) {
   const { title, detail, badge, haptic } = description;
   const { haptics } = useServices();
@@ -42,11 +44,11 @@ export function SheetHeader({ item, description }: { item: Item; description: Sh
           )}
         </View>
       </View>
-      <AppText role="heading" variant="title" isCentered>
+      <AppText role="heading" variant="title" numberOfLines={3} isCentered>
         {title}
       </AppText>
       <AppText color="textSecondary" isCentered>
-        {joinDetails(item.name, item.siteName, detail)}
+        {joinDetails(item.name, item.siteName, detail?.replaceAll(' ', NO_BREAK_SPACE))}
       </AppText>
     </View>
   );

@@ -21,8 +21,14 @@ export interface SheetDescription {
   button?: HolderAction | 'undo' | 'markFound';
 }
 
-const FAILURE = { badge: { icon: 'exclamation-thick', color: 'red' }, haptic: 'error' } as const;
-const SUCCESS = { badge: { icon: 'check-bold', color: 'green' }, haptic: 'success' } as const;
+const FAILURE_FEEDBACK = {
+  badge: { icon: 'exclamation-thick', color: 'red' },
+  haptic: 'error',
+} as const;
+const SUCCESS_FEEDBACK = {
+  badge: { icon: 'check-bold', color: 'green' },
+  haptic: 'success',
+} as const;
 
 function buildUnchangedNotice(message: string) {
   return { tone: 'info', title: 'Nothing changed', message } as const;
@@ -35,8 +41,8 @@ function describeUnavailableItem(
 ): SheetDescription | null {
   if (lostSince) {
     return {
-      ...FAILURE,
-      title: 'Marked lost',
+      ...FAILURE_FEEDBACK,
+      title: 'This item is lost',
       detail: `Since ${formatTimeOrDay(lostSince)}`,
       notice: buildUnchangedNotice('If you have it, mark it found first.'),
       button: 'markFound',
@@ -65,13 +71,13 @@ function describeChange({ action, isUndo, isRepeat }: SheetResult): SheetDescrip
   const isCheckout = action === 'checkout';
   const description: SheetDescription = isUndo
     ? {
-        ...SUCCESS,
+        ...SUCCESS_FEEDBACK,
         title: isCheckout ? 'Return undone' : 'Checkout undone',
         detail: isCheckout ? 'Held by you' : 'Available',
         button: isCheckout ? 'return' : 'checkout',
       }
     : {
-        ...SUCCESS,
+        ...SUCCESS_FEEDBACK,
         title: isCheckout ? 'Checked out to you' : 'Returned',
         detail: 'Just now',
         button: 'undo',
@@ -84,7 +90,7 @@ function describeChange({ action, isUndo, isRepeat }: SheetResult): SheetDescrip
   };
 }
 
-function describeOffer({ checkout }: Item): SheetDescription {
+function describeAvailableAction({ checkout }: Item): SheetDescription {
   return checkout
     ? {
         title: 'Held by you',
@@ -103,19 +109,19 @@ export function describeSheet(
 ): SheetDescription {
   if (!result) return { title: 'One moment…' };
   if (hasErrorCode(result.error, 'NOT_FOUND')) {
-    const notice = buildUnchangedNotice('It was deleted, or you no longer have access to it.');
-    return { ...FAILURE, title: 'No longer available', notice };
+    const notice = buildUnchangedNotice('It was deleted, or you no longer have access.');
+    return { ...FAILURE_FEEDBACK, title: 'No longer available', notice };
   }
   const unavailableDescription = describeUnavailableItem(item, userId);
   if (unavailableDescription) return unavailableDescription;
   if (result.error) {
     return {
-      ...describeOffer(item),
-      ...FAILURE,
+      ...describeAvailableAction(item),
+      ...FAILURE_FEEDBACK,
       title: 'Couldn’t finish',
       notice: { ...buildUnchangedNotice(getErrorMessage(result.error)), tone: 'danger' },
     };
   }
   const isInEffect = result.action === (item.checkout ? 'checkout' : 'return');
-  return isInEffect ? describeChange(result) : describeOffer(item);
+  return isInEffect ? describeChange(result) : describeAvailableAction(item);
 }

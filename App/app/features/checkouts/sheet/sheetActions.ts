@@ -46,7 +46,7 @@ function canChangeHolder(context: SheetContext): boolean {
   );
 }
 
-/** Resolves to false if the request times out. Throws if the item is no longer accessible. */
+/** Resolves to whether the server responded in time. Throws if the item is no longer accessible. */
 export async function refreshItem({
   api,
   item,
@@ -55,8 +55,9 @@ export async function refreshItem({
 }: SheetContext): Promise<boolean> {
   if (!onlineManager.isOnline()) return false;
   try {
-    const refresh = api.get<ItemSnapshot>(`/api/items/${item.id}/snapshot`).then(saveItem);
-    return (await limitResponseTime(refresh)) !== null;
+    const download = api.get<ItemSnapshot>(`/api/items/${item.id}/snapshot`).then(saveItem);
+    const hasTimedOut = (await limitResponseTime(download)) === null;
+    return !hasTimedOut;
   } catch (error) {
     if (!hasErrorCode(error, 'NOT_FOUND')) return false;
     await itemCache.removeItems([item.id]);
@@ -92,7 +93,7 @@ export async function processTagRead(
   return isRefreshed && canChangeHolder(context) ? submitChange(context) : result;
 }
 
-/** A URL can be opened far from its tag, so it changes nothing by itself. */
+/** A URL can be opened without its tag, so it changes nothing by itself. */
 export async function processTagUrl(
   context: SheetContext,
   scan?: ScanRequest,

@@ -23,11 +23,11 @@ interface SheetTask {
   result: Promise<SheetResult>;
 }
 
-/** `onUnseenError` receives the error of a task that ended after the sheet closed or moved on. */
-export function useSheetState(user: User, onUnseenError: (item: Item, error: unknown) => void) {
+/** `onLateError` receives the error of a task that ended after the sheet closed or started another. */
+export function useSheetState(user: User, onLateError: (item: Item, error: unknown) => void) {
   const store = useOfflineStore();
   const [isOpen, setIsOpen] = useState(false);
-  // `result` is null while a task runs. The last content stays rendered while the sheet slides away.
+  // `result` is null while a task runs. The last content stays rendered during the closing animation.
   const [content, setContent] = useState<{ item: Item; result: SheetResult | null } | null>(null);
   const visibleTaskRef = useRef<SheetTask | null>(null);
   const lastTasksByItemIdRef = useRef(new Map<string, SheetTask>());
@@ -46,7 +46,7 @@ export function useSheetState(user: User, onUnseenError: (item: Item, error: unk
 
     void task.result.then((result) => {
       if (visibleTaskRef.current === task) setContent({ item, result });
-      else if (result.error) onUnseenError(item, result.error);
+      else if (result.error) onLateError(item, result.error);
     });
     return task;
   }

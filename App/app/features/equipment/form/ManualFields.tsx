@@ -6,11 +6,11 @@ import { type Manual, MAX_MANUAL_COUNT } from '@tapsake/data/equipment/schemas';
 import { formatByteCount, MAX_PDF_BYTES } from '@tapsake/data/limits';
 
 import { ListSection } from '@app/components/ListSection';
+import { useFilePicker } from '@app/features/files/hooks/useFilePicker';
 
 import { AddRow } from './AddRow';
 import { ManualFileRow } from './ManualFileRow';
 import type { EquipmentFormValues } from './useEquipmentForm';
-import { useManualPicker } from './useManualPicker';
 import type { ManualUpload } from './useSaveRecordMutation';
 
 const FILE_HINT = `PDF files of up to ${formatByteCount(MAX_PDF_BYTES)}.`;
@@ -30,7 +30,7 @@ export function ManualFields({ control, savedManuals, upload }: Props) {
     control,
     name: 'removedManualIds',
   }).field;
-  const picker = useManualPicker((file) =>
+  const { pickFile, isPicking } = useFilePicker((file) =>
     setNewManuals([...newManuals, { id: generateUuid(), file }]),
   );
 
@@ -68,7 +68,7 @@ export function ManualFields({ control, savedManuals, upload }: Props) {
         />
       ))}
       {!isAtLimit && (
-        <AddRow title="Add manual" isPending={picker.isPending} onPress={() => picker.mutate()} />
+        <AddRow title="Add manual" isPending={isPicking} onPress={() => pickFile('pdf')} />
       )}
     </ListSection>
   );

@@ -29,7 +29,7 @@ function NewEntrySection({ control, index, onRemove }: NewEntryProps) {
           control={control}
           name={`newEntries.${index}.note`}
           label="What was done"
-          placeholder="Such as Replaced the battery"
+          placeholder="Such as a repair or a new battery"
           multiline
         />
       </RemovableRow>

@@ -6,6 +6,7 @@ import { FormLayout } from '@app/components/FormLayout';
 import { QueryPlaceholder } from '@app/components/QueryPlaceholder';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScrollContent } from '@app/components/ScrollContent';
+import { FormSkeleton } from '@app/components/Skeleton';
 import { useItemQuery } from '@app/features/items/hooks/useItemQuery';
 import type { ScreenProps } from '@app/navigation/RootStack';
 import { spacing } from '@app/theme/metrics';
@@ -68,7 +69,7 @@ export function EquipmentRecordEditScreen({
   return (
     <ScreenLayout title={TITLE} leftAction={{ label: 'Cancel', onPress: closeForm }}>
       <ScrollContent>
-        <QueryPlaceholder query={recordQuery} />
+        <QueryPlaceholder query={recordQuery} skeleton={<FormSkeleton />} />
       </ScrollContent>
     </ScreenLayout>
   );

@@ -1,6 +1,8 @@
 import { hasPermission } from '@tapsake/data/orgs/permissions';
 
+import { AppButton } from '@app/components/AppButton';
 import { EmptyState } from '@app/components/EmptyState';
+import { ListHeader } from '@app/components/ListHeader';
 import { PagedList } from '@app/components/PagedList';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { useItemQuery } from '@app/features/items/hooks/useItemQuery';
@@ -24,7 +26,13 @@ export function ServiceHistoryScreen({ route, navigation }: ScreenProps<'Service
     >
       <PagedList
         query={entriesQuery}
-        header={item && <ItemIdentityCard item={item} />}
+        header={
+          item && (
+            <ListHeader>
+              <ItemIdentityCard item={item} />
+            </ListHeader>
+          )
+        }
         renderRow={(entry) => <ServiceEntryRow entry={entry} />}
         leadingWidth={30}
         emptyState={
@@ -32,7 +40,9 @@ export function ServiceHistoryScreen({ route, navigation }: ScreenProps<'Service
             icon="wrench"
             title="No service entries"
             message="Repairs, checks and new parts will be listed here."
-          />
+          >
+            {canManage && <AppButton label="Add an entry" onPress={openForm} />}
+          </EmptyState>
         }
       />
     </ScreenLayout>

@@ -35,7 +35,7 @@ test('keeps the later snapshot when responses arrive out of order', async () => 
   expect((await loadCache()).findItem('drill').status).toBe('checked_out');
 });
 
-test('resolves a reused sticker after its previous item is removed', async () => {
+test('resolves a reused tag after its previous item is removed', async () => {
   const tag = { tagUid: '04000000000001' };
   const cache = await loadCache();
   await cache.saveItems([buildItem('drill', tag), buildItem('saw', tag)]);
@@ -53,7 +53,7 @@ test('does not advance the cursor when the items cannot be stored', async () => 
   expect((await loadCache()).getCursors()).toEqual({});
 });
 
-describe('a scope that starts over', () => {
+describe('a scope that the server resets', () => {
   const buildNewItem = (id) => buildItem(id, { readAt: LATER_TIME });
 
   beforeEach(() => applyPage(['drill', 'ladder', 'saw'].map((id) => buildItem(id))));
@@ -64,7 +64,7 @@ describe('a scope that starts over', () => {
     expect(await listStoredIds()).toEqual(['drill', 'ladder', 'saw']);
   });
 
-  test('loses the items that no page had', async () => {
+  test('removes the items that no page had', async () => {
     await applyPage([buildNewItem('drill')], { isReset: true, hasMore: true });
 
     await applyPage([buildNewItem('saw')]);
@@ -72,7 +72,7 @@ describe('a scope that starts over', () => {
     expect(await listStoredIds()).toEqual(['drill', 'saw']);
   });
 
-  test('loses every item when it is empty', async () => {
+  test('removes every item when it is empty', async () => {
     await applyPage([], { isReset: true });
 
     expect(await listStoredIds()).toEqual([]);

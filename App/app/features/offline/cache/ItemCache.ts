@@ -15,7 +15,7 @@ import { ItemIndex, type TagReference } from './ItemIndex';
 
 interface ScopeState {
   cursor: string;
-  /** While a scope that started over is downloading: the `readAt` of its first page. */
+  /** While a scope that was reset is downloading: the `readAt` of its first page. */
   resetAt?: string;
 }
 
@@ -104,7 +104,7 @@ export class ItemCache extends ChangeNotifier {
     if (this.isWritable) await this.storage.setItem(this.cursorsKey, JSON.stringify(states));
   }
 
-  /** A scope that starts over keeps its old items until the last page, as the signal can drop. */
+  /** A reset scope keeps its old items until its last page, because a download can be interrupted. */
   private async applyScopeChanges(scope: ScopeChanges): Promise<ScopeState> {
     const { scopeId, isReset, items, cursor } = scope;
     const resetAt = isReset ? items[0]?.readAt : this.statesByScopeId.get(scopeId)?.resetAt;

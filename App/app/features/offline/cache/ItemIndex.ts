@@ -12,7 +12,7 @@ export class ItemIndex {
   private readonly itemsByTag = new Map<string, ItemSnapshot>();
   private searchEntries: SearchEntry[] | undefined;
 
-  /** As on the server, the UID wins, because a URL can be rewritten. */
+  /** As on the server, the UID takes precedence, because a URL can be rewritten. */
   findItemByTag({ tagUid, tagCode }: TagReference): ItemSnapshot | undefined {
     return this.itemsByTag.get(tagUid ?? '') ?? this.itemsByTag.get(tagCode ?? '');
   }
@@ -34,7 +34,7 @@ export class ItemIndex {
   deleteItem(itemId: string): void {
     const item = this.itemsById.get(itemId);
     for (const tagKey of [item?.tagUid, item?.tagCode]) {
-      // A reused sticker may already point at its next item.
+      // A reused tag may already map to its next item.
       if (tagKey && this.itemsByTag.get(tagKey) === item) this.itemsByTag.delete(tagKey);
     }
     this.itemsById.delete(itemId);

@@ -1,11 +1,9 @@
 import { AppText } from '@app/components/AppText';
-import { GlyphButton } from '@app/components/GlyphButton';
 import { ListRow } from '@app/components/ListRow';
-import { StatusChip } from '@app/components/StatusChip';
+import { RemovableRow } from '@app/components/RemovableRow';
 import { ToneIcon } from '@app/components/ToneIcon';
-import { useTheme } from '@app/theme/useTheme';
 import { formatDayAndTime } from '@app/utils/formatDates';
-import { capitalizeFirstLetter } from '@app/utils/formatText';
+import { capitalizeFirstLetter, joinDetails } from '@app/utils/formatText';
 
 import { useOfflineStore } from '../hooks/useOfflineStore';
 import type { Batch } from '../queue/OperationKind';
@@ -13,7 +11,6 @@ import { describeBatch, type QueueEntry } from '../queue/QueueEntry';
 
 export function QueueBatchRow({ batch }: { batch: Batch<QueueEntry> }) {
   const { queue } = useOfflineStore();
-  const { colors } = useTheme();
   const [{ createdAt, errorMessage }] = batch;
   const { icon, title } = describeBatch(batch);
   const time = capitalizeFirstLetter(formatDayAndTime(createdAt));
@@ -22,33 +19,30 @@ export function QueueBatchRow({ batch }: { batch: Batch<QueueEntry> }) {
     return (
       <ListRow
         title={title}
-        detail={time}
+        detail={joinDetails('Waiting', time)}
         leading={<ToneIcon icon={icon} tone="primary" />}
-        trailing={<StatusChip label="Waiting" tone="neutral" />}
       />
     );
   }
   return (
-    <ListRow
-      title={title}
-      detail={
-        <>
-          <AppText variant="detail" color="error">
-            {errorMessage}
-          </AppText>
-          {`\n${time}`}
-        </>
-      }
-      isDetailExpanded
-      leading={<ToneIcon icon={icon} tone="danger" />}
-      trailing={
-        <GlyphButton
-          icon="close"
-          label={`Dismiss ${title}`}
-          color={colors.textSecondary}
-          onPress={() => void queue.dismissRejectedEntries(batch)}
-        />
-      }
-    />
+    <RemovableRow
+      icon="close"
+      label={`Dismiss ${title}`}
+      onRemove={() => void queue.dismissRejectedEntries(batch)}
+    >
+      <ListRow
+        title={title}
+        detail={
+          <>
+            <AppText variant="detail" color="error">
+              {errorMessage}
+            </AppText>
+            {`\n${time}`}
+          </>
+        }
+        isDetailExpanded
+        leading={<ToneIcon icon={icon} tone="danger" />}
+      />
+    </RemovableRow>
   );
 }

@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
 import { EmptyState } from '@app/components/EmptyState';
+import { ListHeader } from '@app/components/ListHeader';
 import { PagedList } from '@app/components/PagedList';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 
@@ -23,7 +24,13 @@ export function OperationQueueScreen() {
     <ScreenLayout title="Offline Changes" hasBanner={false}>
       <PagedList
         query={{ data: rows, error: null, isPaused: false, refetch: resumeUploads }}
-        header={<QueueSummary />}
+        header={
+          rows.length > 0 && (
+            <ListHeader>
+              <QueueSummary />
+            </ListHeader>
+          )
+        }
         renderRow={({ batch }) => <QueueBatchRow batch={batch} />}
         emptyState={
           <EmptyState
