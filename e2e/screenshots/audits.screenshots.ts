@@ -1,5 +1,11 @@
-import { createWarehouseFixture } from '@tapsake/dev/testing/auditFixtures';
-import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
+import {
+  buildAuditEvent,
+  createBulkItemFixtures,
+  finishAuditFixture,
+  startAuditFixture,
+  uploadAuditEvents,
+} from '@tapsake/dev/testing/auditFixtures';
+import { createOrgFixture } from '@tapsake/dev/testing/orgFixtures';
 import { lapseOrgPlan } from '@tapsake/dev/testing/orgHelpers';
 
 import { openAuditList, openLatestAudit, startSiteAudit } from '../support/auditSteps.ts';
@@ -7,6 +13,7 @@ import { expect, test } from '../support/fixtures.ts';
 import { fillFields } from '../support/forms.ts';
 import { waitForCachedItem } from '../support/offlineSteps.ts';
 import { captureScreen, captureWithText } from './captureScreen.ts';
+import { createLongNameFixture } from './createLongNameFixture.ts';
 
 test('audit in progress', async ({ seed: { users, items }, openPhone }) => {
   const phone = await openPhone({ user: users.admin });
@@ -21,12 +28,92 @@ test('audit in progress', async ({ seed: { users, items }, openPhone }) => {
   await captureWithText(phone, 'Still to scan', 'audits/in-progress');
 
   await phone.getButton('Scan tags').click();
+  await captureWithText(phone, 'Ready to scan', 'audits/scan-waiting');
+
   await phone.tapTag(items.generator);
-  await captureWithText(phone, '2 of 5', 'audits/scan-present');
+  await captureWithText(phone, 'Undo', 'audits/scan-present');
+
+  await phone.tapTag(items.generator);
+  await phone.getText('Scanned').evaluate((title) => title.scrollIntoView());
+  await captureWithText(phone, 'Already scanned', 'audits/scan-repeated');
 
   await phone.getButton('Edit the flag of Angle grinder').click();
   await fillFields(phone, { Note: 'Out for repair until Friday' });
   await captureWithText(phone, 'Remove flag', 'audits/flag');
+
+  await fillFields(phone, { Note: 'The guard is cracked and the cable is worn. '.repeat(5) });
+  await phone.getButton('Save').click();
+  await expect(phone.page.getByRole('alert')).toBeVisible();
+  await captureScreen(phone.page, 'audits/flag-field-error');
+});
+
+test('search, line menu and finish', async ({ seed: { users }, openPhone }) => {
+  const phone = await openPhone({ user: users.admin, settings: { nfc: 'unsupported' } });
+  await openLatestAudit(phone, 'Warehouse');
+  await phone.page.getByRole('searchbox', { name: 'Search audit' }).fill('Xylophone');
+  await captureWithText(phone, 'No results', 'audits/no-results');
+
+  await phone.getButton('Clear search').click();
+  await phone.getButton(/^Generator/).click();
+  await captureWithText(phone, 'Mark present', 'audits/line-menu');
+
+  await phone.getButton('Mark present').click();
+  await phone.getButton('Finish').click();
+  await captureWithText(phone, 'Finish this audit?', 'audits/finish');
+
+  await phone.getButton('Cancel').click();
+  await phone.getButton('Scan tags').click();
+  await captureWithText(phone, /NFC/, 'audits/no-nfc');
+});
+
+test('audit of 600 items with long names', async ({ server, openPhone }) => {
+  const { org, site, owner, member, item } = await createLongNameFixture(server);
+  const pallets = await createBulkItemFixtures(server, site, 599);
+  const audit = await startAuditFixture({ org, site, owner });
+  const note = 'The receiver is missing from its case, and one leg of the tripod no longer locks.';
+  const scans = pallets.slice(8).map((pallet) => buildAuditEvent(pallet));
+  await uploadAuditEvents(member, audit, ...scans.slice(0, 100));
+  await uploadAuditEvents(
+    owner,
+    audit,
+    ...scans.slice(100),
+    buildAuditEvent(item, { type: 'flag', note }),
+  );
+  await finishAuditFixture(owner, audit);
+  const phone = await openPhone({ user: owner });
+  await openAuditList(phone);
+  await captureWithText(phone, '9 missing', 'audits/list-long-name');
+
+  await phone.getText(site.name).click();
+  await captureWithText(phone, 'Open PDF', 'audits/result-long-names');
+
+  await phone.getButton('Open PDF').click();
+  await expect(phone.page.getByTestId('pdf-view').getByRole('img').first()).toBeVisible({
+    timeout: 90_000,
+  });
+  await captureScreen(phone.page, 'audits/pdf-600-items');
+});
+
+test('audits of a new organization', async ({ server, openPhone }) => {
+  const org = await createOrgFixture(server);
+  const phone = await openPhone({ user: org.owner });
+  await openAuditList(phone);
+  await captureWithText(phone, 'No audits yet', 'audits/list-empty');
+
+  await phone.getButton('New audit').click();
+  await captureWithText(phone, 'No sites yet', 'audits/choose-site-empty');
+
+  await phone.getButton('Add your first site').click();
+  await fillFields(phone, { Name: 'Main yard' });
+  await phone.getButton('Save').click();
+  await phone.page.getByRole('radio', { name: 'Main yard' }).click();
+  await phone.getButton('Start audit').click();
+  await captureWithText(phone, 'Nothing expected here', 'audits/empty-site');
+
+  await lapseOrgPlan(server, org);
+  await phone.restartApp();
+  await openAuditList(phone);
+  await captureWithText(phone, 'Renew Business', 'audits/list-plan-limit');
 });
 
 test('audit with large text', async ({ seed: { users, items }, openPhone }) => {
@@ -34,7 +121,7 @@ test('audit with large text', async ({ seed: { users, items }, openPhone }) => {
   await openLatestAudit(phone, 'Warehouse');
   await phone.getButton('Scan tags').click();
   await phone.tapTag(items.generator);
-  await captureWithText(phone, '2 of 5', 'audits/large-text');
+  await captureWithText(phone, 'Undo', 'audits/large-text');
 });
 
 test('audit result', async ({ seed: { users }, openPhone }) => {
@@ -48,14 +135,10 @@ test('audit result', async ({ seed: { users }, openPhone }) => {
 });
 
 test('audit without a network', async ({ server, openPhone }) => {
-  const { org, site, owner } = await createWarehouseFixture(server);
-  const name = 'Automatic rotary laser with receiver, tripod, staff and hard carrying case';
-  const laser = await createItemFixture(server, { org, site, name, assetNumber: 'EQ-20417' });
+  const { org, site, owner, item } = await createLongNameFixture(server);
   const phone = await openPhone({ user: owner });
   await openAuditList(phone);
-  await captureWithText(phone, 'No audits yet', 'audits/list-empty');
-
-  await waitForCachedItem(phone, laser);
+  await waitForCachedItem(phone, item);
   await phone.updateSettings({ network: 'offline' });
   await startSiteAudit(phone, site.name);
   await phone.getButton('Scan tags').click();

@@ -1,10 +1,17 @@
-import { createCheckoutFixture, createCrewFixture } from '@tapsake/dev/testing/checkoutFixtures';
+import { ERROR_DEFINITIONS } from '@tapsake/data/errors';
+import type { Route } from '@playwright/test';
+
+import { getDateFromToday } from '@tapsake/dev/seed/seedHelpers';
+import { createCrewFixture } from '@tapsake/dev/testing/checkoutFixtures';
 import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
-import { createMemberFixture } from '@tapsake/dev/testing/orgFixtures';
+import { lendItem } from '@tapsake/dev/testing/loanFixtures';
+import { createOrgFixture } from '@tapsake/dev/testing/orgFixtures';
 
 import { expect, test } from '../support/fixtures.ts';
 import { scanItem, waitForCachedItem } from '../support/offlineSteps.ts';
 import { captureScreen, captureWithText } from './captureScreen.ts';
+import { createLongNameFixture } from './createLongNameFixture.ts';
+import { disableAutoDismissal } from './disableAutoDismissal.ts';
 
 test('checkout sheet', async ({ seed: { users, items }, openPhone }) => {
   const adminPhone = await openPhone({ user: users.admin });
@@ -19,20 +26,64 @@ test('checkout sheet', async ({ seed: { users, items }, openPhone }) => {
   await captureWithText(adminPhone, 'Available', 'checkouts/sheet-url');
   await adminPhone.getButton('Check out').click();
   await captureWithText(adminPhone, 'Checked out to you', 'checkouts/sheet-checked-out');
+
+  await adminPhone.getButton('Undo').click();
+  await captureWithText(adminPhone, 'Checkout undone', 'checkouts/sheet-undone');
 });
 
-test('checkout sheet with long names and a lost item', async ({ server, openPhone }) => {
-  const { org, ben } = await createCrewFixture(server);
-  const name = 'Self-levelling rotary laser with receiver, tripod, staff and hard carrying case';
-  const laser = await createItemFixture(server, { org, name, category: 'Equipment' });
-  const displayName = 'Maximiliana Featherstonehaugh-Okonkwo';
-  await createCheckoutFixture(await createMemberFixture(server, org, { displayName }), laser);
-  const phone = await openPhone({ user: ben, initialUrl: laser.tagUrl });
+test('checkout sheet without a change', async ({ server, openPhone }) => {
+  const { org, ben, drill } = await createCrewFixture(server);
+  const saw = await createItemFixture(server, { org, name: 'Mitre saw', category: 'Tool' });
+  const phone = await openPhone({ user: ben });
+  await waitForCachedItem(phone, drill);
+  await scanItem(phone, drill);
+  await expect(phone.getText('Checked out to you')).toBeVisible();
+  await phone.openLink(drill.tagUrl);
+  await captureWithText(phone, 'Nothing changed', 'checkouts/sheet-repeated');
+
+  await disableAutoDismissal(phone.page);
+  await phone.openLink(saw.tagUrl);
+  const checkoutRoute = Promise.withResolvers<Route>();
+  await phone.page.route('**/checkouts', checkoutRoute.resolve);
+  await phone.getButton('Check out').click();
+  await captureWithText(phone, 'One moment…', 'checkouts/sheet-pending');
+
+  const { status, message } = ERROR_DEFINITIONS.FORBIDDEN;
+  const route = await checkoutRoute.promise;
+  await route.fulfill({ status, json: { error: { code: 'FORBIDDEN', message } } });
+  await captureWithText(phone, 'Couldn’t finish', 'checkouts/sheet-failed');
+
+  await lendItem(org.owner, saw, { dueAt: getDateFromToday(3) });
+  await phone.openLink(saw.tagUrl);
+  await captureWithText(phone, 'Lent to Aunt Rosa', 'checkouts/sheet-lent');
+});
+
+test('long names and a lost item', async ({ server, openPhone }) => {
+  const { owner, item } = await createLongNameFixture(server);
+  const phone = await openPhone({ user: owner });
+  await phone.openTab('Organization');
+  await phone.getButton(/^Who has what/).click();
+  await captureWithText(phone, item.name, 'checkouts/holders-long-names');
+
+  await phone.openLink(item.tagUrl);
   await captureWithText(phone, 'Nothing changed', 'checkouts/sheet-long-names');
 
-  await ben.client.put(`/api/items/${laser.id}/lost`);
-  await phone.openLink(laser.tagUrl);
-  await captureWithText(phone, 'Marked lost', 'checkouts/sheet-lost');
+  await owner.client.put(`/api/items/${item.id}/lost`);
+  await phone.openLink(item.tagUrl);
+  await captureWithText(phone, 'This item is lost', 'checkouts/sheet-lost');
+});
+
+test('an Owner without members', async ({ server, openPhone }) => {
+  const org = await createOrgFixture(server);
+  const saw = await createItemFixture(server, { org, name: 'Mitre saw', category: 'Tool' });
+  const phone = await openPhone({ user: org.owner, initialUrl: saw.tagUrl });
+  await phone.getButton('Details').click();
+  await captureWithText(phone, 'Available', 'checkouts/detail-available');
+
+  await phone.getButton('Check out').click();
+  await phone.getButton('Reassign').click();
+  await expect(phone.getText('Checked out to you')).toBeHidden();
+  await captureWithText(phone, 'No one else is here yet', 'checkouts/reassign-empty');
 });
 
 test('checkout sheet with large text, and of a deleted item', async ({

@@ -4,7 +4,8 @@ import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 
 import { buildToolLines, openCsvScreen, pickCsvFile } from '../support/csvFixtures.ts';
 import { test } from '../support/fixtures.ts';
-import { captureScreen } from './captureScreen.ts';
+import { captureScreen, captureWithText } from './captureScreen.ts';
+import { disableAutoDismissal } from './disableAutoDismissal.ts';
 
 const FILE_LINES = [
   ...buildToolLines(1_796),
@@ -54,11 +55,35 @@ test('import', async ({ server, openPhone }) => {
   await captureScreen(phone.page, 'csv/result');
 });
 
+test('a file without a name column or a change', async ({ server, openPhone }) => {
+  const org = await createOrgFixture(server);
+  const phone = await openPhone({ user: org.owner });
+  const header = 'Manufacturer’s description of the tool, as it is printed on the purchase invoice';
+  await openCsvScreen(phone, 'Import');
+  await pickCsvFile(phone, [`"${header}",Name`, 'Self-levelling rotary laser with receiver,']);
+  await phone.getButton('Show preview').click();
+  await captureWithText(phone, 'Nothing to import', 'csv/preview-nothing-to-import');
+
+  await phone.getButton('Back').click();
+  await phone.getButton(/^Name/).click();
+  await captureWithText(phone, 'Ignore this column', 'csv/column-menu');
+
+  await phone.getButton('Ignore this column').click();
+  await captureWithText(phone, 'Choose a column for Name first.', 'csv/columns-without-name');
+});
+
 test('export', async ({ server, openPhone }) => {
   const org = await createOrgFixture(server);
   const phone = await openPhone({ user: org.owner });
   await openCsvScreen(phone, 'Export');
   await captureScreen(phone.page, 'csv/export');
+
+  await disableAutoDismissal(phone.page);
+  await phone.page.route('**/exports/activity', () => undefined);
+  await phone.page.route('**/exports/items', (route) => route.abort());
+  await phone.getButton(/^Activity log/).click();
+  await phone.getButton(/^All items/).click();
+  await captureWithText(phone, /^This needs a connection/, 'csv/export-pending-and-failed');
 });
 
 test('lapsed plan', async ({ server, openPhone }) => {

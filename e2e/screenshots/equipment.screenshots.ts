@@ -1,6 +1,10 @@
+import { getDateFromToday } from '@tapsake/dev/seed/seedHelpers';
+import { patchEquipmentDates, putServiceEntry } from '@tapsake/dev/testing/equipmentFixtures';
+
 import { expect, test } from '../support/fixtures.ts';
 import { fillFields } from '../support/forms.ts';
-import { captureScreen } from './captureScreen.ts';
+import { captureScreen, captureWithText } from './captureScreen.ts';
+import { createLongNameFixture } from './createLongNameFixture.ts';
 
 test('inspections, the record and its form', async ({ seed, openPhone }) => {
   const phone = await openPhone({ user: seed.users.admin });
@@ -23,10 +27,15 @@ test('inspections, the record and its form', async ({ seed, openPhone }) => {
     buffer: Buffer.from('Plain text'),
   });
   await phone.getButton('Add service entry').click();
+  await phone.getButton('Save').click();
+  await phone.getText('Add manual').evaluate((row) => row.scrollIntoView());
+  await captureWithText(phone, 'Say what was done.', 'equipment/form-field-error');
+
   await fillFields(phone, { 'What was done': 'Cleaned the vents and replaced both brushes' });
   await phone.getButton('Save').click();
-  await expect(phone.getText(/^Not uploaded/)).toBeVisible();
-  await captureScreen(phone.page, 'equipment/form-error');
+  await phone.getText(/^Not uploaded/).evaluate((text) => text.scrollIntoView({ block: 'center' }));
+  await expect(phone.page.getByRole('alert')).toBeHidden();
+  await captureScreen(phone.page, 'equipment/form-failed-save');
 });
 
 test('the record after a scan', async ({ seed, openPhone }) => {
@@ -43,6 +52,26 @@ test('the record after a scan', async ({ seed, openPhone }) => {
   await phone.getButton(/^Manual/).click();
   await expect(phone.page.getByAltText(/Quick guide/)).toBeVisible();
   await captureScreen(phone.page, 'equipment/manual');
+});
+
+test('long names', async ({ server, openPhone }) => {
+  const { owner, item } = await createLongNameFixture(server);
+  await patchEquipmentDates(owner, item, { nextInspection: getDateFromToday(-400) });
+  await putServiceEntry(owner, item);
+  const phone = await openPhone({ user: owner });
+  await phone.openTab('Organization');
+  await phone.getButton(/^Inspections/).click();
+  await captureWithText(phone, item.name, 'equipment/inspections-long-names');
+
+  await phone.getText(item.name).click();
+  await phone.getText('Next inspection').evaluate((row) => row.scrollIntoView({ block: 'center' }));
+  await captureScreen(phone.page, 'equipment/section-overdue');
+
+  await phone.getButton(/^Service history/).click();
+  await phone.getButton('Edit').click();
+  await phone.getButton(/^Remove the entry/).click();
+  await phone.getButton('Save').click();
+  await captureWithText(phone, 'No service entries', 'equipment/service-history-empty');
 });
 
 test('empty states', async ({ seed, openPhone }) => {
