@@ -1,6 +1,6 @@
-import { ERROR_DEFINITIONS } from '@tapsake/data/errors';
 import type { Route } from '@playwright/test';
 
+import { ERROR_DEFINITIONS } from '@tapsake/data/errors';
 import { getDateFromToday } from '@tapsake/dev/seed/seedHelpers';
 import { createCrewFixture } from '@tapsake/dev/testing/checkoutFixtures';
 import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';

@@ -1,10 +1,10 @@
-import { describeItemIdentity } from '@app/features/tags/describeItemIdentity';
 import { EmptyState } from '@app/components/EmptyState';
 import { PagedList } from '@app/components/PagedList';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ItemRow } from '@app/features/items/components/ItemRow';
 import { NoMatchesState } from '@app/features/items/components/NoMatchesState';
 import { useItemListQuery } from '@app/features/items/hooks/useItemListQuery';
+import { describeItemIdentity } from '@app/features/tags/describeItemIdentity';
 import { useSearchText } from '@app/hooks/useSearchText';
 import type { ScreenProps } from '@app/navigation/RootStack';
 

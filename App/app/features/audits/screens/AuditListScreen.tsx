@@ -1,4 +1,3 @@
-import { ListHeader } from '@app/components/ListHeader';
 import { useState } from 'react';
 
 import { hasPermission } from '@tapsake/data/orgs/permissions';
@@ -8,6 +7,7 @@ import { AppButton } from '@app/components/AppButton';
 import { BottomBar } from '@app/components/BottomBar';
 import { EmptyState } from '@app/components/EmptyState';
 import { FilterChipRow } from '@app/components/FilterChip';
+import { ListHeader } from '@app/components/ListHeader';
 import { PagedList } from '@app/components/PagedList';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { LapsedPlanCard } from '@app/features/orgs/components/LapsedPlanCard';

@@ -1,5 +1,3 @@
-import { useItemListQuery } from '@app/features/items/hooks/useItemListQuery';
-import { ItemRow } from '@app/features/items/components/ItemRow';
 import { useState } from 'react';
 
 import { hasPermission } from '@tapsake/data/orgs/permissions';
@@ -15,6 +13,8 @@ import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScrollContent } from '@app/components/ScrollContent';
 import { SectionPlaceholder } from '@app/components/SectionPlaceholder';
 import { ToneIcon } from '@app/components/ToneIcon';
+import { ItemRow } from '@app/features/items/components/ItemRow';
+import { useItemListQuery } from '@app/features/items/hooks/useItemListQuery';
 import type { ScreenProps } from '@app/navigation/RootStack';
 import { formatQuantity } from '@app/utils/formatCounts';
 
