@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 
 import { UNAUTHORIZED_CLOSE_CODE } from '@tapsake/data/chat/socketProtocol';
@@ -12,6 +12,7 @@ import { createUserFixture, FIXTURE_PASSWORD } from '@tapsake/dev/testing/userFi
 import { queryOneRow } from '../../database/query.ts';
 import { runTransaction } from '../../database/runTransaction.ts';
 import { suspendUser } from '../account/suspendUser.ts';
+import { findCredentials } from './queries.ts';
 import {
   RESET_REQUESTS_BY_CLIENT,
   SIGN_IN_FAILURES_BY_CLIENT,
@@ -63,18 +64,19 @@ describe('sign-up', () => {
     assert.equal((await signIn(user.email)).status, 201);
   });
 
-  test('stores the password as Argon2id and the token as a hash', async () => {
-    const { data: session } = await signUp();
+  test('stores the password as Argon2id', async () => {
+    const { user } = (await signUp()).data;
 
-    const stored = await queryOneRow(
-      server.pool,
-      `SELECT password_hash AS "passwordHash", token_hash = sha256($2) AS "isTokenHashed"
-       FROM users JOIN sessions ON user_id = users.id WHERE users.id = $1`,
-      [session.user.id, Buffer.from(session.token)],
-    );
+    const { passwordHash } = await findCredentials(server.pool, user.email);
+    assert.match(passwordHash, /^\$argon2id\$/);
+  });
 
-    assert.match(stored.passwordHash, /^\$argon2id\$/);
-    assert.equal(stored.isTokenHashed, true);
+  test('stores the token as a SHA-256 hash', async () => {
+    const { user, token } = (await signUp()).data;
+
+    const sql = 'SELECT token_hash AS "tokenHash" FROM sessions WHERE user_id = $1';
+    const { tokenHash } = await queryOneRow(server.pool, sql, [user.id]);
+    assert.deepEqual(tokenHash, hash('sha256', token, 'buffer'));
   });
 });
 

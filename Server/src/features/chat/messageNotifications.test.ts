@@ -33,14 +33,21 @@ test('emails the first message of a finder at once', async () => {
   assert.match(email.text, /Found at café/);
 });
 
-test('sends a push for each message of an unread burst, and one email', async () => {
+test('pushes each message of an unread burst', async () => {
   const { owner, finder, threadId } = await createEmailedThread();
 
   await postMessage(finder, threadId);
+  await server.waitForJobs();
+
+  assert.equal(server.pushSender.listPushesTo(owner.id).length, 2);
+});
+
+test('sends one email for an unread burst', async () => {
+  const { owner, finder, threadId } = await createEmailedThread();
+
   await postMessage(finder, threadId);
   await server.runDelayedJobs();
 
-  assert.equal(server.pushSender.listPushesTo(owner.id).length, 3);
   assert.equal(server.smtp.listEmailsTo(owner.email).length, 1);
 });
 

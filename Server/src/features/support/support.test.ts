@@ -179,10 +179,15 @@ describe('the support queue', () => {
     assert.equal((await fetchQueue()).entries[0].replyDueAt, '2027-01-13T15:00:00.000Z');
   });
 
-  test('omits finder threads and the staff user’s own requests', async () => {
+  test('omits a finder’s thread', async () => {
     const { owner, threadId } = await createFoundThreadFixture(server);
 
     await postMessage(owner, threadId);
+
+    assert.deepEqual(await fetchQueuedIds(), []);
+  });
+
+  test('omits the staff user’s own request', async () => {
     await postRequest(staff);
 
     assert.deepEqual(await fetchQueuedIds(), []);
