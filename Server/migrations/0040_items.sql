@@ -40,13 +40,15 @@ CREATE TABLE items (
     REFERENCES sites (org_id, id, kind) ON UPDATE CASCADE ON DELETE SET NULL (site_id)
 ) WITH (fillfactor = 85);
 
--- Each of these returns a list in name order. The columns after id let a filter skip an item without
--- reading its row. The values that are usually rare have an index of their own.
+-- Each of these returns a filtered list in name order. A column after id lets a further filter skip
+-- an item without reading its row.
 CREATE INDEX ON items (owner_user_id, sort_name, id) WHERE owner_user_id IS NOT NULL;
-CREATE INDEX ON items (org_id, sort_name, id, has_tag, status, site_kind);
+CREATE INDEX ON items (org_id, sort_name, id, status);
 CREATE INDEX ON items (org_id, status, sort_name, id, site_kind) WHERE status <> 'active';
-CREATE INDEX ON items (org_id, sort_name, id) WHERE NOT has_tag;
+CREATE INDEX ON items (org_id, has_tag, sort_name, id);
+CREATE INDEX ON items (org_id, site_kind, sort_name, id, status) WHERE site_kind IS NOT NULL;
 CREATE INDEX ON items (site_id, sort_name, id, has_tag, status) WHERE site_id IS NOT NULL;
+CREATE INDEX ON items (site_id, sort_name, id) WHERE site_id IS NOT NULL AND NOT has_tag;
 CREATE INDEX ON items (holder_user_id, org_id, sort_name, id) WHERE holder_user_id IS NOT NULL;
 CREATE INDEX ON items (holder_user_id, site_id, sort_name, id) WHERE holder_user_id IS NOT NULL;
 

@@ -28,7 +28,7 @@ END $$;
 CREATE FUNCTION record_inserted_items() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   INSERT INTO item_changes (scope_id, item_id)
-  SELECT coalesce(org_id, owner_user_id), id FROM inserted_items ON CONFLICT DO NOTHING;
+  SELECT coalesce(org_id, owner_user_id), id FROM inserted_items;
   RETURN NULL;
 END $$;
 
