@@ -1,9 +1,10 @@
+import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 
 const BATCH_SIZE = 1_000;
 
 /** Yields slices of `values`, and lets the event loop serve other requests between them. */
-export async function* iterateBatches<Value>(values: readonly Value[]): AsyncGenerator<Value[]> {
+async function* iterateBatches<Value>(values: readonly Value[]): AsyncGenerator<Value[]> {
   for (let offset = 0; offset < values.length; offset += BATCH_SIZE) {
     yield values.slice(offset, offset + BATCH_SIZE);
     await setImmediate();
@@ -18,4 +19,12 @@ export async function visitInBatches<Value>(
   for await (const batch of iterateBatches(values)) {
     batch.forEach(visitValue);
   }
+}
+
+/** Yields mapped slices of `values`. The stream maps the next one while the caller awaits a query. */
+export function mapInBatches<Value, Result>(
+  values: readonly Value[],
+  mapValue: (value: Value) => Result,
+): AsyncIterable<Result[]> {
+  return Readable.from(iterateBatches(values)).map((batch: Value[]) => batch.map(mapValue));
 }

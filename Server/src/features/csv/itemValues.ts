@@ -37,6 +37,6 @@ export function normalizeText(text: string, field?: ImportField): string {
 }
 
 /** Site names, serial numbers and asset numbers are equal when their keys are. */
-export function getComparisonKey(text: string): string {
-  return normalizeText(text).toLowerCase();
+export function getComparisonKey(text: string, field?: ImportField): string {
+  return normalizeText(text, field).toLowerCase();
 }

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
 import { itemChangesSchema } from '@tapsake/data/offline/schemas';
+import { createBulkItemFixtures } from '@tapsake/dev/testing/auditFixtures';
 import { createCheckoutFixture, createCrewFixture } from '@tapsake/dev/testing/checkoutFixtures';
 import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
 import { createSiteFixture } from '@tapsake/dev/testing/orgFixtures';
@@ -15,7 +16,7 @@ import { CHANGE_PAGE_SIZE } from './queries.ts';
 const server = await setUpTestServer();
 
 /** Returns `fetchChanges`, which fetches the next page of `scope` as `user`. */
-function followScope(user, scope) {
+function createChangeFetcher(user, scope) {
   const cursorsByScopeId = {};
   return async function fetchChanges() {
     const response = await user.client.post('/api/item-changes', { cursorsByScopeId });
@@ -33,7 +34,7 @@ async function createDownloadedOrg() {
   const site = await createSiteFixture(server, crew.org);
   await crew.org.owner.client.patch(`/api/items/${crew.drill.id}`, { siteId: site.id });
   await createCheckoutFixture(crew.ben, crew.drill);
-  const fetchChanges = followScope(crew.cara, crew.org);
+  const fetchChanges = createChangeFetcher(crew.cara, crew.org);
   await fetchChanges();
   return { ...crew, fetchChanges };
 }
@@ -42,12 +43,9 @@ function renameItem(database, item, name) {
   return database.query('UPDATE items SET name = $2 WHERE id = $1', [item.id, name]);
 }
 
-function insertPageOfItems(org) {
-  return server.pool.query(
-    `INSERT INTO items (id, org_id, name, category)
-     SELECT gen_random_uuid(), $1, 'Tool ' || number, 'Tool' FROM generate_series(1, $2) AS number`,
-    [org.id, CHANGE_PAGE_SIZE],
-  );
+async function insertPageOfItems(org) {
+  const site = await createSiteFixture(server, org, { name: 'Depot' });
+  await createBulkItemFixtures(server, site, CHANGE_PAGE_SIZE);
 }
 
 const listNames = (...pages) => pages.flatMap(({ items }) => items.map(({ name }) => name));
@@ -148,7 +146,10 @@ test('reports a deleted item as removed', async () => {
 test('moves a transferred item from the feed of one owner to that of the next', async () => {
   const { ben, cara } = await createCrewFixture(server);
   const keys = await createItemFixture(server, { owner: ben, name: 'Keys' });
-  const [fetchBenChanges, fetchCaraChanges] = [followScope(ben, ben), followScope(cara, cara)];
+  const [fetchBenChanges, fetchCaraChanges] = [
+    createChangeFetcher(ben, ben),
+    createChangeFetcher(cara, cara),
+  ];
   await Promise.all([fetchBenChanges(), fetchCaraChanges()]);
 
   await server.pool.query('UPDATE items SET owner_user_id = $2 WHERE id = $1', [keys.id, cara.id]);
@@ -203,7 +204,7 @@ test('sends a change that commits after a later one was sent', async () => {
 test('splits the changes of one transaction into pages without a gap', async () => {
   const { org, cara } = await createCrewFixture(server);
   await insertPageOfItems(org);
-  const fetchChanges = followScope(cara, org);
+  const fetchChanges = createChangeFetcher(cara, org);
 
   const pages = [await fetchChanges(), await fetchChanges()];
 
@@ -276,7 +277,7 @@ describe('after a restore of the database', () => {
 
   test('starts over from a cursor that is ahead of the database', async () => {
     const { ben } = await createCrewFixture(server);
-    const fetchChanges = followScope(ben, ben);
+    const fetchChanges = createChangeFetcher(ben, ben);
     const cursor = decodeCursor((await fetchChanges()).cursor, changeCursorSchema);
     cursor.horizon.nextId += TRANSACTION_ID_OFFSET;
 

@@ -5,8 +5,8 @@ import type { ExportKind } from '@tapsake/data/csv/schemas';
 
 import type { ServerContext } from '../../../context.ts';
 import { recordActivity } from '../../activity/recordActivity.ts';
+import { createTimestampFormatter } from '../createTimestampFormatter.ts';
 import { getOrgTimeZone } from '../queries.ts';
-import { createTimestampFormatter } from '../sendCsv.ts';
 import { sendActivityExport } from './sendActivityExport.ts';
 import { sendCheckoutExport } from './sendCheckoutExport.ts';
 import { sendItemExport } from './sendItemExport.ts';

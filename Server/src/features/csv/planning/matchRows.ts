@@ -25,7 +25,8 @@ export function hashValues(values: ItemValues, fields: ValueField[] = VALUE_FIEL
 }
 
 function createNumberRule(field: 'assetNumber' | 'serialNumber'): MatchRule {
-  const getKey = ({ values }: { values: ItemValues }) => getComparisonKey(values[field] ?? '');
+  const getKey = ({ values }: { values: ItemValues }) =>
+    getComparisonKey(values[field] ?? '', field);
   return { getRowKey: getKey, getItemKey: getKey, requiresUniqueKey: true };
 }
 

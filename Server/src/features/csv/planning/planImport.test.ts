@@ -64,6 +64,14 @@ test('matches by serial number when the id is unknown', async () => {
   assert.deepEqual(listUpdates(plan), [['item-0', 'name']]);
 });
 
+test('matches a stored number that has a thousands separator', async () => {
+  const rows = buildRows({ name: 'Drill', assetNumber: '1001' });
+
+  const plan = await planImport(rows, buildItems({ name: 'Drill', assetNumber: '1,001' }));
+
+  assert.equal(plan.unchangedCount, 1);
+});
+
 test('does not match by a number that two rows share', async () => {
   const rows = buildRows({ name: 'Saw', assetNumber: '1' }, { name: 'Level', assetNumber: '1' });
 
