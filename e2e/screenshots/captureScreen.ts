@@ -17,13 +17,9 @@ const VARIANTS = [
 ] as const;
 
 /** Writes `screenshots/<name>-<colorScheme>-<width>.png`. `name` may start with a directory. */
-export async function captureScreen(
-  page: Page,
-  name: string,
-  { showsBanner = false } = {},
-): Promise<void> {
+export async function captureScreen(page: Page, name: string): Promise<void> {
   await expect(page.getByTestId('loading-view')).toHaveCount(0);
-  if (!showsBanner) await expect(page.getByLabel('System banner')).toBeHidden();
+  await expect(page.getByLabel('System banner')).toBeHidden();
 
   for (const { colorScheme, width, height } of VARIANTS) {
     await page.emulateMedia({ colorScheme });

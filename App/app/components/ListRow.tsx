@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 
 import { useHasLargeText } from '@app/hooks/useHasLargeText';
+import { useHasNarrowRows } from '@app/hooks/useHasNarrowRows';
 import { ROW_MIN_HEIGHT, spacing } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
 
@@ -17,6 +18,7 @@ interface Props {
   /** Grey text at the right. */
   value?: string;
   isValueMonospaced?: boolean;
+  /** A decorative tile, photo or avatar. */
   leading?: ReactNode;
   /** With `onPress`, a screen reader cannot reach a control in here: see RemovableRow. */
   trailing?: ReactNode;
@@ -45,10 +47,11 @@ export function ListRow({
 }: Props) {
   const { colors } = useTheme();
   const hasLargeText = useHasLargeText();
+  const hasNarrowRows = useHasNarrowRows();
   const maxLineCount = hasLargeText ? undefined : 2;
   const content = (
     <>
-      {leading}
+      {!hasNarrowRows && leading}
       <View style={hasLargeText ? styles.stackedBody : styles.body}>
         <View style={[styles.texts, !hasLargeText && styles.fill]}>
           <AppText

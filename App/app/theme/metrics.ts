@@ -7,6 +7,7 @@ export const ROW_MIN_HEIGHT = 50;
 export const MAX_FONT_SCALE = 2;
 /** The limit for text in bars, chips and badges, which cannot scroll or wrap. */
 export const MAX_COMPACT_FONT_SCALE = 1.4;
+export const MAX_HEADER_FONT_SCALE = 1.3;
 
 export const typography = {
   largeTitle: { fontSize: 32, lineHeight: 38, fontWeight: '700', letterSpacing: -0.5 },

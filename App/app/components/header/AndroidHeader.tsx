@@ -2,7 +2,7 @@ import { useNavigation, useNavigationState, useRoute } from '@react-navigation/n
 import { StyleSheet, View } from 'react-native';
 import { Appbar } from 'react-native-paper';
 
-import { MAX_COMPACT_FONT_SCALE, spacing } from '@app/theme/metrics';
+import { MAX_HEADER_FONT_SCALE, spacing } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
 
 import { AppText } from '../AppText';
@@ -40,7 +40,7 @@ export function AndroidHeader({
           variant={hasLargeTitle && isFirstInStack ? 'largeTitle' : 'sectionTitle'}
           isCentered={Boolean(leftAction)}
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           style={[styles.title, leftAction && !rightAction && styles.balancedTitle]}
         >
           {title}

@@ -1,6 +1,6 @@
 import { ActivityIndicator, Platform, StyleSheet } from 'react-native';
 
-import { MAX_COMPACT_FONT_SCALE, MIN_TARGET_SIZE, spacing } from '@app/theme/metrics';
+import { MAX_HEADER_FONT_SCALE, MIN_TARGET_SIZE, spacing } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
 
 import { AppText } from '../AppText';
@@ -33,7 +33,7 @@ export function HeaderButton({
         <AppText
           variant={isEmphasized ? 'button' : 'body'}
           color={isDisabled ? 'textDisabled' : 'primary'}
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         >
           {label}
         </AppText>
