@@ -15,18 +15,31 @@ const VARIANTS = [
   { colorScheme: 'dark', width: 390, height: 844 },
   { colorScheme: 'light', width: 390, height: 844 },
 ] as const;
+type Variant = (typeof VARIANTS)[number];
 
 /** Writes `screenshots/<name>-<colorScheme>-<width>.png`. `name` may start with a directory. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   await expect(page.getByTestId('loading-view')).toHaveCount(0);
   await expect(page.getByLabel('System banner')).toBeHidden();
 
-  for (const { colorScheme, width, height } of VARIANTS) {
-    await page.emulateMedia({ colorScheme });
-    await page.setViewportSize({ width, height });
-    const outputPath = path.join(OUTPUT_DIRECTORY, `${name}-${colorScheme}-${width}.png`);
-    await mkdir(path.dirname(outputPath), { recursive: true });
-    await writeFile(outputPath, await captureStableFrame(page));
+  for (const variant of VARIANTS) {
+    await applyVariant(page, variant);
+    await writeFrame(page, name, variant);
+  }
+}
+
+/** Opens, captures and cancels a menu in each variant, since a menu keeps its initial colours. */
+export async function captureMenu(phone: Phone, openMenu: () => Promise<void>, name: string) {
+  // The screen's header can have a Cancel button too.
+  const cancelButtons = phone.getButton('Cancel');
+  for (const variant of VARIANTS) {
+    await applyVariant(phone.page, variant);
+    const initialCount = await cancelButtons.count();
+    await openMenu();
+    await expect(cancelButtons).toHaveCount(initialCount + 1);
+    await writeFrame(phone.page, name, variant);
+    await cancelButtons.last().click();
+    await expect(cancelButtons).toHaveCount(initialCount);
   }
 }
 
@@ -34,6 +47,17 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
 export async function captureWithText(phone: Phone, expectedText: string | RegExp, name: string) {
   await expect(phone.getText(expectedText).first()).toBeVisible();
   await captureScreen(phone.page, name);
+}
+
+async function applyVariant(page: Page, { colorScheme, width, height }: Variant): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  await page.setViewportSize({ width, height });
+}
+
+async function writeFrame(page: Page, name: string, { colorScheme, width }: Variant) {
+  const outputPath = path.join(OUTPUT_DIRECTORY, `${name}-${colorScheme}-${width}.png`);
+  await mkdir(path.dirname(outputPath), { recursive: true });
+  await writeFile(outputPath, await captureStableFrame(page));
 }
 
 /** Returns the first frame that equals its predecessor, or the last one if a spinner is running. */

@@ -42,7 +42,7 @@ export function useOptionMenu() {
         ),
         destructiveColor: colors.error,
         cancelButtonTintColor: colors.primary,
-        textStyle: { color: colors.text },
+        textStyle: { flexShrink: 1, color: colors.text },
         titleTextStyle: { color: colors.textSecondary },
         containerStyle: {
           backgroundColor: colors.surface,

@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Glyph, type GlyphName } from '@app/components/Glyph';
 import { ScreenBannerContext } from '@app/components/ScreenLayout';
@@ -75,7 +76,7 @@ export function MainTabs() {
         // The bar has a fixed height, as the system's tab bars do.
         tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.textSecondary,
-        tabBarBadgeStyle: { color: colors.onError },
+        tabBarBadgeStyle: [styles.badge, { color: colors.onError }],
       }}
     >
       <Tabs.Screen
@@ -112,3 +113,7 @@ export function MainTabs() {
     </Tabs.Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  badge: { end: -7, minWidth: 18, height: 18, lineHeight: 18, fontSize: 12, fontWeight: '600' },
+});

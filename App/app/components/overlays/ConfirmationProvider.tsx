@@ -2,7 +2,7 @@ import { createContext, type ReactNode, useCallback, useState } from 'react';
 import { Alert, Keyboard, Platform, ScrollView, StyleSheet } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
-import { typography } from '@app/theme/metrics';
+import { spacing, typography } from '@app/theme/metrics';
 
 import { AppButton } from '../AppButton';
 import { AppText } from '../AppText';
@@ -103,5 +103,5 @@ const styles = StyleSheet.create({
   dialog: { maxHeight: '90%' },
   texts: { flexGrow: 0 },
   title: { ...typography.sectionTitle, marginTop: 0 },
-  actions: { flexWrap: 'wrap' },
+  actions: { flexWrap: 'wrap', rowGap: spacing.sm },
 });

@@ -39,7 +39,9 @@ export function ToastCard({ toast, onDismiss }: { toast: Toast; onDismiss: () =>
     >
       <ToneIcon icon={ICONS_BY_TONE[toast.tone]} tone={toast.tone} size={32} />
       <View style={styles.texts}>
-        <AppText variant="rowTitle">{toast.title}</AppText>
+        <AppText variant="rowTitle" numberOfLines={toast.tone === 'success' ? 3 : undefined}>
+          {toast.title}
+        </AppText>
         {toast.message !== undefined && (
           <AppText variant="detail" color="textSecondary" numberOfLines={3}>
             {toast.message}
