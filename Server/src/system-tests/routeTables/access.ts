@@ -27,13 +27,6 @@ function applyToAllUsers(status: 'ok' | 403): Access {
 
 export const PUBLIC: Access = { anonymous: 'ok' };
 export const ANY_USER = applyToAllUsers('ok');
-/** For a route that reads no membership and concerns only the caller's account. */
-export const OWN_ACCOUNT: Access = {
-  owner: 'ok',
-  removedMember: 'ok',
-  finder: 401,
-  anonymous: 401,
-};
 export const STAFF: Access = { ...applyToAllUsers(403), staff: 'ok' };
 export const BUSINESS_USERS: Access = { ...applyToAllUsers(403), owner: 'ok', otherOrgOwner: 'ok' };
 
