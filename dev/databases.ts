@@ -8,7 +8,7 @@ import { connectDatabase } from '@tapsake/server/database/connectDatabase';
 export const DEV_DATABASE_URL = process.env.DATABASE_URL ?? 'postgres://localhost:5432/tapsake_dev';
 
 /** The URL of another database on the PostgreSQL server of DEV_DATABASE_URL. */
-export function buildDatabaseUrl(databaseName: string): string {
+function buildDatabaseUrl(databaseName: string): string {
   const url = new URL(DEV_DATABASE_URL);
   url.pathname = databaseName;
   return url.href;

@@ -2,6 +2,8 @@ import { promisify } from 'node:util';
 
 import type { Request, RequestHandler, Response } from 'express';
 
+import { MAX_JSON_BODY_BYTES } from '@tapsake/data/limits';
+
 export class BodySizeError extends Error {
   readonly status = 413;
 
@@ -40,4 +42,18 @@ export async function parseBody(parser: RequestHandler, options: BodyOptions): P
     throw new BodySizeError(maxByteCount);
   }
   await Promise.race([promisify(parser)(request, response), rejectPastByteCount(options)]);
+}
+
+/** Middleware that parses bodies of the media `type` with one of Express's parsers, such as `express.json`. */
+export function createBodyParser(
+  type: string,
+  createParser: (options: { type: string; limit: number }) => RequestHandler,
+): RequestHandler {
+  const parser = createParser({ type, limit: MAX_JSON_BODY_BYTES });
+  return async (request, response, next) => {
+    if (request.is(type)) {
+      await parseBody(parser, { request, response, maxByteCount: MAX_JSON_BODY_BYTES });
+    }
+    next();
+  };
 }

@@ -101,6 +101,23 @@ describe('a body without Content-Length', () => {
     body.end();
   });
 
+  for (const [path, contentType] of [
+    ['/', 'application/x-www-form-urlencoded'],
+    ['/api/billing/webhook', 'text/plain'],
+  ]) {
+    test(`is rejected before it ends once ${contentType} for ${path} exceeds 1 MB`, async () => {
+      const body = new PassThrough();
+      body.write(' '.repeat(limits.MAX_JSON_BODY_BYTES + 1));
+
+      const response = await owner.client.post(path, body, {
+        headers: { 'Content-Type': contentType },
+      });
+
+      assert.equal(response.status, 413);
+      body.end();
+    });
+  }
+
   test('is rejected before it ends once it exceeds the image limit', async () => {
     const { body, response } = startOversizedUpload();
 

@@ -3,9 +3,8 @@ import path from 'node:path';
 import compression from 'compression';
 import express, { type RequestHandler, Router } from 'express';
 
-import { MAX_JSON_BODY_BYTES } from '@tapsake/data/limits';
-
 import type { ServerContext } from '../context.ts';
+import { createBodyParser } from '../http/parseBody.ts';
 import { RequestError } from '../http/RequestError.ts';
 import { SCRIPTS } from './assets.ts';
 import { registerBorrowerPages } from './borrowerPages.ts';
@@ -28,7 +27,7 @@ export function createWebRouter(context: ServerContext): Router {
   const router = Router();
   router.use(compression());
   router.use(rejectCrossSitePost);
-  router.use(express.urlencoded({ limit: MAX_JSON_BODY_BYTES }));
+  router.use(createBodyParser('urlencoded', express.urlencoded));
 
   registerFinderPages(router, context);
   registerBorrowerPages(router, context);
