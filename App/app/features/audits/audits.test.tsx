@@ -22,7 +22,7 @@ import {
 import { TEST_USER_ID } from '../../../testing/builders';
 import { buildErrorResponse } from '../../../testing/forms';
 import { enterHeaderSearch, pressButton, pressDialogButton } from '../../../testing/interactions';
-import { listStoredKeys, reconnectNetwork } from '../../../testing/offlineStubs';
+import { listStoredKeys, reconnectNetwork, stubItemChanges } from '../../../testing/offlineStubs';
 import { setUpApp } from '../../../testing/setUpApp';
 
 const app = setUpApp();
@@ -52,6 +52,20 @@ describe('lines', () => {
     await openAudit(app, { lines: [{ ...drill, holderName: 'Ben' }] });
 
     expect(screen.getByText('Held by Ben')).toBeVisible();
+  });
+
+  test('says who checked out an item after the audit started', async () => {
+    const checkout = {
+      id: generateUuid(),
+      holderUserId: ben.id,
+      holderName: ben.name,
+      checkedOutAt: audit.startedAt,
+    };
+    stubItemChanges(app, { ...items[0], status: 'checked_out', checkout });
+
+    await openAudit(app);
+
+    expect(await screen.findByText('Held by Ben')).toBeVisible();
   });
 
   test('searches by serial number', async () => {

@@ -8,11 +8,13 @@ import { IconTile } from '@app/components/IconTile';
 import { ListRow } from '@app/components/ListRow';
 import { RowSeparator } from '@app/components/RowSeparator';
 import { getCategoryStyle } from '@app/features/items/categoryStyles';
+import { useCachedItem } from '@app/features/offline/hooks/useCachedItem';
 import { radii, spacing } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
 
 import { describeLine } from '../describeLine';
 import type { useLineActions } from '../hooks/useLineActions';
+import { findHolderName } from '../replica/buildItemLine';
 import { LineDetail } from './LineDetail';
 import { LineStatusChip } from './LineStatusChip';
 
@@ -33,6 +35,9 @@ export function AuditLineRow({ audit, line, isFirst, isLast, actions }: Props) {
   const { width, fontScale } = useWindowDimensions();
   const isEditable = audit.finishedAt === null;
   const hasTile = !isEditable || width / fontScale >= MIN_WIDTH_WITH_TILE;
+  // The server updates `line.holderName` only at the finish, so an open audit reads the cache.
+  const cachedItem = useCachedItem(line.id);
+  const holderName = isEditable && cachedItem ? findHolderName(cachedItem) : line.holderName;
   const openItem = line.itemId ? () => actions.openItem(line) : undefined;
 
   return (
@@ -49,7 +54,7 @@ export function AuditLineRow({ audit, line, isFirst, isLast, actions }: Props) {
         <View style={styles.mainColumn}>
           <ListRow
             title={line.name}
-            detail={<LineDetail line={line} text={describeLine(audit, line)} />}
+            detail={<LineDetail line={line} text={describeLine(audit, { ...line, holderName })} />}
             isDetailExpanded
             leading={hasTile && <IconTile {...getCategoryStyle(line.category)} size={TILE_SIZE} />}
             trailing={<LineStatusChip line={line} />}

@@ -1,6 +1,10 @@
 import type { AuditLine } from '@tapsake/data/audits/schemas';
 import type { Item } from '@tapsake/data/items/schemas';
 
+export function findHolderName({ checkout, loan }: Item): string | null {
+  return checkout?.holderName ?? loan?.borrowerName ?? null;
+}
+
 /** The line of a cached item, which is used until the server's line is downloaded. */
 export function buildItemLine(
   auditId: string,
@@ -20,7 +24,7 @@ export function buildItemLine(
     siteName: item.siteName,
     isLost: item.status === 'lost',
     lastScannedAt: item.lastScannedAt,
-    holderName: item.checkout?.holderName ?? item.loan?.borrowerName ?? null,
+    holderName: findHolderName(item),
     marks: [],
     note: null,
     result: 'missing',

@@ -5,54 +5,23 @@ import type { MemberDetail, Org } from '@tapsake/data/orgs/schemas';
 
 import { AppButton } from '@app/components/AppButton';
 import { BottomBar } from '@app/components/BottomBar';
-import { ListRow } from '@app/components/ListRow';
 import { ListSection } from '@app/components/ListSection';
 import { NoticeCard } from '@app/components/NoticeCard';
 import { QueryPlaceholder } from '@app/components/QueryPlaceholder';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScrollContent } from '@app/components/ScrollContent';
 import { SectionPlaceholder } from '@app/components/SectionPlaceholder';
-import { ToneIcon } from '@app/components/ToneIcon';
 import { ItemRow } from '@app/features/items/components/ItemRow';
 import { useItemListQuery } from '@app/features/items/hooks/useItemListQuery';
 import type { ScreenProps } from '@app/navigation/RootStack';
 import { formatQuantity } from '@app/utils/formatCounts';
 
-import { MemberRow } from '../components/MemberRow';
+import { NewHolderSections } from '../components/NewHolderSections';
 import { OrgLoader } from '../components/OrgLoader';
 import { useMemberQuery } from '../hooks/useMemberQuery';
 import { useMemberRemoval } from '../hooks/useMemberRemoval';
-import { useMembersQuery } from '../hooks/useMembersQuery';
 
 const TITLE = 'Held Items';
-
-interface NewHolderProps {
-  orgId: string;
-  removedUserId: string;
-  holderUserId: string | null;
-  onChange: (holderUserId: string) => void;
-}
-
-function NewHolderSection({ orgId, removedUserId, holderUserId, onChange }: NewHolderProps) {
-  const membersQuery = useMembersQuery(orgId);
-  const candidates = membersQuery.data?.filter(({ id }) => id !== removedUserId);
-  return (
-    <ListSection
-      label="Or reassign to"
-      footer="A lost item stays lost and isn’t reassigned."
-      leadingWidth={44}
-    >
-      {candidates?.map((candidate) => (
-        <MemberRow
-          key={candidate.id}
-          member={candidate}
-          selection={{ role: 'radio', isSelected: candidate.id === holderUserId }}
-          onPress={() => onChange(candidate.id)}
-        />
-      )) ?? <SectionPlaceholder query={membersQuery} />}
-    </ListSection>
-  );
-}
 
 function HeldItemsSection({ orgId, holderUserId }: { orgId: string; holderUserId: string }) {
   const itemsQuery = useItemListQuery({ orgId, holderUserId });
@@ -82,23 +51,12 @@ function MemberRemovalForm({ org, member }: { org: Org; member: MemberDetail }) 
       <ScrollContent>
         <NoticeCard tone="warning" title={title} message={message} />
         {canReassign ? (
-          <>
-            <ListSection>
-              <ListRow
-                title="Mark as returned"
-                detail="Available for others to check out"
-                leading={<ToneIcon icon="keyboard-return" tone="success" />}
-                selection={{ role: 'radio', isSelected: holderUserId === null }}
-                onPress={() => setHolderUserId(null)}
-              />
-            </ListSection>
-            <NewHolderSection
-              orgId={org.id}
-              removedUserId={member.id}
-              holderUserId={holderUserId}
-              onChange={setHolderUserId}
-            />
-          </>
+          <NewHolderSections
+            orgId={org.id}
+            removedUserId={member.id}
+            holderUserId={holderUserId}
+            onChange={setHolderUserId}
+          />
         ) : (
           <HeldItemsSection orgId={org.id} holderUserId={member.id} />
         )}
