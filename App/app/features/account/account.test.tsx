@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { userSchema } from '@tapsake/data/account/schemas';
 
-import { getLocalTimeZone } from '@app/utils/formatDates';
+import * as formatDates from '@app/utils/formatDates';
 
 import appConfig from '../../../app.json';
 import { buildOrg, buildUser, TEST_USER_ID } from '../../../testing/builders';
@@ -56,7 +56,16 @@ describe('More', () => {
 test('sends the time zone of the phone when the account has another', async () => {
   await app.render({ user: buildUser({ timeZone: 'Antarctica/Troll' }) });
 
-  await waitForProfileChange({ timeZone: getLocalTimeZone() });
+  await waitForProfileChange({ timeZone: formatDates.getLocalTimeZone() });
+});
+
+test('sends no time zone when that of the phone has no IANA name', async () => {
+  const timeZoneSpy = jest.spyOn(formatDates, 'getLocalTimeZone').mockReturnValue('GMT+05:30');
+
+  await app.render().finally(() => timeZoneSpy.mockRestore());
+
+  await screen.findByText('No items yet');
+  expect(app.api.getRequests('PATCH', '/api/account')).toEqual([]);
 });
 
 test('Privacy saves "Share my contact details"', async () => {
@@ -79,7 +88,7 @@ test('Edit Name keeps the typed name when the save fails', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Maya Lin');
 });
 
-test('Change password names a wrong current password', async () => {
+test('Change password shows an error for an incorrect current password', async () => {
   app.api.setResponse('PUT', '/api/account/password', buildErrorResponse('INCORRECT_PASSWORD'));
   await app.render({ route: { name: 'ChangePassword' } });
 
@@ -129,7 +138,7 @@ describe('Change Email', () => {
     },
   );
 
-  test('names a wrong code', async () => {
+  test('shows an error for an invalid code', async () => {
     const response = buildErrorResponse('INVALID_CODE');
     await requestCode();
 
@@ -186,7 +195,7 @@ describe('Delete Account', () => {
     await pressButton('Delete my account');
   }
 
-  test('leads to Sign in', async () => {
+  test('opens Sign in', async () => {
     await deleteAccount({ status: 204 });
 
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();

@@ -31,11 +31,28 @@ describe('Sign in', () => {
     await pressButton('Sign in');
   }
 
-  test('opens Items and stores the session', async () => {
+  test('opens Items', async () => {
     await signIn(SESSION_RESPONSE);
 
     expect(await findItemsScreen()).toBeVisible();
-    expect(await app.services.storage.getItem(SESSION_STORAGE_KEY)).toContain('new-token');
+  });
+
+  test('stores the session', async () => {
+    await signIn(SESSION_RESPONSE);
+
+    await waitFor(async () =>
+      expect(await app.services.storage.getItem(SESSION_STORAGE_KEY)).toContain('new-token'),
+    );
+  });
+
+  test('submits from the return key of the last field', async () => {
+    app.api.setResponse('POST', '/api/sessions', SESSION_RESPONSE);
+    await app.render({ user: null });
+    await fillFields(CREDENTIALS);
+
+    await fireEvent(screen.getByLabelText('Password'), 'submitEditing');
+
+    expect(await findItemsScreen()).toBeVisible();
   });
 
   test('shows a rejection and keeps what was typed', async () => {
@@ -45,19 +62,19 @@ describe('Sign in', () => {
     expect(screen.getByLabelText('Email')).toHaveDisplayValue(CREDENTIALS.Email);
   });
 
-  test('names a malformed email without a request', async () => {
+  test('rejects a malformed email without a request', async () => {
     await signIn(SESSION_RESPONSE, { ...CREDENTIALS, Email: 'maya' });
 
     expect(await screen.findByText(/Enter an email address/)).toBeVisible();
     expect(app.api.getRequests('POST', '/api/sessions')).toEqual([]);
   });
 
-  test('succeeds on a second try after a network error', async () => {
+  test('succeeds on a retry after a network error', async () => {
     await signIn('networkError');
     await screen.findByText(/This needs a connection/);
 
     app.api.setResponse('POST', '/api/sessions', SESSION_RESPONSE);
-    await fireEvent(screen.getByLabelText('Password'), 'submitEditing');
+    await fireEvent.press(await screen.findByRole('button', { name: 'Sign in', busy: false }));
 
     expect(await findItemsScreen()).toBeVisible();
   });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import {
   approvalSchema,
@@ -141,6 +142,20 @@ describe('Plans', () => {
     await pressButton('Get Business with PayPal');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(PAYPAL_ERROR.error.message);
+  });
+
+  test('announces a rejected purchase to screen readers', async () => {
+    app.api.setResponse('POST', '/api/billing/approvals', PAYPAL_ERROR);
+    await openPlans();
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    await pressButton('Get Pro with PayPal');
+
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+        PAYPAL_ERROR.error.message,
+      ),
+    );
   });
 
   test('cancels the subscription after a confirmation', async () => {

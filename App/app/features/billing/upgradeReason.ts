@@ -1,6 +1,7 @@
 import { hasErrorCode } from '@app/api/ApiError';
 
-export type UpgradeReason = 'tagLimit' | 'planLapsed' | 'lendingTools' | 'organizations';
+export type UpgradeReason =
+  'tagLimit' | 'transferAtTagLimit' | 'planLapsed' | 'lendingTools' | 'organizations';
 
 /** Null for an error that a plan change does not resolve. */
 export function getUpgradeReason(error: unknown): UpgradeReason | null {

@@ -1,4 +1,4 @@
-import type { ItemSummary } from '@tapsake/data/items/schemas';
+import type { Item, ItemSummary } from '@tapsake/data/items/schemas';
 
 import { formatQuantity } from '@app/utils/formatCounts';
 import { formatDay, formatElapsedTime, formatTimeOrDay } from '@app/utils/formatDates';
@@ -15,6 +15,11 @@ export function describeDueDate({
   if (daysUntilDue < 0) return `${formatQuantity(-daysUntilDue, 'day')} overdue`;
   if (daysUntilDue === 0) return 'Due today';
   return daysUntilDue === 1 ? 'Due tomorrow' : `Due ${formatDay(dueAt)}`;
+}
+
+/** "Bag · Personal" or "Tool · Example Builders · Van 2". */
+export function describeOwnership({ category, orgName, siteName }: Item): string {
+  return joinDetails(category, orgName ?? 'Personal', siteName);
 }
 
 /** The detail line of an item's row, as the user `userId` reads it. */

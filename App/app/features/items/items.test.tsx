@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { itemPageSchema, itemSchema } from '@tapsake/data/items/schemas';
 
 import { buildItem, buildOrg } from '../../../testing/builders';
+import { buildErrorResponse, fillFields } from '../../../testing/forms';
 import {
   chooseMenuOption,
   enterHeaderSearch,
@@ -12,12 +13,18 @@ import {
 import { setUpApp } from '../../../testing/setUpApp';
 
 const app = setUpApp();
-const SERVER_ERROR = { status: 500, error: { code: 'INTERNAL_ERROR', message: 'Server fault.' } };
+const SERVER_ERROR = buildErrorResponse('INTERNAL_ERROR');
 
 async function openItemScreen(name, item = buildItem()) {
   app.stubItems(item);
   await app.render({ route: { name, params: { itemId: item.id } } });
   return item;
+}
+
+async function openItemList() {
+  app.stubItems(buildItem());
+  await app.render();
+  await screen.findByText('Green backpack');
 }
 
 function listItemQueries() {
@@ -43,7 +50,7 @@ describe('Items', () => {
   test('loads the list after "Try again"', async () => {
     app.api.setResponse('GET', '/api/items', SERVER_ERROR);
     await app.render();
-    await screen.findByText('Server fault.');
+    await screen.findByText(SERVER_ERROR.error.message);
 
     app.stubItems(buildItem());
     await pressButton('Try again');
@@ -65,9 +72,13 @@ describe('Items', () => {
   });
 
   test('mounts a constant number of rows while scrolling through 10,000 items', async () => {
-    app.stubItems(
-      ...Array.from({ length: 10_000 }, (_, index) => buildItem({ name: `Tool ${index}` })),
+    const items = Array.from({ length: 10_000 }, (_, index) =>
+      buildItem({ name: `Tool ${index}` }),
     );
+    app.api.setResponse('GET', '/api/items', {
+      schema: itemPageSchema,
+      body: { items, nextCursor: null },
+    });
     await app.render();
     await screen.findByText('Tool 0');
     const [list] = screen.container.queryAll((element) => 'refreshControl' in element.props);
@@ -84,18 +95,37 @@ describe('Items', () => {
     expect(Math.max(...mountedRowCounts)).toBeLessThanOrEqual(20);
   });
 
-  test('shows "No results" for a search without matches', async () => {
+  test('hides the status filter when there are no items', async () => {
     await app.render();
+
     await screen.findByText('No items yet');
+
+    expect(screen.queryByRole('button', { name: 'Status' })).toBeNull();
+  });
+
+  test('sends the trimmed search text', async () => {
+    await openItemList();
 
     await enterHeaderSearch('Search items', ' drill ');
 
+    await waitFor(() => expect(listItemQueries()).toContainEqual({ search: 'drill' }));
+  });
+
+  test('shows "No results" for a search without matches', async () => {
+    app.api.setResponse('GET', '/api/items', ({ query }) => ({
+      schema: itemPageSchema,
+      body: { items: query.search ? [] : [buildItem()], nextCursor: null },
+    }));
+    await app.render();
+    await screen.findByText('Green backpack');
+
+    await enterHeaderSearch('Search items', 'drill');
+
     expect(await screen.findByText('No results')).toBeVisible();
-    expect(listItemQueries()).toContainEqual({ search: 'drill' });
   });
 
   test('filters by status', async () => {
-    await app.render();
+    await openItemList();
 
     await pressButton('Status');
     await chooseMenuOption('Lost');
@@ -103,17 +133,17 @@ describe('Items', () => {
     await waitFor(() => expect(listItemQueries()).toContainEqual({ status: 'lost' }));
   });
 
-  test('keeps the chosen organization after a restart', async () => {
-    app.stubOrgs(buildOrg());
+  test('keeps the selected organization after a restart', async () => {
+    app.stubOrgs(buildOrg({ name: 'Joined Org', role: 'member' }), buildOrg({ name: 'Own Org' }));
     const { unmount } = await app.render();
-    await screen.findByText('No items yet');
-    await pressButton('Personal');
-    await chooseMenuOption('Example Builders');
+    await pressButton('Joined Org');
+    await chooseMenuOption('Own Org');
+    await screen.findByRole('button', { name: 'Import a spreadsheet' });
 
     await unmount();
     await app.render();
 
-    expect(await screen.findByRole('button', { name: 'Example Builders' })).toBeVisible();
+    expect(await screen.findByRole('button', { name: 'Own Org' })).toBeVisible();
   });
 });
 
@@ -159,15 +189,11 @@ describe('Item Detail', () => {
 });
 
 describe('Edit Item', () => {
-  async function renameItem(name) {
-    await fireEvent.changeText(await screen.findByLabelText('Name'), name);
-  }
-
   test('sends only the edited fields and closes', async () => {
     const item = await openItemScreen('ItemEdit');
     app.api.setResponse('PATCH', '/api/items/:id', { schema: itemSchema, body: item });
 
-    await renameItem('Daypack');
+    await fillFields({ Name: 'Daypack' });
     await pressButton('Save');
 
     await waitFor(() => expect(screen.queryByLabelText('Name')).not.toBeOnTheScreen());
@@ -177,7 +203,7 @@ describe('Edit Item', () => {
   test('shows an error under an empty name', async () => {
     await openItemScreen('ItemEdit');
 
-    await renameItem(' ');
+    await fillFields({ Name: ' ' });
     await pressButton('Save');
 
     expect(await screen.findByText('Enter a name.')).toBeVisible();
@@ -187,16 +213,16 @@ describe('Edit Item', () => {
     await openItemScreen('ItemEdit');
     app.api.setResponse('PATCH', '/api/items/:id', SERVER_ERROR);
 
-    await renameItem('Daypack');
+    await fillFields({ Name: 'Daypack' });
     await pressButton('Save');
 
-    expect(await screen.findByText('Server fault.')).toBeVisible();
+    expect(await screen.findByText(SERVER_ERROR.error.message)).toBeVisible();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Daypack');
   });
 
   test('asks before discarding changes', async () => {
     await openItemScreen('ItemEdit');
-    await renameItem('Daypack');
+    await fillFields({ Name: 'Daypack' });
 
     await pressButton('Cancel');
     await pressDialogButton('Keep editing');

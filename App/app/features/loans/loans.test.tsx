@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { v4 as generateUuid } from 'uuid';
 
 import { borrowerMatchListSchema } from '@tapsake/data/loans/borrowers';
@@ -80,7 +80,7 @@ describe('Lend', () => {
     await app.render({ user, route: { name: 'Lend', params: { itemId: item.id } } });
   }
 
-  test('lends to a typed name with a quick due date', async () => {
+  test('lends to a typed name with a preset due date', async () => {
     await openLend();
 
     await fillFields({ Borrower: ' Leo ' });
@@ -123,6 +123,25 @@ describe('Lend', () => {
     expect(app.api.getRequests('POST', ITEM_LOANS_PATH)).toEqual([]);
   });
 
+  test('selects the account that an email address matches', async () => {
+    await openLend({ matches: [PRIYA] });
+
+    await fillFields({ Borrower: 'priya@example.com' });
+
+    expect(await screen.findByRole('radio', { name: /Priya Nair/, checked: true })).toBeVisible();
+  });
+
+  test('selects no match of an earlier search for an address that is typed offline', async () => {
+    await openLend({ matches: [PRIYA] });
+    await screen.findByText('Priya Nair');
+    await act(() => app.services.network.setOnline(false));
+
+    await fillFields({ Borrower: 'leo@example.com' });
+
+    await screen.findByText('Not available offline');
+    expect(screen.getByRole('radio', { name: /Priya Nair/ })).not.toBeChecked();
+  });
+
   test('says that an address has no account', async () => {
     await openLend();
 
@@ -154,6 +173,7 @@ describe('Lend', () => {
 
     await pressButton(/Use a loan template/);
     await chooseMenuOption('Priya Nair · 10 days');
+    await screen.findByDisplayValue('Priya Nair');
     await pressButton('Save');
 
     const { body } = await waitForRequest('POST', ITEM_LOANS_PATH);
@@ -198,7 +218,7 @@ describe('Loan Detail', () => {
     await app.render({ route: { name: 'LoanDetail', params: { loanId: generateUuid() } } });
   }
 
-  test('gives the borrower Return, and no way to the item or the due date', async () => {
+  test('shows the borrower Return, but no link to the item or the due date form', async () => {
     await openLoan({ side: 'borrower' });
 
     expect(await screen.findByRole('button', { name: 'Return' })).toBeVisible();
@@ -218,7 +238,7 @@ describe('Loan Detail', () => {
     expect(body).toEqual({ dueAt: '2025-06-01' });
   });
 
-  test('shares the ready text with a borrower who has no account', async () => {
+  test('shares the link of a loan to a borrower who has no account', async () => {
     const link = { url: 'https://example.com/b/1', text: 'Hi Leo https://example.com/b/1' };
     app.api.setResponse('POST', '/api/loans/:loanId/links', {
       schema: borrowerLinkSchema,
@@ -233,13 +253,22 @@ describe('Loan Detail', () => {
 });
 
 describe('Items', () => {
-  test('shows two overdue cards and a way to the rest', async () => {
+  test('shows two overdue cards and a link to the full list', async () => {
     stubLoans('/api/overdue-loans', buildLoan(), buildLoan(), buildLoan());
 
     await app.render();
 
     expect(await screen.findAllByText('Film camera · With Leo')).toHaveLength(2);
     expect(screen.getByRole('button', { name: /All overdue loans/ })).toBeVisible();
+  });
+
+  test('opens the borrowed items from their card', async () => {
+    stubLoans('/api/borrowed-loans', buildLoan({ side: 'borrower', daysUntilDue: 1 }));
+    await app.render();
+
+    await pressButton(/You’re borrowing.*Film camera · Due tomorrow/);
+
+    expect(await screen.findByText('From Maya · Due tomorrow')).toBeVisible();
   });
 
   test('lists borrowed items with their lender', async () => {

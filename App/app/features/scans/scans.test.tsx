@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { scanPageSchema, scanResultSchema } from '@tapsake/data/scans/schemas';
 import { SimulatedTag } from '@tapsake/dev/fakes/nfc/SimulatedTag';
@@ -15,6 +16,10 @@ const app = setUpApp();
 const item = buildItem();
 const getItemUrl = () => `${app.api.url}/t/${item.tagCode}`;
 
+function tapItemTag() {
+  return tapTag(app, new SimulatedTag({ uid: item.tagUid, url: getItemUrl() }));
+}
+
 function stubScanResult(body) {
   app.stubItems(item);
   app.api.setResponse('POST', '/api/scans', { schema: scanResultSchema, body });
@@ -30,13 +35,33 @@ describe('the scan sheet', () => {
   test("opens Item Detail for the user's own tag", async () => {
     await startScan({ outcome: 'item', item });
 
-    await tapTag(app, new SimulatedTag({ uid: item.tagUid, url: getItemUrl() }));
+    await tapItemTag();
 
     expect(await screen.findByRole('button', { name: 'Mark lost' })).toBeVisible();
-    expect(app.api.getRequests('POST', '/api/scans')[0].body).toMatchObject({
-      tagUid: item.tagUid,
-      tagCode: item.tagCode,
-    });
+  });
+
+  test('sends the UID and the code of the tag', async () => {
+    await startScan({ outcome: 'item', item });
+
+    await tapItemTag();
+
+    await waitFor(() =>
+      expect(app.api.getRequests('POST', '/api/scans')).toMatchObject([
+        { body: { tagUid: item.tagUid, tagCode: item.tagCode } },
+      ]),
+    );
+  });
+
+  test('announces its result to screen readers', async () => {
+    await startScan();
+
+    await tapTag(app, new SimulatedTag({ chip: 'mifareClassic' }));
+
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+        expect.stringContaining('Unsupported tag'),
+      ),
+    );
   });
 
   test('asks the server when the item cache is slow to load', async () => {
@@ -44,7 +69,7 @@ describe('the scan sheet', () => {
     app.services.storage.getAllKeys = () => new Promise(() => undefined);
     await startScan({ outcome: 'item', item });
 
-    await tapTag(app, new SimulatedTag({ uid: item.tagUid, url: getItemUrl() }));
+    await tapItemTag();
 
     expect(await screen.findByRole('button', { name: 'Mark lost' })).toBeVisible();
   });
@@ -101,6 +126,15 @@ describe('the scan sheet', () => {
     expect(screen.getByRole('button', { name: 'OK' })).toBeVisible();
   });
 
+  test('says that the scan of an unknown tag is queued after a network error', async () => {
+    await startScan();
+    app.api.setResponse('POST', '/api/scans', 'networkError');
+
+    await tapItemTag();
+
+    expect(await screen.findByText(/^Your scan is saved/)).toBeVisible();
+  });
+
   test('tells a finder without an account that a blank tag is not linked', async () => {
     await app.render({ user: null });
     await pressButton(/Found something\? Scan its tag/);
@@ -118,7 +152,7 @@ describe('the scan sheet', () => {
     await pressButton('Repair tag');
     await tapTag(app, tag);
 
-    expect(await screen.findByText('Tag repaired')).toBeVisible();
+    await waitFor(() => expect(screen.getByText('Tag repaired')).toBeVisible());
     expect(tag.getUrl()).toBe(getItemUrl());
   });
 

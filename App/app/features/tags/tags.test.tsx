@@ -5,7 +5,7 @@ import { PAGE_SIZE } from '@tapsake/data/limits';
 import { SimulatedTag } from '@tapsake/dev/fakes/nfc/SimulatedTag';
 
 import { buildItem, buildOrg } from '../../../testing/builders';
-import { buildErrorResponse } from '../../../testing/forms';
+import { buildErrorResponse, fillFields } from '../../../testing/forms';
 import { chooseMenuOption, pressButton, pressDialogButton } from '../../../testing/interactions';
 import { setUpApp } from '../../../testing/setUpApp';
 import { stubReservation, tapTag } from '../../../testing/tagInteractions';
@@ -25,10 +25,12 @@ beforeEach(() => {
 });
 
 describe('Link Tag', () => {
-  async function fillForm(tag = new SimulatedTag()) {
-    const params = { tag: { uid: tag.uid, chip: tag.chip } };
+  const ASSET_NUMBER_LABEL = 'Asset number (optional)';
+
+  async function fillForm({ tag = new SimulatedTag(), orgId } = {}) {
+    const params = { tag: { uid: tag.uid, chip: tag.chip }, orgId };
     await app.render({ route: { name: 'LinkTag', params } });
-    await fireEvent.changeText(await screen.findByLabelText('Name'), 'House keys');
+    await fillFields({ Name: 'House keys' });
     return tag;
   }
 
@@ -49,16 +51,30 @@ describe('Link Tag', () => {
     expect(listCreateBodies()).toMatchObject([{ name: 'House keys', tagCode: item.tagCode }]);
   });
 
-  test('links straight into an organization', async () => {
+  test('links the tag to an item of an organization', async () => {
     app.stubOrgs(org);
     const tag = await fillForm();
 
     await pressButton(/^Belongs to/);
     await chooseMenuOption(org.name);
+    await screen.findByLabelText(ASSET_NUMBER_LABEL);
     await saveWithTap(tag);
 
     await screen.findByRole('button', { name: 'Mark lost' });
     expect(listCreateBodies()).toMatchObject([{ orgId: org.id }]);
+  });
+
+  test('discards the asset number when the owner changes to Personal', async () => {
+    app.stubOrgs(org);
+    const tag = await fillForm({ orgId: org.id });
+    await fillFields({ [ASSET_NUMBER_LABEL]: 'T-1001' });
+
+    await pressButton(/^Belongs to/);
+    await chooseMenuOption('Personal');
+    await screen.findByRole('button', { name: /^Belongs to.*Personal/ });
+    await saveWithTap(tag);
+
+    await waitFor(() => expect(listCreateBodies()).toMatchObject([{ assetNumber: null }]));
   });
 
   test('keeps the form behind the upgrade screen, and opens no reader', async () => {
@@ -81,7 +97,7 @@ describe('Link Tag', () => {
     await act(() => app.services.links.emitUrl(tagUrl));
     itemResponse.resolve(ITEM_RESPONSE);
 
-    expect(await screen.findByText('Tag linked')).toBeVisible();
+    await waitFor(() => expect(screen.getByText('Tag linked')).toBeVisible());
     expect(app.api.getRequests('POST', '/api/scans')).toEqual([]);
   });
 
@@ -95,7 +111,7 @@ describe('Link Tag', () => {
   });
 
   test('creates no item when the write is interrupted', async () => {
-    const tag = await fillForm(new SimulatedTag({ removeAfterWriteCount: 3 }));
+    const tag = await fillForm({ tag: new SimulatedTag({ removeAfterWriteCount: 3 }) });
 
     await saveWithTap(tag);
 
@@ -154,6 +170,7 @@ describe('Link Tag', () => {
     const tag = await fillForm();
     await pressButton('Add photo');
     await chooseMenuOption('Choose from library');
+    await screen.findByRole('button', { name: 'Change photo' });
 
     await saveWithTap(tag);
 
@@ -175,6 +192,14 @@ describe('the tag section', () => {
     expect(screen.queryByText('Replace tag')).toBeNull();
   });
 
+  test('asks for the new tag on Replace', async () => {
+    await openItem();
+
+    await pressButton(/Replace tag/);
+
+    expect(await screen.findByText('Scan the new tag')).toBeVisible();
+  });
+
   test('links a tag to an untagged item', async () => {
     await openItem({ tagUid: null, tagCode: null, tagChip: null });
 
@@ -182,7 +207,7 @@ describe('the tag section', () => {
     const tag = await tapTag(app);
     await tapTag(app, tag);
 
-    expect(await screen.findByText('Tag linked')).toBeVisible();
+    await waitFor(() => expect(screen.getByText('Tag linked')).toBeVisible());
     expect(tag.getUrl()).toBe(tagUrl);
   });
 });
@@ -197,7 +222,7 @@ describe('batch linking', () => {
     await pressButton('Start tagging');
   }
 
-  test('links one item for each tap, then releases the reader', async () => {
+  test('links one item for each tap', async () => {
     await startTagging();
 
     const tags = [await tapTag(app), await tapTag(app)];
@@ -207,7 +232,24 @@ describe('batch linking', () => {
       { path: `/api/items/${drill.id}/tag`, body: { uid: tags[0].uid } },
       { path: `/api/items/${saw.id}/tag`, body: { uid: tags[1].uid } },
     ]);
+  });
+
+  test('releases the reader after the last item', async () => {
+    await startTagging();
+
+    await tapTag(app);
+    await tapTag(app);
+
     await waitFor(() => expect(app.services.nfc.hasOpenSession).toBe(false));
+  });
+
+  test('opens the settings when NFC is off', async () => {
+    app.services.nfc.setAvailability('disabled');
+    await startTagging();
+
+    await pressButton('Open Settings');
+
+    expect(app.services.nfc.openedSettingsCount).toBe(1);
   });
 
   test('names the next item in the iOS system sheet', async () => {
@@ -241,6 +283,7 @@ describe('batch linking', () => {
 
   test('reopens the reader after a timeout', async () => {
     await startTagging();
+    await waitFor(() => expect(app.services.nfc.isWaitingForTag).toBe(true));
 
     await act(() => app.services.nfc.endSession('timeout'));
 
@@ -261,15 +304,21 @@ describe('batch linking', () => {
 });
 
 describe('QR labels', () => {
-  test("prints the item's code, and its name as text", async () => {
-    app.stubItems({ ...item, name: '<b>Saw</b> & blade' });
+  async function createLabelHtml(overrides) {
+    app.stubItems({ ...item, ...overrides });
     await app.render({ route: { name: 'LabelSheet', params: { itemId: item.id } } });
-
     await pressButton('Create 1 label');
-
     await screen.findByTestId('pdf-view');
-    const [{ html }] = app.services.files.renderedPdfs;
-    expect(html).toContain('ABCD-EFGH-2345');
+    return app.services.files.renderedPdfs[0].html;
+  }
+
+  test('prints the tag code', async () => {
+    expect(await createLabelHtml()).toContain('ABCD-EFGH-2345');
+  });
+
+  test('escapes HTML in the item name', async () => {
+    const html = await createLabelHtml({ name: '<b>Saw</b> & blade' });
+
     expect(html).toContain('&lt;b&gt;Saw&lt;/b&gt; &amp; blade');
   });
 

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { v4 as generateUuid } from 'uuid';
 
 import {
@@ -83,6 +84,18 @@ describe('Transfer', () => {
     expect(await screen.findByLabelText(EMAIL_LABEL)).toHaveDisplayValue('sam@example.com');
   });
 
+  if (Platform.OS === 'android') {
+    test('returns from the confirmation to the email on the back button', async () => {
+      await openItemScreen('Transfer');
+      await submitEmail('sam@example.com');
+      await screen.findByRole('button', { name: 'Send transfer request' });
+
+      await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+      expect(screen.getByLabelText(EMAIL_LABEL)).toBeVisible();
+    });
+  }
+
   test.each([
     ['sam@', /Enter an email address/],
     ['MAYA@example.com', /your own address/],
@@ -103,6 +116,14 @@ test('Item Detail cancels the pending transfer', async () => {
   await pressButton('Cancel transfer');
 
   expect(await screen.findByText('Transfer cancelled')).toBeOnTheScreen();
+});
+
+test('Item Detail disables Transfer while a transfer is pending', async () => {
+  stubPendingTransfer(TRANSFER);
+
+  await openItemScreen('ItemDetail');
+
+  expect(await screen.findByRole('button', { name: 'Transfer', disabled: true })).toBeVisible();
 });
 
 describe('an incoming transfer', () => {
@@ -132,7 +153,7 @@ describe('an incoming transfer', () => {
     expect(screen.getByText('City bike · Expires in 13 days')).toBeVisible();
   });
 
-  test('leads an unverified user to Verify Email', async () => {
+  test('opens Verify Email for an unverified user', async () => {
     app.api.setResponse('GET', '/api/transfers', {
       schema: transferPageSchema,
       body: { transfers: [], nextCursor: null, hasHiddenTransfers: true },

@@ -7,6 +7,7 @@ import { Glyph } from '@app/components/Glyph';
 import { ListSection } from '@app/components/ListSection';
 import { PressableArea } from '@app/components/PressableArea';
 import { UserAvatar } from '@app/components/UserAvatar';
+import { useHasLargeText } from '@app/hooks/useHasLargeText';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { spacing } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
@@ -15,6 +16,7 @@ import { PlanUsage } from './PlanUsage';
 
 export function ProfileCard({ user }: { user: User }) {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const navigation = useAppNavigation();
   return (
     <ListSection>
@@ -23,7 +25,7 @@ export function ProfileCard({ user }: { user: User }) {
         onPress={() => navigation.navigate('AccountDetail')}
         style={styles.row}
       >
-        <UserAvatar name={user.displayName} size={60} />
+        {!hasLargeText && <UserAvatar name={user.displayName} size={60} />}
         <View style={styles.texts}>
           <AppText variant="sectionTitle" numberOfLines={2}>
             {user.displayName}

@@ -3,7 +3,7 @@ import { ListRow } from '@app/components/ListRow';
 import { ListSection } from '@app/components/ListSection';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScrollContent } from '@app/components/ScrollContent';
-import { StatusChip } from '@app/components/StatusChip';
+import { ToneIcon } from '@app/components/ToneIcon';
 import { formatTimeZone } from '@app/features/orgs/formatTimeZone';
 import type { ScreenProps } from '@app/navigation/RootStack';
 
@@ -23,9 +23,9 @@ export function AccountDetailScreen({ navigation }: ScreenProps<'AccountDetail'>
             onPress={() => navigation.navigate('NameEdit')}
           />
           <ListRow
-            title="Email"
+            title={user.isEmailVerified ? 'Verified email' : 'Email'}
             detail={user.email}
-            trailing={user.isEmailVerified && <StatusChip tone="success" label="Verified" />}
+            trailing={user.isEmailVerified && <ToneIcon icon="check" tone="success" size={24} />}
           />
           <ListRow title="Time zone" detail={formatTimeZone(user.timeZone)} />
         </ListSection>

@@ -28,7 +28,7 @@ export function AccountMenuScreen() {
             icon="star"
             color="indigo"
             title="Plans"
-            value={PLAN_NAMES[user.plan]}
+            value={user.isPlanLapsed ? 'Ended' : PLAN_NAMES[user.plan]}
             onPress={() => navigation.navigate('Plans')}
           />
           <MenuRow
@@ -52,7 +52,7 @@ export function AccountMenuScreen() {
           />
           <MenuRow
             icon="calendar-clock"
-            color="teal"
+            color="orange"
             title="Inspections"
             onPress={() => navigation.navigate('InspectionList', {})}
           />

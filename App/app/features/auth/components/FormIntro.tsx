@@ -28,6 +28,6 @@ export function FormIntro({ illustration, title, titleVariant = 'title', message
 }
 
 const styles = StyleSheet.create({
-  intro: { gap: spacing.xs, paddingHorizontal: spacing.lg },
+  intro: { gap: spacing.xs, width: '100%', maxWidth: 350, alignSelf: 'center' },
   illustration: { alignItems: 'center', marginBottom: spacing.md },
 });

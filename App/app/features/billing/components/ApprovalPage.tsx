@@ -7,6 +7,7 @@ import type { Approval } from '@tapsake/data/billing/schemas';
 
 import { AppButton } from '@app/components/AppButton';
 import { EmptyState } from '@app/components/EmptyState';
+import { ScrollContent } from '@app/components/ScrollContent';
 import { useServices } from '@app/services/ServicesContext';
 
 interface Props {
@@ -35,14 +36,16 @@ export function ApprovalPage({ approval, onApproved, onCancelled }: Props) {
 
   if (hasLoadFailed) {
     return (
-      <EmptyState
-        icon="cloud-alert-outline"
-        tone="danger"
-        title="Couldn’t open PayPal"
-        message="Check your connection and try again."
-      >
-        <AppButton label="Try again" variant="tonal" onPress={() => setHasLoadFailed(false)} />
-      </EmptyState>
+      <ScrollContent>
+        <EmptyState
+          icon="cloud-alert-outline"
+          tone="danger"
+          title="Couldn’t open PayPal"
+          message="Check your connection and try again."
+        >
+          <AppButton label="Try again" variant="tonal" onPress={() => setHasLoadFailed(false)} />
+        </EmptyState>
+      </ScrollContent>
     );
   }
   return (

@@ -5,9 +5,7 @@ import { getErrorMessage } from '@app/api/ApiError';
 import { AppText } from '@app/components/AppText';
 import { BottomBar } from '@app/components/BottomBar';
 import { useAnnouncement } from '@app/hooks/useAnnouncement';
-
-/** The bar does not scroll, so larger text would cover the plans. */
-const MAX_FONT_SCALE = 1.3;
+import { MAX_COMPACT_FONT_SCALE } from '@app/theme/metrics';
 
 interface Props {
   /** Replaces `terms`. */
@@ -28,7 +26,7 @@ export function PlanActionBar({ error, terms, children }: Props) {
         role={error ? 'alert' : undefined}
         variant="label"
         color={error ? 'error' : 'textSecondary'}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         isCentered
         style={!error && styles.terms}
       >

@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   wrapped: { flexWrap: 'wrap', alignItems: 'center' },
-  feature: { flexDirection: 'row', gap: 11, paddingLeft: 3 },
+  feature: { flexDirection: 'row', alignItems: 'center', gap: 11, paddingLeft: 3 },
   featureText: { flex: 1 },
 });

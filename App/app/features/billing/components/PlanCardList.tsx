@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { type Plan, planSchema } from '@tapsake/data/billing/planRules';
+import { type Plan } from '@tapsake/data/billing/planRules';
 import type { BillingSummary } from '@tapsake/data/billing/schemas';
 
 import { SkeletonBlock } from '@app/components/Skeleton';
@@ -9,15 +9,16 @@ import { spacing } from '@app/theme/metrics';
 import { PlanCard } from './PlanCard';
 
 interface Props {
+  plans: Plan[];
   summary: BillingSummary;
   selectedPlan: Plan;
   onSelect: (plan: Plan) => void;
 }
 
-export function PlanCardList({ summary, selectedPlan, onSelect }: Props) {
+export function PlanCardList({ plans, summary, selectedPlan, onSelect }: Props) {
   return (
     <View role="radiogroup" aria-label="Plan" style={styles.list}>
-      {planSchema.options.map((plan) => (
+      {plans.map((plan) => (
         <PlanCard
           key={plan}
           plan={plan}

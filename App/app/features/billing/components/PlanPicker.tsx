@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import type { PaidPlan, Plan } from '@tapsake/data/billing/planRules';
+import { type PaidPlan, type Plan, planSchema } from '@tapsake/data/billing/planRules';
 import type { Approval, BillingSummary } from '@tapsake/data/billing/schemas';
 
 import { QueryPlaceholder } from '@app/components/QueryPlaceholder';
@@ -16,6 +16,8 @@ import { SubscriptionCard } from './SubscriptionCard';
 interface Props {
   /** Defaults to the user's paid plan, or Pro. */
   initialPlan?: PaidPlan;
+  /** The order of the cards. */
+  plans?: Plan[];
   header?: ReactNode;
   footer?: ReactNode;
   onApprovalCreated: (approval: Approval) => void;
@@ -29,6 +31,7 @@ function getSelectedPlan(summary: BillingSummary, chosenPlan: Plan | undefined):
 
 export function PlanPicker({
   initialPlan,
+  plans = planSchema.options,
   header,
   footer,
   onApprovalCreated,
@@ -53,7 +56,12 @@ export function PlanPicker({
       <ScrollContent onRefresh={summaryQuery.refetch}>
         {header}
         <SubscriptionCard summary={summary} />
-        <PlanCardList summary={summary} selectedPlan={plan} onSelect={setChosenPlan} />
+        <PlanCardList
+          plans={plans}
+          summary={summary}
+          selectedPlan={plan}
+          onSelect={setChosenPlan}
+        />
         {footer}
       </ScrollContent>
       {plan === 'free' && <FreePlanBar onChosen={onFreePlanChosen} />}

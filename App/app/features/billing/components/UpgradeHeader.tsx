@@ -6,16 +6,23 @@ import { FormIntro } from '@app/features/auth/components/FormIntro';
 import type { UpgradeReason } from '../upgradeReason';
 import { UsedTagRow } from './UsedTagRow';
 
+const TAG_LIMIT_TITLE = `You’ve used all ${FREE_TAG_LIMIT}\u00a0free\u00a0tags`;
+
 const CONTENT_BY_REASON = {
   tagLimit: {
     illustration: <UsedTagRow />,
-    title: `You’ve used all ${FREE_TAG_LIMIT}\u00a0free\u00a0tags`,
+    title: TAG_LIMIT_TITLE,
     message: 'Upgrade to link as many as you like.',
+  },
+  transferAtTagLimit: {
+    illustration: <UsedTagRow />,
+    title: TAG_LIMIT_TITLE,
+    message: 'Upgrade to accept this item. The request stays open.',
   },
   planLapsed: {
     illustration: <IconTile icon="autorenew" color="indigo" size={56} />,
-    title: 'Your plan has ended',
-    message: 'Choose a plan to carry on.',
+    title: 'Choose a plan',
+    message: 'You need one to add tags.',
   },
   lendingTools: {
     illustration: <IconTile icon="hand-extended" color="orange" size={56} />,

@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { PLAN_NAMES } from '@tapsake/data/billing/planRules';
 
 import { ScreenLayout } from '@app/components/ScreenLayout';
+import { ScrollContent } from '@app/components/ScrollContent';
 import { useToast } from '@app/hooks/useToast';
 import type { ScreenProps } from '@app/navigation/RootStack';
 
@@ -34,7 +35,9 @@ export function PayPalApprovalScreen({ navigation, route }: ScreenProps<'PayPalA
       leftAction={{ label: isApproved ? 'Close' : 'Cancel', onPress: closeScreen }}
     >
       {isApproved ? (
-        <ApprovalResult approval={approval} onConfirmed={finishPurchase} onRetry={closeScreen} />
+        <ScrollContent>
+          <ApprovalResult approval={approval} onConfirmed={finishPurchase} onRetry={closeScreen} />
+        </ScrollContent>
       ) : (
         <ApprovalPage
           approval={approval}

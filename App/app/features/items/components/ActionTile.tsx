@@ -4,7 +4,7 @@ import { AppText } from '@app/components/AppText';
 import { CountBadge } from '@app/components/CountBadge';
 import { Glyph, type GlyphName } from '@app/components/Glyph';
 import { PressableArea } from '@app/components/PressableArea';
-import { radii, spacing } from '@app/theme/metrics';
+import { MAX_COMPACT_FONT_SCALE, radii, spacing } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
 
 interface Props {
@@ -42,7 +42,12 @@ export function ActionTile({
         )}
         <CountBadge count={badgeCount} style={styles.badge} />
       </View>
-      <AppText variant="label" color={color} maxFontSizeMultiplier={1.3} isCentered>
+      <AppText
+        variant="label"
+        color={color}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        isCentered
+      >
         {label}
       </AppText>
     </PressableArea>

@@ -4,6 +4,7 @@ import type { Item } from '@tapsake/data/items/schemas';
 import { hasPermission } from '@tapsake/data/orgs/permissions';
 
 import { useUnreadCount } from '@app/features/chat/hooks/useUnreadCount';
+import { usePendingTransfer } from '@app/features/transfers/hooks/usePendingTransfer';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { spacing } from '@app/theme/metrics';
 
@@ -15,6 +16,7 @@ export function ItemActionRow({ item }: { item: Item }) {
   const navigation = useAppNavigation();
   const lostMutation = useItemLostMutation(itemId);
   const unreadCount = useUnreadCount(itemId);
+  const pendingTransfer = usePendingTransfer(item);
   const canManage = hasPermission(item.role, 'manageItems');
 
   return (
@@ -27,28 +29,26 @@ export function ItemActionRow({ item }: { item: Item }) {
         onPress={() => lostMutation.mutate(true)}
       />
       {canManage && (
-        <ActionTile
-          icon="hand-extended-outline"
-          label="Lend"
-          isDisabled={item.status !== 'active'}
-          onPress={() => navigation.navigate('Lend', { itemId })}
-        />
-      )}
-      {canManage && (
-        <ActionTile
-          icon="swap-horizontal"
-          label="Transfer"
-          isDisabled={item.loan !== null || item.checkout !== null}
-          onPress={() => navigation.navigate('Transfer', { itemId })}
-        />
-      )}
-      {canManage && (
-        <ActionTile
-          icon="message-text-outline"
-          label="Chat"
-          badgeCount={unreadCount}
-          onPress={() => navigation.navigate('ItemThreadList', { itemId })}
-        />
+        <>
+          <ActionTile
+            icon="hand-extended-outline"
+            label="Lend"
+            isDisabled={item.status !== 'active'}
+            onPress={() => navigation.navigate('Lend', { itemId })}
+          />
+          <ActionTile
+            icon="swap-horizontal"
+            label="Transfer"
+            isDisabled={item.loan !== null || item.checkout !== null || pendingTransfer !== null}
+            onPress={() => navigation.navigate('Transfer', { itemId })}
+          />
+          <ActionTile
+            icon="message-text-outline"
+            label="Chat"
+            badgeCount={unreadCount}
+            onPress={() => navigation.navigate('ItemThreadList', { itemId })}
+          />
+        </>
       )}
     </View>
   );

@@ -10,39 +10,45 @@ import { StatusFilterChip } from './StatusFilterChip';
 interface Props {
   orgs: Org[];
   selection: ItemSelection;
+  /** Hides the chips that narrow the list. */
+  hasNoItems: boolean;
   onChange: (selection: ItemSelection) => void;
 }
 
-export function ItemFilterBar({ orgs, selection, onChange }: Props) {
+function getOwnerLabel(selection: ItemSelection, orgs: Org[]): string {
+  if (selection === 'borrowed') return 'Borrowed';
+  if (!selection.orgId) return 'Personal';
+  return orgs.find(({ id }) => id === selection.orgId)?.name ?? 'Organization';
+}
+
+export function ItemFilterBar({ orgs, selection, hasNoItems, onChange }: Props) {
   const showMenu = useOptionMenu();
+  const isBorrowed = selection === 'borrowed';
+  const orgId = isBorrowed ? undefined : selection.orgId;
 
   function showOwnerMenu() {
     showMenu('Show items', [
-      { label: 'Personal', onPress: () => onChange({}) },
-      ...orgs.map((org) => ({ label: org.name, onPress: () => onChange({ orgId: org.id }) })),
-      { label: 'Borrowed', onPress: () => onChange('borrowed') },
+      { label: 'Personal', isSelected: !isBorrowed && !orgId, onPress: () => onChange({}) },
+      ...orgs.map((org) => ({
+        label: org.name,
+        isSelected: org.id === orgId,
+        onPress: () => onChange({ orgId: org.id }),
+      })),
+      { label: 'Borrowed', isSelected: isBorrowed, onPress: () => onChange('borrowed') },
     ]);
   }
 
-  if (selection === 'borrowed') {
-    return (
-      <FilterChipRow>
-        <FilterChip label="Borrowed" isActive onPress={showOwnerMenu} />
-      </FilterChipRow>
-    );
-  }
-  const org = orgs.find(({ id }) => id === selection.orgId);
   return (
     <FilterChipRow>
-      <FilterChip
-        label={selection.orgId ? (org?.name ?? 'Organization') : 'Personal'}
-        isActive
-        onPress={showOwnerMenu}
-      />
-      {selection.orgId !== undefined && (
-        <OrgFilterChips orgId={selection.orgId} filter={selection} onChange={onChange} />
+      <FilterChip label={getOwnerLabel(selection, orgs)} isActive onPress={showOwnerMenu} />
+      {!isBorrowed && !hasNoItems && (
+        <>
+          {orgId !== undefined && (
+            <OrgFilterChips orgId={orgId} filter={selection} onChange={onChange} />
+          )}
+          <StatusFilterChip filter={selection} onChange={onChange} />
+        </>
       )}
-      <StatusFilterChip filter={selection} onChange={onChange} />
     </FilterChipRow>
   );
 }

@@ -5,6 +5,7 @@ import type { Item } from '@tapsake/data/items/schemas';
 import { QueryPlaceholder } from '@app/components/QueryPlaceholder';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScrollContent } from '@app/components/ScrollContent';
+import { FormSkeleton } from '@app/components/Skeleton';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 
 import { useItemQuery } from '../hooks/useItemQuery';
@@ -26,7 +27,7 @@ export function ItemLoader({ itemId, title, children: renderForm }: Props) {
       leftAction={{ label: 'Cancel', onPress: () => navigation.goBack() }}
     >
       <ScrollContent>
-        <QueryPlaceholder query={itemQuery} />
+        <QueryPlaceholder query={itemQuery} skeleton={<FormSkeleton />} />
       </ScrollContent>
     </ScreenLayout>
   );

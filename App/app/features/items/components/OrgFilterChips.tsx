@@ -33,13 +33,19 @@ export function OrgFilterChips({ orgId, filter, onChange }: Props) {
       sites.some((site) => site.kind === kind),
     );
     showMenu('Site', [
-      { label: 'All sites', onPress: () => onChange(unfiltered) },
+      {
+        label: 'All sites',
+        isSelected: siteLabel === undefined,
+        onPress: () => onChange(unfiltered),
+      },
       ...siteKinds.map((siteKind) => ({
         label: SITE_KIND_FILTER_LABELS[siteKind],
+        isSelected: siteKind === filter.siteKind,
         onPress: () => onChange({ ...unfiltered, siteKind }),
       })),
       ...sites.map((site) => ({
         label: site.name,
+        isSelected: site.id === filter.siteId,
         onPress: () => onChange({ ...unfiltered, siteId: site.id }),
       })),
     ]);
@@ -49,10 +55,12 @@ export function OrgFilterChips({ orgId, filter, onChange }: Props) {
     showMenu('Held by', [
       {
         label: 'Anyone or no one',
+        isSelected: !filter.holderUserId,
         onPress: () => onChange({ ...filter, holderUserId: undefined }),
       },
       ...members.map((member) => ({
         label: member.displayName,
+        isSelected: member.id === filter.holderUserId,
         onPress: () => onChange({ ...filter, holderUserId: member.id }),
       })),
     ]);

@@ -18,9 +18,14 @@ export function StatusFilterChip({ filter, onChange }: Props) {
 
   function showStatusMenu() {
     showMenu('Status', [
-      { label: 'Any status', onPress: () => onChange({ ...filter, status: undefined }) },
+      {
+        label: 'Any status',
+        isSelected: !filter.status,
+        onPress: () => onChange({ ...filter, status: undefined }),
+      },
       ...statuses.map((status) => ({
         label: ITEM_STATUS_STYLES[status].label,
+        isSelected: status === filter.status,
         onPress: () => onChange({ ...filter, status }),
       })),
     ]);

@@ -4,11 +4,11 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { ITEM_CATEGORIES } from '@tapsake/data/items/categories';
 
 import { AppText } from '@app/components/AppText';
+import { Glyph } from '@app/components/Glyph';
 import { IconTile } from '@app/components/IconTile';
-import { ListRow } from '@app/components/ListRow';
 import { PressableArea } from '@app/components/PressableArea';
 import { useHasLargeText } from '@app/hooks/useHasLargeText';
-import { radii, spacing } from '@app/theme/metrics';
+import { radii, ROW_MIN_HEIGHT, spacing } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
 
 import { getCategoryStyle } from '../categoryStyles';
@@ -36,14 +36,21 @@ export function CategoryRow({ category, onChange }: Props) {
 
   return (
     <View>
-      <ListRow
-        title="Category"
-        value={category}
-        trailing={!hasLargeText && <IconTile {...getCategoryStyle(category)} />}
+      <PressableArea
+        aria-label={`Category, ${category}`}
+        aria-expanded={isExpanded}
         onPress={toggleGrid}
-      />
+        style={styles.row}
+      >
+        <AppText style={styles.title}>Category</AppText>
+        {!hasLargeText && <IconTile {...getCategoryStyle(category)} />}
+        <AppText color="textSecondary" numberOfLines={1} style={styles.value}>
+          {category}
+        </AppText>
+        <Glyph name={isExpanded ? 'chevron-up' : 'chevron-down'} color={colors.textDisabled} />
+      </PressableArea>
       {isExpanded && (
-        <View role="radiogroup" style={styles.grid}>
+        <View role="radiogroup" aria-label="Category" style={styles.grid}>
           {ITEM_CATEGORIES.map((option) => (
             <PressableArea
               key={option}
@@ -69,6 +76,17 @@ export function CategoryRow({ category, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    minHeight: ROW_MIN_HEIGHT,
+    padding: 10,
+    paddingLeft: spacing.lg,
+  },
+  title: { flexGrow: 1 },
+  value: { flexShrink: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.xs },
   option: {
     alignItems: 'center',

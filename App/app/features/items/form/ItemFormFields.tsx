@@ -79,6 +79,7 @@ export function ItemFormFields({ control, orgId, ownerRow }: Props) {
           control={control}
           name="serialNumber"
           label="Serial number (optional)"
+          placeholder="As printed on the item"
           {...IDENTIFIER_FIELD_PROPS}
         />
         {orgId !== null && (
@@ -86,6 +87,7 @@ export function ItemFormFields({ control, orgId, ownerRow }: Props) {
             control={control}
             name="assetNumber"
             label="Asset number (optional)"
+            placeholder="Your own reference"
             {...IDENTIFIER_FIELD_PROPS}
           />
         )}

@@ -6,8 +6,8 @@ import { AppText } from '@app/components/AppText';
 import { Glyph } from '@app/components/Glyph';
 import { PressableArea } from '@app/components/PressableArea';
 import { CameraModal } from '@app/features/files/components/CameraModal';
+import { useFilePicker } from '@app/features/files/hooks/useFilePicker';
 import { useOptionMenu } from '@app/hooks/useOptionMenu';
-import { useToast } from '@app/hooks/useToast';
 import { useServices } from '@app/services/ServicesContext';
 import { spacing } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
@@ -35,25 +35,16 @@ function PhotoPreview({ photo }: { photo: PhotoValue }) {
 }
 
 export function PhotoField({ photo, onChange }: Props) {
-  const { files } = useServices();
+  const { colors } = useTheme();
   const showMenu = useOptionMenu();
-  const showToast = useToast();
+  const { pickFile } = useFilePicker(onChange);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const label = photo ? 'Change photo' : 'Add photo';
-
-  async function pickPhoto() {
-    try {
-      const file = await files.pickImage();
-      if (file) onChange(file);
-    } catch {
-      showToast({ tone: 'danger', title: 'That photo couldn’t be opened. Try another.' });
-    }
-  }
 
   function showPhotoMenu() {
     showMenu('Photo', [
       { label: 'Take photo', onPress: () => setIsCameraOpen(true) },
-      { label: 'Choose from library', onPress: () => void pickPhoto() },
+      { label: 'Choose from library', onPress: () => pickFile('image') },
       ...(photo
         ? [{ label: 'Remove photo', isDestructive: true, onPress: () => onChange(null) }]
         : []),
@@ -64,7 +55,10 @@ export function PhotoField({ photo, onChange }: Props) {
     <View>
       <PressableArea aria-label={label} onPress={showPhotoMenu} style={styles.field}>
         <PhotoPreview photo={photo} />
-        <AppText color="primary">{label}</AppText>
+        <View style={styles.label}>
+          {photo !== null && <Glyph name="camera-outline" size={20} color={colors.primary} />}
+          <AppText color="primary">{label}</AppText>
+        </View>
       </PressableArea>
       {isCameraOpen && <CameraModal onCapture={onChange} onClose={() => setIsCameraOpen(false)} />}
     </View>
@@ -73,6 +67,7 @@ export function PhotoField({ photo, onChange }: Props) {
 
 const styles = StyleSheet.create({
   field: { alignSelf: 'center', alignItems: 'center', gap: spacing.md },
+  label: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   photo: { width: 140, height: 140, borderRadius: 32 },
   placeholder: { alignItems: 'center', justifyContent: 'center' },
 });

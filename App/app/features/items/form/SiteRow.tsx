@@ -16,8 +16,12 @@ export function SiteRow({ orgId, siteId, onChange }: Props) {
   if (!sites) return <SectionPlaceholder query={sitesQuery} />;
 
   const options = [
-    { label: 'No site', onPress: () => onChange(null) },
-    ...sites.map((site) => ({ label: site.name, onPress: () => onChange(site.id) })),
+    { label: 'No site', isSelected: !siteId, onPress: () => onChange(null) },
+    ...sites.map((site) => ({
+      label: site.name,
+      isSelected: site.id === siteId,
+      onPress: () => onChange(site.id),
+    })),
   ];
   return (
     <ListRow

@@ -16,6 +16,7 @@ import { LoanStatusCard } from '@app/features/loans/components/LoanStatusCard';
 import { ItemOrgSection } from '@app/features/orgs/components/ItemOrgSection';
 import { ScanHistorySection } from '@app/features/scans/components/ScanHistorySection';
 import { TagSection } from '@app/features/tags/components/TagSection';
+import { UntaggedStatusCard } from '@app/features/tags/components/UntaggedStatusCard';
 import { TransferStatusCard } from '@app/features/transfers/components/TransferStatusCard';
 import type { ScreenProps } from '@app/navigation/RootStack';
 import { spacing } from '@app/theme/metrics';
@@ -56,6 +57,7 @@ export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'
               <LoanStatusCard item={item} />
               <CheckoutStatusCard item={item} />
               <TransferStatusCard item={item} />
+              <UntaggedStatusCard item={item} />
               <ItemActionRow item={item} />
             </View>
             <ItemNumbersSection item={item} />

@@ -7,17 +7,14 @@ import { PagedList } from '@app/components/PagedList';
 import { ScanButton } from '@app/components/ScanButton';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { BorrowedLoanList } from '@app/features/loans/components/BorrowedLoanList';
-import { OverdueLoanCards } from '@app/features/loans/components/OverdueLoanCards';
-import { InvitationCards } from '@app/features/orgs/components/InvitationCards';
 import { useOrgsQuery } from '@app/features/orgs/hooks/useOrgsQuery';
 import { useScanSheet } from '@app/features/scans/hooks/useScanSheet';
-import { IncomingTransferCards } from '@app/features/transfers/components/IncomingTransferCards';
 import { useSearchText } from '@app/hooks/useSearchText';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { spacing } from '@app/theme/metrics';
 
 import { EmptyItemList } from '../components/EmptyItemList';
-import { ItemFilterBar } from '../components/ItemFilterBar';
+import { ItemListHeader } from '../components/ItemListHeader';
 import { ItemRow } from '../components/ItemRow';
 import { useItemListQuery } from '../hooks/useItemListQuery';
 import { useItemSelection } from '../hooks/useItemSelection';
@@ -44,37 +41,31 @@ export function ItemListScreen() {
       : undefined;
 
   const header = (
-    <>
-      <ItemFilterBar orgs={orgs ?? []} selection={selection} onChange={changeSelection} />
-      {!search && (
-        <>
-          <InvitationCards />
-          <IncomingTransferCards />
-          <OverdueLoanCards />
-        </>
-      )}
-    </>
+    <ItemListHeader
+      orgs={orgs ?? []}
+      selection={selection}
+      hasNoItems={hasNoItems}
+      isSearching={search !== undefined}
+      onChange={changeSelection}
+    />
   );
+  const footer = <View style={styles.scanButtonSpacer} />;
 
   return (
     <ScreenLayout
       title="Items"
       hasLargeTitle
-      search={{ placeholder: 'Search items', onChangeText: setSearchText }}
+      search={hasNoItems ? undefined : { placeholder: 'Search items', onChangeText: setSearchText }}
       rightAction={moveAction}
     >
       {selection === 'borrowed' ? (
-        <BorrowedLoanList
-          header={header}
-          footer={<View style={styles.scanButtonSpace} />}
-          search={search}
-        />
+        <BorrowedLoanList header={header} footer={footer} search={search} />
       ) : (
         <PagedList
           query={itemsQuery}
           header={header}
           renderRow={(item) => <ItemRow item={item} />}
-          footer={<View style={styles.scanButtonSpace} />}
+          footer={footer}
           emptyState={
             <EmptyItemList
               org={org}
@@ -103,5 +94,5 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     boxShadow: '0 4px 12px rgba(0, 0, 0, 0.2)',
   },
-  scanButtonSpace: { height: 48 },
+  scanButtonSpacer: { height: 48 },
 });

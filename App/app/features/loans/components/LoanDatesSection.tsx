@@ -5,8 +5,6 @@ import { IconTile } from '@app/components/IconTile';
 import { ListRow } from '@app/components/ListRow';
 import { ListSection } from '@app/components/ListSection';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
-import { formatDay } from '@app/utils/formatDates';
-import { capitalizeFirstLetter } from '@app/utils/formatText';
 
 export function LoanDatesSection({ loan }: { loan: Loan }) {
   const { id: loanId, startAt, dueAt, lastReminderAt } = loan;
@@ -18,7 +16,7 @@ export function LoanDatesSection({ loan }: { loan: Loan }) {
     <ListSection leadingWidth={30}>
       <ListRow
         title="Lent"
-        value={capitalizeFirstLetter(formatDay(startAt))}
+        value={formatDueDate(startAt)}
         leading={<IconTile icon="hand-extended" color="orange" />}
       />
       <ListRow
@@ -30,7 +28,7 @@ export function LoanDatesSection({ loan }: { loan: Loan }) {
       {lastReminderAt !== null && (
         <ListRow
           title="Last reminder"
-          value={capitalizeFirstLetter(formatDay(lastReminderAt))}
+          value={formatDueDate(lastReminderAt)}
           leading={<IconTile icon="bell" color="indigo" />}
         />
       )}

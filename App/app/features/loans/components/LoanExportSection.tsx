@@ -14,7 +14,7 @@ export function LoanExportSection({ orgId }: { orgId: string | null }) {
       <ListRow
         title="Export lending history"
         detail="Every loan, as a CSV file"
-        leading={<IconTile icon="file-export" color="green" size={44} />}
+        leading={<IconTile icon="tray-arrow-up" color="purple" size={44} />}
         isPending={exportMutation.isPending}
         onPress={exportMutation.mutate}
       />

@@ -1,8 +1,9 @@
+import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 
 import { MAX_BORROWER_SEARCH_LENGTH } from '@tapsake/data/loans/borrowers';
 
-import { FieldRow } from '@app/components/FieldRow';
+import { FieldRow, type FieldRowProps } from '@app/components/FieldRow';
 import { ListRow } from '@app/components/ListRow';
 import { ListSection } from '@app/components/ListSection';
 import { SectionPlaceholder } from '@app/components/SectionPlaceholder';
@@ -16,6 +17,8 @@ import { type BorrowerAccount, type BorrowerChoice, isEmailAddress } from './bor
 interface Props {
   value: BorrowerChoice;
   errorMessage?: string;
+  /** Lets the form focus the text input when it is invalid. */
+  inputRef: FieldRowProps['ref'];
   onChange: (value: BorrowerChoice) => void;
 }
 
@@ -24,7 +27,7 @@ function describeAccount({ hasBorrowed, isColleague }: BorrowerAccount): string 
 }
 
 /** Searches for an account while the user types, and offers the typed name as an alternative. */
-export function BorrowerField({ value, errorMessage, onChange }: Props) {
+export function BorrowerField({ value, errorMessage, inputRef, onChange }: Props) {
   const text = value.text.trim();
   const selectedAccount = value.account;
   const searchQuery = useBorrowerSearchQuery(text);
@@ -37,7 +40,13 @@ export function BorrowerField({ value, errorMessage, onChange }: Props) {
   const isName = text !== '' && !isEmailAddress(text);
   const isUnmatchedAddress = isEmailAddress(text) && accounts.length === 0;
 
-  function chooseAccount(account: BorrowerAccount | null) {
+  // An email address matches at most one account, which needs no separate press.
+  const addressMatch = isEmailAddress(text) && !searchQuery.isSearching ? matches[0] : undefined;
+  useEffect(() => {
+    if (addressMatch && !value.account) onChange({ ...value, account: addressMatch });
+  }, [addressMatch, value, onChange]);
+
+  function selectAccount(account: BorrowerAccount | null) {
     Keyboard.dismiss();
     onChange({ ...value, account });
   }
@@ -61,14 +70,16 @@ export function BorrowerField({ value, errorMessage, onChange }: Props) {
   return (
     <ListSection title="Who’s borrowing it?">
       <FieldRow
+        ref={inputRef}
         label="Borrower"
-        placeholder="Name or email address"
+        placeholder="Name or email"
         value={value.text}
         errorMessage={errorMessage}
         onChangeText={(newText) => onChange({ text: newText, account: null })}
         maxLength={MAX_BORROWER_SEARCH_LENGTH}
         autoCapitalize="words"
         autoComplete="off"
+        textContentType="none"
         autoCorrect={false}
         enterKeyHint="done"
       />
@@ -79,7 +90,7 @@ export function BorrowerField({ value, errorMessage, onChange }: Props) {
           detail={describeAccount(account)}
           leading={<UserAvatar name={account.displayName} />}
           selection={{ role: 'radio', isSelected: account.id === selectedAccount?.id }}
-          onPress={() => chooseAccount(account)}
+          onPress={() => selectAccount(account)}
         />
       ))}
       {isName && (
@@ -88,7 +99,7 @@ export function BorrowerField({ value, errorMessage, onChange }: Props) {
           detail="For someone without an account"
           leading={<ToneIcon icon="account-plus-outline" tone="neutral" />}
           selection={{ role: 'radio', isSelected: selectedAccount === null }}
-          onPress={() => chooseAccount(null)}
+          onPress={() => selectAccount(null)}
         />
       )}
       {renderSearchStatus()}

@@ -39,6 +39,7 @@ export function PresetDateOption({ label, date, isSelected, onPress }: Props) {
 const styles = StyleSheet.create({
   option: {
     flexGrow: 1,
+    minWidth: '21%',
     alignItems: 'center',
     paddingVertical: spacing.sm,
     paddingHorizontal: 2,

@@ -13,7 +13,7 @@ const DEBOUNCE_MS = 350;
 export function useBorrowerSearchQuery(text: string) {
   const api = useApi();
   const [search] = useDebounce(text, DEBOUNCE_MS);
-  const { data, error, isPaused, isFetching, refetch } = useQuery({
+  const { data, error, isPaused, isFetching, isPlaceholderData, refetch } = useQuery({
     queryKey: [PATH, search],
     queryFn: () => api.get<BorrowerMatchList>(PATH, { search }),
     placeholderData: keepPreviousData,
@@ -21,7 +21,8 @@ export function useBorrowerSearchQuery(text: string) {
   });
   return {
     matches: data?.users ?? [],
-    isSearching: isFetching || search !== text,
+    /** While true, `matches` can be those of an earlier text. */
+    isSearching: isFetching || isPlaceholderData || search !== text,
     error,
     isPaused,
     refetch,

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { Controller, useForm } from 'react-hook-form';
 import { v4 as generateUuid } from 'uuid';
 
 import type { Item } from '@tapsake/data/items/schemas';
@@ -8,9 +8,8 @@ import type { LoanTemplate } from '@tapsake/data/loans/lendingTools';
 import { updateLoanRequestSchema } from '@tapsake/data/loans/schemas';
 
 import { FormLayout } from '@app/components/FormLayout';
-import { ListSection } from '@app/components/ListSection';
 import { ItemLoader } from '@app/features/items/components/ItemLoader';
-import { ItemRow } from '@app/features/items/components/ItemRow';
+import { ItemSummaryCard } from '@app/features/items/components/ItemSummaryCard';
 import type { ScreenProps } from '@app/navigation/RootStack';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { getLocalCalendarDate } from '@app/utils/formatDates';
@@ -28,15 +27,13 @@ function LendForm({ item }: { item: Item }) {
   const navigation = useAppNavigation();
   const lendMutation = useLendMutation(item.id);
   const [loanId] = useState(() => generateUuid());
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, setValue, formState } = useForm({
     resolver: zodResolver(lendFormSchema),
     defaultValues: {
       borrower: EMPTY_BORROWER_CHOICE,
       dueAt: getLocalCalendarDate(DEFAULT_DURATION_DAYS),
     },
   });
-  const { field: borrowerField } = useController({ control, name: 'borrower' });
-  const { field: dueAtField } = useController({ control, name: 'dueAt' });
 
   const saveLoan = handleSubmit(({ borrower, dueAt }) =>
     lendMutation.mutate(
@@ -47,8 +44,9 @@ function LendForm({ item }: { item: Item }) {
 
   function applyTemplate({ borrowerUserId, borrowerName, durationDays }: LoanTemplate) {
     const account = borrowerUserId ? { id: borrowerUserId, displayName: borrowerName } : null;
-    borrowerField.onChange({ text: borrowerName, account });
-    dueAtField.onChange(getLocalCalendarDate(durationDays));
+    const options = { shouldDirty: true, shouldValidate: true };
+    setValue('borrower', { text: borrowerName, account }, options);
+    setValue('dueAt', getLocalCalendarDate(durationDays), options);
   }
 
   return (
@@ -58,15 +56,24 @@ function LendForm({ item }: { item: Item }) {
       isSaving={lendMutation.isPending}
       onSave={() => void saveLoan()}
     >
-      <ListSection>
-        <ItemRow item={item} onPress={undefined} />
-      </ListSection>
-      <BorrowerField
-        value={borrowerField.value}
-        errorMessage={formState.errors.borrower?.message}
-        onChange={borrowerField.onChange}
+      <ItemSummaryCard item={item} />
+      <Controller
+        control={control}
+        name="borrower"
+        render={({ field, fieldState }) => (
+          <BorrowerField
+            value={field.value}
+            errorMessage={fieldState.error?.message}
+            inputRef={field.ref}
+            onChange={field.onChange}
+          />
+        )}
       />
-      <DueDateField value={dueAtField.value} onChange={dueAtField.onChange} />
+      <Controller
+        control={control}
+        name="dueAt"
+        render={({ field }) => <DueDateField value={field.value} onChange={field.onChange} />}
+      />
       <TemplatePicker orgId={item.orgId} onPick={applyTemplate} />
     </FormLayout>
   );

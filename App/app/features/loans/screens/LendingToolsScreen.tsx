@@ -30,6 +30,7 @@ export function LendingToolsScreen() {
 
   const scopeOptions = [PERSONAL_SCOPE, ...eligibleOrgs].map((option) => ({
     label: option.name,
+    isSelected: option.id === scope.id,
     onPress: () => setScope(option),
   }));
   const scopeChip = eligibleOrgs.length > 0 && (

@@ -1,6 +1,7 @@
 import { QueryPlaceholder } from '@app/components/QueryPlaceholder';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScrollContent } from '@app/components/ScrollContent';
+import { DetailSkeleton } from '@app/components/Skeleton';
 import type { ScreenProps } from '@app/navigation/RootStack';
 
 import { LoanContactSection } from '../components/LoanContactSection';
@@ -21,7 +22,7 @@ export function LoanDetailScreen({ route }: ScreenProps<'LoanDetail'>) {
             <LoanContactSection loan={loan} />
           </>
         ) : (
-          <QueryPlaceholder query={loanQuery} />
+          <QueryPlaceholder query={loanQuery} skeleton={<DetailSkeleton />} />
         )}
       </ScrollContent>
     </ScreenLayout>

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { Controller, useForm } from 'react-hook-form';
 import { v4 as generateUuid } from 'uuid';
 import { z } from 'zod';
 
@@ -33,7 +33,6 @@ export function NewLoanTemplateScreen({ route, navigation }: ScreenProps<'NewLoa
     resolver: zodResolver(templateFormSchema),
     defaultValues: { borrower: EMPTY_BORROWER_CHOICE, durationDays: String(DEFAULT_DURATION_DAYS) },
   });
-  const { field: borrowerField } = useController({ control, name: 'borrower' });
 
   const saveMutation = useApiMutation({
     mutationFn: (request: CreateLoanTemplateRequest) => api.post('/api/loan-templates', request),
@@ -52,10 +51,17 @@ export function NewLoanTemplateScreen({ route, navigation }: ScreenProps<'NewLoa
       isSaving={saveMutation.isPending}
       onSave={() => void saveTemplate()}
     >
-      <BorrowerField
-        value={borrowerField.value}
-        errorMessage={formState.errors.borrower?.message}
-        onChange={borrowerField.onChange}
+      <Controller
+        control={control}
+        name="borrower"
+        render={({ field, fieldState }) => (
+          <BorrowerField
+            value={field.value}
+            errorMessage={fieldState.error?.message}
+            inputRef={field.ref}
+            onChange={field.onChange}
+          />
+        )}
       />
       <ListSection title="For how long?" footer="The due date is counted from the day you lend.">
         <FormField control={control} name="durationDays" label="Days" inputMode="numeric" />

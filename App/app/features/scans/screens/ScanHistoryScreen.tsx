@@ -1,9 +1,12 @@
+import { StyleSheet } from 'react-native';
+
 import { EmptyState } from '@app/components/EmptyState';
 import { Footnote } from '@app/components/Footnote';
 import { PagedList } from '@app/components/PagedList';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { SurfaceCard } from '@app/components/SurfaceCard';
 import type { ScreenProps } from '@app/navigation/RootStack';
+import { spacing } from '@app/theme/metrics';
 
 import { ScanMapPreview } from '../components/ScanMapPreview';
 import { ScanRow } from '../components/ScanRow';
@@ -19,14 +22,14 @@ export function ScanHistoryScreen({ route }: ScreenProps<'ScanHistory'>) {
         leadingWidth={30}
         header={
           pins.length > 0 && (
-            <SurfaceCard>
+            <SurfaceCard style={styles.mapCard}>
               <ScanMapPreview pins={pins} />
             </SurfaceCard>
           )
         }
         footer={
           <Footnote
-            icon="shield-lock-outline"
+            icon="shield-check-outline"
             text="Finders stay anonymous. A location appears only if they share it while the item is lost."
           />
         }
@@ -41,3 +44,7 @@ export function ScanHistoryScreen({ route }: ScreenProps<'ScanHistory'>) {
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  mapCard: { marginBottom: spacing.sm },
+});

@@ -6,7 +6,8 @@ import { ScanButton } from '@app/components/ScanButton';
 import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import { spacing } from '@app/theme/metrics';
 
-import { ScanGraphic } from './ScanGraphic';
+import { ReaderGraphic } from './ReaderGraphic';
+import { ResultGraphic } from './ResultGraphic';
 import type { ScanSheetState } from './ScanSheetState';
 
 /** Fits the tallest state, so that the sheet keeps its height between states. */
@@ -43,7 +44,11 @@ export function ScanSheetContent({ state, onClose }: Props) {
   return (
     <View testID="scan-sheet" style={styles.content}>
       <View style={styles.summary}>
-        <ScanGraphic status={status} />
+        {status === 'waiting' || status === 'pending' ? (
+          <ReaderGraphic isWaitingForTag={status === 'waiting'} />
+        ) : (
+          <ResultGraphic status={status} />
+        )}
         <AppText role="heading" variant="title" isCentered style={styles.title}>
           {title}
         </AppText>

@@ -12,7 +12,7 @@ import type { ScanDialog, ScanMessage, ScanSheetState } from './ScanSheetState';
 
 export const READY_PROMPT: ScanMessage = {
   title: 'Ready to scan',
-  message: `Hold the ${Platform.OS === 'ios' ? 'top' : 'back'} of your phone against the tag.`,
+  message: `Hold the ${Platform.OS === 'ios' ? 'top' : 'back'} of your phone against\u00a0the\u00a0tag.`,
 };
 
 interface ScanTaskHandlers {

@@ -49,7 +49,7 @@ const SESSION_ERROR_DIALOGS: Record<NfcSessionErrorCode, ScanDialog> = {
   unsupported: {
     status: 'failure',
     title: 'This phone has no NFC',
-    message: 'Linking and scanning tags needs a phone with NFC. Everything else works here.',
+    message: 'You need NFC to link and scan tags. Everything else works here.',
   },
   failed: {
     status: 'failure',

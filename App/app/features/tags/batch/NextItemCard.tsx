@@ -5,25 +5,39 @@ import type { ItemSummary } from '@tapsake/data/items/schemas';
 import { AppText } from '@app/components/AppText';
 import { SurfaceCard } from '@app/components/SurfaceCard';
 import { ItemThumbnail } from '@app/features/items/components/ItemThumbnail';
-import { spacing } from '@app/theme/metrics';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
 
 import { describeItemIdentity } from '../describeItemIdentity';
 
 export function NextItemCard({ item, isScanning }: { item: ItemSummary; isScanning: boolean }) {
   const { colors } = useTheme();
-  const borderColor = isScanning ? colors.scanAccent : colors.surface;
+  const borderColor = isScanning ? colors.scanAccent : 'transparent';
   return (
-    <SurfaceCard isPadded aria-live="polite" style={[styles.card, { borderColor }]}>
-      <ItemThumbnail item={item} size={64} />
+    <SurfaceCard accessible aria-live="polite" style={[styles.card, { borderColor }]}>
+      <ItemThumbnail item={item} size={56} />
       <View style={styles.texts}>
-        <AppText variant="label" color="textSecondary">
+        <AppText
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          variant="label"
+          color="textSecondary"
+        >
           {isScanning ? 'Tap a sticker for' : 'Next to tag'}
         </AppText>
-        <AppText role="heading" variant="sectionTitle" numberOfLines={3}>
+        <AppText
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          role="heading"
+          variant="sectionTitle"
+          numberOfLines={2}
+        >
           {item.name}
         </AppText>
-        <AppText variant="detail" color="textSecondary">
+        <AppText
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          variant="detail"
+          numberOfLines={1}
+          color="textSecondary"
+        >
           {describeItemIdentity(item)}
         </AppText>
       </View>
@@ -32,6 +46,12 @@ export function NextItemCard({ item, isScanning }: { item: ItemSummary; isScanni
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, borderWidth: 2 },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderWidth: 2,
+  },
   texts: { flex: 1 },
 });

@@ -8,6 +8,7 @@ import { readTag, type TagConnection, writeTagUrl } from '@tapsake/ntag';
 import { useApi } from '@app/api/useApi';
 import { describeScanError } from '@app/features/scans/sheet/describeScanError';
 import { useConfirmation } from '@app/hooks/useConfirmation';
+import { NfcSessionError } from '@app/services/NfcReader';
 import { scanTagsContinuously } from '@app/services/runNfcSession';
 import { useServices } from '@app/services/ServicesContext';
 import { joinDetails } from '@app/utils/formatText';
@@ -23,9 +24,10 @@ interface TapResult {
   tone: 'success' | 'danger';
   title: string;
   message?: string;
+  isNfcDisabled?: boolean;
 }
 
-/** While `isScanning`, each tap reserves, writes and links a sticker for the first of `items`. */
+/** While `isScanning`, each tap reserves, writes and links a tag for the first of `items`. */
 export function useBatchLinking(items: ItemSummary[], onTagged: (itemId: string) => void) {
   const api = useApi();
   const queryClient = useQueryClient();
@@ -48,7 +50,7 @@ export function useBatchLinking(items: ItemSummary[], onTagged: (itemId: string)
     return lines.filter(Boolean).join('\n');
   }
 
-  /** Scanning pauses meanwhile, because the iOS system sheet would cover the question. */
+  /** Scanning pauses meanwhile, because the iOS system sheet would cover the confirmation. */
   async function confirmOverwrite(uid: string) {
     setIsScanning(false);
     const isConfirmed = await requestConfirmation({
@@ -79,7 +81,8 @@ export function useBatchLinking(items: ItemSummary[], onTagged: (itemId: string)
   const handleError = useEffectEvent((error: unknown): TapResult => {
     const { title, message } = describeScanError(error);
     haptics.triggerFeedback('error');
-    return { tone: 'danger', title, message };
+    const isNfcDisabled = error instanceof NfcSessionError && error.code === 'disabled';
+    return { tone: 'danger', title, message, isNfcDisabled };
   });
 
   const handleTag = useEffectEvent(async (connection: TagConnection) => {
@@ -105,5 +108,10 @@ export function useBatchLinking(items: ItemSummary[], onTagged: (itemId: string)
     return () => abortController.abort();
   }, [isScanning, isFocused, nfc]);
 
-  return { isScanning, setIsScanning, lastResult };
+  function startScanning() {
+    setLastResult(null);
+    setIsScanning(true);
+  }
+
+  return { isScanning, lastResult, startScanning, stopScanning: () => setIsScanning(false) };
 }

@@ -17,7 +17,7 @@ interface Props {
 
 /** The end of the Link Tag form: the scanned chip, and what saving does. */
 export function ChipSection({ tag, isContactShared, onScan }: Props) {
-  const mark = <BrandMark size={30} />;
+  const brandMark = <BrandMark size={30} />;
   const contactText = isContactShared
     ? 'They’ll also see your name and email, as you chose in Privacy.'
     : 'Your contact details stay hidden.';
@@ -30,13 +30,13 @@ export function ChipSection({ tag, isContactShared, onScan }: Props) {
             title="Chip"
             value={tag.chip.toUpperCase()}
             isValueMonospaced
-            leading={mark}
+            leading={brandMark}
             trailing={<StatusChip label="Supported" tone="success" />}
             hasChevron={false}
             onPress={onScan}
           />
         ) : (
-          <ListRow title="Scan the tag" titleColor="primary" leading={mark} onPress={onScan} />
+          <ListRow title="Scan the tag" titleColor="primary" leading={brandMark} onPress={onScan} />
         )}
       </ListSection>
       <Footnote icon="cellphone-nfc" text="After you save, tap the tag once more." />

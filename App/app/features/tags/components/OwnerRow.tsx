@@ -15,8 +15,12 @@ interface Props {
 export function OwnerRow({ orgs, orgId, onChange }: Props) {
   const showMenu = useOptionMenu();
   const options = [
-    { label: PERSONAL_LABEL, onPress: () => onChange(null) },
-    ...orgs.map((org) => ({ label: org.name, onPress: () => onChange(org.id) })),
+    { label: PERSONAL_LABEL, isSelected: !orgId, onPress: () => onChange(null) },
+    ...orgs.map((org) => ({
+      label: org.name,
+      isSelected: org.id === orgId,
+      onPress: () => onChange(org.id),
+    })),
   ];
   return (
     <ListRow

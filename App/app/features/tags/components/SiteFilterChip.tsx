@@ -14,8 +14,12 @@ export function SiteFilterChip({ orgId, siteId, onChange }: Props) {
   const showMenu = useOptionMenu();
   const { data: sites = [] } = useSitesQuery(orgId);
   const options = [
-    { label: ALL_SITES_LABEL, onPress: () => onChange(undefined) },
-    ...sites.map((site) => ({ label: site.name, onPress: () => onChange(site.id) })),
+    { label: ALL_SITES_LABEL, isSelected: !siteId, onPress: () => onChange(undefined) },
+    ...sites.map((site) => ({
+      label: site.name,
+      isSelected: site.id === siteId,
+      onPress: () => onChange(site.id),
+    })),
   ];
   return (
     <FilterChip

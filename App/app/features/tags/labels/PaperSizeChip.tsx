@@ -14,6 +14,7 @@ export function PaperSizeChip({ paperSize, onChange }: Props) {
   const showMenu = useOptionMenu();
   const options = PAPER_SIZES.map((size) => ({
     label: SHEET_LAYOUTS[size].paperName,
+    isSelected: size === paperSize,
     onPress: () => onChange(size),
   }));
   return (

@@ -21,6 +21,10 @@ export interface StepContext {
 /** The item or organization that a tag is for. */
 export type TagScope = Omit<ReserveTagRequest, keyof TagIdentity>;
 
+const REPLACEMENT_PROMPT = {
+  title: 'Scan the new tag',
+  message: 'Hold your phone against the sticker that replaces the old one.',
+};
 const SECOND_TAP_PROMPT = {
   title: 'Tap the tag again',
   message: 'Hold your phone against the same tag to finish linking it.',
@@ -49,7 +53,10 @@ export async function validateTag(
 
 /** The first tap. */
 export async function identifyTag(context: StepContext, scope: TagScope): Promise<TagIdentity> {
-  return validateTag(context, await context.task.requestTap(READY_PROMPT, readTag), scope);
+  const isReplacement = Boolean(scope.itemId) && !scope.isFirstTag;
+  const prompt = isReplacement ? REPLACEMENT_PROMPT : READY_PROMPT;
+  const reading = await context.task.requestTap(prompt, readTag);
+  return validateTag(context, reading, scope);
 }
 
 /** Waits for the tag `uid`, then writes `url` and reads it back. Any other tag is left unchanged. */

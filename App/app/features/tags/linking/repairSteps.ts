@@ -3,7 +3,7 @@ import { buildTagUrl } from '@tapsake/data/tags/tagUrl';
 
 import { type StepContext, writeToTag } from './linkSteps';
 
-/** Writes the item's URL to its own sticker again. */
+/** Writes the item's URL to its own tag again. */
 export async function repairTag({ task, api, serverUrl }: StepContext, item: Item): Promise<void> {
   if (!item.tagUid || !item.tagCode) throw new Error(`item ${item.id} has no tag to repair`);
   const prompt = {

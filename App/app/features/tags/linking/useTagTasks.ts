@@ -36,7 +36,7 @@ export function useTagTasks() {
         context.task.showSuccess({ title: successTitle, message: `A tap now opens ${item.name}.` });
         return item;
       } catch (error) {
-        // The retry must start from the first tap, with another sticker.
+        // The retry must start from the first tap, with another tag.
         if (hasErrorCode(error, 'TAG_ALREADY_IN_USE')) tag = undefined;
         throw error;
       }

@@ -1,24 +1,18 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '@app/components/AppButton';
-import { BottomBar } from '@app/components/BottomBar';
 import { EmptyState } from '@app/components/EmptyState';
 import { FilterChipRow } from '@app/components/FilterChip';
-import { NoticeCard } from '@app/components/NoticeCard';
 import { PagedList } from '@app/components/PagedList';
-import { ScanButton } from '@app/components/ScanButton';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ItemRow } from '@app/features/items/components/ItemRow';
 import { NoMatchesState } from '@app/features/items/components/NoMatchesState';
 import { useItemListQuery } from '@app/features/items/hooks/useItemListQuery';
 import { useSearchText } from '@app/hooks/useSearchText';
 import type { ScreenProps } from '@app/navigation/RootStack';
-import { spacing } from '@app/theme/metrics';
 
+import { BatchControls } from '../batch/BatchControls';
 import { BatchProgress } from '../batch/BatchProgress';
-import { NextItemCard } from '../batch/NextItemCard';
-import { useBatchLinking } from '../batch/useBatchLinking';
 import { useBatchQueue } from '../batch/useBatchQueue';
 import { SiteFilterChip } from '../components/SiteFilterChip';
 import { describeItemIdentity } from '../describeItemIdentity';
@@ -29,7 +23,6 @@ export function BatchLinkScreen({ route: { params }, navigation }: ScreenProps<'
   const [search, setSearchText] = useSearchText();
   const itemQuery = useItemListQuery({ orgId, siteId, search, hasTag: false });
   const { items, selectItem, skipItem, removeItem } = useBatchQueue(itemQuery);
-  const { isScanning, setIsScanning, lastResult } = useBatchLinking(items, removeItem);
   const [nextItem] = items;
 
   const finishedState = (
@@ -73,36 +66,7 @@ export function BatchLinkScreen({ route: { params }, navigation }: ScreenProps<'
         )}
         emptyState={search ? <NoMatchesState /> : finishedState}
       />
-      <BottomBar>
-        {lastResult && <NoticeCard {...lastResult} />}
-        {nextItem && (
-          <>
-            <NextItemCard item={nextItem} isScanning={isScanning} />
-            <View style={styles.buttons}>
-              <AppButton label="Skip" variant="tonal" onPress={() => skipItem(nextItem.id)} />
-              {isScanning ? (
-                <AppButton
-                  label="Pause"
-                  variant="tonal"
-                  onPress={() => setIsScanning(false)}
-                  style={styles.mainButton}
-                />
-              ) : (
-                <ScanButton
-                  label="Start tagging"
-                  onPress={() => setIsScanning(true)}
-                  style={styles.mainButton}
-                />
-              )}
-            </View>
-          </>
-        )}
-      </BottomBar>
+      <BatchControls items={items} onTagged={removeItem} onSkip={skipItem} />
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  mainButton: { flex: 1 },
-});

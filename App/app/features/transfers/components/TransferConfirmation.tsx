@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { v4 as generateUuid } from 'uuid';
@@ -12,6 +13,7 @@ import { BottomBar } from '@app/components/BottomBar';
 import { Footnote } from '@app/components/Footnote';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScrollContent } from '@app/components/ScrollContent';
+import { useBackButton } from '@app/hooks/useBackButton';
 import { useDiscardGuard } from '@app/hooks/useDiscardGuard';
 import { useToast } from '@app/hooks/useToast';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
@@ -30,6 +32,7 @@ interface Props {
 export function TransferConfirmation({ item, toEmail, onBack }: Props) {
   const api = useApi();
   const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
   const showToast = useToast();
   const [transferId] = useState(() => generateUuid());
   const sendMutation = useApiMutation({
@@ -38,6 +41,12 @@ export function TransferConfirmation({ item, toEmail, onBack }: Props) {
   });
   const isSending = sendMutation.isPending;
   useDiscardGuard({ hasUnsavedChanges: true, isSaving: isSending });
+
+  // Android's back button does what the header's Back does, instead of closing the screen.
+  useBackButton(isFocused, () => {
+    if (!isSending) onBack();
+    return true;
+  });
 
   const expiryDay = formatDay(getLocalCalendarDate(TRANSFER_LIFETIME_DAYS));
   const closeScreen = () => navigation.goBack();

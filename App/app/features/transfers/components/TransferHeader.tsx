@@ -7,6 +7,7 @@ import { AppText } from '@app/components/AppText';
 import { Glyph } from '@app/components/Glyph';
 import { UserAvatar } from '@app/components/UserAvatar';
 import { ItemThumbnail } from '@app/features/items/components/ItemThumbnail';
+import { getNameVariant } from '@app/features/items/getNameVariant';
 import { spacing } from '@app/theme/metrics';
 
 function TransferParty({ name, caption }: { name: string; caption: string }) {
@@ -31,7 +32,7 @@ export function TransferHeader({ item, toEmail }: { item: Item; toEmail: string 
         <Glyph name="arrow-right" size={18} />
         <TransferParty name={toEmail} caption="Recipient" />
       </View>
-      <AppText role="heading" variant="title" isCentered numberOfLines={3}>
+      <AppText role="heading" variant={getNameVariant(item.name)} isCentered>
         Transfer {item.name}?
       </AppText>
       <AppText color="textSecondary" isCentered>

@@ -19,8 +19,13 @@ export function useCloseTransferMutation({ id, itemName }: Transfer, action: 'ac
     onSuccess: () => showToast({ tone: 'success', title: successTitle }),
     onError(error) {
       const reason = getUpgradeReason(error);
-      if (reason) navigation.navigate('Upgrade', { reason });
-      else showToast({ tone: 'danger', title: getErrorMessage(error) });
+      if (reason) {
+        navigation.navigate('Upgrade', {
+          reason: reason === 'tagLimit' ? 'transferAtTagLimit' : reason,
+        });
+      } else {
+        showToast({ tone: 'danger', title: getErrorMessage(error) });
+      }
     },
   });
 }

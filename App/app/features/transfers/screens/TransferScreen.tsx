@@ -14,24 +14,19 @@ import { FormLayout } from '@app/components/FormLayout';
 import { ListSection } from '@app/components/ListSection';
 import { RECIPIENT_EMAIL_FIELD_PROPS } from '@app/features/auth/fieldProps';
 import { ItemLoader } from '@app/features/items/components/ItemLoader';
-import { ItemRow } from '@app/features/items/components/ItemRow';
+import { ItemSummaryCard } from '@app/features/items/components/ItemSummaryCard';
 import type { ScreenProps } from '@app/navigation/RootStack';
 
 import { TransferConfirmation } from '../components/TransferConfirmation';
-import { TransferStatusCard } from '../components/TransferStatusCard';
-import { usePendingTransfer } from '../hooks/usePendingTransfer';
 
 const TITLE = 'Transfer';
 
 function useRecipientForm(item: Item) {
   const user = useCurrentUser();
-  const pendingTransfer = usePendingTransfer(item);
-  const toEmail = emailSchema
-    .refine(
-      (email) => !isTransferToSelf(item, user, email),
-      TRANSFER_ERRORS.TRANSFER_TO_SELF.message,
-    )
-    .refine(() => pendingTransfer === null, 'Cancel the pending transfer first.');
+  const toEmail = emailSchema.refine(
+    (email) => !isTransferToSelf(item, user, email),
+    TRANSFER_ERRORS.TRANSFER_TO_SELF.message,
+  );
   return useForm({ resolver: zodResolver(z.object({ toEmail })), defaultValues: { toEmail: '' } });
 }
 
@@ -58,10 +53,7 @@ function TransferSteps({ item }: { item: Item }) {
       isSaving={false}
       onSave={() => void submitEmail()}
     >
-      <ListSection>
-        <ItemRow item={item} onPress={undefined} />
-      </ListSection>
-      <TransferStatusCard item={item} />
+      <ItemSummaryCard item={item} />
       <ListSection
         title="Who’s the new owner?"
         footer="Nothing moves until they accept. If they don’t have an account yet, we’ll email them an invitation."

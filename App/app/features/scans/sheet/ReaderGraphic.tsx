@@ -9,20 +9,12 @@ import Animated, {
 import Svg, { Circle, SvgXml } from 'react-native-svg';
 
 import { BrandMark } from '@app/components/BrandMark';
-import { Glyph } from '@app/components/Glyph';
 import { lightColors } from '@app/theme/colors';
 import { radii } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
 
-import type { ScanSheetState } from './ScanSheetState';
-
 const SIZE = 200;
 const PULSE_DURATION_MS = 900;
-const BADGES = {
-  success: { icon: 'check-bold', tone: 'success' },
-  warning: { icon: 'exclamation-thick', tone: 'warning' },
-  failure: { icon: 'close-thick', tone: 'danger' },
-} as const;
 
 const PHONE_SVG = `<svg viewBox="-70 -77 140 154" width="116" height="128"><g transform="rotate(-32)">
 <rect x="-32" y="-58" width="64" height="120" rx="15" fill="#26262B" stroke="#66666B" stroke-width="1.5"/>
@@ -52,40 +44,20 @@ function PulsingRings() {
   );
 }
 
-export function ScanGraphic({ status }: Pick<ScanSheetState, 'status'>) {
+/** A tag inside pulsing rings: with a phone while it waits for a tap, and otherwise a spinner. */
+export function ReaderGraphic({ isWaitingForTag }: { isWaitingForTag: boolean }) {
   const { colors } = useTheme();
-
-  if (status === 'waiting' || status === 'pending') {
-    return (
-      <View aria-hidden style={[styles.circle, styles.graphic]}>
-        <PulsingRings />
-        <View style={[styles.circle, styles.sticker, { backgroundColor: colors.scanAccent }]}>
-          {status === 'waiting' ? (
-            <BrandMark size={46} background="none" />
-          ) : (
-            <ActivityIndicator size="large" color={colors.onScanAccent} />
-          )}
-        </View>
-        {status === 'waiting' && <SvgXml xml={PHONE_SVG} style={styles.phone} />}
-      </View>
-    );
-  }
-
-  const tone = colors.tones[BADGES[status].tone];
   return (
     <View aria-hidden style={[styles.circle, styles.graphic]}>
-      <View style={[styles.circle, styles.ring, { borderColor: tone.fill }]}>
-        <BrandMark size={54} background="none" color={colors.textSecondary} />
+      <PulsingRings />
+      <View style={[styles.circle, styles.tag, { backgroundColor: colors.scanAccent }]}>
+        {isWaitingForTag ? (
+          <BrandMark size={46} background="none" />
+        ) : (
+          <ActivityIndicator size="large" color={colors.onScanAccent} />
+        )}
       </View>
-      <View
-        style={[
-          styles.circle,
-          styles.badge,
-          { backgroundColor: tone.text, borderColor: colors.surface },
-        ]}
-      >
-        <Glyph name={BADGES[status].icon} size={20} color={colors.surface} />
-      </View>
+      {isWaitingForTag && <SvgXml xml={PHONE_SVG} style={styles.phone} />}
     </View>
   );
 }
@@ -93,8 +65,6 @@ export function ScanGraphic({ status }: Pick<ScanSheetState, 'status'>) {
 const styles = StyleSheet.create({
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
   graphic: { width: SIZE, height: SIZE, alignSelf: 'center' },
-  sticker: { width: 80, height: 80, borderWidth: 4, borderColor: lightColors.surface },
+  tag: { width: 80, height: 80, borderWidth: 4, borderColor: lightColors.surface },
   phone: { position: 'absolute', left: 108, top: 70 },
-  ring: { width: 160, height: 160, borderWidth: 32 },
-  badge: { position: 'absolute', left: 116, top: 116, width: 42, height: 42, borderWidth: 3 },
 });
