@@ -1,76 +1,100 @@
-import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
+import { createUntaggedItemFixture } from '@tapsake/dev/testing/itemFixtures';
+import { createOrgFixture } from '@tapsake/dev/testing/orgFixtures';
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 
 import { expect, test } from '../support/fixtures.ts';
-import { captureScreen } from './captureScreen.ts';
+import { fillFields } from '../support/forms.ts';
+import { captureMenu, captureScreen, captureWithText } from './captureScreen.ts';
+import { disableAutoDismissal } from './disableAutoDismissal.ts';
+import { holdRequests } from './holdRequests.ts';
+import { LONG_ITEM_NAME } from './longNames.ts';
 
 test('personal items', async ({ seed, openPhone }) => {
   const phone = await openPhone({ user: seed.users.pro });
-  await expect(phone.getText('Green backpack')).toBeVisible();
-  await captureScreen(phone.page, 'items/list');
+  await expect(phone.getButton('Accept')).toBeVisible();
+  await captureWithText(phone, 'Green backpack', 'items/list');
+
+  await captureMenu(phone, () => phone.getButton('Status').click(), 'items/status-menu');
 
   await phone.getButton('Status').click();
-  await captureScreen(phone.page, 'items/status-menu');
-  await phone.getButton('Any status').click();
-
+  await phone.getButton('Lost').click();
   await phone.page.getByRole('searchbox').fill('umbrella');
-  await expect(phone.getText('No results')).toBeVisible();
-  await captureScreen(phone.page, 'items/no-results');
+  await captureWithText(phone, 'Clear filters', 'items/no-results');
 });
 
-test('item detail and edit', async ({ seed, openPhone }) => {
+test('organization items as a Member', async ({ seed, openPhone }) => {
+  const phone = await openPhone({ user: seed.users.member });
+  await captureWithText(phone, 'Cordless drill', 'items/list-org');
+
+  await phone.getText('Air compressor').click();
+  await captureWithText(phone, 'Mark lost', 'items/detail-member');
+});
+
+test('filtered list', async ({ seed, openPhone }) => {
+  const phone = await openPhone({ user: seed.users.business });
+  await phone.openTab('Organization');
+  await phone.getButton(/^\d+ Checked out/).click();
+  await captureWithText(phone, 'Cordless drill', 'items/filtered-list');
+});
+
+test('item detail', async ({ seed, openPhone }) => {
   const phone = await openPhone({ user: seed.users.pro });
   await phone.getText('Green backpack').click();
-  await expect(phone.getButton('Mark found')).toBeVisible();
-  await captureScreen(phone.page, 'items/detail-lost');
+  await captureWithText(phone, 'Finder shared a location', 'items/detail-lost');
 
   await phone.getButton('Delete item').scrollIntoViewIfNeeded();
   await captureScreen(phone.page, 'items/detail-bottom');
 
-  await phone.getButton('Edit').click();
-  await phone.page.getByLabel('Name', { exact: true }).fill('');
-  await phone.getButton('Save').click();
-  await captureScreen(phone.page, 'items/edit-error');
+  await phone.getButton('Delete item').click();
+  await captureWithText(phone, 'Delete Green backpack?', 'items/delete');
+});
 
+test('item edit', async ({ seed, openPhone }) => {
+  const phone = await openPhone({ user: seed.users.pro });
+  await phone.getText('Green backpack').click();
+  await phone.getButton('Edit').click();
+  await fillFields(phone, { Name: '' });
+  await phone.getButton('Save').click();
+  await captureWithText(phone, 'Enter a name.', 'items/edit-invalid');
+
+  await fillFields(phone, { Name: 'Green daypack' });
   await phone.getButton(/^Category/).click();
-  await captureScreen(phone.page, 'items/edit-categories');
+  await captureWithText(phone, 'Luggage', 'items/edit-categories');
 
   await phone.getButton('Cancel').click();
-  await expect(phone.getText('Discard changes?')).toBeVisible();
-  await captureScreen(phone.page, 'items/edit-discard');
+  await captureWithText(phone, 'Discard changes?', 'items/edit-discard');
+});
+
+test('failed save', async ({ seed, openPhone }) => {
+  const phone = await openPhone({ user: seed.users.pro });
+  await phone.getText('Biscuit').click();
+  await phone.getButton('Edit').click();
+  const failRequests = await holdRequests(phone.page, 'PATCH', '**/api/items/*');
+  await fillFields(phone, { Name: 'Biscuit the beagle' });
+  await phone.getButton('Save').click();
+  await captureScreen(phone.page, 'items/edit-pending');
+
+  await disableAutoDismissal(phone.page);
+  await failRequests();
+  await captureWithText(phone, /needs a connection/, 'items/edit-failed');
 });
 
 test('no items', async ({ server, openPhone }) => {
-  const phone = await openPhone({ user: await createUserFixture(server) });
-  await expect(phone.getText('No items yet')).toBeVisible();
-  await captureScreen(phone.page, 'items/empty');
+  const org = await createOrgFixture(server);
+  const phone = await openPhone({ user: org.owner });
+  await captureWithText(phone, 'No items yet', 'items/empty');
+
+  await phone.getButton('Personal').click();
+  await phone.getButton(org.name).click();
+  await captureWithText(phone, 'Import a spreadsheet', 'items/empty-org');
 });
 
-test('long name without a photo', async ({ server, openPhone }) => {
+test('long name without a photo or a tag', async ({ server, openPhone }) => {
   const owner = await createUserFixture(server);
-  const name = 'Grandfather’s hand-built twelve-string acoustic guitar with the hard travel case';
-  await createItemFixture(server, { owner, name, category: 'Instrument' });
+  await createUntaggedItemFixture(server, { owner, name: LONG_ITEM_NAME, category: 'Instrument' });
   const phone = await openPhone({ user: owner });
-  await expect(phone.getText(name)).toBeVisible();
-  await captureScreen(phone.page, 'items/list-long-name');
+  await captureWithText(phone, LONG_ITEM_NAME, 'items/list-long-name');
 
-  await phone.getText(name).click();
-  await expect(phone.getButton('Mark lost')).toBeVisible();
-  await captureScreen(phone.page, 'items/detail-long-name');
-});
-
-test('loading and error', async ({ server, openPhone }) => {
-  const phone = await openPhone({ user: await createUserFixture(server) });
-  const responseGate = Promise.withResolvers<undefined>();
-  await phone.page.route('**/api/items', async (route) => {
-    await responseGate.promise;
-    await route.fulfill({ status: 500 });
-  });
-  await phone.restartApp();
-  await expect(phone.page.getByLabel('Loading')).toBeVisible();
-  await captureScreen(phone.page, 'items/loading');
-
-  responseGate.resolve(undefined);
-  await expect(phone.getButton('Try again')).toBeVisible();
-  await captureScreen(phone.page, 'items/error');
+  await phone.getText(LONG_ITEM_NAME).click();
+  await captureWithText(phone, 'No loans yet', 'items/detail-long-name');
 });

@@ -1,100 +1,111 @@
+import path from 'node:path';
+
+import sharp from 'sharp';
+
 import { createUntaggedItemFixture } from '@tapsake/dev/testing/itemFixtures';
+import { createOrgFixture } from '@tapsake/dev/testing/orgFixtures';
+import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 
 import { expect, test } from '../support/fixtures.ts';
-import type { Phone } from '../support/Phone.ts';
-import { captureScreen } from './captureScreen.ts';
+import { fillFields } from '../support/forms.ts';
+import { captureScreen, captureWithText } from './captureScreen.ts';
 import { disableAutoDismissal } from './disableAutoDismissal.ts';
+import { holdRequests } from './holdRequests.ts';
+import { LONG_ITEM_NAME } from './longNames.ts';
 
-async function captureWithText(phone: Phone, text: string | RegExp, name: string) {
-  await expect(phone.getText(text).first()).toBeInViewport();
-  await captureScreen(phone.page, `tags/${name}`);
-}
+const DOG_PICTURE_PATH = path.join(import.meta.dirname, '../../dev/seed/pictures/dog.svg');
 
-test('scan sheet', async ({ seed, openPhone }) => {
-  const phone = await openPhone({ user: seed.users.pro });
-  await phone.getButton('Scan').click();
-  await captureWithText(phone, 'Ready to scan', 'sheet-waiting');
-  await phone.tapTag({ chip: 'ultralight' });
-  await captureWithText(phone, 'Unsupported tag', 'sheet-unsupported');
-  await phone.getButton('Scan another tag').click();
-  await phone.tapTag({ uid: seed.items.wallet.tagUid });
-  await captureWithText(phone, 'Tag already in use', 'sheet-in-use');
-  await phone.getButton('Scan another tag').click();
-  await phone.tapTag({ text: 'Pantry' });
-  await captureWithText(phone, 'Erase this tag?', 'sheet-overwrite');
-});
-
-test('scan sheet without NFC', async ({ seed, openPhone }) => {
-  const phone = await openPhone({ user: seed.users.pro, settings: { nfc: 'disabled' } });
-  await phone.getButton('Scan').click();
-  await captureWithText(phone, 'NFC is turned off', 'sheet-nfc-off');
-  await phone.getButton('Cancel').click();
-  await phone.updateSettings({ nfc: 'unsupported' });
-  await phone.getButton('Scan').click();
-  await captureWithText(phone, 'This phone has no NFC', 'sheet-no-nfc');
-});
-
-test('Link Tag', async ({ seed, openPhone }) => {
-  const phone = await openPhone({ user: seed.users.business });
-  await phone.getButton(/^(Scan|Link your first tag)$/).click();
+test('Link Tag', async ({ server, openPhone }) => {
+  const phone = await openPhone({ user: await createUserFixture(server) });
+  await phone.getButton('Link your first tag').click();
   const uid = await phone.tapTag({ chip: 'ntag215', removeAfterWriteCount: 3 });
-  await phone.page.getByLabel('Name', { exact: true }).fill('Biscuit');
-  await phone.page.getByLabel('Public note (optional)').fill('Friendly, but shy around traffic.');
-  await expect(phone.page.getByTestId('scan-sheet')).toBeHidden();
-  await captureWithText(phone, 'Link Tag', 'link-form');
+  await phone.getButton('Add photo').click();
+  await phone.pickFile(phone.getButton('Choose from library'), {
+    name: 'dog.png',
+    mimeType: 'image/png',
+    buffer: await sharp(DOG_PICTURE_PATH, { density: 216 }).png().toBuffer(),
+  });
+  await fillFields(phone, {
+    Name: 'Biscuit',
+    'Public note (optional)':
+      'Friendly, but shy around traffic. Please keep him with you and message me.',
+  });
+  await phone.getButton(/^Category/).click();
+  await phone.getText('Pet').click();
+  await captureScreen(phone.page, 'tags/link-form');
+
   await phone.getButton('Save').click();
-  await phone.tapTag({ uid });
-  await captureWithText(phone, 'Moved too soon', 'sheet-interrupted');
-});
+  await captureWithText(phone, 'Tap the tag again', 'tags/link-second-tap');
 
-test('repair', async ({ seed, openPhone }) => {
-  const phone = await openPhone({ user: seed.users.pro });
-  await phone.getButton('Scan').click();
-  const uid = await phone.tapTag({ uid: seed.items.keys.tagUid, text: 'Pantry' });
-  await captureWithText(phone, 'This tag needs a repair', 'sheet-repair');
+  await phone.tapTag({ uid });
+  await captureWithText(phone, 'Moved too soon', 'tags/link-interrupted');
+
+  const failRequests = await holdRequests(phone.page, 'POST', '**/api/items');
+  await phone.getButton('Try again').click();
+  await phone.tapTag({ uid });
+  await captureWithText(phone, 'Saving', 'tags/link-pending');
+
+  await failRequests();
+  await captureWithText(phone, 'No connection', 'tags/link-failed');
+
   await disableAutoDismissal(phone.page);
-  await phone.getButton('Repair tag').click();
-  await phone.tapTag({ uid });
-  await captureWithText(phone, 'Tag repaired', 'sheet-done');
+  await phone.getButton('Try again').click();
+  await captureWithText(phone, 'Tag linked', 'tags/link-done');
 });
 
-test('scan history and tag section', async ({ seed, openPhone }) => {
-  const phone = await openPhone({ user: seed.users.pro });
-  await phone.getText('Green backpack').click();
-  await captureWithText(phone, 'Finder shared a location', 'item-history');
-  await phone.getButton(/^Replace tag/).scrollIntoViewIfNeeded();
-  await captureWithText(phone, 'Replace tag', 'item-tag');
-  await phone.getButton('See all, Scan history').click();
-  await captureWithText(phone, /^Finders stay anonymous/, 'history');
-  await phone.getButton('Open map of scan locations').click();
-  await captureWithText(phone, 'Open in Maps', 'map');
+test('Link Tag from the URL of a new tag', async ({ server, openPhone }) => {
+  const org = await createOrgFixture(server);
+  const phone = await openPhone({ user: org.owner, initialUrl: `${server.url}/setup` });
+  await captureWithText(phone, 'Belongs to', 'tags/link-form-empty');
+
+  await phone.getButton(/^Belongs to/).click();
+  await phone.getButton(org.name).click();
+  await phone.getButton('Save').click();
+  await captureWithText(phone, 'No site', 'tags/link-form-org-invalid');
 });
 
 test('QR labels', async ({ seed, openPhone }) => {
   const phone = await openPhone({ user: seed.users.pro, initialUrl: seed.items.keys.tagUrl });
   await phone.getButton('Print QR label').click();
-  await captureWithText(phone, 'Film camera', 'labels');
+  await captureWithText(phone, 'Film camera', 'tags/labels');
+
   await phone.getButton('Select all').click();
+  await phone.page.getByRole('searchbox').fill('umbrella');
+  await captureWithText(phone, 'No results', 'tags/labels-no-results');
+
   await phone.getButton(/^Create \d+ labels/).click();
   await expect(phone.page.getByTestId('pdf-view').getByRole('img')).toBeVisible();
   await captureScreen(phone.page, 'tags/labels-pdf');
 });
 
-test('batch linking', async ({ server, seed, openPhone }) => {
-  const names = ['Angle grinder', 'Cable reel', 'Cable reel', 'Dust extractor', 'Heat gun'];
+test('batch linking', async ({ server, openPhone }) => {
+  const org = await createOrgFixture(server);
+  const names = ['Angle grinder', LONG_ITEM_NAME, 'Heat gun'];
   for (const [index, name] of names.entries()) {
     await createUntaggedItemFixture(server, {
-      org: seed.org,
+      org,
       name,
       category: 'Tool',
       assetNumber: `T-${1001 + index}`,
     });
   }
-  const phone = await openPhone({ user: seed.users.business });
+  const phone = await openPhone({ user: org.owner, settings: { nfc: 'disabled' } });
   await phone.openTab('Organization');
   await phone.getButton(/Tag items/).click();
-  await captureWithText(phone, 'Next to tag', 'batch');
+  await captureWithText(phone, 'Next to tag', 'tags/batch');
+
+  await phone.getButton('Start tagging').click();
+  await captureWithText(phone, 'Open Settings', 'tags/batch-nfc-off');
+
+  await phone.updateSettings({ nfc: 'available' });
   await phone.getButton('Start tagging').click();
   await phone.tapTag();
-  await captureWithText(phone, /is tagged$/, 'batch-scanning');
+  await captureWithText(phone, '1 of 3 tagged', 'tags/batch-scanning');
+
+  await phone.tapTag({ chip: 'ultralight' });
+  await captureWithText(phone, 'Unsupported tag', 'tags/batch-rejected');
+
+  await phone.tapTag();
+  await phone.tapTag();
+  await captureWithText(phone, '3 of 3 tagged', 'tags/batch-done');
 });

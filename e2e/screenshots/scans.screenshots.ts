@@ -1,0 +1,65 @@
+import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
+import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
+
+import { test } from '../support/fixtures.ts';
+import { captureWithText } from './captureScreen.ts';
+import { LONG_ITEM_NAME } from './longNames.ts';
+
+test('scan sheet', async ({ seed, openPhone }) => {
+  const phone = await openPhone({ user: seed.users.pro });
+  await phone.getButton('Scan').click();
+  await captureWithText(phone, 'Ready to scan', 'scans/waiting');
+
+  await phone.tapTag({ chip: 'ultralight' });
+  await captureWithText(phone, 'Unsupported tag', 'scans/unsupported');
+
+  await phone.getButton('Scan another tag').click();
+  await phone.tapTag({ isReadOnly: true });
+  await captureWithText(phone, 'This tag is locked', 'scans/locked');
+
+  await phone.getButton('Scan another tag').click();
+  await phone.tapTag({ uid: seed.items.wallet.tagUid });
+  await captureWithText(phone, 'Tag already in use', 'scans/in-use');
+
+  await phone.getButton('Scan another tag').click();
+  await phone.tapTag({ text: 'Pantry' });
+  await captureWithText(phone, 'Erase this tag?', 'scans/overwrite');
+});
+
+test('NFC off', async ({ openPhone }) => {
+  const phone = await openPhone({ settings: { nfc: 'disabled' } });
+  await phone.getButton(/^Found something/).click();
+  await captureWithText(phone, 'NFC is turned off', 'scans/nfc-off');
+});
+
+test('no NFC', async ({ openPhone }) => {
+  const phone = await openPhone({ settings: { nfc: 'unsupported' } });
+  await phone.getButton(/^Found something/).click();
+  await captureWithText(phone, 'This phone has no NFC', 'scans/no-nfc');
+});
+
+test('unlinked tag without an account', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await phone.getButton(/^Found something/).click();
+  await phone.tapTag();
+  await captureWithText(phone, 'This tag isn’t linked', 'scans/unlinked');
+});
+
+test('repair', async ({ server, openPhone }) => {
+  const owner = await createUserFixture(server);
+  const item = await createItemFixture(server, { owner, name: LONG_ITEM_NAME });
+  const phone = await openPhone({ user: owner });
+  await phone.getButton('Scan').click();
+  await phone.tapTag({ uid: item.tagUid, text: 'Pantry' });
+  await captureWithText(phone, 'This tag needs a repair', 'scans/repair-long-name');
+});
+
+test('scan history', async ({ seed, openPhone }) => {
+  const phone = await openPhone({ user: seed.users.pro });
+  await phone.getText('Green backpack').click();
+  await phone.getButton('See all, Scan history').click();
+  await captureWithText(phone, /^Finders stay anonymous/, 'scans/history');
+
+  await phone.getButton('Open map of scan locations').click();
+  await captureWithText(phone, 'Open in Maps', 'scans/map');
+});
