@@ -19,7 +19,8 @@ test('a borrower without an account returns the item through the shared link', a
   await phone.getButton('Lend').click();
   await fillFields(phone, { Borrower: 'Aunt Rosa' });
   await phone.getButton('Save').click();
-  await phone.getText('Share link').click();
+  await phone.getButton(/^Aunt Rosa/).click();
+  await phone.getButton('Share loan link').click();
   const sharedText = (await phone.receiveShare()).content.toString();
   const page = await openBrowser(sharedText.slice(sharedText.indexOf('http')), {
     javaScriptEnabled: false,
@@ -67,7 +68,7 @@ test('a borrower found by email returns the item from Borrowed', async ({ server
 
   await borrowerPhone.getButton('Return').click();
 
-  await expect(borrowerPhone.getText(/^Returned today/)).toBeVisible();
+  await expect(borrowerPhone.getText(`To ${lender.displayName}`)).toBeVisible();
   expect((await fetchItem(lender, item)).status).toBe('active');
 });
 
@@ -81,6 +82,6 @@ test('a transfer at the tag limit opens the upgrade screen and stays pending', a
 
   await phone.getButton('Accept').click();
 
-  await expect(phone.getText('You’ve used all 3 free tags')).toBeVisible();
+  await expect(phone.getText(/^Upgrade to accept this item/)).toBeVisible();
   expect((await recipient.client.get('/api/transfers')).data.transfers).toHaveLength(1);
 });

@@ -11,14 +11,17 @@ test('sends one overdue reminder, and none on a second run that day', async ({
   server,
   openPhone,
 }) => {
+  // With a fixed server time, both runs are on one day in the lender's time zone, which is UTC.
+  const now = dayjs();
+  server.clock.setTime(now.toDate());
+  const yesterday = now.subtract(24, 'hours').toISOString().slice(0, 'YYYY-MM-DD'.length);
   const { lender, item } = await createLenderFixture(server);
   const phone = await openPhone({ user: lender });
-  const phoneDate = await phone.page.evaluate(() => new Date().toLocaleDateString('sv'));
   await phone.getText(item.name).click();
   await phone.getButton('Lend').click();
   await fillFields(phone, { Borrower: 'Leo' });
   await phone.getButton(/^Due date/).click();
-  await phone.pickDate(dayjs(phoneDate).subtract(1, 'day').format('YYYY-MM-DD'));
+  await phone.pickDate(yesterday);
   await phone.getButton('Save').click();
   await expect(phone.getText('1 day overdue')).toBeVisible();
 
