@@ -3,7 +3,7 @@ CREATE TABLE items (
   owner_user_id uuid REFERENCES users ON DELETE CASCADE,
   org_id uuid REFERENCES orgs ON DELETE CASCADE,
   site_id uuid,
-  -- A trigger copies it from the site, and the foreign key keeps it current.
+  -- Triggers copy it from a new site, and the foreign key follows a change of the site's kind.
   site_kind text,
   name text NOT NULL,
   category text NOT NULL,
@@ -36,8 +36,10 @@ CREATE TABLE items (
   CONSTRAINT items_one_owner CHECK (num_nonnulls(owner_user_id, org_id) = 1),
   CONSTRAINT items_site_needs_org CHECK (site_id IS NULL OR org_id IS NOT NULL),
   CONSTRAINT items_lent_or_checked_out CHECK (open_loan_id IS NULL OR holder_user_id IS NULL),
+  -- Deferred, so that it is checked after the trigger update_site_kind.
   CONSTRAINT items_site_in_org FOREIGN KEY (org_id, site_id, site_kind)
-    REFERENCES sites (org_id, id, kind) ON UPDATE CASCADE ON DELETE SET NULL (site_id)
+    REFERENCES sites (org_id, id, kind) ON UPDATE CASCADE ON DELETE SET NULL (site_id, site_kind)
+    INITIALLY DEFERRED
 ) WITH (fillfactor = 85);
 
 -- Each of these returns a filtered list in name order. A column after id lets a further filter skip
@@ -62,11 +64,22 @@ BEGIN
   RETURN NEW;
 END $$;
 
-CREATE TRIGGER set_initial_site_kind BEFORE INSERT ON items
+CREATE TRIGGER set_site_kind BEFORE INSERT ON items
   FOR EACH ROW WHEN (NEW.site_id IS NOT NULL AND NEW.site_kind IS NULL)
   EXECUTE FUNCTION set_item_site_kind();
-CREATE TRIGGER set_changed_site_kind BEFORE UPDATE OF site_id ON items
-  FOR EACH ROW EXECUTE FUNCTION set_item_site_kind();
+
+CREATE FUNCTION update_item_site_kind() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  new_kind text := (SELECT kind FROM sites WHERE id = NEW.site_id);
+BEGIN
+  UPDATE items SET site_kind = new_kind WHERE id = NEW.id AND site_kind IS DISTINCT FROM new_kind;
+  RETURN NULL;
+END $$;
+
+-- Any BEFORE UPDATE trigger would make every update, such as a scan's, recompute the generated columns.
+CREATE TRIGGER update_site_kind AFTER UPDATE OF site_id ON items
+  FOR EACH ROW WHEN (OLD.site_id IS DISTINCT FROM NEW.site_id)
+  EXECUTE FUNCTION update_item_site_kind();
 
 CREATE TRIGGER delete_photo AFTER DELETE OR UPDATE OF photo_file_id ON items
   FOR EACH ROW WHEN (OLD.photo_file_id IS NOT NULL)
