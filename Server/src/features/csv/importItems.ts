@@ -43,13 +43,13 @@ export async function previewImport(
 }
 
 export async function importItems(
-  { pool }: ServerContext,
+  context: ServerContext,
   userId: string,
   orgId: string,
   file: ImportFile,
 ): Promise<ImportReport> {
   requireCompleteOptions(file);
-  return runTransaction(pool, async (transaction) => {
+  return runTransaction(context.pool, async (transaction) => {
     // The role may have changed during a long upload.
     await requireOrgPermission(transaction, userId, orgId, 'importAndExport');
     if (!(await tryLockImport(transaction, orgId))) throw new RequestError('IMPORT_IN_PROGRESS');
@@ -58,7 +58,7 @@ export async function importItems(
     const { plan, sitePlan } = await planChanges(transaction, orgId, file);
     const itemCount = plan.creations.length + plan.updates.length;
     if (itemCount > 0) {
-      await saveImportPlan(transaction, orgId, plan, sitePlan);
+      await saveImportPlan(context, transaction, orgId, plan, sitePlan);
       await recordActivity(transaction, {
         orgId,
         userId,

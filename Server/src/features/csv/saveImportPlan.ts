@@ -1,6 +1,7 @@
 import type { PoolClient } from 'pg';
 import { v7 as generateTimeOrderedId } from 'uuid';
 
+import type { ServerContext } from '../../context.ts';
 import { mapInBatches } from './batches.ts';
 import { publishImportProgress } from './importProgress.ts';
 import type { ItemValues } from './itemValues.ts';
@@ -9,6 +10,7 @@ import { hashValues } from './planning/matchRows.ts';
 import type { ImportPlan, ItemCreation, ItemUpdate } from './planning/planImport.ts';
 import type { SitePlan } from './planning/planSites.ts';
 import { resolveCategory } from './planning/resolveCategory.ts';
+import { startSearchIndexMerge } from './startSearchIndexMerge.ts';
 import {
   insertItems,
   insertSites,
@@ -40,6 +42,7 @@ function buildUpdate(update: ItemUpdate, sitePlan: SitePlan): ItemWrite {
 
 /** Writes the plan in batches, and publishes the progress after each. */
 export async function saveImportPlan(
+  context: ServerContext,
   transaction: PoolClient,
   orgId: string,
   { creations, updates }: ImportPlan,
@@ -47,6 +50,7 @@ export async function saveImportPlan(
 ): Promise<void> {
   const progress = { savedRowCount: 0, totalRowCount: creations.length + updates.length };
   async function finishBatch(writes: ItemWrite[]) {
+    startSearchIndexMerge(context);
     await upsertEquipmentDates(transaction, orgId, writes);
     progress.savedRowCount += writes.length;
     await publishImportProgress(transaction, orgId, progress);
