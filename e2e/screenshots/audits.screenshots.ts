@@ -12,7 +12,7 @@ import { openAuditList, openLatestAudit, startSiteAudit } from '../support/audit
 import { expect, test } from '../support/fixtures.ts';
 import { fillFields } from '../support/forms.ts';
 import { waitForCachedItem } from '../support/offlineSteps.ts';
-import { captureScreen, captureWithText } from './captureScreen.ts';
+import { captureMenu, captureScreen, captureWithText } from './captureScreen.ts';
 import { createLongNameFixture } from './createLongNameFixture.ts';
 
 test('audit in progress', async ({ seed: { users, items }, openPhone }) => {
@@ -54,9 +54,9 @@ test('search, line menu and finish', async ({ seed: { users }, openPhone }) => {
   await captureWithText(phone, 'No results', 'audits/no-results');
 
   await phone.getButton('Clear search').click();
-  await phone.getButton(/^Generator/).click();
-  await captureWithText(phone, 'Mark present', 'audits/line-menu');
+  await captureMenu(phone, () => phone.getButton(/^Generator/).click(), 'audits/line-menu');
 
+  await phone.getButton(/^Generator/).click();
   await phone.getButton('Mark present').click();
   await phone.getButton('Finish').click();
   await captureWithText(phone, 'Finish this audit?', 'audits/finish');

@@ -4,7 +4,7 @@ import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 
 import { buildToolLines, openCsvScreen, pickCsvFile } from '../support/csvFixtures.ts';
 import { test } from '../support/fixtures.ts';
-import { captureScreen, captureWithText } from './captureScreen.ts';
+import { captureMenu, captureScreen, captureWithText } from './captureScreen.ts';
 import { disableAutoDismissal } from './disableAutoDismissal.ts';
 
 const FILE_LINES = [
@@ -65,9 +65,9 @@ test('a file without a name column or a change', async ({ server, openPhone }) =
   await captureWithText(phone, 'Nothing to import', 'csv/preview-nothing-to-import');
 
   await phone.getButton('Back').click();
-  await phone.getButton(/^Name/).click();
-  await captureWithText(phone, 'Ignore this column', 'csv/column-menu');
+  await captureMenu(phone, () => phone.getButton(/^Name/).click(), 'csv/column-menu');
 
+  await phone.getButton(/^Name/).click();
   await phone.getButton('Ignore this column').click();
   await captureWithText(phone, 'Choose a column for Name first.', 'csv/columns-without-name');
 });

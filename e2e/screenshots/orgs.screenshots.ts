@@ -7,7 +7,7 @@ import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 
 import { expect, test } from '../support/fixtures.ts';
 import { fillFields } from '../support/forms.ts';
-import { captureScreen, captureWithText } from './captureScreen.ts';
+import { captureMenu, captureScreen, captureWithText } from './captureScreen.ts';
 import { createLongNameFixture } from './createLongNameFixture.ts';
 
 test('tab and settings of the Owner', async ({ seed, openPhone }) => {
@@ -36,8 +36,7 @@ test('tab of a Member', async ({ seed, openPhone }) => {
   await phone.openTab('Organization');
   await captureWithText(phone, '1 in progress', 'orgs/home-member');
 
-  await phone.getButton('Example Builders').click();
-  await captureWithText(phone, 'New organization…', 'orgs/switcher');
+  await captureMenu(phone, () => phone.getButton('Example Builders').click(), 'orgs/switcher');
 });
 
 test('without an organization', async ({ server, openPhone }) => {

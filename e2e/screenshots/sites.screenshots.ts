@@ -3,7 +3,7 @@ import { createOrgFixture, createSiteFixture } from '@tapsake/dev/testing/orgFix
 
 import { expect, test } from '../support/fixtures.ts';
 import { fillFields } from '../support/forms.ts';
-import { captureScreen, captureWithText } from './captureScreen.ts';
+import { captureMenu, captureScreen, captureWithText } from './captureScreen.ts';
 import { createLongNameFixture } from './createLongNameFixture.ts';
 import { disableAutoDismissal } from './disableAutoDismissal.ts';
 
@@ -13,9 +13,9 @@ test('sites', async ({ seed, openPhone }) => {
   await phone.getButton(/^Sites/).click();
   await captureWithText(phone, 'Van 2', 'sites/list');
 
-  await phone.getButton('Actions for Van 2').click();
-  await captureWithText(phone, 'Edit site', 'sites/menu');
+  await captureMenu(phone, () => phone.getButton('Actions for Van 2').click(), 'sites/menu');
 
+  await phone.getButton('Actions for Van 2').click();
   await phone.getButton('Edit site').click();
   await captureWithText(phone, 'Delete site', 'sites/form');
 
@@ -63,6 +63,9 @@ test('moving the items of a site with a long name', async ({ server, openPhone }
   await phone.page.getByRole('searchbox').fill('Welder');
   await captureWithText(phone, 'No results', 'sites/move-items-no-results');
 
-  await phone.getButton('Move 1 item to…').click();
-  await captureWithText(phone, 'New site…', 'sites/move-items-destination');
+  await captureMenu(
+    phone,
+    () => phone.getButton('Move 1 item to…').click(),
+    'sites/move-items-destination',
+  );
 });
