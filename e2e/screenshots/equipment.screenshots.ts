@@ -36,6 +36,10 @@ test('inspections, the record and its form', async ({ seed, openPhone }) => {
   await phone.getText(/^Not uploaded/).evaluate((text) => text.scrollIntoView({ block: 'center' }));
   await expect(phone.page.getByRole('alert')).toBeHidden();
   await captureScreen(phone.page, 'equipment/form-failed-save');
+
+  await phone.page.route('**/manuals', () => undefined);
+  await phone.getButton('Save').click();
+  await captureWithText(phone, /^Uploading/, 'equipment/form-pending');
 });
 
 test('the record after a scan', async ({ seed, openPhone }) => {

@@ -50,6 +50,11 @@ test('without an organization', async ({ server, openPhone }) => {
   await org.owner.client.post(`/api/orgs/${org.id}/invitations`, invitation);
   await phone.restartApp();
   await captureWithText(phone, 'Join Example Builders?', 'orgs/invitation-card');
+
+  await server.pool.query('UPDATE users SET email_verified_at = NULL WHERE id = $1', [user.id]);
+  await phone.restartApp();
+  await phone.openTab('Organization');
+  await captureWithText(phone, 'You have an invitation', 'orgs/invitation-unverified');
 });
 
 test('a new organization', async ({ server, openPhone }) => {
@@ -62,7 +67,7 @@ test('a new organization', async ({ server, openPhone }) => {
 
   await phone.getButton(/^Time zone/).click();
   await fillFields(phone, { Name: 'Acme Roofing', 'Time zone': 'lo' });
-  await captureWithText(phone, 'London', 'orgs/form');
+  await captureWithText(phone, 'Los Angeles', 'orgs/form');
 
   await phone.getButton('Create').click();
   await phone.getButton('Organization settings').click();

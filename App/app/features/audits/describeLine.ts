@@ -26,19 +26,20 @@ export function describeOrigin(audit: Audit, line: AuditLine): string | null {
 }
 
 /** The most likely location of a missing item. */
-function describeAbsence({ holderName, tagUid, lastScannedAt, category }: AuditLine): string {
+function describeAbsence({ holderName, tagUid, lastScannedAt }: AuditLine): string | null {
   if (holderName) return `Held by ${holderName}`;
   if (!tagUid) return 'No tag';
-  return lastScannedAt ? `Last scanned ${formatDay(lastScannedAt)}` : category;
+  return lastScannedAt ? `Last scanned ${formatDay(lastScannedAt)}` : null;
 }
 
-/** The detail line of a row. */
+/** The detail line of a row. It falls back to the category. */
 export function describeLine(audit: Audit, line: AuditLine): string {
-  return joinDetails(
+  const details = joinDetails(
     line.assetNumber ?? line.serialNumber,
     line.isLost && 'Marked lost',
     describeOrigin(audit, line) ??
       describePresence(audit, line, formatTimeOrDay) ??
       describeAbsence(line),
   );
+  return details || line.category;
 }

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { useApiMutation } from '@app/api/useApiMutation';
 import { AppButton } from '@app/components/AppButton';
@@ -46,7 +46,10 @@ export function ScanControls({ replica, missingCount, canFinish }: Props) {
   const { isScanning, feedback, startScanning, stopScanning, clearFeedback } =
     useAuditScanner(replica);
   const changeMutation = useLineChangeMutation(replica);
-  const finishMutation = useApiMutation({ mutationFn: () => replica.finishAudit() });
+  const finishMutation = useApiMutation({
+    mutationFn: () => replica.finishAudit(),
+    onSuccess: () => AccessibilityInfo.announceForAccessibility('Audit finished'),
+  });
   const mainButtonStyle = !hasLargeText && styles.mainButton;
   // With large text, two stacked buttons and the feedback card would cover the list.
   const isFinishVisible = canFinish && !(hasLargeText && isScanning);

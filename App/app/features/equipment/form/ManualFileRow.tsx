@@ -38,6 +38,7 @@ export function ManualFileRow({ file, isSaved, upload, onRemove }: Props) {
         <ListRow
           title={file.name}
           detail={renderDetail()}
+          isDetailExpanded
           leading={<IconTile icon="file-document" color="red" />}
         />
       </RemovableRow>
