@@ -22,6 +22,7 @@ test('a borrower without an account returns the item through the shared link', a
   await phone.getButton(/^Aunt Rosa/).click();
   await phone.getButton('Share loan link').click();
   const sharedText = (await phone.receiveShare()).content.toString();
+  await phone.getButton('Back').click();
   const page = await openBrowser(sharedText.slice(sharedText.indexOf('http')), {
     javaScriptEnabled: false,
   });
