@@ -174,6 +174,17 @@ if (Platform.OS === 'ios') {
     expect(await reconnection).toBe(false);
   });
 
+  test('accepts a tag that returns right after its reconnection timed out', async () => {
+    NfcManager.restartTechnologyRequestIOS
+      .mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 1500)))
+      .mockRejectedValue(new NfcError.Timeout());
+
+    const tagPromise = runSession((session) => reconnectFirstTag(session).then(session.waitForTag));
+    await jest.advanceTimersByTimeAsync(1500);
+
+    await expect(tagPromise).resolves.toMatchObject({ uid: FIRST_UID });
+  });
+
   test('skips a tag that stays in the field after its tap', async () => {
     for (const id of [FIRST_UID, FIRST_UID, SECOND_UID])
       NfcManager.getTag.mockResolvedValueOnce({ id });

@@ -58,7 +58,11 @@ export function openIosSession(prompt: string, onReleased: () => void): NfcSessi
 
   function reconnectTag(uid: string): Promise<boolean> {
     return new Promise((resolve) => {
-      const timer = setTimeout(() => resolve(false), REDETECTION_TIMEOUT_MS);
+      const timer = setTimeout(() => {
+        // The tag has left the field, so its next detection is a new tap.
+        previousUid = null;
+        resolve(false);
+      }, REDETECTION_TIMEOUT_MS);
       void detectUid()
         .catch(() => null)
         .then((detectedUid) => {
