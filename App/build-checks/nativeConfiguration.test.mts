@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { existsSync, globSync } from 'node:fs';
+import { existsSync, globSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { describe, test } from 'node:test';
 
@@ -91,6 +91,11 @@ describe('iOS', () => {
   const entitlementsPath = xcodeProject.getBuildProperty('CODE_SIGN_ENTITLEMENTS', 'Release');
   const entitlements = plist.parse(readAppFile(`ios/${entitlementsPath}`));
 
+  function readApiCategories(privacyManifestPath) {
+    const { NSPrivacyAccessedAPITypes } = plist.parse(readFileSync(privacyManifestPath, 'utf8'));
+    return NSPrivacyAccessedAPITypes.map((entry) => entry.NSPrivacyAccessedAPIType);
+  }
+
   test('references exactly the files in its source directory', () => {
     const referencedPaths = Object.values(xcodeProject.pbxFileReferenceSection())
       .map((reference) => `ios/${reference.path}`)
@@ -109,6 +114,18 @@ describe('iOS', () => {
     ];
 
     for (const prefix of prefixes) assert.ok(infoPlist[`${prefix}UsageDescription`], prefix);
+  });
+
+  test('declares the same required-reason API categories as its libraries', () => {
+    const libraryManifestPaths = Object.keys(
+      JSON.parse(readAppFile('package.json')).dependencies,
+    ).flatMap((name) => globSync(resolvePackagePath(name, '{apple,ios,React}/**/*.xcprivacy')));
+    const appManifestPath = path.join(APP_DIRECTORY, 'ios/Tapsake/PrivacyInfo.xcprivacy');
+
+    assert.deepEqual(
+      new Set(readApiCategories(appManifestPath)),
+      new Set(libraryManifestPaths.flatMap(readApiCategories)),
+    );
   });
 
   test('requests only the NFC format that the App Store accepts', () => {
