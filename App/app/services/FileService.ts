@@ -31,7 +31,7 @@ export interface FileService {
   pickDocument: (kind: 'pdf' | 'csv') => Promise<LocalFile | null>;
   /** Resolves for every HTTP status and rejects only when no response arrives. */
   uploadFile: (request: UploadRequest) => Promise<{ status: number; body: string }>;
-  /** Writes the response body to the cache directory. Rejects only when no response arrives. */
+  /** Rejects only for a network failure. `file` is in the cache directory only for status 2xx. */
   downloadFile: (request: DownloadRequest) => Promise<{ status: number; file: LocalFile }>;
   /** Prints `html` to a PDF in the cache directory. `fileName` includes the extension. */
   renderPdf: (request: {
