@@ -4,7 +4,7 @@ import {
   QueryClient,
   QueryClientProvider,
 } from '@tanstack/react-query';
-import { type ReactNode, useEffect, useState } from 'react';
+import { createContext, type ReactNode, useEffect, useReducer, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useServices } from '@app/services/ServicesContext';
@@ -16,6 +16,9 @@ export const QUERY_RETENTION_MS = 21 * 24 * 60 * 60_000;
 
 /** React Query polls a pending mutation without observers at this interval, so it must not be 0. */
 const MUTATION_GC_TIME_MS = 500;
+
+/** Invalidates every query after the next render, so that a screen that closes refetches nothing. */
+export const InvalidationContext = createContext<(() => void) | null>(null);
 
 function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -35,6 +38,11 @@ function createQueryClient(): QueryClient {
 export function QueryProvider({ children }: { children: ReactNode }) {
   const { network } = useServices();
   const [queryClient] = useState(createQueryClient);
+  const [invalidationCount, scheduleInvalidation] = useReducer((count: number) => count + 1, 0);
+
+  useEffect(() => {
+    if (invalidationCount > 0) void queryClient.invalidateQueries();
+  }, [queryClient, invalidationCount]);
 
   useEffect(() => network.subscribe((isOnline) => onlineManager.setOnline(isOnline)), [network]);
 
@@ -49,5 +57,9 @@ export function QueryProvider({ children }: { children: ReactNode }) {
   // Clearing cancels the cache's timers, which would outlive the provider.
   useEffect(() => () => queueMicrotask(() => queryClient.clear()), [queryClient]);
 
-  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+  return (
+    <QueryClientProvider client={queryClient}>
+      <InvalidationContext value={scheduleInvalidation}>{children}</InvalidationContext>
+    </QueryClientProvider>
+  );
 }

@@ -6,9 +6,11 @@ import {
 } from '@tanstack/react-query';
 import { useCallback, useId } from 'react';
 
+import { useRequiredContext } from '@app/hooks/useRequiredContext';
 import { useToast } from '@app/hooks/useToast';
 
 import { getErrorMessage } from './ApiError';
+import { InvalidationContext } from './QueryProvider';
 
 /**
  * A change on the server. Afterwards every query is refetched or marked stale, since a change or
@@ -18,13 +20,14 @@ export function useApiMutation<Result, Variables = void>(
   options: Omit<UseMutationOptions<Result, Error, Variables>, 'mutationKey' | 'onSettled'>,
 ) {
   const queryClient = useQueryClient();
+  const scheduleInvalidation = useRequiredContext(InvalidationContext, 'InvalidationContext');
   const showToast = useToast();
   const hookId = useId();
   const { mutate, ...mutation } = useMutation({
     onError: (error) => showToast({ tone: 'danger', title: getErrorMessage(error) }),
     ...options,
     mutationKey: [hookId],
-    onSettled: () => void queryClient.invalidateQueries(),
+    onSettled: () => scheduleInvalidation(),
   });
 
   // The second press of a double tap can arrive before `isPending` has disabled the button.

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
+import { useHasShortWindow } from '@app/hooks/useHasShortWindow';
 import type { Tone } from '@app/theme/colors';
 import { spacing } from '@app/theme/metrics';
 
@@ -9,9 +10,6 @@ import { AppText } from './AppText';
 import type { GlyphName } from './Glyph';
 import { ILLUSTRATIONS } from './illustrations';
 import { ToneIcon } from './ToneIcon';
-
-/** In a shorter window the picture and padding shrink, so that the action stays on screen. */
-const MIN_REGULAR_WINDOW_HEIGHT = 700;
 
 interface Props {
   /** Pass either `illustration` or `icon`. */
@@ -32,7 +30,7 @@ export function EmptyState({
   message,
   children,
 }: Props) {
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const isCompact = useHasShortWindow();
   const scale = isCompact ? 0.75 : 1;
   return (
     <View style={[styles.container, isCompact && styles.compact]}>

@@ -19,12 +19,10 @@ interface Props extends HeaderProps {
 
 export function ScreenLayout({ hasBanner = true, children, ...headerProps }: Props) {
   const banner = useContext(ScreenBannerContext);
-  // iOS draws a large title over the content, where it would cover the banner.
-  const isHeaderOverContent = Platform.OS === 'ios' && headerProps.hasLargeTitle;
   return (
     <>
       <PlatformHeader {...headerProps} />
-      {hasBanner && !isHeaderOverContent && banner}
+      {hasBanner && banner}
       {children}
     </>
   );

@@ -1,10 +1,18 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
-import { Keyboard, Platform, View } from 'react-native';
+import { Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Glyph } from '@app/components/Glyph';
 import { radii, spacing } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
+
+// The library fixes these two dimensions of Android's menu.
+const ROW_HEIGHT = 56;
+const TITLE_VERTICAL_PADDING = 40;
+
+const TITLE_LINE_HEIGHT = 20;
+/** The half row shows that a long menu scrolls. */
+const MAX_VISIBLE_ROW_COUNT = 7.5;
 
 export interface MenuOption {
   label: string;
@@ -24,9 +32,17 @@ export function useOptionMenu() {
   const { showActionSheetWithOptions } = useActionSheet();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  const titleHeight = TITLE_VERTICAL_PADDING + TITLE_LINE_HEIGHT * fontScale;
 
-  function renderIcon({ isSelected }: MenuOption) {
-    return isSelected ? <Glyph name="check" color={colors.primary} /> : <View />;
+  function renderIcon({ label, isSelected }: MenuOption) {
+    if (!isSelected) return <View />;
+    // The library's rows have no selected state, so TalkBack reads it from the check mark.
+    return (
+      <View accessible aria-label={`Selected: ${label}`}>
+        <Glyph name="check" color={colors.primary} />
+      </View>
+    );
   }
 
   return function showMenu(title: string, options: MenuOption[]) {
@@ -43,14 +59,14 @@ export function useOptionMenu() {
         destructiveColor: colors.error,
         cancelButtonTintColor: colors.primary,
         textStyle: { flexShrink: 1, color: colors.text },
-        titleTextStyle: { color: colors.textSecondary },
+        titleTextStyle: { lineHeight: TITLE_LINE_HEIGHT, color: colors.textSecondary },
         containerStyle: {
           backgroundColor: colors.surface,
           borderTopLeftRadius: radii.sheet,
           borderTopRightRadius: radii.sheet,
           paddingHorizontal: spacing.sm,
           paddingBottom: insets.bottom,
-          maxHeight: 520,
+          maxHeight: titleHeight + ROW_HEIGHT * MAX_VISIBLE_ROW_COUNT + insets.bottom,
         },
       },
       (index = options.length) => options[index]?.onPress(),

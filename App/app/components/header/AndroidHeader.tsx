@@ -37,7 +37,7 @@ export function AndroidHeader({
         )}
         <AppText
           role={title ? 'heading' : undefined}
-          variant={hasLargeTitle && isFirstInStack ? 'largeTitle' : 'sectionTitle'}
+          variant={hasLargeTitle ? 'largeTitle' : 'sectionTitle'}
           isCentered={Boolean(leftAction)}
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}

@@ -13,6 +13,7 @@ export interface HeaderAction {
 
 export interface HeaderProps {
   title: string;
+  /** Only for the root of a tab. Elsewhere iOS would draw it over the screen's banner. */
   hasLargeTitle?: boolean;
   search?: SearchFieldProps;
   /** Replaces the back button, as Cancel does in a modal. */

@@ -6,6 +6,7 @@ import { spacing, typography } from '@app/theme/metrics';
 
 import { AppButton } from '../AppButton';
 import { AppText } from '../AppText';
+import { UnderlyingContent } from './UnderlyingContent';
 
 interface Confirmation {
   title: string;
@@ -65,7 +66,13 @@ function AndroidDialog({
           </Dialog.Content>
         </ScrollView>
         <Dialog.Actions style={styles.actions}>
-          <AppButton label={cancelLabel} variant="text" isCompact onPress={() => resolve(false)} />
+          <AppButton
+            label={cancelLabel}
+            variant="text"
+            isCompact
+            onPress={() => resolve(false)}
+            style={styles.cancelButton}
+          />
           <AppButton
             label={confirmLabel}
             variant={isDestructive ? 'destructive' : 'tonal'}
@@ -93,7 +100,7 @@ export function ConfirmationProvider({ children }: { children: ReactNode }) {
 
   return (
     <ConfirmationContext value={requestConfirmation}>
-      {children}
+      <UnderlyingContent isCovered={openConfirmation !== null}>{children}</UnderlyingContent>
       {openConfirmation && <AndroidDialog {...openConfirmation} />}
     </ConfirmationContext>
   );
@@ -103,5 +110,7 @@ const styles = StyleSheet.create({
   dialog: { maxHeight: '90%' },
   texts: { flexGrow: 0 },
   title: { ...typography.sectionTitle, marginTop: 0 },
-  actions: { flexWrap: 'wrap', rowGap: spacing.sm },
+  // The reduced padding fits "Keep editing" and "Discard" on one line at a screen width of 320.
+  actions: { flexWrap: 'wrap', rowGap: spacing.sm, paddingLeft: spacing.sm },
+  cancelButton: { paddingHorizontal: spacing.sm },
 });

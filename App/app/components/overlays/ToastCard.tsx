@@ -7,6 +7,10 @@ import { AppText } from '../AppText';
 import { PressableArea } from '../PressableArea';
 import { ToneIcon } from '../ToneIcon';
 
+const MAX_LINE_COUNT = 3;
+/** An error ends with what to do next, so its title gets more lines. */
+const MAX_ERROR_LINE_COUNT = 8;
+
 const ICONS_BY_TONE = {
   success: 'check',
   danger: 'alert-circle',
@@ -39,11 +43,14 @@ export function ToastCard({ toast, onDismiss }: { toast: Toast; onDismiss: () =>
     >
       <ToneIcon icon={ICONS_BY_TONE[toast.tone]} tone={toast.tone} size={32} />
       <View style={styles.texts}>
-        <AppText variant="rowTitle" numberOfLines={toast.tone === 'success' ? 3 : undefined}>
+        <AppText
+          variant="rowTitle"
+          numberOfLines={toast.tone === 'danger' ? MAX_ERROR_LINE_COUNT : MAX_LINE_COUNT}
+        >
           {toast.title}
         </AppText>
         {toast.message !== undefined && (
-          <AppText variant="detail" color="textSecondary" numberOfLines={3}>
+          <AppText variant="detail" color="textSecondary" numberOfLines={MAX_LINE_COUNT}>
             {toast.message}
           </AppText>
         )}

@@ -72,7 +72,7 @@ test('Privacy saves "Share my contact details"', async () => {
   app.api.setResponse('PATCH', '/api/account', { schema: userSchema, body: buildUser() });
   await app.render({ route: { name: 'Privacy' } });
 
-  await fireEvent(await screen.findByLabelText('Share my contact details'), 'valueChange', true);
+  await fireEvent.press(await screen.findByLabelText('Share my contact details'));
 
   await waitForProfileChange({ shareContact: true });
 });

@@ -1,6 +1,7 @@
-import { type ReactNode, useMemo, useRef } from 'react';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
 
 import { useSession } from '@app/api/useSession';
+import { UnderlyingContent } from '@app/components/overlays/UnderlyingContent';
 
 import { CheckoutSheetContext, type CheckoutSheetHandle } from './hooks/useCheckoutSheet';
 import { CheckoutSheet } from './sheet/CheckoutSheet';
@@ -9,6 +10,7 @@ import { CheckoutSheet } from './sheet/CheckoutSheet';
 export function CheckoutSheetProvider({ children }: { children: ReactNode }) {
   const user = useSession().session?.user;
   const sheetRef = useRef<CheckoutSheetHandle>(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const handle = useMemo<CheckoutSheetHandle>(
     () => ({ openCheckoutSheet: (...args) => sheetRef.current?.openCheckoutSheet(...args) }),
     [],
@@ -16,8 +18,10 @@ export function CheckoutSheetProvider({ children }: { children: ReactNode }) {
 
   return (
     <CheckoutSheetContext value={handle}>
-      {children}
-      {user && <CheckoutSheet key={user.id} ref={sheetRef} user={user} />}
+      <UnderlyingContent isCovered={isSheetOpen}>{children}</UnderlyingContent>
+      {user && (
+        <CheckoutSheet key={user.id} ref={sheetRef} user={user} onOpenChange={setIsSheetOpen} />
+      )}
     </CheckoutSheetContext>
   );
 }

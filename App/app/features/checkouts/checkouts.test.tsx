@@ -93,6 +93,12 @@ describe('Checkout sheet', () => {
     expect(app.services.haptics.triggeredKinds.at(-1)).toBe('success');
   });
 
+  test('hides the screen under it from screen readers', async () => {
+    await checkOutDrill();
+
+    expect(screen.queryByRole('button', { name: 'Scan' })).toBeNull();
+  });
+
   test('announces a checkout', async () => {
     await checkOutDrill();
 

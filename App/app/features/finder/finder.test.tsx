@@ -50,7 +50,7 @@ async function sendAndGetRequest() {
 
 async function switchOnLocation(result) {
   app.services.location.result = result;
-  await fireEvent(screen.getByLabelText('Share my location'), 'valueChange', true);
+  await fireEvent.press(screen.getByLabelText('Share my location'));
 }
 
 beforeEach(() => {

@@ -1,8 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { itemPageSchema, itemSchema } from '@tapsake/data/items/schemas';
 
-import { buildItem, buildOrg } from '../../../testing/builders';
+import { getLocalTimeZone } from '@app/utils/formatDates';
+
+import { buildItem, buildOrg, buildUser } from '../../../testing/builders';
 import { buildErrorResponse, fillFields } from '../../../testing/forms';
 import {
   chooseMenuOption,
@@ -181,12 +184,48 @@ describe('Item Detail', () => {
     expect(await screen.findByText('Item deleted')).toBeVisible();
   });
 
+  test('refetches the list but not the item after a deletion', async () => {
+    const item = buildItem();
+    app.stubItems(item);
+    app.api.setResponse('DELETE', '/api/items/:id', { status: 204 });
+    // Saving another time zone at launch would also refetch the item.
+    const user = buildUser({ timeZone: getLocalTimeZone() });
+    await app.render({ user, route: { name: 'ItemDetail', params: { itemId: item.id } } });
+    await pressButton('Delete item');
+    app.stubItems();
+
+    await pressDialogButton('Delete');
+
+    expect(await screen.findByText('No items yet')).toBeVisible();
+    expect(app.api.getRequests('GET', `/api/items/${item.id}`)).toHaveLength(1);
+  });
+
   test('explains an item that no longer exists', async () => {
     await app.render({ route: { name: 'ItemDetail', params: { itemId: buildItem().id } } });
 
     expect(await screen.findByText('No longer available')).toBeVisible();
   });
 });
+
+if (Platform.OS === 'android') {
+  describe('TalkBack', () => {
+    test('does not reach the screen under a dialog', async () => {
+      await openItemScreen('ItemDetail');
+
+      await pressButton('Delete item');
+
+      expect(screen.getByText('Delete item', { includeHiddenElements: true })).not.toBeVisible();
+    });
+
+    test('reads the selected option of a menu', async () => {
+      await openItemList();
+
+      await pressButton('Status');
+
+      expect(screen.getByLabelText('Selected: Any status')).toBeOnTheScreen();
+    });
+  });
+}
 
 describe('Edit Item', () => {
   test('sends only the edited fields and closes', async () => {

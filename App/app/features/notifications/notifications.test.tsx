@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo, AppState, Platform } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 
 import {
   notificationPreferenceSchema,
@@ -10,11 +10,11 @@ import { THREAD_ID } from '@tapsake/dev/testing/chatBuilders';
 import { buildItem, TEST_USER_ID } from '../../../testing/builders';
 import { openThread } from '../../../testing/chatStubs';
 import { pressButton } from '../../../testing/interactions';
+import { setOnline } from '../../../testing/offlineStubs';
 import { setUpApp } from '../../../testing/setUpApp';
 
 const app = setUpApp();
 const PREFERENCES_PATH = '/api/notification-preferences';
-const SWITCH_VALUE_PROP = Platform.OS === 'ios' ? 'value' : 'on';
 
 describe('Notifications settings', () => {
   const preference = { category: 'lost', push: true, email: true };
@@ -31,21 +31,35 @@ describe('Notifications settings', () => {
     app.api.setResponse('PATCH', path, { schema: notificationPreferenceSchema, body: preference });
     const { emailSwitch } = await openSettings();
 
-    await fireEvent(emailSwitch, 'valueChange', false);
+    await fireEvent.press(emailSwitch);
 
     await waitFor(() =>
       expect(app.api.getRequests('PATCH', path)[0].body).toEqual({ email: false }),
     );
   });
 
+  test('gives a switch a target of 44 points', async () => {
+    const { emailSwitch } = await openSettings();
+
+    expect(emailSwitch).toHaveStyle({ minWidth: 44, minHeight: 44 });
+  });
+
+  test('shows the offline banner', async () => {
+    await openSettings();
+
+    await setOnline(app, false);
+
+    expect(await screen.findByText('Offline')).toBeVisible();
+  });
+
   test('restores a switch whose save fails', async () => {
     app.api.setResponse('PATCH', `${PREFERENCES_PATH}/lost`, 'networkError');
     const { emailSwitch } = await openSettings();
 
-    await fireEvent(emailSwitch, 'valueChange', false);
+    await fireEvent.press(emailSwitch);
 
     await screen.findByText(/This needs a connection/);
-    await waitFor(() => expect(emailSwitch).toHaveProp(SWITCH_VALUE_PROP, true));
+    await waitFor(() => expect(emailSwitch).toBeChecked());
   });
 
   test('leads to the system settings when the permission is denied', async () => {
@@ -65,7 +79,7 @@ describe('Notifications settings', () => {
     await pressButton('Allow notifications');
 
     await screen.findByText('Notifications are blocked');
-    expect(emailSwitch).toHaveProp(SWITCH_VALUE_PROP, true);
+    expect(emailSwitch).toBeChecked();
     expect(app.api.getRequests('PATCH', `${PREFERENCES_PATH}/lost`)).toEqual([]);
   });
 });

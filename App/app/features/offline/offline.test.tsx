@@ -180,3 +180,15 @@ test('deletes the cache of an organization when the membership ends', async () =
   await waitFor(() => expect(getStoredText()).not.toContain(org.id));
   expect(getStoredText()).toContain(backpack.id);
 });
+
+test('deletes the cached items of a removed member after the first 404', async () => {
+  await renderWithCache(app, drill);
+  await waitForStoredOrgs();
+  stubItemChanges(app);
+  app.api.setResponse('GET', '/api/items', buildErrorResponse('NOT_FOUND'));
+
+  await pressButton('Personal');
+  await chooseMenuOption(org.name);
+
+  await waitFor(() => expect(listStoredKeys(app, /\.item\./)).toEqual([]));
+});

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ModalSheet } from '@app/components/overlays/ModalSheet';
+import { UnderlyingContent } from '@app/components/overlays/UnderlyingContent';
 
 import { type LinkDefaults, ScanSheetContext } from './hooks/useScanSheet';
 import { useTagDispatch } from './hooks/useTagDispatch';
@@ -25,7 +26,7 @@ export function ScanSheetProvider({ children }: { children: ReactNode }) {
 
   return (
     <ScanSheetContext value={{ startScan, runScanTask }}>
-      {children}
+      <UnderlyingContent isCovered={isOpen}>{children}</UnderlyingContent>
       <ModalSheet isOpen={isOpen} onClose={closeSheet}>
         {state && <ScanSheetContent state={state} onClose={closeSheet} />}
       </ModalSheet>

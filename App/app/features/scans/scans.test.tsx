@@ -52,6 +52,13 @@ describe('the scan sheet', () => {
     );
   });
 
+  test('hides the screen under it from screen readers', async () => {
+    await startScan();
+    await screen.findByText('Ready to scan');
+
+    expect(screen.queryByRole('button', { name: 'Scan' })).toBeNull();
+  });
+
   test('announces its result to screen readers', async () => {
     await startScan();
 

@@ -13,7 +13,7 @@ import { VerifyEmailCard } from '../components/VerifyEmailCard';
 export function AccountDetailScreen({ navigation }: ScreenProps<'AccountDetail'>) {
   const user = useCurrentUser();
   return (
-    <ScreenLayout title="Account" hasLargeTitle>
+    <ScreenLayout title="Account">
       <ScrollContent>
         {!user.isEmailVerified && <VerifyEmailCard />}
         <ListSection label="Profile" footer="Reminders follow this phone’s time zone.">

@@ -11,7 +11,7 @@ import { ShareContactSection } from '../components/ShareContactSection';
 export function PrivacyScreen() {
   const { links, serverUrl } = useServices();
   return (
-    <ScreenLayout title="Privacy" hasLargeTitle>
+    <ScreenLayout title="Privacy">
       <ScrollContent>
         <ShareContactSection />
         <ListSection title="What Tapsake stores" leadingWidth={MENU_TILE_SIZE}>

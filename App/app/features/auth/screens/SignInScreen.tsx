@@ -1,10 +1,11 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useSession } from '@app/api/useSession';
 import { BrandMark } from '@app/components/BrandMark';
 import { NoticeCard } from '@app/components/NoticeCard';
+import { useHasShortWindow } from '@app/hooks/useHasShortWindow';
 import { ROW_MIN_HEIGHT, spacing } from '@app/theme/metrics';
 
 import { FinderEntrySection } from '../components/FinderEntrySection';
@@ -13,11 +14,10 @@ import { SignInForm } from '../components/SignInForm';
 
 /** Keeps the button under the password field above the keyboard. */
 const KEYBOARD_OFFSET = ROW_MIN_HEIGHT + spacing.xl * 2;
-const MIN_REGULAR_SCREEN_HEIGHT = 700;
 
 export function SignInScreen() {
   const { isSessionRevoked } = useSession();
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_SCREEN_HEIGHT;
+  const isCompact = useHasShortWindow();
   return (
     <SafeAreaView style={styles.screen}>
       <KeyboardAwareScrollView

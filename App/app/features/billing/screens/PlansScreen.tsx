@@ -6,7 +6,7 @@ import { PlanPicker } from '../components/PlanPicker';
 
 export function PlansScreen({ navigation }: ScreenProps<'Plans'>) {
   return (
-    <ScreenLayout title="Plans" hasLargeTitle>
+    <ScreenLayout title="Plans">
       <PlanPicker
         footer={<CancelSubscriptionButton />}
         onApprovalCreated={(approval) =>

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { type Ref, useImperativeHandle } from 'react';
+import { type Ref, useEffect, useImperativeHandle } from 'react';
 
 import type { User } from '@tapsake/data/account/schemas';
 
@@ -11,7 +11,13 @@ import type { CheckoutSheetHandle } from '../hooks/useCheckoutSheet';
 import { CheckoutSheetContent } from './CheckoutSheetContent';
 import { useSheetState } from './useSheetState';
 
-export function CheckoutSheet({ ref, user }: { ref: Ref<CheckoutSheetHandle>; user: User }) {
+interface Props {
+  ref: Ref<CheckoutSheetHandle>;
+  user: User;
+  onOpenChange: (isOpen: boolean) => void;
+}
+
+export function CheckoutSheet({ ref, user, onOpenChange }: Props) {
   const queryClient = useQueryClient();
   const showToast = useToast();
   const { isOpen, content, openSheet, changeHolder, reloadItem, closeSheet } = useSheetState(
@@ -24,6 +30,12 @@ export function CheckoutSheet({ ref, user }: { ref: Ref<CheckoutSheetHandle>; us
       }),
   );
   useImperativeHandle(ref, () => ({ openCheckoutSheet: (...args) => void openSheet(...args) }));
+
+  useEffect(() => {
+    if (!isOpen) return;
+    onOpenChange(true);
+    return () => onOpenChange(false);
+  }, [isOpen, onOpenChange]);
 
   function handleClose() {
     closeSheet();

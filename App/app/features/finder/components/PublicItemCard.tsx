@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { PublicItem } from '@tapsake/data/finder/schemas';
-import { describePublicStatus, hasLongName } from '@tapsake/data/finder/wording';
+import { describePublicStatus } from '@tapsake/data/finder/wording';
 
 import { AppText } from '@app/components/AppText';
 import { SurfaceCard } from '@app/components/SurfaceCard';
 import { ItemStatusChip } from '@app/features/items/components/ItemStatusChip';
+import { getNameVariant } from '@app/features/items/getNameVariant';
 import { radii, spacing } from '@app/theme/metrics';
 import { useTheme } from '@app/theme/useTheme';
 
@@ -36,11 +37,7 @@ export function PublicItemCard({ item }: { item: PublicItem }) {
       <View style={styles.details}>
         <View>
           <View style={styles.titleRow}>
-            <AppText
-              role="heading"
-              variant={hasLongName(item) ? 'sectionTitle' : 'title'}
-              style={styles.title}
-            >
+            <AppText role="heading" variant={getNameVariant(name)} style={styles.title}>
               {name}
             </AppText>
             {isLost && <ItemStatusChip status="lost" />}

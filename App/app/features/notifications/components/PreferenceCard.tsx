@@ -74,7 +74,7 @@ export function PreferenceCard({ preference }: { preference: NotificationPrefere
 }
 
 const styles = StyleSheet.create({
-  channels: { flexDirection: 'row', minHeight: 54, paddingVertical: spacing.md },
+  channels: { flexDirection: 'row', minHeight: 54 },
   channel: {
     flex: 1,
     flexDirection: 'row',
@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingHorizontal: spacing.lg,
   },
-  divider: { width: StyleSheet.hairlineWidth },
+  divider: { width: StyleSheet.hairlineWidth, marginVertical: spacing.md },
 });

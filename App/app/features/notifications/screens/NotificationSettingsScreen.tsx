@@ -26,7 +26,7 @@ export function NotificationSettingsScreen() {
   const preferences = preferencesQuery.data;
 
   return (
-    <ScreenLayout title="Notifications" hasLargeTitle>
+    <ScreenLayout title="Notifications">
       <ScrollContent>
         <PermissionCard />
         {preferences ? (

@@ -1,8 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
+import { type Query, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import type { ItemChanges, ItemChangesRequest } from '@tapsake/data/offline/schemas';
 
+import { hasErrorCode } from '@app/api/ApiError';
+import { isItemQueryKey } from '@app/features/items/itemQueryData';
 import { useServices } from '@app/services/ServicesContext';
 
 import { resetPersistedQueries } from '../cache/persistQueries';
@@ -18,6 +20,7 @@ const SYNC_INTERVAL_MS = 60_000;
 export function useItemSync(userId: string): void {
   const { api, itemCache } = useOfflineStore();
   const { files, storage } = useServices();
+  const queryClient = useQueryClient();
 
   useEffect(() => {
     itemCache.setWritable(true);
@@ -25,7 +28,7 @@ export function useItemSync(userId: string): void {
     return () => itemCache.setWritable(false);
   }, [itemCache]);
 
-  useQuery({
+  const { refetch: syncItems } = useQuery({
     queryKey: [PATH, userId],
     async queryFn({ client, signal }) {
       await itemCache.loadItems();
@@ -47,4 +50,16 @@ export function useItemSync(userId: string): void {
     refetchInterval: SYNC_INTERVAL_MS,
     notifyOnChangeProps: [],
   });
+
+  // A 404 for an item or a list can mean that a membership has ended.
+  useEffect(
+    () =>
+      queryClient.getQueryCache().subscribe((event) => {
+        if (event.type !== 'updated' || event.action.type !== 'error') return;
+        const { queryKey, state } = event.query as Query;
+        if (isItemQueryKey(queryKey) && hasErrorCode(state.error, 'NOT_FOUND'))
+          void syncItems({ cancelRefetch: false });
+      }),
+    [queryClient, syncItems],
+  );
 }
