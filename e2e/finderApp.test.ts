@@ -65,7 +65,7 @@ test('lists the newest message after going back from a thread', async ({ server,
   await phone.getButton(/On my way/).click();
   await getComposer(phone).fill('See you');
   await phone.getButton('Send').click();
-  await expect.poll(async () => (await fetchInbox(owner)).threads[0].lastSequence).toBe(3);
+  await expect.poll(async () => (await fetchInbox(owner)).threads[0].lastMessage.sequence).toBe(3);
   await phone.getButton('Back').click();
 
   await expect(phone.getButton(/Green backpack.*See you/)).toBeVisible();

@@ -1,5 +1,10 @@
 import { PAGE_SIZE } from '@tapsake/data/limits';
-import { fetchInbox, fetchThread, postMessage } from '@tapsake/dev/testing/chatFixtures';
+import {
+  fetchInbox,
+  fetchMessages,
+  fetchThread,
+  postMessage,
+} from '@tapsake/dev/testing/chatFixtures';
 import { createImageFixture } from '@tapsake/dev/testing/fileFixtures';
 import { createLostItemFixture } from '@tapsake/dev/testing/finderFixtures';
 
@@ -58,7 +63,8 @@ test('sends no pin when location is denied', async ({ server, openBrowser }) => 
   await sendWebMessage(page, 'Found at café');
 
   await expect(page.getByRole('log')).toBeVisible();
-  expect((await fetchInbox(owner)).threads[0].lastMessage.pin).toBeNull();
+  const [thread] = (await fetchInbox(owner)).threads;
+  expect(await fetchMessages(owner, thread.id)).toMatchObject([{ pin: null }]);
 });
 
 test('removes a field’s error when the field is edited', async ({ server, openBrowser }) => {

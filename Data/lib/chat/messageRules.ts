@@ -1,16 +1,16 @@
-import type { Message, Thread, ThreadSide } from './schemas.ts';
+import type { MessagePreview, Thread, ThreadSide, ThreadSummary } from './schemas.ts';
 
 export function getOppositeSide(side: ThreadSide): ThreadSide {
   return side === 'owner' ? 'other' : 'owner';
 }
 
 /** Whether the recipient of `message` has read it. */
-export function isMessageRead(thread: Thread, message: Message): boolean {
+export function isMessageRead(thread: ThreadSummary, message: MessagePreview): boolean {
   return message.sequence <= thread.readSequences[getOppositeSide(message.side)];
 }
 
 /** The text that represents a message in a list row or a notification. */
-export function describeMessage({ body, attachment }: Message): string {
+export function describeMessage({ body, attachment }: MessagePreview): string {
   if (body) return body;
   if (!attachment) return 'Shared location';
   return attachment.mimeType === 'application/pdf' ? attachment.name : 'Photo';

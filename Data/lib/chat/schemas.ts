@@ -45,6 +45,15 @@ export const messageSchema = z.object({
 });
 export type Message = z.infer<typeof messageSchema>;
 
+/** What a list row shows of a message. */
+export const messagePreviewSchema = messageSchema.pick({
+  sequence: true,
+  side: true,
+  body: true,
+  attachment: true,
+});
+export type MessagePreview = z.infer<typeof messagePreviewSchema>;
+
 const threadLoanSchema = z.object({
   id: idSchema,
   dueAt: calendarDateSchema,
@@ -53,18 +62,12 @@ const threadLoanSchema = z.object({
   returnedAt: timestampSchema.nullable(),
 });
 
-/** A thread as one caller sees it. */
-export const threadSchema = z.object({
+/** A thread as one caller sees it in a list. */
+const threadSummarySchema = z.object({
   id: idSchema,
-  /** The socket channel: the `threadId` of this thread's events. */
-  chatSid: idSchema,
   kind: z.enum(['found', 'loan', 'support']),
   /** The caller's side. Null for staff who review a reported thread. */
   side: threadSideSchema.nullable(),
-  /** These three ids are null unless the caller is on the owner side. */
-  itemId: idSchema.nullable(),
-  ownerId: idSchema.nullable(),
-  otherUserId: idSchema.nullable(),
   /** The item's name, or the topic of a support thread. */
   subject: z.string(),
   counterpartName: z.string(),
@@ -74,15 +77,25 @@ export const threadSchema = z.object({
     .nullable(),
   loan: threadLoanSchema.nullable(),
   blocked: z.boolean(),
-  blockedBy: z.array(threadSideSchema),
   isClosed: z.boolean(),
   /** The last message that each side has read. */
   readSequences: z.record(threadSideSchema, sequenceSchema),
   unreadCount: z.int(),
-  lastSequence: sequenceSchema,
-  lastMessage: messageSchema.nullable(),
+  lastMessage: messagePreviewSchema.nullable(),
   /** The creation time while the thread has no message. */
   lastMessageAt: timestampSchema,
+});
+export type ThreadSummary = z.infer<typeof threadSummarySchema>;
+
+export const threadSchema = threadSummarySchema.extend({
+  /** The socket channel: the `threadId` of this thread's events. */
+  chatSid: idSchema,
+  /** These three ids are null unless the caller is on the owner side. */
+  itemId: idSchema.nullable(),
+  ownerId: idSchema.nullable(),
+  otherUserId: idSchema.nullable(),
+  blockedBy: z.array(threadSideSchema),
+  lastSequence: sequenceSchema,
 });
 export type Thread = z.infer<typeof threadSchema>;
 
@@ -90,7 +103,7 @@ export const threadListQuerySchema = pageQuerySchema.extend({ itemId: idSchema.o
 export type ThreadListQuery = z.infer<typeof threadListQuerySchema>;
 
 export const threadPageSchema = z.object({
-  threads: z.array(threadSchema),
+  threads: z.array(threadSummarySchema),
   nextCursor: nextCursorSchema,
 });
 export type ThreadPage = z.infer<typeof threadPageSchema>;

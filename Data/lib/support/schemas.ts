@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { planSchema } from '../billing/planRules.ts';
 import {
   messageBodySchema,
-  messageSchema,
+  messagePreviewSchema,
   sequenceSchema,
   threadSchema,
   threadSideSchema,
@@ -41,7 +41,7 @@ const supportQueueEntrySchema = z.object({
   requesterName: z.string(),
   /** `free` while a paid plan is lapsed. */
   plan: planSchema,
-  lastMessage: messageSchema,
+  lastMessage: messagePreviewSchema,
   /** The time of the oldest unanswered message. */
   awaitingReplySince: timestampSchema,
   replyDueAt: timestampSchema,

@@ -1,11 +1,11 @@
 import { describeMessage } from '@tapsake/data/chat/messageRules';
-import type { Message, Thread } from '@tapsake/data/chat/schemas';
+import type { MessagePreview, ThreadSummary } from '@tapsake/data/chat/schemas';
 
 import { ITEM_STATUS_STYLES } from '@app/features/items/components/ItemStatusChip';
 import type { Tone } from '@app/theme/colors';
 
 /** The state of the conversation, or the unresolved state of the item that it is about. */
-export function getThreadStatus(thread: Thread): { label: string; tone: Tone } | null {
+export function getThreadStatus(thread: ThreadSummary): { label: string; tone: Tone } | null {
   if (thread.isClosed) return { label: 'Closed', tone: 'neutral' };
   if (thread.blocked) return { label: 'Blocked', tone: 'neutral' };
   if (thread.loan?.returnedAt) return null;
@@ -14,6 +14,6 @@ export function getThreadStatus(thread: Thread): { label: string; tone: Tone } |
 }
 
 /** The text of `message` without line breaks, for a list row. */
-export function formatMessagePreview(message: Message): string {
+export function formatMessagePreview(message: MessagePreview): string {
   return describeMessage(message).replace(/\s+/g, ' ');
 }

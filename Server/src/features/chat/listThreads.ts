@@ -1,7 +1,7 @@
 import type {
-  Thread,
   ThreadListQuery,
   ThreadPage,
+  ThreadSummary,
   UnreadSummary,
 } from '@tapsake/data/chat/schemas';
 
@@ -15,7 +15,7 @@ import {
 import { type Database, queryOneRow, queryRows } from '../../database/query.ts';
 import { CALLER_SIDE_JOIN_SQL, MANAGED_ORG_IDS_SQL, TOKEN_THREAD_IDS_SQL } from './access.ts';
 import { type ChatCaller, getCallerValues } from './caller.ts';
-import { SELECT_THREADS_SQL, UNREAD_COUNT_SQL } from './threadColumns.ts';
+import { SELECT_THREAD_SUMMARIES_SQL, UNREAD_COUNT_SQL } from './threadColumns.ts';
 
 const AFTER_CURSOR_SQL = '(threads.last_message_at, threads.id) < ($4, $5)';
 const ORDER_SQL = 'ORDER BY threads.last_message_at DESC, threads.id DESC';
@@ -33,10 +33,10 @@ const INBOX_SQL = `
     UNION ${buildInboxPageSql(`id = ANY (ARRAY(${TOKEN_THREAD_IDS_SQL}))`)}
     UNION SELECT org_threads.* FROM (${MANAGED_ORG_IDS_SQL}) AS managed,
                  LATERAL ${buildInboxPageSql('org_id = managed.org_id')} AS org_threads)
-  ${SELECT_THREADS_SQL} ${ORDER_SQL} LIMIT ${PAGE_QUERY_LIMIT}`;
+  ${SELECT_THREAD_SUMMARIES_SQL} ${ORDER_SQL} LIMIT ${PAGE_QUERY_LIMIT}`;
 
 const ITEM_THREADS_SQL = `
-  ${SELECT_THREADS_SQL}
+  ${SELECT_THREAD_SUMMARIES_SQL}
   WHERE threads.item_id = $6 AND caller.side IS NOT NULL AND ${AFTER_CURSOR_SQL}
   ${ORDER_SQL} LIMIT ${PAGE_QUERY_LIMIT}`;
 
@@ -63,8 +63,8 @@ export async function listThreads(
     ...decodeNewestFirstCursor(cursor),
   ];
   const threads = itemId
-    ? await queryRows<Thread>(pool, ITEM_THREADS_SQL, [...values, itemId])
-    : await queryRows<Thread>(pool, INBOX_SQL, values);
+    ? await queryRows<ThreadSummary>(pool, ITEM_THREADS_SQL, [...values, itemId])
+    : await queryRows<ThreadSummary>(pool, INBOX_SQL, values);
   const { rows, nextCursor } = buildPage(threads, (thread) => [thread.lastMessageAt, thread.id]);
   return { threads: rows, nextCursor };
 }

@@ -19,13 +19,17 @@ const ATTACHMENT_SQL = `
     'thumbnailUrl', CASE WHEN width IS NOT NULL THEN ${ATTACHMENT_URL_SQL} || '/thumbnail' END)
   FROM files WHERE files.id = messages.attachment_file_id`;
 
+/** Selects a `MessagePreview` from `messages`. */
+export const MESSAGE_PREVIEW_COLUMNS = `
+  messages.sequence, messages.side, messages.body,
+  CASE WHEN attachment_file_id IS NOT NULL THEN (${ATTACHMENT_SQL}) END AS attachment`;
+
 /** Selects a `Message` from `messages`. */
 export const MESSAGE_COLUMNS = `
-  messages.id, messages.thread_id AS "threadId", messages.sequence, messages.side, messages.body,
+  ${MESSAGE_PREVIEW_COLUMNS}, messages.id, messages.thread_id AS "threadId",
   messages.created_at AS "createdAt",
   CASE WHEN lat IS NOT NULL
-       THEN json_build_object('lat', lat, 'lng', lng, 'accuracyM', accuracy_m) END AS pin,
-  CASE WHEN attachment_file_id IS NOT NULL THEN (${ATTACHMENT_SQL}) END AS attachment`;
+       THEN json_build_object('lat', lat, 'lng', lng, 'accuracyM', accuracy_m) END AS pin`;
 
 export interface NewMessage extends MessageDraft {
   attachmentFileId?: string;

@@ -1,7 +1,7 @@
 import { DELETED_USER_NAME } from '@tapsake/data/fields';
 
 import { CALLER_SIDE_JOIN_SQL } from './access.ts';
-import { MESSAGE_COLUMNS } from './messageQueries.ts';
+import { MESSAGE_PREVIEW_COLUMNS } from './messageQueries.ts';
 
 /** The name under which the other side of a row of `threads` knows the owner side. */
 export const OWNER_NAME_SQL = `
@@ -40,26 +40,33 @@ const LOAN_SQL = `
   FROM loans WHERE item_id = threads.item_id AND thread_id = threads.id`;
 
 export const LAST_MESSAGE_SQL = `
-  SELECT to_json(message) FROM (
-    SELECT ${MESSAGE_COLUMNS} FROM messages
+  SELECT to_json(preview) FROM (
+    SELECT ${MESSAGE_PREVIEW_COLUMNS} FROM messages
     WHERE thread_id = threads.id AND sequence = threads.last_sequence
-  ) AS message`;
+  ) AS preview`;
 
-/** Selects a `Thread` from `threads`. $1 and $2 are the caller's values; $3 is the current time. */
+const THREAD_SUMMARY_COLUMNS = `
+  threads.id, threads.kind, caller.side, coalesce(items.name, threads.subject) AS subject,
+  CASE WHEN caller.side = 'other' THEN ${OWNER_NAME_SQL}
+       ELSE ${OTHER_NAME_SQL} END AS "counterpartName",
+  CASE WHEN items.id IS NOT NULL THEN ${ITEM_SQL} END AS item,
+  CASE WHEN threads.kind = 'loan' THEN (${LOAN_SQL}) END AS loan,
+  blocked_by <> '{}' AS blocked, closed_at IS NOT NULL AS "isClosed",
+  json_build_object('owner', owner_read_sequence, 'other', other_read_sequence) AS "readSequences",
+  ${UNREAD_COUNT_SQL} AS "unreadCount",
+  (${LAST_MESSAGE_SQL}) AS "lastMessage", last_message_at AS "lastMessageAt"`;
+
+const FROM_THREADS_SQL = `
+  FROM threads ${CALLER_SIDE_JOIN_SQL} LEFT JOIN items ON items.id = threads.item_id`;
+
+// In these statements, $1 and $2 are the caller's values and $3 is the current time.
+
+export const SELECT_THREAD_SUMMARIES_SQL = `SELECT ${THREAD_SUMMARY_COLUMNS} ${FROM_THREADS_SQL}`;
+
 export const SELECT_THREADS_SQL = `
-  SELECT threads.id, threads.id AS "chatSid", threads.kind, caller.side,
+  SELECT ${THREAD_SUMMARY_COLUMNS}, threads.id AS "chatSid",
          CASE WHEN caller.side = 'owner' THEN threads.item_id END AS "itemId",
          CASE WHEN caller.side = 'owner' THEN threads.owner_id END AS "ownerId",
          CASE WHEN caller.side = 'owner' THEN threads.other_user_id END AS "otherUserId",
-         coalesce(items.name, threads.subject) AS subject,
-         CASE WHEN caller.side = 'other' THEN ${OWNER_NAME_SQL}
-              ELSE ${OTHER_NAME_SQL} END AS "counterpartName",
-         CASE WHEN items.id IS NOT NULL THEN ${ITEM_SQL} END AS item,
-         CASE WHEN threads.kind = 'loan' THEN (${LOAN_SQL}) END AS loan,
-         blocked_by <> '{}' AS blocked, blocked_by AS "blockedBy",
-         closed_at IS NOT NULL AS "isClosed",
-         json_build_object('owner', owner_read_sequence, 'other', other_read_sequence)
-           AS "readSequences",
-         ${UNREAD_COUNT_SQL} AS "unreadCount", last_sequence AS "lastSequence",
-         (${LAST_MESSAGE_SQL}) AS "lastMessage", last_message_at AS "lastMessageAt"
-  FROM threads ${CALLER_SIDE_JOIN_SQL} LEFT JOIN items ON items.id = threads.item_id`;
+         blocked_by AS "blockedBy", last_sequence AS "lastSequence"
+  ${FROM_THREADS_SQL}`;

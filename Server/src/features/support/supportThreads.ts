@@ -1,6 +1,6 @@
 import type { PoolClient } from 'pg';
 
-import type { Thread, ThreadPage } from '@tapsake/data/chat/schemas';
+import type { Thread, ThreadPage, ThreadSummary } from '@tapsake/data/chat/schemas';
 import { buildTargetUrl } from '@tapsake/data/notifications/targetUrl';
 import { SUPPORT_TOPIC_NAMES, type SupportRequest } from '@tapsake/data/support/schemas';
 
@@ -13,7 +13,7 @@ import { RequestError } from '../../http/RequestError.ts';
 import type { SessionUser } from '../auth/queries.ts';
 import { getCallerValues } from '../chat/caller.ts';
 import { appendMessage } from '../chat/sendMessage.ts';
-import { SELECT_THREADS_SQL } from '../chat/threadColumns.ts';
+import { SELECT_THREAD_SUMMARIES_SQL, SELECT_THREADS_SQL } from '../chat/threadColumns.ts';
 import { createThread } from '../chat/threadLifecycle.ts';
 import type { EmailMessage } from '../notifications/email/EmailMessage.ts';
 import { enqueueEmail } from '../notifications/enqueueEmail.ts';
@@ -24,8 +24,7 @@ export const SUPPORT_THREAD_RATE_LIMIT: RateLimit = {
   windowSeconds: 3_600,
 };
 
-const OWN_SUPPORT_THREADS_SQL = `
-  ${SELECT_THREADS_SQL} WHERE threads.kind = 'support' AND threads.owner_id = $1`;
+const IS_OWN_SUPPORT_THREAD_SQL = `threads.kind = 'support' AND threads.owner_id = $1`;
 
 async function emailStaff(transaction: PoolClient, message: Omit<EmailMessage, 'to' | 'footer'>) {
   const staffUsers = await queryRows<{ email: string }>(
@@ -70,7 +69,7 @@ export async function startSupportThread(
 
     const thread = await queryOptionalRow<Thread>(
       transaction,
-      `${OWN_SUPPORT_THREADS_SQL} AND threads.id = $4`,
+      `${SELECT_THREADS_SQL} WHERE ${IS_OWN_SUPPORT_THREAD_SQL} AND threads.id = $4`,
       [...getCallerValues(caller), now, id],
     );
     if (!thread) throw new RequestError('ID_ALREADY_USED');
@@ -84,9 +83,10 @@ export async function listSupportThreads(
   userId: string,
   cursor: string | undefined,
 ): Promise<ThreadPage> {
-  const threads = await queryRows<Thread>(
+  const threads = await queryRows<ThreadSummary>(
     pool,
-    `${OWN_SUPPORT_THREADS_SQL} AND (threads.last_message_at, threads.id) < ($4, $5)
+    `${SELECT_THREAD_SUMMARIES_SQL}
+     WHERE ${IS_OWN_SUPPORT_THREAD_SQL} AND (threads.last_message_at, threads.id) < ($4, $5)
      ORDER BY threads.last_message_at DESC, threads.id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
     [...getCallerValues({ userId }), clock.getCurrentTime(), ...decodeNewestFirstCursor(cursor)],
   );

@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { isMessageRead } from '@tapsake/data/chat/messageRules';
-import type { Thread } from '@tapsake/data/chat/schemas';
+import type { ThreadSummary } from '@tapsake/data/chat/schemas';
 
 import { AppText } from '@app/components/AppText';
 import { CountBadge } from '@app/components/CountBadge';
@@ -22,7 +22,7 @@ import { ThreadThumbnail } from './ThreadThumbnail';
 const MIN_WIDTH_FOR_TITLE_CHIP = 360;
 
 interface Props {
-  thread: Thread;
+  thread: ThreadSummary;
   finderToken?: string;
 }
 
