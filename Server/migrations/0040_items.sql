@@ -58,9 +58,10 @@ CREATE INDEX ON items (holder_user_id, site_id, sort_name, id) WHERE holder_user
 CREATE INDEX ON items (org_id, has_tag);
 CREATE INDEX ON items (photo_file_id) WHERE photo_file_id IS NOT NULL;
 
+-- STRICT rejects an unknown site, which the foreign key would not check while site_kind is null.
 CREATE FUNCTION set_item_site_kind() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  SELECT kind INTO NEW.site_kind FROM sites WHERE id = NEW.site_id;
+  SELECT kind INTO STRICT NEW.site_kind FROM sites WHERE id = NEW.site_id;
   RETURN NEW;
 END $$;
 
@@ -70,8 +71,11 @@ CREATE TRIGGER set_site_kind BEFORE INSERT ON items
 
 CREATE FUNCTION update_item_site_kind() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
-  new_kind text := (SELECT kind FROM sites WHERE id = NEW.site_id);
+  new_kind text;
 BEGIN
+  IF NEW.site_id IS NOT NULL THEN
+    SELECT kind INTO STRICT new_kind FROM sites WHERE id = NEW.site_id;
+  END IF;
   UPDATE items SET site_kind = new_kind WHERE id = NEW.id AND site_kind IS DISTINCT FROM new_kind;
   RETURN NULL;
 END $$;

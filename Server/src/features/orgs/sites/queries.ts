@@ -57,6 +57,12 @@ export async function updateSiteFields(
   database: Database,
   { id, name, kind }: Site,
 ): Promise<void> {
+  // A new kind cascades to the items. Locking them first, as an item edit does, avoids a deadlock.
+  await executeStatement(
+    database,
+    'SELECT FROM items WHERE site_id = $1 AND site_kind <> $2 ORDER BY id FOR NO KEY UPDATE',
+    [id, kind],
+  );
   const sql = 'UPDATE sites SET name = $2, kind = $3 WHERE id = $1';
   await executeStatement(database, sql, [id, name, kind]);
 }

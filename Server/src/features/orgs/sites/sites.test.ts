@@ -5,6 +5,7 @@ import { test } from 'node:test';
 import { PAGE_SIZE } from '@tapsake/data/limits';
 import { sitePageSchema } from '@tapsake/data/orgs/schemas';
 import { createItemFixture, fetchItem } from '@tapsake/dev/testing/itemFixtures';
+import { acquireLock, waitForBlockedStatements } from '@tapsake/dev/testing/lockHelpers';
 import {
   createMemberFixture,
   createOrgFixture,
@@ -62,6 +63,29 @@ test('renames a site to another case of its own name', async () => {
   await org.owner.client.patch(`/api/orgs/${org.id}/sites/${site.id}`, { name: 'Yard' });
 
   assert.partialDeepStrictEqual(await listSites(org), [{ ...site, name: 'Yard' }]);
+});
+
+test('locks the items before the site when its kind changes', async () => {
+  const org = await createOrgFixture(server);
+  const site = await createSiteFixture(server, org, { kind: 'warehouse' });
+  const item = await createItemFixture(server, { org, site });
+  const itemLockSql = 'SELECT FROM items WHERE id = $1 FOR NO KEY UPDATE';
+  using lock = await acquireLock(server.pool, itemLockSql, [item.id]);
+
+  const request = org.owner.client.patch(`/api/orgs/${org.id}/sites/${site.id}`, { kind: 'van' });
+  await waitForBlockedStatements(lock.transaction);
+
+  const siteLockSql = 'SELECT FROM sites WHERE id = $1 FOR KEY SHARE NOWAIT';
+  await assert.doesNotReject(lock.transaction.query(siteLockSql, [site.id]));
+  lock.release();
+  assert.equal((await request).status, 200);
+});
+
+test('cannot store an item with an unknown site', async () => {
+  const item = await createItemFixture(server, { org: await createOrgFixture(server) });
+  const sql = 'UPDATE items SET site_id = gen_random_uuid() WHERE id = $1';
+
+  await assert.rejects(server.pool.query(sql, [item.id]), /query returned no rows/);
 });
 
 test('sorts numbers by value across pages', async () => {
