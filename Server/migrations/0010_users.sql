@@ -1,9 +1,10 @@
 CREATE EXTENSION unaccent;
 
 -- The form in which text is searched and sorted: lower case, without accents.
+-- A capital sigma lowers to ς at the end of a search text, and to σ inside the name that it matches.
 CREATE FUNCTION normalize_text(value text) RETURNS text
   LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
-  RETURN lower(public.unaccent('public.unaccent', value) COLLATE "und-x-icu");
+  RETURN replace(lower(public.unaccent('public.unaccent', value) COLLATE "und-x-icu"), 'ς', 'σ');
 
 -- A LIKE pattern that matches normalized text containing the words of value in order.
 CREATE FUNCTION build_search_pattern(value text) RETURNS text

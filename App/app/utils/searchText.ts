@@ -20,9 +20,12 @@ function removeAccent(character: string): string {
   );
 }
 
-/** Lower case, without accents. */
+/** Lower case, without accents or the final form of sigma. */
 export function normalizeSearchText(text: string): string {
-  return text.toLowerCase().replace(/[^ -~]/g, removeAccent);
+  return text
+    .toLowerCase()
+    .replaceAll('ς', 'σ')
+    .replace(/[^ -~]/g, removeAccent);
 }
 
 /** Whether `text` contains `search`, ignoring case and accents. */

@@ -109,6 +109,7 @@ describe('search', () => {
     ['CAFE', 'Café keys'],
     ['  café   keys ', 'Café keys'],
     ['ДРЕЛЬ', 'Дрель'],
+    ['ΠΕΝΣ', 'Πένσα'],
     ['n-99', 'Saw'],
     ['a007', 'Level'],
     ['%', '100% wool'],
@@ -118,6 +119,7 @@ describe('search', () => {
       const owner = await createOwnerWithItems(
         { name: 'Café keys' },
         { name: 'Дрель' },
+        { name: 'Πένσα' },
         { name: 'Saw', serialNumber: 'SN-991' },
         { name: 'Level', assetNumber: 'A0071' },
         { name: '100% wool' },
