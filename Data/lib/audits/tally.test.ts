@@ -25,6 +25,20 @@ test('counts a flag on top of present and of missing', () => {
   });
 });
 
+test('counts each expected line as either present or missing', () => {
+  const lines = [
+    applyEvents(expectedLine, [scan]),
+    expectedLine,
+    applyEvents(unexpectedLine, [scan]),
+  ];
+
+  assert.partialDeepStrictEqual(tallyLines(lines), {
+    expectedCount: 2,
+    presentCount: 1,
+    missingCount: 1,
+  });
+});
+
 test('counts an unexpected line in no group once its scan is undone', () => {
   const line = applyEvents(unexpectedLine, [scan, flag, { type: 'undo', markIds: [scan.id] }]);
 

@@ -275,9 +275,7 @@ describe('Activity', () => {
 
   for (const [fields, expectedPhrase] of [
     [{ type: 'manual' }, 'marked Drill present'],
-    [{ type: 'undo', markIds: [] }, 'unmarked Drill'],
     [{ type: 'flag', note: '' }, 'flagged Drill'],
-    [{ type: 'unflag' }, 'removed the flag from Drill'],
   ]) {
     test(`writes one entry for a repeated ${fields.type} event`, async () => {
       const { org, ben, audit, drill } = await createOpenAudit();
@@ -290,4 +288,28 @@ describe('Activity', () => {
       ]);
     });
   }
+
+  test('writes an entry for an undone scan', async () => {
+    const { org, ben, audit, drill } = await createOpenAudit();
+    const scan = buildAuditEvent(drill);
+
+    await uploadAuditEvents(ben, audit, scan, buildUndo(drill, scan));
+
+    assert.deepEqual(await listActivitySentences(org, { itemId: drill.id }), [
+      'Ben unmarked Drill in the audit of Warehouse',
+    ]);
+  });
+
+  test('writes no entry for removing a flag that is already removed', async () => {
+    const { org, owner, ben, audit, drill } = await createOpenAudit();
+    await uploadAuditEvents(ben, audit, buildAuditEvent(drill, { type: 'flag', note: '' }));
+    await uploadAuditEvents(ben, audit, buildAuditEvent(drill, { type: 'unflag' }));
+
+    await uploadAuditEvents(owner, audit, buildAuditEvent(drill, { type: 'unflag' }));
+
+    assert.deepEqual(await listActivitySentences(org, { itemId: drill.id }), [
+      'Ben removed the flag from Drill in the audit of Warehouse',
+      'Ben flagged Drill in the audit of Warehouse',
+    ]);
+  });
 });

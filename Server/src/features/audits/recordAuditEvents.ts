@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { PoolClient } from 'pg';
 
 import { applyAuditEvent, buildUnknownLine } from '@tapsake/data/audits/lineRules';
@@ -59,17 +61,21 @@ function resolveTagUids(
   }));
 }
 
+/** `effectiveEvents` omits an event that leaves its line as it was. */
 function applyEventsToLines(
   { audit, userId }: AuditAccess,
   lines: AuditLine[],
   events: AuditEvent[],
-): AuditLine[] {
+): { newLines: AuditLine[]; effectiveEvents: AuditEvent[] } {
   const linesById = new Map(lines.map((line) => [line.id, line]));
+  const effectiveEvents: AuditEvent[] = [];
   for (const event of events) {
     const line = linesById.get(event.lineId) ?? buildUnknownLine(audit.id, event.lineId);
-    linesById.set(line.id, applyAuditEvent(line, event, userId));
+    const newLine = applyAuditEvent(line, event, userId);
+    linesById.set(line.id, newLine);
+    if (!isDeepStrictEqual(newLine, line)) effectiveEvents.push(event);
   }
-  return [...linesById.values()];
+  return { newLines: [...linesById.values()], effectiveEvents };
 }
 
 /** As outside an audit, every scan is logged and a Member's scan of a lost item raises an alert. */
@@ -100,14 +106,14 @@ async function saveEvents(
   const oldLines = await listOrInsertLines(transaction, audit, lineIds, items);
 
   const resolvedEvents = resolveTagUids(events, items, oldLines);
-  const newLines = applyEventsToLines(access, oldLines, resolvedEvents);
+  const { newLines, effectiveEvents } = applyEventsToLines(access, oldLines, resolvedEvents);
   const tally = updateTally(audit.tally, oldLines, newLines);
   await upsertLines(transaction, audit, newLines);
   await saveAuditRevision(transaction, audit.id, userId, tally);
 
   const itemsById = new Map(items.map((item) => [item.id, item]));
   await logItemScans(transaction, access, resolvedEvents, itemsById, now);
-  await recordEventActivities(transaction, access, resolvedEvents, itemsById);
+  await recordEventActivities(transaction, access, effectiveEvents, itemsById);
 }
 
 /** Applies, in order, the events that are new and were not made after the finish. */
