@@ -27,7 +27,7 @@ const UNKNOWN_LINK_NOTICE: Notice = {
 /** A thread has no loan once its item is deleted or transferred. */
 function getBanner({ id, loan }: Thread, now: Date): ThreadBanner {
   if (!loan) return { detail: 'This loan has ended' };
-  const chip = getLoanStatus(loan);
+  const chip = getLoanStatus({ ...loan, side: 'borrower' });
   if (loan.returnedAt) return { detail: 'Thanks for returning it', chip };
   return {
     detail: `Due ${formatDueDate(loan.dueAt, now)}`,

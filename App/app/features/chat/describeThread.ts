@@ -1,5 +1,6 @@
 import { describeMessage } from '@tapsake/data/chat/messageRules';
 import type { MessagePreview, ThreadSummary } from '@tapsake/data/chat/schemas';
+import { BORROWED_STATUS } from '@tapsake/data/loans/loanStatus';
 
 import { ITEM_STATUS_STYLES } from '@app/features/items/components/ItemStatusChip';
 import type { Tone } from '@app/theme/colors';
@@ -10,7 +11,8 @@ export function getThreadStatus(thread: ThreadSummary): { label: string; tone: T
   if (thread.blocked) return { label: 'Blocked', tone: 'neutral' };
   if (thread.loan?.returnedAt) return null;
   if (thread.item?.status === 'lost') return ITEM_STATUS_STYLES.lost;
-  return thread.loan ? ITEM_STATUS_STYLES.lent : null;
+  if (!thread.loan) return null;
+  return thread.side === 'other' ? BORROWED_STATUS : ITEM_STATUS_STYLES.lent;
 }
 
 /** The text of `message` without line breaks, for a list row. */
