@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { tagCodeSchema } from '@tapsake/data/tags/tagCode';
 
-import { sendNoticePage, sendPage } from './sendPage.ts';
+import { sendPage } from './sendPage.ts';
 
 const homeQuerySchema = z.object({ code: z.string().optional() });
 
@@ -20,16 +20,8 @@ export function registerSitePages(router: Router): void {
     else sendPage(response.status(400), 'home', { code, error: result.error.issues[0]?.message });
   });
 
-  // The buttons of notification emails. A phone with the app opens them there.
-  router.get('/open/*target', (_request, response) => {
-    sendNoticePage(response, {
-      icon: 'tag',
-      tone: 'primary',
-      title: 'Open Tapsake on your phone',
-      message:
-        'This link opens in the Tapsake app. Use it on the phone where you’re signed in, or open the app yourself.',
-    });
-  });
+  // The buttons of notification and invitation emails. A phone with the app opens them there.
+  router.get('/open/*target', (_request, response) => sendPage(response, 'openApp'));
 
   router.get('/setup', (_request, response) => sendPage(response, 'setup'));
   router.get('/privacy', (_request, response) => sendPage(response, 'privacy'));

@@ -68,6 +68,16 @@ test('emails an invitation to an address without an account', async () => {
   assert.match(server.smtp.listEmailsTo('invited@example.com')[0].text, /create a free account/);
 });
 
+test('links the invitation to the app', async () => {
+  const { sender, item } = await createTransferPartiesFixture(server);
+
+  await requestTransfer(sender, item, 'newcomer@example.com');
+
+  await server.waitForJobs();
+  const [{ text }] = server.smtp.listEmailsTo('newcomer@example.com');
+  assert.ok(text.includes(`Get Tapsake: ${server.url}/open/itemList`));
+});
+
 test('shows an unverified account only that a transfer exists', async () => {
   const { recipient } = await createTransferFixture(server, { isEmailVerified: false });
 

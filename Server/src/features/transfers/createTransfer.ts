@@ -62,7 +62,7 @@ export async function createTransfer(
       item,
       details: { email: toEmail },
     });
-    await notifyRecipientOfRequest(transaction, transfer);
+    await notifyRecipientOfRequest(transaction, transfer, context.config.publicUrl);
     return transfer;
   });
 }

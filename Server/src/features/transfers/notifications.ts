@@ -1,3 +1,4 @@
+import { buildTargetUrl } from '@tapsake/data/notifications/targetUrl';
 import { type Transfer, TRANSFER_LIFETIME_DAYS } from '@tapsake/data/transfers/schemas';
 
 import type { Database } from '../../database/query.ts';
@@ -32,6 +33,7 @@ export async function notifyManagers(
 export async function notifyRecipientOfRequest(
   database: Database,
   { toEmail, fromUserName, itemName }: Transfer,
+  publicUrl: string,
 ): Promise<void> {
   const title = `Transfer request from ${fromUserName}`;
   const offer = `${fromUserName} wants to make you the owner of ${itemName}.`;
@@ -53,6 +55,7 @@ export async function notifyRecipientOfRequest(
       `${offer} Tapsake is an app that lets a finder reach you if you ever lose it.`,
       `To accept, install the Tapsake app and create a free account with ${toEmail}. The request is in the Items tab for ${TRANSFER_LIFETIME_DAYS} days.`,
     ],
+    button: { label: 'Get Tapsake', url: buildTargetUrl(publicUrl, { type: 'itemList' }) },
     footer: 'If you weren’t expecting this request, you can ignore it.',
   });
 }

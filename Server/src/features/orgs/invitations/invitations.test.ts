@@ -51,6 +51,16 @@ describe('inviting', () => {
     assert.deepEqual(subjects, ['Olivia Owner invited you to Example Builders on Tapsake']);
   });
 
+  test('links the email to the app', async () => {
+    const org = await createOrgFixture(server);
+
+    const { data: invitation } = await sendInvitation(org.owner, org);
+    await server.waitForJobs();
+
+    const [{ text }] = server.smtp.listEmailsTo(invitation.email);
+    assert.ok(text.includes(`Open Tapsake: ${server.url}/open/itemList`));
+  });
+
   test('reaches an account that is created later, whatever the case of the address', async () => {
     const org = await createOrgFixture(server);
     await sendInvitation(org.owner, org, { email: ' New.Hire@Example.com ' });

@@ -34,7 +34,7 @@ const INVITATION_LIFETIME_MS = INVITATION_LIFETIME_DAYS * 24 * 60 * 60 * 1_000;
 
 /** A repeated request returns the invitation of the first and sends no second email. */
 export function createInvitation(
-  { pool, clock }: ServerContext,
+  { config, pool, clock }: ServerContext,
   caller: OrgCaller,
   { id, email, role }: CreateInvitationRequest,
 ): Promise<Invitation> {
@@ -63,7 +63,7 @@ export function createInvitation(
     const inviter = await getMemberDetail(transaction, orgId, userId);
     await enqueueEmail(
       transaction,
-      buildInvitationEmail(invitation, inviter.displayName, org.name),
+      buildInvitationEmail(invitation, inviter.displayName, org.name, config.publicUrl),
     );
     const details = { email, role };
     await recordActivity(transaction, { ...caller, action: 'invitation.sent', details });
