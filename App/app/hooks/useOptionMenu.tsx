@@ -13,6 +13,8 @@ const TITLE_VERTICAL_PADDING = 40;
 const TITLE_LINE_HEIGHT = 20;
 /** The half row shows that a long menu scrolls. */
 const MAX_VISIBLE_ROW_COUNT = 7.5;
+/** Two lines at a screen width of 320. */
+const MAX_LABEL_LENGTH = 48;
 
 export interface MenuOption {
   label: string;
@@ -23,8 +25,15 @@ export interface MenuOption {
 }
 
 /** iOS's action sheet shows no icons, so its check mark is part of the label. */
-function formatOptionLabel({ label, isSelected }: MenuOption): string {
-  return isSelected && Platform.OS === 'ios' ? `${label} ✓` : label;
+function formatIosLabel({ label, isSelected }: MenuOption): string {
+  return isSelected ? `${label} ✓` : label;
+}
+
+/** A row does not grow, so a longer label would overlap the adjacent rows. */
+function formatAndroidLabel({ label }: MenuOption, fontScale: number): string {
+  const characters = Array.from(label);
+  const maxLength = Math.floor(MAX_LABEL_LENGTH / fontScale);
+  return characters.length > maxLength ? `${characters.slice(0, maxLength - 1).join('')}…` : label;
 }
 
 /** Returns `showMenu`, which offers `options` and Cancel in an action sheet. */
@@ -46,11 +55,14 @@ export function useOptionMenu() {
   }
 
   return function showMenu(title: string, options: MenuOption[]) {
+    const labels = options.map((option) =>
+      Platform.OS === 'ios' ? formatIosLabel(option) : formatAndroidLabel(option, fontScale),
+    );
     Keyboard.dismiss();
     showActionSheetWithOptions(
       {
         title,
-        options: [...options.map(formatOptionLabel), 'Cancel'],
+        options: [...labels, 'Cancel'],
         icons: options.some(({ isSelected }) => isSelected) ? options.map(renderIcon) : undefined,
         cancelButtonIndex: options.length,
         destructiveButtonIndex: options.flatMap(({ isDestructive }, index) =>

@@ -129,6 +129,14 @@ describe('A push', () => {
     expect(await screen.findByText('Renamed backpack')).toBeVisible();
   });
 
+  test('limits the title of its banner to three lines', async () => {
+    await app.render();
+
+    await receivePush();
+
+    expect(await screen.findByText(TITLE)).toHaveProp('numberOfLines', 3);
+  });
+
   test('for the thread on screen is announced without a banner', async () => {
     await openThread(app);
 
