@@ -1,9 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { v4 as generateUuid } from 'uuid';
 
 import { threadPageSchema, unreadSummarySchema } from '@tapsake/data/chat/schemas';
 import { buildMessage, buildThread, THREAD_ID } from '@tapsake/dev/testing/chatBuilders';
 
 import { buildItem } from '../../../testing/builders';
+import { stubMessages, stubThread } from '../../../testing/chatStubs';
+import { pressButton } from '../../../testing/interactions';
 import { setUpApp } from '../../../testing/setUpApp';
 
 const app = setUpApp();
@@ -68,12 +71,27 @@ describe('Inbox', () => {
 });
 
 describe('Conversations of an item', () => {
-  const itemId = buildItem().id;
-  const openItemThreads = () =>
-    app.render({ route: { name: 'ItemThreadList', params: { itemId } } });
+  const item = buildItem();
+  const itemId = item.id;
 
-  test('requests the threads by itemId', async () => {
+  async function openItemThreads() {
+    app.stubItems(item);
+    await app.render({ route: { name: 'ItemDetail', params: { itemId } } });
+    await pressButton('Chat');
+  }
+
+  test('opens the only thread without a list', async () => {
     stubInbox(buildThread());
+    stubThread(app);
+    stubMessages(app, [buildMessage(1)]);
+
+    await openItemThreads();
+
+    expect(await screen.findByTestId('thread-banner')).toBeVisible();
+  });
+
+  test('lists several threads, which it requests by itemId', async () => {
+    stubInbox(buildThread(), buildThread({ id: generateUuid(), counterpartName: 'Leo' }));
 
     await openItemThreads();
 

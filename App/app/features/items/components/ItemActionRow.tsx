@@ -3,19 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import type { Item } from '@tapsake/data/items/schemas';
 import { hasPermission } from '@tapsake/data/orgs/permissions';
 
-import { useUnreadCount } from '@app/features/chat/hooks/useUnreadCount';
 import { usePendingTransfer } from '@app/features/transfers/hooks/usePendingTransfer';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
 import { spacing } from '@app/theme/metrics';
 
 import { useItemLostMutation } from '../hooks/useItemLostMutation';
 import { ActionTile } from './ActionTile';
+import { ChatTile } from './ChatTile';
 
 export function ItemActionRow({ item }: { item: Item }) {
   const itemId = item.id;
   const navigation = useAppNavigation();
   const lostMutation = useItemLostMutation(itemId);
-  const unreadCount = useUnreadCount(itemId);
   const pendingTransfer = usePendingTransfer(item);
   const canManage = hasPermission(item.role, 'manageItems');
 
@@ -42,12 +41,7 @@ export function ItemActionRow({ item }: { item: Item }) {
             isDisabled={item.loan !== null || item.checkout !== null || pendingTransfer !== null}
             onPress={() => navigation.navigate('Transfer', { itemId })}
           />
-          <ActionTile
-            icon="message-text-outline"
-            label="Chat"
-            badgeCount={unreadCount}
-            onPress={() => navigation.navigate('ItemThreadList', { itemId })}
-          />
+          <ChatTile itemId={itemId} />
         </>
       )}
     </View>
