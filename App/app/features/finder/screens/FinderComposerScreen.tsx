@@ -1,18 +1,24 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { CommonActions } from '@react-navigation/native';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { finderMessageFieldsSchema, type FinderThreadAccess } from '@tapsake/data/finder/schemas';
 
+import { AppButton } from '@app/components/AppButton';
+import { BottomBar } from '@app/components/BottomBar';
 import { Footnote } from '@app/components/Footnote';
 import { FormField } from '@app/components/FormField';
 import { ListRow } from '@app/components/ListRow';
 import { ListSection } from '@app/components/ListSection';
 import { ScreenLayout } from '@app/components/ScreenLayout';
-import { ScrollContent } from '@app/components/ScrollContent';
 import { EMAIL_FIELD_PROPS } from '@app/features/auth/fieldProps';
 import { useDiscardGuard } from '@app/hooks/useDiscardGuard';
 import type { ScreenProps } from '@app/navigation/RootStack';
+import { spacing } from '@app/theme/metrics';
 
 import { PinOptionCard } from '../components/PinOptionCard';
 import { PublicItemThumbnail } from '../components/PublicItemThumbnail';
@@ -21,6 +27,8 @@ import { usePinOption } from '../hooks/usePinOption';
 
 export function FinderComposerScreen({ route, navigation }: ScreenProps<'FinderComposer'>) {
   const { tagCode, scanId, itemName, thumbnailUrl } = route.params;
+  const insets = useSafeAreaInsets();
+  const [barHeight, setBarHeight] = useState(0);
   const pinOption = usePinOption();
   const sendMutation = useMessageOwnerMutation(tagCode);
   const { control, handleSubmit, formState } = useForm({
@@ -45,17 +53,12 @@ export function FinderComposerScreen({ route, navigation }: ScreenProps<'FinderC
   );
 
   return (
-    <ScreenLayout
-      title="Message Owner"
-      rightAction={{
-        label: 'Send',
-        isEmphasized: true,
-        isPending: sendMutation.isPending,
-        isDisabled: pinOption.state?.status === 'locating',
-        onPress: () => void sendMessage(),
-      }}
-    >
-      <ScrollContent>
+    <ScreenLayout title="Message Owner">
+      <KeyboardAwareScrollView
+        bottomOffset={barHeight - insets.bottom + spacing.xl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         <ListSection>
           <ListRow
             title={`About ${itemName}`}
@@ -80,12 +83,31 @@ export function FinderComposerScreen({ route, navigation }: ScreenProps<'FinderC
             placeholder="you@example.com"
           />
         </ListSection>
-        <Footnote
-          icon="shield-check-outline"
-          text="The owner sees you only as “Finder”."
-          isCentered
-        />
-      </ScrollContent>
+      </KeyboardAwareScrollView>
+      {/* The keyboard covers the home bar, so the bar's inset goes behind it. */}
+      <KeyboardStickyView
+        offset={{ opened: insets.bottom }}
+        onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}
+      >
+        <BottomBar>
+          <AppButton
+            label="Send"
+            icon="send"
+            isPending={sendMutation.isPending}
+            isDisabled={pinOption.state?.status === 'locating'}
+            onPress={() => void sendMessage()}
+          />
+          <Footnote
+            icon="shield-check-outline"
+            text="The owner sees you only as “Finder”."
+            isCentered
+          />
+        </BottomBar>
+      </KeyboardStickyView>
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.xl, padding: spacing.lg, paddingTop: spacing.sm },
+});
