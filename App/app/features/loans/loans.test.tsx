@@ -44,6 +44,15 @@ function buildLoan(overrides = {}) {
   };
 }
 
+function stubBorrowerLink() {
+  const link = { url: 'https://example.com/b/1', text: 'Hi Leo https://example.com/b/1' };
+  app.api.setResponse('POST', '/api/loans/:loanId/links', {
+    schema: borrowerLinkSchema,
+    body: link,
+  });
+  return link;
+}
+
 function stubLoans(path, ...loans) {
   app.api.setResponse('GET', path, { schema: loanPageSchema, body: { loans, nextCursor: null } });
 }
@@ -93,6 +102,18 @@ describe('Lend', () => {
       borrowerName: 'Leo',
       dueAt: getLocalCalendarDate(3),
     });
+  });
+
+  test('shares the link from the toast after a loan to a typed name', async () => {
+    const link = stubBorrowerLink();
+    await openLend();
+    stubLoanResponse('POST', ITEM_LOANS_PATH, { canShareLink: true });
+    await fillFields({ Borrower: 'Leo' });
+    await pressButton('Save');
+
+    await pressButton(/Share link/);
+
+    await waitFor(() => expect(app.services.sharing.sharedTexts).toEqual([link.text]));
   });
 
   test('lends to an account from the search', async () => {
@@ -239,11 +260,7 @@ describe('Loan Detail', () => {
   });
 
   test('shares the link of a loan to a borrower who has no account', async () => {
-    const link = { url: 'https://example.com/b/1', text: 'Hi Leo https://example.com/b/1' };
-    app.api.setResponse('POST', '/api/loans/:loanId/links', {
-      schema: borrowerLinkSchema,
-      body: link,
-    });
+    const link = stubBorrowerLink();
     await openLoan({ canShareLink: true });
 
     await pressButton(/Share loan link/);

@@ -186,7 +186,7 @@ describe('Reports', () => {
 
   test.each([
     ['Dismiss report', 'Dismiss', 'Dismissed'],
-    ['Close conversation', 'Close', 'Conversation closed'],
+    ['Close conversation', 'Close it', 'Conversation closed'],
     ['Suspend account', 'Suspend', 'Account suspended'],
   ])(
     'replaces the actions with the outcome after %s',

@@ -9,36 +9,34 @@ import type { ScreenProps } from '@app/navigation/RootStack';
 
 import { DeleteAccountForm } from '../components/DeleteAccountForm';
 
+const TITLE = 'Delete Account';
+
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>) {
   const orgsQuery = useOrgsQuery();
-
-  function renderContent() {
-    if (!orgsQuery.data) {
-      return <QueryPlaceholder query={orgsQuery} skeleton={<ListSkeleton rowCount={3} />} />;
-    }
-    const ownedOrg = orgsQuery.data.find((org) => org.role === 'owner');
-    if (!ownedOrg) return <DeleteAccountForm />;
-    return (
-      <EmptyState
-        icon="office-building-outline"
-        tone="warning"
-        title="You still own an organization"
-        message={`Hand ${ownedOrg.name} over to another member, or delete it. Then you can delete your account.`}
-      >
-        <AppButton
-          label="Open Organization"
-          onPress={() => navigation.popTo('Tabs', { screen: 'OrgTab' })}
-        />
-      </EmptyState>
-    );
-  }
+  const ownedOrg = orgsQuery.data?.find((org) => org.role === 'owner');
+  const closeScreen = () => navigation.goBack();
+  if (orgsQuery.data && !ownedOrg)
+    return <DeleteAccountForm title={TITLE} onCancel={closeScreen} />;
 
   return (
-    <ScreenLayout
-      title="Delete Account"
-      leftAction={{ label: 'Cancel', onPress: () => navigation.goBack() }}
-    >
-      <ScrollContent>{renderContent()}</ScrollContent>
+    <ScreenLayout title={TITLE} leftAction={{ label: 'Cancel', onPress: closeScreen }}>
+      <ScrollContent>
+        {ownedOrg ? (
+          <EmptyState
+            icon="office-building-outline"
+            tone="warning"
+            title="You still own an organization"
+            message={`Hand ${ownedOrg.name} over to another member, or delete it. Then you can delete your account.`}
+          >
+            <AppButton
+              label="Open Organization"
+              onPress={() => navigation.popTo('Tabs', { screen: 'OrgTab' })}
+            />
+          </EmptyState>
+        ) : (
+          <QueryPlaceholder query={orgsQuery} skeleton={<ListSkeleton rowCount={3} />} />
+        )}
+      </ScrollContent>
     </ScreenLayout>
   );
 }

@@ -78,7 +78,7 @@ export function ThreadBanner({ thread }: { thread: Thread }) {
       role="button"
       testID="thread-banner"
       onPress={openSubject}
-      style={({ pressed }) => [style, pressed && { backgroundColor: colors.surfaceVariant }]}
+      style={({ pressed }) => [style, pressed && { backgroundColor: colors.highlight }]}
     >
       <BannerContent thread={thread} />
       <View style={styles.chevron}>

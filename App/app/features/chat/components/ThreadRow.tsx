@@ -46,7 +46,7 @@ export function ThreadRow({ thread, finderToken }: Props) {
       role="button"
       aria-label={joinDetails(title, subtitle, unreadText, time, preview, status?.label)}
       onPress={() => navigation.navigate('Thread', { threadId: thread.id, finderToken })}
-      style={({ pressed }) => [styles.row, pressed && { backgroundColor: colors.surfaceVariant }]}
+      style={({ pressed }) => [styles.row, pressed && { backgroundColor: colors.highlight }]}
     >
       <FinderTokenProvider finderToken={finderToken}>
         <ThreadThumbnail thread={thread} />

@@ -4,6 +4,7 @@ import { useApi } from '@app/api/useApi';
 import { useApiMutation } from '@app/api/useApiMutation';
 import { ListRow } from '@app/components/ListRow';
 import { ListSection } from '@app/components/ListSection';
+import { findHolderName } from '@app/features/audits/replica/buildItemLine';
 import { useConfirmation } from '@app/hooks/useConfirmation';
 import { useToast } from '@app/hooks/useToast';
 import { useAppNavigation } from '@app/navigation/useAppNavigation';
@@ -19,8 +20,8 @@ export function DeleteItemSection({ item }: { item: Item }) {
   });
 
   async function confirmDeletion() {
-    const borrowerOrHolderName = item.loan?.borrowerName ?? item.checkout?.holderName;
-    const warning = borrowerOrHolderName ? `${borrowerOrHolderName} still has it. ` : '';
+    const holderName = findHolderName(item);
+    const warning = holderName ? `${holderName} still has it. ` : '';
     const isConfirmed = await requestConfirmation({
       title: `Delete ${item.name}?`,
       message: `${warning}Its photo, scan history and records are deleted for good. You can reuse its tag.`,

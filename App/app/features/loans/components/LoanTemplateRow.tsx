@@ -2,17 +2,15 @@ import type { LoanTemplate } from '@tapsake/data/loans/lendingTools';
 
 import { useApi } from '@app/api/useApi';
 import { useApiMutation } from '@app/api/useApiMutation';
-import { GlyphButton } from '@app/components/GlyphButton';
 import { ListRow } from '@app/components/ListRow';
+import { RemovableRow } from '@app/components/RemovableRow';
 import { UserAvatar } from '@app/components/UserAvatar';
 import { useConfirmation } from '@app/hooks/useConfirmation';
-import { useTheme } from '@app/theme/useTheme';
 import { formatQuantity } from '@app/utils/formatCounts';
 
 export function LoanTemplateRow({ template }: { template: LoanTemplate }) {
   const { id, borrowerName, durationDays } = template;
   const api = useApi();
-  const { colors } = useTheme();
   const requestConfirmation = useConfirmation();
   const deleteMutation = useApiMutation({
     mutationFn: () => api.delete(`/api/loan-templates/${id}`),
@@ -28,20 +26,22 @@ export function LoanTemplateRow({ template }: { template: LoanTemplate }) {
     if (isConfirmed) deleteMutation.mutate();
   }
 
-  return (
+  const row = (
     <ListRow
       title={borrowerName}
       detail={`Due after ${formatQuantity(durationDays, 'day')}`}
       leading={<UserAvatar name={borrowerName} />}
-      trailing={
-        <GlyphButton
-          icon="trash-can-outline"
-          label={`Delete the template for ${borrowerName}`}
-          color={colors.textSecondary}
-          isDisabled={deleteMutation.isPending}
-          onPress={() => void confirmDeletion()}
-        />
-      }
+      isPending={deleteMutation.isPending}
     />
+  );
+  if (deleteMutation.isPending) return row;
+
+  return (
+    <RemovableRow
+      label={`Delete the template for ${borrowerName}`}
+      onRemove={() => void confirmDeletion()}
+    >
+      {row}
+    </RemovableRow>
   );
 }

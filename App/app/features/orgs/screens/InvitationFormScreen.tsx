@@ -18,6 +18,7 @@ import { FormField } from '@app/components/FormField';
 import { FormLayout } from '@app/components/FormLayout';
 import { ListRow } from '@app/components/ListRow';
 import { ListSection } from '@app/components/ListSection';
+import { FormError } from '@app/features/auth/components/FormError';
 import { RECIPIENT_EMAIL_FIELD_PROPS } from '@app/features/auth/fieldProps';
 import { useToast } from '@app/hooks/useToast';
 import type { ScreenProps } from '@app/navigation/RootStack';
@@ -46,9 +47,8 @@ function InvitationForm({ org }: { org: Org }) {
       api.post(`/api/orgs/${org.id}/invitations`, { id: invitationId, ...fields }),
     onSuccess: () => showToast({ tone: 'success', title: 'Invitation sent' }),
     onError(error) {
-      const message = getErrorMessage(error);
-      if (hasErrorCode(error, 'ALREADY_MEMBER', 'ALREADY_INVITED')) setError('email', { message });
-      else showToast({ tone: 'danger', title: message });
+      const name = hasErrorCode(error, 'ALREADY_MEMBER', 'ALREADY_INVITED') ? 'email' : 'root';
+      setError(name, { message: getErrorMessage(error) });
     },
   });
   const sendInvitation = handleSubmit((fields) =>
@@ -63,6 +63,7 @@ function InvitationForm({ org }: { org: Org }) {
       isSaving={inviteMutation.isPending}
       onSave={() => void sendInvitation()}
     >
+      <FormError message={formState.errors.root?.message} />
       <LapsedPlanCard org={org} />
       <ListSection
         footer={`They don’t need an account yet. The invitation is open for ${INVITATION_LIFETIME_DAYS} days.`}

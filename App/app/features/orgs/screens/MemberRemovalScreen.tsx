@@ -13,6 +13,7 @@ import { ScrollContent } from '@app/components/ScrollContent';
 import { SectionPlaceholder } from '@app/components/SectionPlaceholder';
 import { ItemRow } from '@app/features/items/components/ItemRow';
 import { useItemListQuery } from '@app/features/items/hooks/useItemListQuery';
+import { useDiscardGuard } from '@app/hooks/useDiscardGuard';
 import type { ScreenProps } from '@app/navigation/RootStack';
 import { formatQuantity } from '@app/utils/formatCounts';
 
@@ -34,9 +35,16 @@ function HeldItemsSection({ orgId, holderUserId }: { orgId: string; holderUserId
   );
 }
 
-function MemberRemovalForm({ org, member }: { org: Org; member: MemberDetail }) {
+interface FormProps {
+  org: Org;
+  member: MemberDetail;
+  onCancel: () => void;
+}
+
+function MemberRemovalForm({ org, member, onCancel }: FormProps) {
   const { isLeaving, isPending, removeMember } = useMemberRemoval(org, member);
   const [holderUserId, setHolderUserId] = useState<string | null>(null);
+  useDiscardGuard({ hasUnsavedChanges: false, isSaving: isPending });
   const quantity = formatQuantity(member.heldItemCount, 'item');
   const canReassign = hasPermission(org.role, 'manageCheckouts');
   const title = isLeaving
@@ -47,7 +55,10 @@ function MemberRemovalForm({ org, member }: { org: Org; member: MemberDetail }) 
     : 'When you leave, everything you hold is marked as returned.';
 
   return (
-    <>
+    <ScreenLayout
+      title={TITLE}
+      leftAction={{ label: 'Cancel', isDisabled: isPending, onPress: onCancel }}
+    >
       <ScrollContent>
         <NoticeCard tone="warning" title={title} message={message} />
         {canReassign ? (
@@ -71,7 +82,7 @@ function MemberRemovalForm({ org, member }: { org: Org; member: MemberDetail }) 
           }
         />
       </BottomBar>
-    </>
+    </ScreenLayout>
   );
 }
 
@@ -80,20 +91,20 @@ export function MemberRemovalScreen({ route, navigation }: ScreenProps<'MemberRe
   const { orgId, userId } = route.params;
   const memberQuery = useMemberQuery(orgId, userId);
   const member = memberQuery.data;
-  const cancelAction = { label: 'Cancel', onPress: () => navigation.goBack() };
+  const closeScreen = () => navigation.goBack();
   return (
     <OrgLoader orgId={orgId} title={TITLE}>
-      {(org) => (
-        <ScreenLayout title={TITLE} leftAction={cancelAction}>
-          {member ? (
-            <MemberRemovalForm org={org} member={member} />
-          ) : (
+      {(org) =>
+        member ? (
+          <MemberRemovalForm org={org} member={member} onCancel={closeScreen} />
+        ) : (
+          <ScreenLayout title={TITLE} leftAction={{ label: 'Cancel', onPress: closeScreen }}>
             <ScrollContent>
               <QueryPlaceholder query={memberQuery} />
             </ScrollContent>
-          )}
-        </ScreenLayout>
-      )}
+          </ScreenLayout>
+        )
+      }
     </OrgLoader>
   );
 }

@@ -45,7 +45,6 @@ function OrgDeletionForm({ org }: { org: Org }) {
         <ListSection>
           <FieldRow
             label={`Type ${CONFIRMATION_WORD} to confirm`}
-
             value={confirmationText}
             onChangeText={setConfirmationText}
             autoCapitalize="characters"

@@ -6,11 +6,13 @@ import { z } from 'zod';
 
 import { type Org, type OrgFields, orgFieldsSchema } from '@tapsake/data/orgs/schemas';
 
+import { getErrorMessage } from '@app/api/ApiError';
 import { useApi } from '@app/api/useApi';
 import { useApiMutation } from '@app/api/useApiMutation';
 import { FormField } from '@app/components/FormField';
 import { FormLayout } from '@app/components/FormLayout';
 import { ListSection } from '@app/components/ListSection';
+import { FormError } from '@app/features/auth/components/FormError';
 import type { ScreenProps } from '@app/navigation/RootStack';
 import { getLocalTimeZone } from '@app/utils/formatDates';
 
@@ -26,7 +28,7 @@ export function OrgFormScreen({ route, navigation }: ScreenProps<'OrgForm'>) {
   const api = useApi();
   const { selectOrg } = useOrgSelection();
   const [newOrgId] = useState(() => generateUuid());
-  const { control, handleSubmit, formState } = useForm<OrgFields>({
+  const { control, handleSubmit, formState, setError } = useForm<OrgFields>({
     resolver: zodResolver(orgFormSchema),
     defaultValues: { name: org?.name ?? '', timeZone: org?.timeZone ?? getLocalTimeZone() },
   });
@@ -37,6 +39,7 @@ export function OrgFormScreen({ route, navigation }: ScreenProps<'OrgForm'>) {
         ? api.patch<Org>(`/api/orgs/${org.id}`, fields)
         : api.post<Org>('/api/orgs', { id: newOrgId, ...fields }),
     onSuccess: selectOrg,
+    onError: (error) => setError('root', { message: getErrorMessage(error) }),
   });
   const saveOrg = handleSubmit((fields) =>
     saveMutation.mutate(fields, { onSuccess: () => navigation.goBack() }),
@@ -50,6 +53,7 @@ export function OrgFormScreen({ route, navigation }: ScreenProps<'OrgForm'>) {
       isSaving={saveMutation.isPending}
       onSave={() => void saveOrg()}
     >
+      <FormError message={formState.errors.root?.message} />
       <ListSection>
         <FormField
           control={control}

@@ -14,8 +14,8 @@ import { FormLayout } from '@app/components/FormLayout';
 import { IconTile } from '@app/components/IconTile';
 import { ListRow } from '@app/components/ListRow';
 import { ListSection } from '@app/components/ListSection';
+import { FormError } from '@app/features/auth/components/FormError';
 import { useConfirmation } from '@app/hooks/useConfirmation';
-import { useToast } from '@app/hooks/useToast';
 import type { ScreenProps } from '@app/navigation/RootStack';
 
 import { SITE_KIND_STYLES } from '../siteKindStyles';
@@ -45,7 +45,6 @@ export function SiteFormScreen({ route, navigation }: ScreenProps<'SiteForm'>) {
   const { orgId, site } = route.params;
   const api = useApi();
   const requestConfirmation = useConfirmation();
-  const showToast = useToast();
   const [siteId] = useState(() => site?.id ?? generateUuid());
   const { control, handleSubmit, formState, setError } = useForm<SiteFields>({
     resolver: zodResolver(siteFieldsSchema),
@@ -60,9 +59,8 @@ export function SiteFormScreen({ route, navigation }: ScreenProps<'SiteForm'>) {
         ? api.patch(`${sitesPath}/${siteId}`, fields)
         : api.post(sitesPath, { id: siteId, ...fields }),
     onError(error) {
-      const message = getErrorMessage(error);
-      if (hasErrorCode(error, 'SITE_NAME_ALREADY_USED')) setError('name', { message });
-      else showToast({ tone: 'danger', title: message });
+      const name = hasErrorCode(error, 'SITE_NAME_ALREADY_USED') ? 'name' : 'root';
+      setError(name, { message: getErrorMessage(error) });
     },
   });
   const saveSite = handleSubmit((fields) => saveMutation.mutate(fields, { onSuccess: closeForm }));
@@ -86,6 +84,7 @@ export function SiteFormScreen({ route, navigation }: ScreenProps<'SiteForm'>) {
       isSaving={saveMutation.isPending}
       onSave={() => void saveSite()}
     >
+      <FormError message={formState.errors.root?.message} />
       <ListSection>
         <FormField
           control={control}

@@ -14,7 +14,8 @@ const ACTION_TEXTS = {
   },
   thread_closed: {
     label: 'Close conversation',
-    confirmLabel: 'Close',
+    confirmLabel: 'Close it',
+    cancelLabel: 'Keep open',
     message: 'Both people can still read it, but neither can write in it. This can’t be undone.',
   },
   account_suspended: {

@@ -35,10 +35,7 @@ export function SupportQueueRow({ entry, isRemoving, onRemove }: Props) {
         role="button"
         aria-label={joinDetails(requesterName, PLAN_NAMES[plan], subject, deadline, preview)}
         onPress={() => navigation.navigate('Thread', { threadId: entry.id })}
-        style={({ pressed }) => [
-          styles.summary,
-          pressed && { backgroundColor: colors.surfaceVariant },
-        ]}
+        style={({ pressed }) => [styles.summary, pressed && { backgroundColor: colors.highlight }]}
       >
         <UserAvatar name={requesterName} />
         <View style={styles.texts}>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { ItemSummary } from '@tapsake/data/items/schemas';
 
+import { AppButton } from '@app/components/AppButton';
 import { BottomBar } from '@app/components/BottomBar';
 import { EmptyState } from '@app/components/EmptyState';
 import { FilterChipRow } from '@app/components/FilterChip';
@@ -14,6 +15,7 @@ import { NoMatchesState } from '@app/features/items/components/NoMatchesState';
 import { useItemListQuery } from '@app/features/items/hooks/useItemListQuery';
 import { useSearchText } from '@app/hooks/useSearchText';
 import type { ScreenProps } from '@app/navigation/RootStack';
+import { useAppNavigation } from '@app/navigation/useAppNavigation';
 
 import { SiteFilterChip } from '../components/SiteFilterChip';
 import { describeItemIdentity } from '../describeItemIdentity';
@@ -24,13 +26,24 @@ import { useLabelSelection } from '../labels/useLabelSelection';
 
 const TITLE = 'QR Labels';
 
-const NO_TAGS_STATE = (
-  <EmptyState
-    icon="qrcode"
-    title="No tagged items here"
-    message="A label opens the same page as an item’s tag, so link a tag first."
-  />
-);
+function NoTagsState({ orgId }: { orgId?: string }) {
+  const navigation = useAppNavigation();
+  return (
+    <EmptyState
+      icon="qrcode"
+      title="No tagged items here"
+      message="A label opens the same page as an item’s tag, so link a tag first."
+    >
+      {orgId !== undefined && (
+        <AppButton
+          label="Tag items"
+          variant="tonal"
+          onPress={() => navigation.navigate('BatchLink', { orgId })}
+        />
+      )}
+    </EmptyState>
+  );
+}
 
 function LabelPicker({ orgId, initialItems }: { orgId?: string; initialItems: ItemSummary[] }) {
   const [siteId, setSiteId] = useState<string>();
@@ -77,7 +90,7 @@ function LabelPicker({ orgId, initialItems }: { orgId?: string; initialItems: It
             onPress={() => toggleItem(item)}
           />
         )}
-        emptyState={search ? <NoMatchesState /> : NO_TAGS_STATE}
+        emptyState={search ? <NoMatchesState /> : <NoTagsState orgId={orgId} />}
       />
       <BottomBar>
         <CreateLabelsButton items={items} paperSize={paperSize} />
