@@ -5,7 +5,7 @@ import {
   startAuditFixture,
   uploadAuditEvents,
 } from '@tapsake/dev/testing/auditFixtures';
-import { createOrgFixture } from '@tapsake/dev/testing/orgFixtures';
+import { createMemberFixture, createOrgFixture } from '@tapsake/dev/testing/orgFixtures';
 import { lapseOrgPlan } from '@tapsake/dev/testing/orgHelpers';
 
 import { openAuditList, openLatestAudit, startSiteAudit } from '../support/auditSteps.ts';
@@ -154,4 +154,24 @@ test('audit without a network', async ({ server, openPhone }) => {
 
   await phone.getButton('Discard audit').click();
   await captureWithText(phone, 'Discard this audit?', 'audits/discard');
+});
+
+test('audits of a Member', async ({ seed, openPhone }) => {
+  const phone = await openPhone({ user: seed.users.member });
+  await openAuditList(phone);
+  await captureWithText(phone, 'In progress', 'audits/member-list');
+
+  await phone.getText('Warehouse').click();
+  await captureWithText(phone, 'Still to scan', 'audits/member-in-progress');
+
+  await phone.getButton('Back').click();
+  await phone.getText('Van 2').click();
+  await captureWithText(phone, 'Laser level', 'audits/member-result');
+});
+
+test('no audits for a Member', async ({ server, openPhone }) => {
+  const member = await createMemberFixture(server, await createOrgFixture(server));
+  const phone = await openPhone({ user: member });
+  await openAuditList(phone);
+  await captureWithText(phone, 'No audits yet', 'audits/member-list-empty');
 });

@@ -1,5 +1,6 @@
 import { createSubscriberFixture, purchasePlan } from '@tapsake/dev/testing/billingFixtures';
 import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
+import { requestTransfer } from '@tapsake/dev/testing/transferFixtures';
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 
 import { getPayPalButton, openPlans, selectPlan } from '../support/billing.ts';
@@ -41,7 +42,6 @@ test('active and cancelled plan', async ({ server, openPhone }) => {
   await captureScreen(phone.page, 'billing/plans-change');
 
   await phone.getButton('Cancel subscription').click();
-  await captureWithText(phone, 'Keep it', 'billing/plans-cancel-confirmation');
 
   await phone.getButton('Cancel Pro').click();
   await expect(phone.getText(/^Pro ends on/)).toBeVisible();
@@ -94,4 +94,24 @@ test('PayPal unavailable', async ({ server, openPhone }) => {
   await phone.getButton('Try again').click();
   await phone.getButton('Get Pro with PayPal').click();
   await captureWithText(phone, /Please try again/, 'billing/plans-purchase-error');
+});
+
+test('approval page that fails to load', async ({ server, openPhone }) => {
+  const phone = await openPhone({ user: await createUserFixture(server) });
+  await openPlans(phone);
+  await phone.page.route('**/api/billing/approvals', async (route) => {
+    await phone.updateSettings({ network: 'offline' });
+    await route.fallback();
+  });
+  await phone.getButton('Get Pro with PayPal').click();
+  await captureWithText(phone, 'Couldn’t open PayPal', 'billing/approval-load-failed');
+});
+
+test('transfer at the tag limit', async ({ server, seed: { users, items }, openPhone }) => {
+  await createItemFixture(server, { owner: users.free, name: 'Keys', category: 'Keys' });
+  await requestTransfer(users.pro, items.laptop, users.free.email);
+  await server.waitForJobs();
+  const phone = await openPhone({ user: users.free });
+  await phone.getButton('Accept').click();
+  await captureWithText(phone, '$0', 'billing/upgrade-transfer');
 });

@@ -1,7 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Phone } from '../support/Phone.ts';
 
@@ -17,13 +17,17 @@ const VARIANTS = [
 ] as const;
 type Variant = (typeof VARIANTS)[number];
 
-/** Writes `screenshots/<name>-<colorScheme>-<width>.png`. `name` may start with a directory. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+/**
+ * Writes `screenshots/<name>-<colorScheme>-<width>.png`. `name` may start with a directory.
+ * Any element that matches `subject` is scrolled into view in each variant.
+ */
+export async function captureScreen(page: Page, name: string, subject?: Locator): Promise<void> {
   await expect(page.getByTestId('loading-view')).toHaveCount(0);
   await expect(page.getByLabel('System banner')).toBeHidden();
 
   for (const variant of VARIANTS) {
     await applyVariant(page, variant);
+    await subject?.evaluateAll((elements) => elements[0]?.scrollIntoView({ block: 'center' }));
     await writeFrame(page, name, variant);
   }
 }

@@ -12,6 +12,7 @@ import { scanItem, waitForCachedItem } from '../support/offlineSteps.ts';
 import { captureScreen, captureWithText } from './captureScreen.ts';
 import { createLongNameFixture } from './createLongNameFixture.ts';
 import { disableAutoDismissal } from './disableAutoDismissal.ts';
+import { pressControls } from './screenPaths.ts';
 
 test('checkout sheet', async ({ seed: { users, items }, openPhone }) => {
   const adminPhone = await openPhone({ user: users.admin });
@@ -129,4 +130,10 @@ test('who has what, empty', async ({ server, openPhone }) => {
   await phone.openTab('Organization');
   await phone.getButton(/^Who has what/).click();
   await captureWithText(phone, 'Nothing is checked out', 'checkouts/holders-empty');
+});
+
+test('return for another member', async ({ seed, openPhone }) => {
+  const phone = await openPhone({ user: seed.users.admin });
+  await pressControls(phone, ['Cordless drill', 'Return$']);
+  await captureWithText(phone, 'Return it for Ben Okafor?', 'checkouts/return-confirmation');
 });

@@ -6,6 +6,7 @@ import { buildToolLines, openCsvScreen, pickCsvFile } from '../support/csvFixtur
 import { test } from '../support/fixtures.ts';
 import { captureMenu, captureScreen, captureWithText } from './captureScreen.ts';
 import { disableAutoDismissal } from './disableAutoDismissal.ts';
+import { refetchQueries } from './refetchQueries.ts';
 
 const FILE_LINES = [
   ...buildToolLines(1_796),
@@ -91,4 +92,14 @@ test('lapsed plan', async ({ server, openPhone }) => {
   const phone = await openPhone({ user: org.owner });
   await openCsvScreen(phone, 'Import');
   await captureScreen(phone.page, 'csv/plan-lapsed');
+});
+
+test('import after the loss of the Admin role', async ({ seed: { users, org }, openPhone }) => {
+  const phone = await openPhone({ user: users.admin });
+  await openCsvScreen(phone, 'Import');
+  await users.business.client.patch(`/api/orgs/${org.id}/members/${users.admin.id}`, {
+    role: 'member',
+  });
+  await refetchQueries(phone);
+  await captureWithText(phone, 'For the Owner and Admins', 'csv/role-limit');
 });

@@ -195,3 +195,21 @@ test('report', async ({ server, captureEmail }) => {
 
   await captureEmail(server.context.config.moderationEmail, 'report');
 });
+
+test('loan that is due tomorrow', async ({ server, captureEmail }) => {
+  const { lender, borrower, loan } = await createLoanFixture(server, {
+    dueAt: getDateFromToday(1),
+  });
+  await server.waitForJobs();
+  await sendLoanReminders(server.context, { isDaytimeOnly: false });
+  await captureEmail(borrower.email, 'loan-due-tomorrow');
+
+  await postMessage(borrower, String(loan.threadId), 'Can I keep it until Sunday?');
+  await server.runDelayedJobs();
+  await captureEmail(lender.email, 'borrower-message');
+});
+
+test('transfer to an unverified address', async ({ server, captureEmail }) => {
+  const { recipient } = await createTransferFixture(server, { isEmailVerified: false });
+  await captureEmail(recipient.email, 'transfer-request-unverified');
+});

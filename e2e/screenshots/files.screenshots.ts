@@ -10,6 +10,7 @@ import { expect, test } from '../support/fixtures.ts';
 import { captureWithText } from './captureScreen.ts';
 import { holdRequests } from './holdRequests.ts';
 import { LONG_ITEM_NAME } from './longNames.ts';
+import { pressControls } from './screenPaths.ts';
 
 test('photo viewer', async ({ seed, openPhone }) => {
   const phone = await openPhone({ user: seed.users.pro });
@@ -74,3 +75,15 @@ for (const [camera, expectedText] of EXPECTED_TEXTS_BY_CAMERA_SETTING) {
     await captureWithText(phone, expectedText, `files/camera-${camera}`);
   });
 }
+
+test('failed capture', async ({ seed, openPhone }) => {
+  const phone = await openPhone({ user: seed.users.pro });
+  await pressControls(phone, ['Biscuit', 'Edit$', 'Change photo', 'Take photo']);
+  await phone.page.getByAltText('Viewfinder').waitFor();
+  // The preview's camera encodes its photo with this method.
+  await phone.page.evaluate(() => {
+    OffscreenCanvas.prototype.convertToBlob = () => Promise.reject(new Error('Encoding failed'));
+  });
+  await phone.getButton('Take photo').click();
+  await captureWithText(phone, /^The photo wasn’t taken/, 'files/camera-failed');
+});

@@ -7,6 +7,7 @@ import { captureScreen, captureWithText } from './captureScreen.ts';
 import { disableAutoDismissal } from './disableAutoDismissal.ts';
 import { holdRequests } from './holdRequests.ts';
 import { LONG_ITEM_NAME } from './longNames.ts';
+import { pressControls } from './screenPaths.ts';
 
 test('finder view, composer and threads', async ({ seed, server, openPhone }) => {
   const phone = await openPhone({ initialUrl: seed.items.backpack.tagUrl });
@@ -89,4 +90,13 @@ test('preview of the public page', async ({ seed, openPhone }) => {
   await phone.getButton(/public page/i).click();
 
   await captureWithText(phone, 'This is what a finder sees', 'finder/preview');
+});
+
+test('location unavailable', async ({ seed, openPhone }) => {
+  const phone = await openPhone({
+    initialUrl: seed.items.backpack.tagUrl,
+    settings: { location: 'unavailable' },
+  });
+  await pressControls(phone, ['Message owner', 'Share my location']);
+  await captureWithText(phone, 'Couldn’t find your location', 'finder/composer-no-location');
 });

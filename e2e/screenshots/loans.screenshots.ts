@@ -10,6 +10,8 @@ import type { Phone } from '../support/Phone.ts';
 import { captureScreen, captureWithText } from './captureScreen.ts';
 import { disableAutoDismissal } from './disableAutoDismissal.ts';
 import { LONG_ITEM_NAME, LONG_USER_NAME } from './longNames.ts';
+import { refetchQueries } from './refetchQueries.ts';
+import { pressControls } from './screenPaths.ts';
 
 async function openLendingTools(phone: Phone) {
   await phone.openTab('More');
@@ -112,4 +114,31 @@ test('borrower on Free', async ({ seed, openPhone }) => {
 
   await phone.getButton('Get Pro').click();
   await captureWithText(phone, '$0', 'billing/upgrade-lending-tools');
+});
+
+test('empty lending history', async ({ server, seed, openPhone }) => {
+  const phone = await openPhone({ user: seed.users.pro });
+  await pressControls(phone, ['Film camera', 'See all, Lending']);
+  await server.pool.query('DELETE FROM loans');
+  await refetchQueries(phone);
+  await captureWithText(phone, 'No loans yet', 'loans/history-empty');
+});
+
+test('empty overdue list', async ({ server, seed: { users, items }, openPhone }) => {
+  for (const item of [items.keys, items.dog, items.laptop]) {
+    await lendItem(users.pro, item, { dueAt: getDateFromToday(-2) });
+  }
+  const phone = await openPhone({ user: users.pro });
+  await phone.getButton('All overdue loans').click();
+  await server.pool.query('DELETE FROM loans');
+  await refetchQueries(phone);
+  await captureWithText(phone, 'Nothing overdue', 'loans/overdue-empty');
+});
+
+test('toast after a return', async ({ seed, openPhone }) => {
+  const phone = await openPhone({ user: seed.users.pro });
+  await phone.getText('Film camera').click();
+  await disableAutoDismissal(phone.page);
+  await phone.getButton('Return').click();
+  await captureWithText(phone, 'Undo', 'loans/returned-toast');
 });

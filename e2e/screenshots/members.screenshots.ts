@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
+import { createMemberFixture } from '@tapsake/dev/testing/orgFixtures';
 import { lapseOrgPlan } from '@tapsake/dev/testing/orgHelpers';
 
 import { expect, test } from '../support/fixtures.ts';
 import { fillFields } from '../support/forms.ts';
 import { captureScreen, captureWithText } from './captureScreen.ts';
 import { createLongNameFixture } from './createLongNameFixture.ts';
+import { disableAutoDismissal } from './disableAutoDismissal.ts';
+import { LONG_USER_NAME } from './longNames.ts';
+import { pressControls } from './screenPaths.ts';
 
 test('members', async ({ seed, openPhone }) => {
   const phone = await openPhone({ user: seed.users.business });
@@ -62,14 +66,25 @@ test('long names in a lapsed organization', async ({ server, openPhone }) => {
   await captureWithText(phone, 'Role', 'members/detail-long-name');
 });
 
-test('a Member who leaves', async ({ seed, openPhone }) => {
+test('settings of a Member', async ({ seed, openPhone }) => {
   const phone = await openPhone({ user: seed.users.member });
   await phone.openTab('Organization');
   await phone.getButton('Organization settings').click();
   await captureWithText(phone, 'Leave organization', 'members/settings');
+});
 
-  await phone.getButton('Leave organization').click();
-  await phone.page.route('**/members/*', () => undefined);
-  await phone.getButton('Return and leave').click();
-  await captureScreen(phone.page, 'members/leaving-pending');
+test('confirmations and a toast with long names', async ({ server, openPhone }) => {
+  const { org, owner } = await createLongNameFixture(server);
+  const member = await createMemberFixture(server, org, { displayName: LONG_USER_NAME });
+  const memberPhone = await openPhone({ user: member });
+  await pressControls(memberPhone, ['Organization', 'Organization settings', 'Leave organization']);
+  await captureWithText(memberPhone, 'Leave', 'members/leave-confirmation');
+
+  const phone = await openPhone({ user: owner });
+  await pressControls(phone, ['Organization', 'Members', LONG_USER_NAME, 'Remove from']);
+  await captureWithText(phone, 'Remove', 'members/removal-confirmation');
+
+  await disableAutoDismissal(phone.page);
+  await phone.getButton('Remove').click();
+  await captureWithText(phone, /was removed$/, 'members/removed-toast');
 });

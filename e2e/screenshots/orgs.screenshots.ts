@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import type { OrgSummary } from '@tapsake/data/orgs/schemas';
 import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
 import { createOrgFixture } from '@tapsake/dev/testing/orgFixtures';
 import { lapseOrgPlan } from '@tapsake/dev/testing/orgHelpers';
@@ -93,4 +94,16 @@ test('moving a personal item in', async ({ server, openPhone }) => {
   await phone.getButton(/^Mitre saw/).click();
   await phone.getButton('Move to organization').click();
   await captureWithText(phone, 'No site', 'orgs/move-item-in');
+});
+
+test('four-digit counts', async ({ seed, openPhone }) => {
+  const phone = await openPhone({ user: seed.users.business });
+  await phone.page.route('**/summary', async (route) => {
+    const response = await route.fetch();
+    const summary = (await response.json()) as OrgSummary;
+    const counts = { itemCount: 9_840, checkedOutCount: 4_206, lostCount: 1_038 };
+    await route.fulfill({ response, json: { ...summary, ...counts } });
+  });
+  await phone.openTab('Organization');
+  await captureWithText(phone, '9,840', 'orgs/home-large-counts');
 });

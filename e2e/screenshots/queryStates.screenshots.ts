@@ -11,7 +11,6 @@ import { getControl, getSkeletons, pressControls, type ScreenPath } from './scre
 /** Screens that send a request when they open. */
 const FETCHING_SCREENS: Record<string, ScreenPath> = {
   'item-detail': ['pro', 'Film camera'],
-  'item-threads': ['pro', 'Green backpack', 'Chat'],
   'finder-view': ['pro', 'Green backpack', 'Preview public page'],
   lend: ['pro', 'House keys', 'Lend$'],
   loan: ['pro', 'Film camera', '.*Aunt Rosa'],
@@ -19,6 +18,7 @@ const FETCHING_SCREENS: Record<string, ScreenPath> = {
   inbox: ['pro', 'Inbox'],
   thread: ['pro', 'Inbox', 'Green backpack · '],
   plans: ['pro', 'More', 'Plans'],
+  upgrade: ['free', 'More', 'Lending tools', 'Get Pro'],
   notifications: ['pro', 'More', 'Notifications'],
   'lending-tools': ['pro', 'More', 'Lending tools'],
   support: ['pro', 'More', 'Support'],
@@ -34,6 +34,8 @@ const FETCHING_SCREENS: Record<string, ScreenPath> = {
   handover: ['business', 'Organization', 'Organization settings', 'Hand over'],
   sites: ['admin', 'Organization', 'Sites'],
   'move-items': ['admin', 'Organization', 'Sites', 'Actions for Van 2', 'Move items'],
+  'move-item-in': ['business', 'City bike', 'Move to organization'],
+  'org-leaving': ['member', 'Organization', 'Organization settings', 'Leave organization'],
   audits: ['admin', 'Organization', 'Audits'],
   'audit-start': ['business', 'Organization', 'Audits', 'New audit'],
   audit: ['admin', 'Organization', 'Audits', 'Warehouse'],
@@ -50,20 +52,27 @@ const FETCHING_SCREENS: Record<string, ScreenPath> = {
 const PRELOADED_SCREENS: Record<string, ScreenPath> = {
   'item-edit': ['pro', 'House keys', 'Edit$'],
   transfer: ['pro', 'House keys', 'Transfer$'],
+  'item-threads': ['pro', 'House keys', 'Chat'],
+  'account-deletion': ['pro', 'More', 'Account:', 'Delete account'],
   'scan-history': ['pro', 'Green backpack', 'See all, Scan history'],
   'lending-history': ['pro', 'Film camera', 'See all, Lending'],
   'checkout-history': ['admin', 'Cordless drill', 'See all, Checkout history'],
   reassign: ['admin', 'Cordless drill', 'Reassign'],
   'member-removal': ['admin', 'Organization', 'Members', 'Ben Okafor', 'Remove from'],
+  'org-form': ['business', 'Organization', 'Organization settings', 'Name'],
+  'org-deletion': ['business', 'Organization', 'Organization settings', 'Delete organization'],
+  'invitation-form': ['business', 'Organization', 'Members', 'Invite'],
+  'site-form': ['admin', 'Organization', 'Sites', 'Actions for Van 2', 'Edit site'],
+  'audit-flag': ['admin', 'Organization', 'Audits', 'Warehouse', 'Edit the flag of Angle'],
   import: ['admin', 'Organization', 'Import'],
   export: ['admin', 'Organization', 'Export'],
   more: ['free', 'More'],
 };
 
-/** Delays every request. The returned function fails them, and all later ones, with status 500. */
-async function suspendRequests({ page }: Phone): Promise<() => void> {
+/** Delays the requests. The returned function fails them, and all later ones, with status 500. */
+async function suspendRequests({ page }: Phone, urlPattern = '**/api/**'): Promise<() => void> {
   const failure = Promise.withResolvers<undefined>();
-  await page.route('**/api/**', async (route) => {
+  await page.route(urlPattern, async (route) => {
     // The API client uses XMLHttpRequest. Images load with fetch.
     if (route.request().resourceType() === 'fetch') return route.fallback();
     await failure.promise;
@@ -112,6 +121,26 @@ for (const [name, [login, ...controls]] of Object.entries(PRELOADED_SCREENS)) {
     const phone = await openPhone({ user: seed.users[login] });
     await pressControls(phone, controls);
     await captureOfflineState(phone, name);
+  });
+}
+
+/** Preloaded screens that can open before the response arrives, and the pattern of its URL. */
+const EARLY_SCREENS: Record<string, [string, ...ScreenPath]> = {
+  'item-threads': ['**/api/threads?*', 'pro', 'Green backpack', 'Chat'],
+  'account-deletion': ['**/api/orgs*', 'pro', 'More', 'Account:', 'Delete account'],
+};
+
+for (const [name, [urlPattern, login, ...controls]] of Object.entries(EARLY_SCREENS)) {
+  test(`${name}: loading and error`, async ({ seed, openPhone }) => {
+    const phone = await openPhone({ user: seed.users[login], settings: { network: 'offline' } });
+    const failRequests = await suspendRequests(phone, urlPattern);
+    await phone.getText('Offline').waitFor();
+    await phone.updateSettings({ network: 'online' });
+    await pressControls(phone, controls);
+    await captureScreen(phone.page, `states/${name}-loading`);
+
+    failRequests();
+    await captureWithText(phone, 'Try again', `states/${name}-error`);
   });
 }
 

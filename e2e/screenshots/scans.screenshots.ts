@@ -2,7 +2,9 @@ import { createItemFixture } from '@tapsake/dev/testing/itemFixtures';
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 
 import { test } from '../support/fixtures.ts';
+import { scanItem, waitForCachedItem } from '../support/offlineSteps.ts';
 import { captureWithText } from './captureScreen.ts';
+import { disableAutoDismissal } from './disableAutoDismissal.ts';
 import { LONG_ITEM_NAME } from './longNames.ts';
 
 test('scan sheet', async ({ seed, openPhone }) => {
@@ -62,4 +64,28 @@ test('scan history', async ({ seed, openPhone }) => {
 
   await phone.getButton('Open map of scan locations').click();
   await captureWithText(phone, 'Open in Maps', 'scans/map');
+});
+
+test('tag replacement', async ({ seed: { users, items }, openPhone }) => {
+  const phone = await openPhone({ user: users.pro, initialUrl: items.keys.tagUrl });
+  await phone.getButton(/^Replace tag/).click();
+  await captureWithText(phone, 'Scan the new tag', 'scans/replace');
+
+  const uid = await phone.tapTag();
+  await phone.getText('Tap the tag again').waitFor();
+  await phone.tapTag();
+  await captureWithText(phone, 'That’s a different tag', 'scans/different-tag');
+
+  await disableAutoDismissal(phone.page);
+  await phone.getButton('Try again').click();
+  await phone.tapTag({ uid });
+  await captureWithText(phone, 'Tag replaced', 'scans/replaced');
+});
+
+test('scan queued offline', async ({ seed: { users, items }, openPhone }) => {
+  const phone = await openPhone({ user: users.free });
+  await waitForCachedItem(phone, items.wallet);
+  await phone.updateSettings({ network: 'offline' });
+  await scanItem(phone, items.backpack);
+  await captureWithText(phone, /^Your scan is saved/, 'scans/queued-offline');
 });

@@ -12,6 +12,7 @@ import { captureScreen, captureWithText } from './captureScreen.ts';
 import { disableAutoDismissal } from './disableAutoDismissal.ts';
 import { holdRequests } from './holdRequests.ts';
 import { LONG_ITEM_NAME } from './longNames.ts';
+import { pressControls } from './screenPaths.ts';
 
 const DOG_PICTURE_PATH = path.join(import.meta.dirname, '../../dev/seed/pictures/dog.svg');
 
@@ -108,4 +109,19 @@ test('batch linking', async ({ server, openPhone }) => {
   await phone.tapTag();
   await phone.tapTag();
   await captureWithText(phone, '3 of 3 tagged', 'tags/batch-done');
+});
+
+test('QR labels without tagged items', async ({ server, openPhone }) => {
+  const phone = await openPhone({ user: (await createOrgFixture(server)).owner });
+  await pressControls(phone, ['Organization', 'Print']);
+  await captureWithText(phone, 'No tagged items here', 'tags/labels-empty');
+});
+
+test('batch linking of a tag with content', async ({ server, openPhone }) => {
+  const org = await createOrgFixture(server);
+  await createUntaggedItemFixture(server, { org, name: 'Heat gun', category: 'Tool' });
+  const phone = await openPhone({ user: org.owner });
+  await pressControls(phone, ['Organization', 'Tag items', 'Start tagging']);
+  await phone.tapTag({ text: 'Pantry' });
+  await captureWithText(phone, 'Erase this tag?', 'tags/batch-overwrite');
 });

@@ -106,3 +106,21 @@ test('unsubscribe', async ({ server, openBrowser }) => {
   await expect(page.getByRole('heading')).toHaveText('You’re unsubscribed');
   await captureScreen(page, 'web/unsubscribed');
 });
+
+test('location pending and unavailable', async ({ seed, openBrowser }) => {
+  const page = await openBrowser(seed.items.backpack.tagUrl);
+  await getWebButton(page, 'Message owner').click();
+  await page.evaluate(() => {
+    navigator.geolocation.getCurrentPosition = (_onPosition, onError) => {
+      const error = { code: GeolocationPositionError.TIMEOUT } as GeolocationPositionError;
+      window.addEventListener('locationtimeout', () => onError?.(error));
+    };
+  });
+  await page.getByRole('switch').click();
+  await expect(page.getByText('Finding your location')).toBeVisible();
+  await captureScreen(page, 'web/composer-locating');
+
+  await page.evaluate(() => window.dispatchEvent(new Event('locationtimeout')));
+  await expect(page.getByText('Couldn’t find your location')).toBeVisible();
+  await captureScreen(page, 'web/composer-no-location');
+});

@@ -129,3 +129,15 @@ test('overdue borrower with long names', async ({ server, openBrowser }) => {
 
   await captureScreen(await openBrowser(url), 'web-thread/borrower-overdue');
 });
+
+test('upload progress', async ({ server, openBrowser }) => {
+  const { page } = await openWebThread(server, openBrowser);
+  // An intercepted request reports no progress.
+  await page.evaluate(() => {
+    XMLHttpRequest.prototype.send = function reportProgress(this: XMLHttpRequest) {
+      this.upload.dispatchEvent(new ProgressEvent('progress', { loaded: 3, total: 5 }));
+    };
+  });
+  await page.locator('#file').setInputFiles(PDF_FILE);
+  await captureScreen(page, 'web-thread/upload-progress');
+});
