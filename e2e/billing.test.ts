@@ -22,18 +22,36 @@ test.afterEach(({ server }) => {
   server.payPal.webhooks.isPaused = false;
 });
 
-test('an upgrade at the Free limit continues with the scanned tag', async ({
+test('a user at the Free limit buys Pro, links a fourth tag and cancels', async ({
   server,
   openPhone,
 }) => {
-  const phone = await openPhone({ user: await createFreeUser(server, FREE_TAG_LIMIT) });
+  const user = await createFreeUser(server, FREE_TAG_LIMIT);
+  const phone = await openPhone({ user });
   await phone.getButton('Scan').click();
-  await phone.tapTag({ chip: 'ntag216' });
+  const uid = await phone.tapTag({ chip: 'ntag216' });
+  await expect(phone.getText('You’ve used all 3 free tags')).toBeVisible();
 
-  await purchasePro(phone);
+  await test.step('buy Pro', async () => {
+    await purchasePro(phone);
+    await expect(phone.getText('NTAG216')).toBeVisible();
+  });
 
-  await expect(phone.getText('Link Tag')).toBeVisible();
-  await expect(phone.getText('NTAG216')).toBeVisible();
+  await test.step('link the tag that was already scanned', async () => {
+    await fillFields(phone, { Name: 'Umbrella' });
+    await phone.getButton('Save').click();
+    await phone.tapTag({ uid });
+    await expect(phone.getButton('Mark lost')).toBeVisible();
+  });
+
+  await test.step('cancel', async () => {
+    await phone.getButton('Back').click();
+    await openPlans(phone);
+    await phone.getButton('Cancel subscription').click();
+    await phone.getButton('Cancel Pro').click();
+    await expect(phone.getText(/^Pro ends on/)).toBeVisible();
+    expect(listPayPalStatuses(server, user)).toEqual(['CANCELLED']);
+  });
 });
 
 test('an upgrade from the Link Tag form continues with what was typed', async ({
@@ -52,18 +70,6 @@ test('an upgrade from the Link Tag form continues with what was typed', async ({
   await phone.tapTag({ uid });
 
   await expect(phone.page.getByRole('heading', { name: 'Umbrella' })).toBeVisible();
-});
-
-test('"Cancel subscription" cancels it at PayPal', async ({ server, openPhone }) => {
-  const user = await createSubscriberFixture(server, 'pro');
-  const phone = await openPhone({ user });
-  await openPlans(phone);
-
-  await phone.getButton('Cancel subscription').click();
-  await phone.getButton('Cancel Pro').click();
-
-  await expect(phone.getText(/^Pro ends on/)).toBeVisible();
-  expect(listPayPalStatuses(server, user)).toEqual(['CANCELLED']);
 });
 
 test('"Check now" confirms a purchase whose webhook is late', async ({ server, openPhone }) => {

@@ -10,12 +10,23 @@ import { expect, test } from './support/fixtures.ts';
 import { sendInvitation } from './support/forms.ts';
 import { scanItem, waitForCachedItem, waitForStorageKey } from './support/offlineSteps.ts';
 
+/** Cancels the running timers and drops later intervals, such as that of the periodic item sync. */
+function stopPeriodicTimers(page) {
+  return page.evaluate(() => {
+    // Chromium numbers its timers in sequence.
+    const lastTimerId = window.setTimeout(() => undefined);
+    for (let timerId = 1; timerId <= lastTimerId; timerId += 1) window.clearInterval(timerId);
+    Object.assign(window, { setInterval: () => 0 });
+  });
+}
+
 /** Returns an array that receives each later API request of the phone. */
 async function recordRequests(phone) {
   await waitForStorageKey(phone, '/sites');
   await phone.page.waitForLoadState('networkidle');
   // This also drops the response timeout, after which the app would refetch its queries.
   await disableAutoDismissal(phone.page);
+  await stopPeriodicTimers(phone.page);
   const requests = [];
   phone.page.on('request', (request) => {
     const { pathname } = new URL(request.url());

@@ -4,6 +4,7 @@ import { createLenderFixture } from '@tapsake/dev/testing/loanFixtures';
 import { listPushTitles } from '@tapsake/dev/testing/notificationHelpers';
 import { sendLoanReminders } from '@tapsake/server/features/loans/reminders';
 
+import { disableAutoDismissal } from '../screenshots/disableAutoDismissal.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { fillFields } from '../support/forms.ts';
 
@@ -22,6 +23,7 @@ test('sends one overdue reminder, and none on a second run that day', async ({
   await fillFields(phone, { Borrower: 'Leo' });
   await phone.getButton(/^Due date/).click();
   await phone.pickDate(yesterday);
+  await disableAutoDismissal(phone.page);
   await phone.getButton('Save').click();
   await expect(phone.getText('1 day overdue')).toBeVisible();
 
