@@ -24,7 +24,7 @@ export function useMemberRemoval(org: Org, member: Member) {
     mutationFn: (heldItems: HeldItemsChoice | undefined) =>
       api.delete(getMemberPath(org.id, member.id), { heldItems }),
     onSuccess() {
-      const title = isLeaving ? `You left ${org.name}` : `${member.displayName} was removed`;
+      const title = isLeaving ? `You left ${org.name}` : `Removed ${member.displayName}`;
       showToast({ tone: 'success', title });
     },
     onError(error) {
