@@ -92,11 +92,34 @@ test('preview of the public page', async ({ seed, openPhone }) => {
   await captureWithText(phone, 'This is what a finder sees', 'finder/preview');
 });
 
-test('location unavailable', async ({ seed, openPhone }) => {
+test('location unavailable and pending', async ({ seed, openPhone }) => {
   const phone = await openPhone({
     initialUrl: seed.items.backpack.tagUrl,
     settings: { location: 'unavailable' },
   });
   await pressControls(phone, ['Message owner', 'Share my location']);
   await captureWithText(phone, 'Couldn’t find your location', 'finder/composer-no-location');
+
+  await phone.page.evaluate(() => window.phoneControls.stallLocationRequests());
+  await pressControls(phone, ['Share my location']);
+  await captureWithText(phone, 'Finding your location…', 'finder/composer-locating');
+});
+
+test('location pending and unavailable in a thread', async ({ seed, openPhone }) => {
+  const phone = await openPhone({
+    initialUrl: seed.items.backpack.tagUrl,
+    settings: { location: 'unavailable' },
+  });
+  await phone.getButton('Message owner').click();
+  await getComposer(phone).fill('Found at café');
+  await pressControls(phone, ['Send', 'Attach']);
+  await disableAutoDismissal(phone.page);
+  await phone.getButton('Share my location').click();
+  await captureWithText(phone, /^Couldn’t find your location/, 'finder/thread-no-location');
+
+  await phone.getText(/^Couldn’t find your location/).click();
+  await phone.page.evaluate(() => window.phoneControls.stallLocationRequests());
+  await pressControls(phone, ['Attach', 'Share my location']);
+  await phone.page.getByRole('progressbar').waitFor();
+  await captureScreen(phone.page, 'finder/thread-locating');
 });

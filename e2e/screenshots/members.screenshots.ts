@@ -86,5 +86,5 @@ test('confirmations and a toast with long names', async ({ server, openPhone }) 
 
   await disableAutoDismissal(phone.page);
   await phone.getButton('Remove').click();
-  await captureWithText(phone, /was removed$/, 'members/removed-toast');
+  await captureWithText(phone, /^Removed /, 'members/removed-toast');
 });

@@ -89,3 +89,23 @@ test('scan queued offline', async ({ seed: { users, items }, openPhone }) => {
   await scanItem(phone, items.backpack);
   await captureWithText(phone, /^Your scan is saved/, 'scans/queued-offline');
 });
+
+test('reader timeout', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await phone.getButton(/^Found something/).click();
+  await phone.page.waitForFunction(() => window.phoneControls.hasOpenNfcSession());
+  await phone.page.evaluate(() => window.phoneControls.expireNfcSession());
+  await captureWithText(phone, 'No tag found', 'scans/timeout');
+});
+
+test('write in progress', async ({ seed: { users, items }, openPhone }) => {
+  const phone = await openPhone({ user: users.pro, initialUrl: items.keys.tagUrl });
+  await phone.getButton(/^Repair tag/).click();
+  await captureWithText(phone, 'Ready to repair', 'scans/repair-waiting');
+
+  await phone.page.evaluate(
+    (uid) => window.phoneControls.tapStallingTag({ uid }),
+    items.keys.tagUid,
+  );
+  await captureWithText(phone, 'Writing to the tag', 'scans/writing');
+});

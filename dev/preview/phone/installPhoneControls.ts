@@ -4,6 +4,7 @@ import { DEVICE_PIN } from '../../fakes/devices/FakeLocationService.ts';
 import { loadDeviceSettings, saveDeviceSettings } from '../state/deviceSettings.ts';
 import { PersistentTag } from '../state/PersistentTag.ts';
 import type { PhoneControls } from '../state/PhoneControls.ts';
+import { StallingTag } from '../state/StallingTag.ts';
 import { installFontScaling } from './installFontScaling.ts';
 import { previewServices } from './previewServices.ts';
 import { blockTrafficWhileOffline } from './services/blockTrafficWhileOffline.ts';
@@ -21,6 +22,11 @@ const phoneControls: PhoneControls = {
     const tag = new PersistentTag(options);
     await nfc.tapTag(tag);
     return tag.uid;
+  },
+  tapStallingTag: (options) => nfc.tapTag(new StallingTag(options)),
+  expireNfcSession: () => nfc.endSession('timeout'),
+  stallLocationRequests() {
+    location.requestPin = () => new Promise(() => undefined);
   },
   readTag: (options) => new PersistentTag(options).toJSON(),
   openLink: (url) => links.emitUrl(url),

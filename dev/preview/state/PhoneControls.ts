@@ -16,6 +16,12 @@ export interface PhoneControls {
   hasOpenNfcSession: () => boolean;
   /** Waits until the app asks for a tag, presents it, and resolves to its UID. */
   tapTag: (options: SimulatedTagOptions) => Promise<string>;
+  /** Like `tapTag`, but a write to the tag never completes. */
+  tapStallingTag: (options: SimulatedTagOptions) => Promise<void>;
+  /** Ends the open reader session with a timeout. */
+  expireNfcSession: () => void;
+  /** Keeps every later location request pending. */
+  stallLocationRequests: () => void;
   readTag: (options: SimulatedTagOptions) => SimulatedTagOptions;
   openLink: (url: string) => void;
   pressLatestNotification: () => void;
