@@ -1,5 +1,3 @@
-import type { Thread } from '@tapsake/data/chat/schemas';
-
-export function findOnlyThreadId(threads: Thread[] | undefined): string | undefined {
+export function findOnlyThreadId(threads: { id: string }[] | undefined): string | undefined {
   return threads?.length === 1 ? threads[0]?.id : undefined;
 }
