@@ -31,6 +31,8 @@ function createProject(platform) {
       // The renderer is large and already compiled.
       'react-native/Libraries/Renderer/implementations/',
     ],
+    // React reads these for each element, and a lookup of a global is slow in Jest's sandbox.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Function', 'Map', 'Math', 'Object', 'Set'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/jest.setup.js'],
     setupFilesAfterEnv: ['<rootDir>/jest.setupAfterEnv.js'],
   };

@@ -53,4 +53,12 @@ beforeEach(() => {
   AppState.currentState = 'active';
 });
 
-afterEach(() => cleanup());
+const consoleCalls = [];
+console.warn = console.error = (...args) => consoleCalls.push(args);
+
+afterEach(async () => {
+  await cleanup();
+  // Whether an update falls outside act() depends on when the stub server responds.
+  const warnings = consoleCalls.splice(0).filter(([text]) => !/not wrapped in act/.test(text));
+  expect(warnings).toEqual([]);
+});
