@@ -103,7 +103,7 @@ describe('message form', () => {
 
     const { threads } = await fetchInbox(owner);
     assert.deepEqual(
-      threads.map((thread) => thread.lastSequence),
+      threads.map((thread) => thread.unreadCount),
       [1],
     );
   });
