@@ -17,7 +17,7 @@ export async function startFakeSmtpServer() {
       callback(isAvailable ? null : new Error('Service unavailable')),
     onData(stream, session, callback) {
       const recipients = session.envelope.rcptTo.map(({ address }) => address);
-      simpleParser(stream).then((email) => {
+      simpleParser(stream, { skipTextToHtml: true }).then((email) => {
         deliveries.push({ recipients, email });
         callback();
       }, callback);

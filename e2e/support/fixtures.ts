@@ -49,7 +49,8 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     async ({}, use) => {
       const previewServer = await preview({
         ...PREVIEW_CONFIG,
-        preview: { host: '127.0.0.1', port: 0 },
+        // The header keeps Vite from compressing the bundle again for each phone.
+        preview: { host: '127.0.0.1', port: 0, headers: { 'Content-Encoding': 'identity' } },
       });
       await use(`http://localhost:${(previewServer.httpServer.address() as AddressInfo).port}`);
       await previewServer.close();
@@ -93,11 +94,11 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   openPhone: async ({ openBrowser, previewUrl, server }, use) => {
     await use(async ({ user, settings = {}, initialUrl, contextOptions } = {}) => {
-      const localStorage = [{ name: DEVICE_SETTINGS_KEY, value: JSON.stringify(settings) }];
-      if (user) localStorage.push({ name: SESSION_KEY, value: JSON.stringify(user.session) });
-      const storageState = { cookies: [], origins: [{ origin: previewUrl, localStorage }] };
+      // Any document of the preview's origin can fill the app's storage before the app starts.
+      const page = await openBrowser(`${previewUrl}/logo.svg`, contextOptions);
+      await page.localStorage.setItem(DEVICE_SETTINGS_KEY, JSON.stringify(settings));
+      if (user) await page.localStorage.setItem(SESSION_KEY, JSON.stringify(user.session));
 
-      const page = await openBrowser('about:blank', { storageState, ...contextOptions });
       const phone = new Phone(page, `${previewUrl}/phone.html?serverUrl=${server.url}`);
       await phone.restartApp(initialUrl);
       return phone;
