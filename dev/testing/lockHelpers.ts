@@ -29,10 +29,10 @@ export async function acquireLock(pool: Pool, lockSql: string, values: unknown[]
   await transaction.query(lockSql, values);
 
   let isReleased = false;
-  function release(): void {
+  function releaseLock(): void {
     // Closing the connection ends its transaction.
     if (!isReleased) transaction.release(true);
     isReleased = true;
   }
-  return { transaction, release, [Symbol.dispose]: release };
+  return { transaction, release: releaseLock, [Symbol.dispose]: releaseLock };
 }

@@ -21,7 +21,7 @@ function DetailScreen() {
   return <IosHeader title="Detail" />;
 }
 
-function SearchScreen() {
+function ScreenWithSearchBar() {
   return <IosHeader title="Members" search={SEARCH} />;
 }
 
@@ -35,7 +35,7 @@ function renderRoutes(...names) {
         <Stack.Screen name="List" component={TextScreen} />
         <Stack.Screen name="Form" component={TextScreen} options={MODAL_OPTIONS} />
         <Stack.Screen name="Detail" component={DetailScreen} />
-        <Stack.Screen name="Search" component={SearchScreen} />
+        <Stack.Screen name="Search" component={ScreenWithSearchBar} />
       </Stack.Navigator>
     </NavigationContainer>,
   );

@@ -68,7 +68,7 @@ function stubTemplates(...loanTemplates) {
   });
 }
 
-async function waitForRequest(method, path) {
+async function waitForOnlyRequest(method, path) {
   await waitFor(() => expect(app.api.getRequests(method, path)).toHaveLength(1));
   return app.api.getRequests(method, path)[0];
 }
@@ -96,7 +96,7 @@ describe('Lend', () => {
     await chooseRadio(/^3 days/);
     await pressButton('Save');
 
-    const { body } = await waitForRequest('POST', ITEM_LOANS_PATH);
+    const { body } = await waitForOnlyRequest('POST', ITEM_LOANS_PATH);
     expect(body).toEqual({
       id: expect.any(String),
       borrowerName: 'Leo',
@@ -123,7 +123,7 @@ describe('Lend', () => {
     await chooseRadio(/Priya Nair/);
     await pressButton('Save');
 
-    const { body } = await waitForRequest('POST', ITEM_LOANS_PATH);
+    const { body } = await waitForOnlyRequest('POST', ITEM_LOANS_PATH);
     expect(body).toEqual({
       id: expect.any(String),
       borrowerUserId: PRIYA.id,
@@ -197,7 +197,7 @@ describe('Lend', () => {
     await screen.findByDisplayValue('Priya Nair');
     await pressButton('Save');
 
-    const { body } = await waitForRequest('POST', ITEM_LOANS_PATH);
+    const { body } = await waitForOnlyRequest('POST', ITEM_LOANS_PATH);
     expect(body).toMatchObject({ borrowerUserId: PRIYA.id, dueAt: getLocalCalendarDate(10) });
   });
 });
@@ -255,7 +255,7 @@ describe('Loan Detail', () => {
     await fireEvent(await screen.findByTestId('date-picker-view'), 'change', '2025-06-01');
     await pressButton('Save');
 
-    const { body } = await waitForRequest('PATCH', '/api/loans/:loanId');
+    const { body } = await waitForOnlyRequest('PATCH', '/api/loans/:loanId');
     expect(body).toEqual({ dueAt: '2025-06-01' });
   });
 
