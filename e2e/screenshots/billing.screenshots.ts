@@ -5,6 +5,7 @@ import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 
 import { getPayPalButton, openPlans, selectPlan } from '../support/billing.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { captureSaveStates } from './captureSaveStates.ts';
 import { captureScreen, captureWithText } from './captureScreen.ts';
 
 test.afterEach(({ server }) => {
@@ -31,6 +32,8 @@ test('upgrade and approval', async ({ server, seed, openPhone }) => {
   await phone.getButton('Get Pro with PayPal').click();
   await getPayPalButton(phone, 'Agree and subscribe').click();
   await captureWithText(phone, 'Waiting for PayPal', 'billing/approval-waiting');
+
+  await captureSaveStates(phone, phone.getButton('Check now'), 'approval-check');
 });
 
 test('active and cancelled plan', async ({ server, openPhone }) => {
@@ -75,6 +78,8 @@ test('lapsed plan', async ({ server, openPhone }) => {
   await phone.tapTag();
   await selectPlan(phone, 'Free');
   await captureWithText(phone, '$0', 'billing/upgrade-lapsed');
+
+  await captureSaveStates(phone, phone.getButton('Continue with Free'), 'free-plan');
 });
 
 test('upgrade for organizations', async ({ server, openPhone }) => {

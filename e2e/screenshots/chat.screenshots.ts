@@ -43,9 +43,9 @@ test('inbox of a finder', async ({ seed, server, openPhone }) => {
 test('blocking and reporting', async ({ seed, openPhone }) => {
   const phone = await openPhone({ user: seed.users.pro });
   await openThread(phone, seed.items.dog.name);
-  await phone.getButton('Conversation options').click();
-  await captureWithText(phone, 'Block', 'chat/menu');
+  await captureMenu(phone, () => phone.getButton('Conversation options').click(), 'chat/menu');
 
+  await phone.getButton('Conversation options').click();
   await phone.getButton('Block').click();
   await expect(phone.getText('Block this conversation?')).toBeVisible();
   await expect(phone.getText('Report')).toBeHidden();
@@ -64,9 +64,9 @@ test('blocking and reporting', async ({ seed, openPhone }) => {
 test('sending', async ({ seed, openPhone }) => {
   const phone = await openPhone({ user: seed.users.pro });
   await openThread(phone, seed.items.camera.name);
-  await phone.getButton('Attach').click();
-  await captureWithText(phone, 'Choose PDF', 'chat/attach-menu');
+  await captureMenu(phone, () => phone.getButton('Attach').click(), 'chat/attach-menu');
 
+  await phone.getButton('Attach').click();
   const failUpload = await holdRequests(phone.page, 'POST', '**/attachments');
   const manual = { name: 'Camera manual.pdf', mimeType: 'application/pdf', buffer: PDF_FIXTURE };
   await phone.pickFile(phone.getButton('Choose PDF'), manual);

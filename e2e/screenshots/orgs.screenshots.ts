@@ -8,6 +8,7 @@ import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 
 import { expect, test } from '../support/fixtures.ts';
 import { fillFields } from '../support/forms.ts';
+import { captureSaveStates } from './captureSaveStates.ts';
 import { captureMenu, captureScreen, captureWithText } from './captureScreen.ts';
 import { createLongNameFixture } from './createLongNameFixture.ts';
 
@@ -51,6 +52,7 @@ test('without an organization', async ({ server, openPhone }) => {
   await org.owner.client.post(`/api/orgs/${org.id}/invitations`, invitation);
   await phone.restartApp();
   await captureWithText(phone, 'Join Example Builders?', 'orgs/invitation-card');
+  await captureSaveStates(phone, phone.getButton('Accept'), 'invitation-acceptance');
 
   await server.pool.query('UPDATE users SET email_verified_at = NULL WHERE id = $1', [user.id]);
   await phone.restartApp();

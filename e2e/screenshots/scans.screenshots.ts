@@ -90,13 +90,18 @@ test('scan queued offline', async ({ seed: { users, items }, openPhone }) => {
   await captureWithText(phone, /^Your scan is saved/, 'scans/queued-offline');
 });
 
-test('reader timeout', async ({ openPhone }) => {
-  const phone = await openPhone();
-  await phone.getButton(/^Found something/).click();
-  await phone.page.waitForFunction(() => window.phoneControls.hasOpenNfcSession());
-  await phone.page.evaluate(() => window.phoneControls.expireNfcSession());
-  await captureWithText(phone, 'No tag found', 'scans/timeout');
-});
+for (const [code, expectedText] of [
+  ['timeout', 'No tag found'],
+  ['failed', 'Couldn’t start scanning'],
+] as const) {
+  test(`reader error ${code}`, async ({ openPhone }) => {
+    const phone = await openPhone();
+    await phone.getButton(/^Found something/).click();
+    await phone.page.waitForFunction(() => window.phoneControls.hasOpenNfcSession());
+    await phone.page.evaluate((value) => window.phoneControls.endNfcSession(value), code);
+    await captureWithText(phone, expectedText, `scans/reader-${code}`);
+  });
+}
 
 test('write in progress', async ({ seed: { users, items }, openPhone }) => {
   const phone = await openPhone({ user: users.pro, initialUrl: items.keys.tagUrl });

@@ -4,7 +4,7 @@ import { createReportedLoanFixture } from '@tapsake/dev/testing/supportFixtures'
 import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 
 import { test } from '../support/fixtures.ts';
-import { captureScreen, captureWithText } from './captureScreen.ts';
+import { captureMenu, captureScreen, captureWithText } from './captureScreen.ts';
 import { LONG_ITEM_NAME, LONG_USER_NAME } from './longNames.ts';
 
 test('support with a request', async ({ seed, openPhone }) => {
@@ -71,9 +71,9 @@ test('reports', async ({ server, seed, openPhone }) => {
   await captureScreen(phone.page, 'support/report-resolved');
 
   await phone.getButton('Back').click();
-  await phone.getButton('Open').click();
-  await captureWithText(phone, 'Resolved', 'support/reports-menu');
+  await captureMenu(phone, () => phone.getButton('Open').click(), 'support/reports-menu');
 
+  await phone.getButton('Open').click();
   await phone.getButton('Resolved').click();
   await captureWithText(phone, /^Account suspended/, 'support/reports-resolved');
 });

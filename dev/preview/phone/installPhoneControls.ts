@@ -24,7 +24,7 @@ const phoneControls: PhoneControls = {
     return tag.uid;
   },
   tapStallingTag: (options) => nfc.tapTag(new StallingTag(options)),
-  expireNfcSession: () => nfc.endSession('timeout'),
+  endNfcSession: (code) => nfc.endSession(code),
   stallLocationRequests() {
     location.requestPin = () => new Promise(() => undefined);
   },

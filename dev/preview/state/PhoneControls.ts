@@ -18,8 +18,8 @@ export interface PhoneControls {
   tapTag: (options: SimulatedTagOptions) => Promise<string>;
   /** Like `tapTag`, but a write to the tag never completes. */
   tapStallingTag: (options: SimulatedTagOptions) => Promise<void>;
-  /** Ends the open reader session with a timeout. */
-  expireNfcSession: () => void;
+  /** Ends the open reader session with the error `code`. */
+  endNfcSession: (code: 'timeout' | 'failed') => void;
   /** Keeps every later location request pending. */
   stallLocationRequests: () => void;
   readTag: (options: SimulatedTagOptions) => SimulatedTagOptions;
