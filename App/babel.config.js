@@ -12,8 +12,6 @@ module.exports = {
     'react-native-worklets/plugin',
   ],
   env: {
-    // Bundles only the Paper components that the app imports.
-    production: { plugins: ['react-native-paper/babel'] },
     // Loads a module at its first use, as Metro's inline requires do on a phone.
     test: {
       presets: [['module:@react-native/babel-preset', { lazyImportExportTransform: () => true }]],
