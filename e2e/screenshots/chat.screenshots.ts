@@ -8,7 +8,7 @@ import { createUserFixture } from '@tapsake/dev/testing/userFixtures';
 
 import { getComposer, openThread } from '../support/chatSteps.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { captureWithText } from './captureScreen.ts';
+import { captureMenu, captureWithText } from './captureScreen.ts';
 import { holdRequests } from './holdRequests.ts';
 import { LONG_ITEM_NAME, LONG_USER_NAME } from './longNames.ts';
 

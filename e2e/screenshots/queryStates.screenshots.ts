@@ -14,7 +14,6 @@ const FETCHING_SCREENS: Record<string, ScreenPath> = {
   'finder-view': ['pro', 'Green backpack', 'Preview public page'],
   lend: ['pro', 'House keys', 'Lend$'],
   loan: ['pro', 'Film camera', '.*Aunt Rosa'],
-  borrowed: ['free', 'Personal', 'Borrowed'],
   inbox: ['pro', 'Inbox'],
   thread: ['pro', 'Inbox', 'Green backpack · '],
   plans: ['pro', 'More', 'Plans'],
@@ -51,6 +50,7 @@ const FETCHING_SCREENS: Record<string, ScreenPath> = {
 /** Screens whose data an earlier screen has loaded, so that they open without a skeleton. */
 const PRELOADED_SCREENS: Record<string, ScreenPath> = {
   'item-edit': ['pro', 'House keys', 'Edit$'],
+  borrowed: ['free', 'Personal', 'Borrowed'],
   transfer: ['pro', 'House keys', 'Transfer$'],
   'item-threads': ['pro', 'House keys', 'Chat'],
   'account-deletion': ['pro', 'More', 'Account:', 'Delete account'],

@@ -40,7 +40,7 @@ const SAVE_PATHS: Record<string, SavePath> = {
   'mark-lost': ['pro', 'House keys', 'Mark lost'],
   'mark-found': ['pro', 'Green backpack', 'Mark found'],
   lend: ['pro', 'House keys', 'Lend$', { Borrower: 'Aunt Rosa' }, 'Save'],
-  'loan-link': ['pro', 'House keys', 'Lend$', { Borrower: 'Sam' }, 'Save', '.*Sam.*Due', 'Share loan link'],
+  'loan-link': ['pro', 'House keys', 'Lend$', { Borrower: 'Sam' }, 'Save', 'Sam Since', 'Share loan link'],
   'loan-return': ['pro', 'Film camera', 'Return$'],
   'loan-reopening': ['pro', 'Film camera', '.*Leo Martin', 'Return$', 'Reopen loan'],
   'due-date': ['pro', 'Film camera', '.*Leo Martin', 'Due date', '2 weeks', 'Save'],
