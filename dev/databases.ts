@@ -51,7 +51,12 @@ export async function createTestDatabase(templateName?: string): Promise<string>
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
+  const databaseName = getDatabaseName(databaseUrl);
+  // WITH (FORCE) fails while autovacuum is in the database, unless the role is a superuser.
   await queryMaintenanceDatabase(
-    `DROP DATABASE ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} WITH (FORCE)`,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = $1 AND usename = current_user`,
+    [databaseName],
   );
+  await queryMaintenanceDatabase(`DROP DATABASE ${pg.escapeIdentifier(databaseName)}`);
 }
