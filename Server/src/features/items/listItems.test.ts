@@ -15,6 +15,8 @@ import { listItems } from './listItems.ts';
 import { MAX_CANDIDATE_COUNT } from './searchItems.ts';
 
 const server = await setUpTestServer();
+// Query plans must not depend on when autovacuum happens to analyze the table.
+await server.pool.query('ALTER TABLE items SET (autovacuum_enabled = false)');
 
 async function listItemNames(user, params = {}) {
   const response = await user.client.get('/api/items', { params });
